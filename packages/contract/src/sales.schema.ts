@@ -1,0 +1,174 @@
+import * as z from 'zod';
+import type { Call } from './call.util';
+import { calendarDate, named, packId, uuid, yen } from './common.schema';
+import { area, operator, route, stationLabel } from './network.schema';
+import { refusal } from './refusal.schema';
+import {
+  MAX_TRAVELLERS,
+  childrenFitParty,
+  passKind,
+  purpose,
+  routeId,
+  selectionWith,
+  termMonths,
+} from './selection.schema';
+
+/** What was sold, in words. A ticket keeps it whatever the pack says later. */
+export const soldItem = named.extend({
+  /** Null for unlimited rides, which name `areas` instead. */
+  section: z
+    .object({
+      origin: stationLabel,
+      dest: stationLabel,
+      via: z.array(stationLabel),
+      /** Null for a bundle, which is not tied to a route. */
+      operatingKm: z.number().nullable(),
+      /** Passes and bundles hold in either direction. */
+      bothWays: z.boolean(),
+    })
+    .nullable(),
+  areas: z.array(area),
+  coversFare: z.boolean(),
+  coversExpress: z.boolean(),
+  /** For the named owner alone: a pass, or a product with an age limit. */
+  personal: z.boolean(),
+});
+export type SoldItem = z.infer<typeof soldItem>;
+
+export const breakdown = z.object({
+  /** One adult's price, by fare table; empty for a discount ticket. */
+  parts: z.array(
+    z.object({ operator, operatorName: named, km: z.number(), adultYen: yen }),
+  ),
+  adults: z.int(),
+  adultYen: yen,
+  children: z.int(),
+  childYen: yen.nullable(),
+});
+export type Breakdown = z.infer<typeof breakdown>;
+
+export const quote = z.object({
+  priceYen: yen,
+  validFrom: calendarDate,
+  validTo: calendarDate,
+  productId: z.string(),
+  item: soldItem,
+  breakdown,
+  /** A pass that the holder already has for this section on some of these days. */
+  overlappingPass: z
+    .object({ validFrom: calendarDate, validTo: calendarDate })
+    .optional(),
+});
+export type Quote = z.infer<typeof quote>;
+
+/** A price, or the reason why there is none. */
+export const offer = z.object({
+  quote: quote.optional(),
+  refusal: refusal.optional(),
+});
+export type Offer = z.infer<typeof offer>;
+
+export const routeOffers = z.object({
+  route,
+  oneway: offer,
+  express: offer,
+  /** Where no express serves the whole route: the longest part that one does. */
+  expressPart: z.object({ route, quote }).optional(),
+  /** One adult's 1-month work pass of each product. */
+  commuter: offer,
+  commuterPlus: offer,
+});
+export type RouteOffers = z.infer<typeof routeOffers>;
+
+export const passOption = z.object({
+  purpose,
+  termMonths,
+  priceYen: yen,
+  validTo: calendarDate,
+  /** Against the same months as 1-month passes. */
+  savingYen: z.int(),
+  /** The fewest round trips that cost as much; null where there is no one-way fare. */
+  roundTripsToPayOff: z.int().nullable(),
+});
+export type PassOption = z.infer<typeof passOption>;
+
+export const passOffer = z.object({
+  kind: passKind,
+  /** Every purpose and term open to the traveller; empty when refused. */
+  options: z.array(passOption),
+  refusal: refusal.optional(),
+  /** Over the limit: the section's shortest allowed route, if that is within it. */
+  shorterRoute: route.optional(),
+});
+export type PassOffer = z.infer<typeof passOffer>;
+
+export const discountProduct = named.extend({
+  id: z.string(),
+  kind: z.literal('discount'),
+  /** One adult. */
+  priceYen: yen,
+  childYen: yen.nullable(),
+  validDays: z.int(),
+  conditions: z.object({
+    areas: z.array(z.string()),
+    express: z.boolean(),
+    traveller: z.string(),
+    minAge: z.int().nullable(),
+    maxAge: z.int().nullable(),
+  }),
+  /** Set on a fare-plus-express bundle. */
+  section: z.object({ origin: stationLabel, dest: stationLabel }).nullable(),
+});
+export type DiscountProduct = z.infer<typeof discountProduct>;
+
+export const createQuote = {
+  method: 'POST',
+  path: '/quotes',
+  summary: 'Price a selection',
+  body: selectionWith({ ownerUserId: uuid.optional() }),
+  reply: quote,
+} as const satisfies Call;
+
+const partyCount = z.coerce.number<number>().int().max(MAX_TRAVELLERS);
+
+export const getRouteOffers = {
+  method: 'GET',
+  path: '/offers',
+  summary: 'Price every product on a route',
+  query: z
+    .object({
+      routeId,
+      validFrom: calendarDate,
+      travellers: partyCount.min(1),
+      childCount: partyCount.min(0),
+    })
+    .check(childrenFitParty),
+  reply: routeOffers,
+} as const satisfies Call;
+
+export const getPassOffers = {
+  method: 'GET',
+  path: '/pass-offers',
+  summary: 'Price every pass on a route',
+  query: z.object({
+    routeId,
+    validFrom: calendarDate,
+    traveller: z.enum(['adult', 'child']),
+  }),
+  reply: z.object({ route, offers: z.array(passOffer) }),
+} as const satisfies Call;
+
+export const listDiscounts = {
+  method: 'GET',
+  path: '/discounts',
+  summary: 'List the discount tickets that meet the given conditions',
+  query: z
+    .object({
+      area: packId,
+      days: z.coerce.number<number>().int().positive(),
+      express: z.stringbool(),
+      traveller: packId,
+    })
+    .partial(),
+  reply: z.object({ products: z.array(discountProduct) }),
+} as const satisfies Call;
