@@ -1,0 +1,31 @@
+import { addDays as shiftDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+
+// A date is 'YYYY-MM-DD', so dates compare as strings.
+
+// Noon exists on every day in whatever zone the process runs.
+const toDate = (date: string) => new Date(`${date}T12:00:00`);
+const toText = (date: Date) => formatISO(date, { representation: 'date' });
+
+export const addDays = (date: string, days: number) =>
+  days === 0 ? date : toText(shiftDays(toDate(date), days));
+
+/** Negative when `to` is the earlier one. */
+export const daysBetween = (from: string, to: string) =>
+  differenceInCalendarDays(toDate(to), toDate(from));
+
+/** The day before the same day of the month; where the month has none, its last day. */
+export function passEndDate(validFrom: string, termMonths: number) {
+  const start = toDate(validFrom);
+  const later = addMonths(start, termMonths);
+  const monthHasThatDay = later.getDate() === start.getDate();
+  return toText(monthHasThatDay ? shiftDays(later, -1) : later);
+}
+
+/** The first days on sale, both included. */
+export const saleWindow = (today: string, advanceDays: number) => ({
+  firstDate: today,
+  lastDate: addDays(today, advanceDays),
+});

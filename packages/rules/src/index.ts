@@ -1,0 +1,8 @@
+// What the app needs too. Routes and prices are in ./network, which only the server loads.
+export * from './calendar/age.util';
+export * from './calendar/date.util';
+export * from './calendar/zone.util';
+export * from './refusal.util';
+export * from './ticket/pass.util';
+export * from './ticket/refund.util';
+export * from './ticket/status.util';
