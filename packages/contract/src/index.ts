@@ -2,6 +2,7 @@ export * from './account.schema';
 export * from './call.util';
 export * from './common.schema';
 export * from './day-colour.constant';
+export * from './health.schema';
 export * from './link.schema';
 export * from './network.schema';
 export * from './payment.schema';

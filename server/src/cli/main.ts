@@ -1,0 +1,19 @@
+import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { serveOptions } from './serve.options';
+
+// Each action imports its command, so that no command waits for another's libraries.
+const program = new Command('railticket')
+  .description('Tickets and commuter passes for a regional railway')
+  .version(version);
+
+const serve = program
+  .command('serve')
+  .description('Serve the API; migrates the database on start')
+  .action(async settings => (await import('./serve.command')).serve(settings));
+serveOptions().forEach(option => serve.addOption(option));
+
+program.parseAsync().catch((error: Error) => {
+  process.stderr.write(`${error.message}\n`);
+  process.exitCode = 1;
+});

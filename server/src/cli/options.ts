@@ -1,0 +1,53 @@
+import { InvalidArgumentError, Option } from 'commander';
+import { SAMPLE_NETWORK_DIR } from '../core/paths';
+
+/** A flag that also reads the environment: `--provider-url` from RAILTICKET_PROVIDER_URL. */
+export function setting(flags: string, description: string) {
+  const option = new Option(flags, description);
+  const name = option.name().replaceAll('-', '_').toUpperCase();
+  return option.env(`RAILTICKET_${name}`);
+}
+
+export const wholeNumber = (max: number) => (text: string) => {
+  if (!/^\d+$/.test(text) || Number(text) > max) {
+    throw new InvalidArgumentError(`Give a whole number from 0 to ${max}.`);
+  }
+  return Number(text);
+};
+
+export const parsePort = wholeNumber(65_535);
+
+export function parseHttpUrl(text: string) {
+  if (!URL.canParse(text) || !/^https?:$/.test(new URL(text).protocol)) {
+    throw new InvalidArgumentError('Give an http:// or https:// address.');
+  }
+  return new URL(text).href.replace(/\/+$/, '');
+}
+
+export function parseNonEmpty(text: string) {
+  if (text.trim() === '') {
+    throw new InvalidArgumentError('It cannot be empty.');
+  }
+  return text;
+}
+
+export const portOption = (port: number) =>
+  setting('--port <number>', 'port to listen on; 0 picks a free one')
+    .argParser(parsePort)
+    .default(port);
+
+export const networkOption = () =>
+  setting('--network <dir>', 'the network pack')
+    .argParser(parseNonEmpty)
+    .default(SAMPLE_NETWORK_DIR, 'the sample network');
+
+export const databaseOption = () =>
+  setting('--database <target>', 'a SQLite file, :memory: or a postgres:// URL')
+    .argParser(parseNonEmpty)
+    .default('data/railticket.db');
+
+export const providerUrlOption = () =>
+  setting(
+    '--provider-url <url>',
+    'the payment provider (default: the test provider, at /test-provider)',
+  ).argParser(parseHttpUrl);

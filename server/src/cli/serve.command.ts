@@ -1,0 +1,19 @@
+import { startServer } from '../app/server';
+import type { Settings } from '../core/settings';
+
+const print = (line: string) => process.stdout.write(`${line}\n`);
+
+export async function serve(settings: Settings) {
+  // Heard from the start, so that a signal during a migration lets it finish.
+  const signalled = new Promise(resolve => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+  const server = await startServer(settings, { print });
+  const mode = server.context.demo ? ' (demo: tickets are not for travel)' : '';
+  print(`Listening on ${server.url}${mode}`);
+  if (server.metricsUrl) {
+    print(`Metrics at ${server.metricsUrl}/metrics`);
+  }
+  await signalled;
+  await server.close();
+}

@@ -1,0 +1,80 @@
+import { InvalidArgumentError } from 'commander';
+import { WEB_BUILD_DIR } from '../core/paths';
+import {
+  databaseOption,
+  networkOption,
+  parseHttpUrl,
+  parseNonEmpty,
+  parsePort,
+  portOption,
+  providerUrlOption,
+  setting,
+  wholeNumber,
+} from './options';
+
+const MAX_PROXIES = 10;
+const LOOPBACK = '127.0.0.1';
+
+// A plain flag would take any value of its variable as "on", even `false`.
+function parseSwitch(text: string) {
+  if (!/^(true|false|1|0|)$/i.test(text)) {
+    throw new InvalidArgumentError('Give true or false.');
+  }
+  return /^(true|1)$/i.test(text);
+}
+
+const parseProxyCount = (text: string) =>
+  /^\d+$/.test(text)
+    ? wholeNumber(MAX_PROXIES)(text)
+    : Number(parseSwitch(text));
+
+export const serveOptions = () => [
+  portOption(8080),
+  setting('--host <host>', 'address to listen on')
+    .argParser(parseNonEmpty)
+    .default(LOOPBACK),
+  databaseOption(),
+  networkOption(),
+  setting('--web <dir>', 'the browser build, which only a demo serves').default(
+    WEB_BUILD_DIR,
+    'the packaged one',
+  ),
+  setting('--gtfs <location>', 'the GTFS timetable: a zip file, folder or URL'),
+  setting('--gtfs-positions <location>', 'GTFS-Realtime vehicle positions'),
+  setting('--gtfs-trip-updates <location>', 'GTFS-Realtime trip updates'),
+  providerUrlOption(),
+  setting('--provider-secret <secret>', 'bearer token for the provider'),
+  setting('--public-url <url>', 'the address that riders use').argParser(
+    parseHttpUrl,
+  ),
+  setting(
+    '--trust-proxy [count]',
+    'believe the addresses forwarded by this many proxies',
+  )
+    .preset('1')
+    .argParser(parseProxyCount)
+    .default(0),
+  setting('--smtp-url <url>', 'smtp:// or smtps:// server for sign-in codes'),
+  setting(
+    '--mail-from <address>',
+    'sender of mails (default: no-reply at the public host)',
+  ),
+  setting(
+    '--sentry-dsn <url>',
+    'where the browser build may send crash reports',
+  ).argParser(parseHttpUrl),
+  setting(
+    '--metrics-port <number>',
+    'serve Prometheus metrics on this port',
+  ).argParser(parsePort),
+  setting('--metrics-host <host>', 'address for the metrics port')
+    .argParser(parseNonEmpty)
+    .default(LOOPBACK),
+  setting('--log-level <level>', 'least severe level to log')
+    .choices(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+  setting('--test-controls [on]', 'mount /_test; only for a demo on loopback')
+    .preset('true')
+    .argParser(parseSwitch)
+    .default(false),
+];

@@ -1,0 +1,15 @@
+import { Kysely } from 'kysely';
+import type { Db, Tables } from './tables';
+
+/** Opens a `postgres://` URL, a SQLite file or `:memory:`. Only that driver is loaded. */
+export async function openDatabase<Schema = Tables>(
+  target: string,
+): Promise<Kysely<Schema>> {
+  const dialect = /^postgres(ql)?:\/\//.test(target)
+    ? (await import('./postgres.dialect')).postgresDialect(target)
+    : (await import('./sqlite.dialect')).sqliteDialect(target);
+  return new Kysely<Schema>({ dialect });
+}
+
+export const pingDatabase = (db: Db) =>
+  db.selectNoFrom(select => select.lit(1).as('up')).execute();

@@ -1,0 +1,55 @@
+import { REFUSAL_STATUS, type RefusalCode } from '@railticket/contract';
+import { RefusalError } from '@railticket/rules';
+import type { FastifyError, FastifyReply } from 'fastify';
+import type * as z from 'zod';
+import { DatabaseUnavailableError } from '../database/database.error';
+import { REFUSAL_MESSAGES } from './refusal-message.constant';
+
+const MAX_FIELDS_REPORTED = 20;
+/** PostgreSQL's answer to text with a NUL in it. */
+const UNSTORABLE_TEXT = '22021';
+
+export const invalidFields = (fields: { path: string; message: string }[]) =>
+  new RefusalError('invalidRequest', { fields });
+
+export const invalidShape = ({ issues }: z.ZodError) =>
+  invalidFields(
+    issues
+      .slice(0, MAX_FIELDS_REPORTED)
+      .map(({ path, message }) => ({ path: path.join('.'), message })),
+  );
+
+function codeOf(error: FastifyError): RefusalCode {
+  if (
+    error instanceof DatabaseUnavailableError ||
+    error.code === 'SQLITE_BUSY'
+  ) {
+    return 'unavailable';
+  }
+  if (error.statusCode === REFUSAL_STATUS.bodyTooLarge) {
+    return 'bodyTooLarge';
+  }
+  const senderAtFault =
+    error.code === UNSTORABLE_TEXT || (error.statusCode ?? 500) < 500;
+  return senderAtFault ? 'invalidRequest' : 'internal';
+}
+
+export const toRefusal = (error: FastifyError | RefusalError) =>
+  error instanceof RefusalError ? error : new RefusalError(codeOf(error));
+
+export function sendRefusal(
+  reply: FastifyReply,
+  { code, details }: RefusalError,
+) {
+  if (details?.retryAfterSeconds !== undefined) {
+    reply.header('retry-after', details.retryAfterSeconds);
+  }
+  reply
+    .code(REFUSAL_STATUS[code])
+    .type('application/json; charset=utf-8')
+    .send(
+      JSON.stringify({
+        error: { code, message: REFUSAL_MESSAGES[code], details },
+      }),
+    );
+}

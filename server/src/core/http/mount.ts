@@ -1,0 +1,115 @@
+import {
+  failure,
+  getHealth,
+  type Call,
+  type ReplyOf,
+  type User,
+} from '@railticket/contract';
+import { RefusalError } from '@railticket/rules';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type * as z from 'zod';
+import { sourceOf } from './address.util';
+import {
+  CALLS_PER_ACCOUNT_MINUTE,
+  CALLS_PER_SOURCE_MINUTE,
+  createRateLimit,
+  noRateLimit,
+} from './rate-limit';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    user: User | null;
+  }
+}
+
+type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+
+export interface CallInput<C extends Call> {
+  user: C['open'] extends true ? null : User;
+  params: Parsed<C['params']>;
+  query: Parsed<C['query']>;
+  body: Parsed<C['body']>;
+  request: FastifyRequest;
+}
+
+/** A reply that was serialised earlier. */
+export type JsonText = string & { readonly isJsonText: true };
+export const jsonText = (text: string) => text as JsonText;
+
+type Answer<C extends Call> = ReplyOf<C> | JsonText;
+
+export type Mount = <C extends Call>(
+  call: C,
+  handler: (input: CallInput<C>) => Answer<C> | Promise<Answer<C>>,
+) => void;
+
+export const bearerToken = (request: FastifyRequest) =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+
+function schemaOf({ summary, open, params, query, body, reply }: Call) {
+  return {
+    summary,
+    security: open ? [] : [{ session: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { 200: reply, default: failure },
+  };
+}
+
+interface Guards {
+  userOf(token: string): Promise<User | undefined>;
+  limited: boolean;
+}
+
+/** Gives the function that serves a call of the contract. */
+export function createMount(
+  http: FastifyInstance,
+  { userOf, limited }: Guards,
+): Mount {
+  const perMinute = (calls: number) =>
+    limited ? createRateLimit(calls, 60) : noRateLimit;
+  const limitAccount = perMinute(CALLS_PER_ACCOUNT_MINUTE);
+  const limitSource = perMinute(CALLS_PER_SOURCE_MINUTE);
+  http.decorateRequest('user', null);
+
+  async function admitGuest(request: FastifyRequest) {
+    await limitSource(sourceOf(request.ip));
+  }
+
+  async function admitUser(request: FastifyRequest) {
+    const token = bearerToken(request);
+    const user = token && (await userOf(token));
+    if (!user) {
+      await admitGuest(request);
+      throw new RefusalError('unauthenticated');
+    }
+    request.user = user;
+    await limitAccount(user.id);
+  }
+
+  function admissionTo(call: Call) {
+    // Every phone and load balancer polls it, and a refusal would read as "offline".
+    if (call === getHealth) {
+      return [];
+    }
+    return call.open ? admitGuest : admitUser;
+  }
+
+  return <C extends Call>(
+    call: C,
+    handler: (input: CallInput<C>) => unknown,
+  ) => {
+    http.route({
+      method: call.method,
+      url: call.path,
+      schema: schemaOf(call),
+      onRequest: admissionTo(call),
+      handler(request, reply) {
+        const { user, params, query, body } = request;
+        reply.type('application/json; charset=utf-8');
+        return handler({ user, params, query, body, request } as CallInput<C>);
+      },
+    });
+  };
+}

@@ -1,0 +1,44 @@
+import { RefusalError } from '@railticket/rules';
+import { createTransport } from 'nodemailer';
+import { isLoopback } from './http/address.util';
+import type { Log } from './log';
+import type { Settings } from './settings';
+
+/** Each step gives up well before the app's 20 seconds do. */
+const TIMEOUT_MS = 8000;
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export function createMailer(
+  smtpUrl: string,
+  { mailFrom, publicUrl }: Settings,
+  log: Log,
+) {
+  const transport = createTransport({
+    url: smtpUrl,
+    // A code is a password: off this machine, it travels only encrypted.
+    requireTLS: !isLoopback(new URL(smtpUrl).hostname),
+    dnsTimeout: TIMEOUT_MS,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
+  const from =
+    mailFrom ??
+    `no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}`;
+
+  return async ({ to, subject, text }: Mail) => {
+    try {
+      await transport.sendMail({ from, to, subject, text });
+    } catch (error) {
+      // Not its message: servers quote the recipient in it.
+      const { code, command, responseCode } = error as Record<string, unknown>;
+      log.error({ code, command, responseCode }, 'A mail was not sent');
+      throw new RefusalError('unavailable');
+    }
+  };
+}

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import type { User } from '@railticket/contract';
+import { toInstant } from '../../core/clock';
+import { prepared } from '../../core/database/prepared';
+import type { Db } from '../../core/database/tables';
+import type { UserRow } from '../../core/database/tables/account.tables';
+
+export const toUser = (row: UserRow): User => ({
+  id: row.id,
+  authSubject: `email|${row.id}`,
+  email: row.email,
+  nameKanji: row.nameKanji,
+  nameKana: row.nameKana,
+  birthDate: row.birthDate,
+  autoShowPass: row.autoShowPass === 1,
+  createdAt: toInstant(row.createdAt),
+});
+
+const selectUser = (db: Db, { id }: { id: string }) =>
+  db.selectFrom('users').selectAll().where('id', '=', id);
+const readRow = prepared(selectUser);
+const lockRow = prepared((db, key: { id: string }) =>
+  selectUser(db, key).forUpdate(),
+);
+
+const upsertRow = prepared(
+  (db, row: Pick<UserRow, 'id' | 'email' | 'createdAt'>) =>
+    db
+      .insertInto('users')
+      .values({ ...row, autoShowPass: 0 })
+      .onConflict(conflict =>
+        conflict.column('email').doUpdateSet({ email: row.email }),
+      )
+      .returningAll(),
+);
+
+export async function findUser(db: Db, id: string) {
+  const [row] = await readRow(db, { id });
+  return row && toUser(row);
+}
+
+export async function lockUser(trx: Db, id: string) {
+  const [row] = await lockRow(trx, { id });
+  return row && toUser(row);
+}
+
+export async function findOrCreateUser(db: Db, email: string, now: number) {
+  const [row] = await upsertRow(db, {
+    id: randomUUID(),
+    email,
+    createdAt: now,
+  });
+  return toUser(row!);
+}
+
+export const saveUser = (
+  db: Db,
+  { id, nameKanji, nameKana, birthDate, autoShowPass }: User,
+) =>
+  db
+    .updateTable('users')
+    .set({ nameKanji, nameKana, birthDate, autoShowPass: Number(autoShowPass) })
+    .where('id', '=', id)
+    .execute();
+
+export const deleteUser = (db: Db, id: string) =>
+  db.deleteFrom('users').where('id', '=', id).execute();
