@@ -1,0 +1,29 @@
+import { localDate } from '@railticket/rules';
+import { selectClock, selectZone, serverTimeSeen } from './clock.slice';
+import { dispatch, select } from './store-access.service';
+
+/** Phones step their clocks by about this much when they sync. */
+const TOLERATED_STEP_BACK_MS = 5000;
+
+let lastServerTimeSeenAt = performance.now();
+
+export function noteServerTime(serverMs: number) {
+  lastServerTimeSeenAt = performance.now();
+  dispatch(serverTimeSeen({ serverMs, deviceMs: Date.now() }));
+}
+
+/** The app's time. `verified` is false when the device's clock has gone back. */
+export function readClock(): { nowMs: number; verified: boolean } {
+  const { offsetMs, lastServerMs } = select(selectClock);
+  const byDevice = Date.now() + offsetMs;
+  // The floor runs on with the monotonic clock, so a ticket's clock never stands still.
+  const floor =
+    lastServerMs + Math.round(performance.now() - lastServerTimeSeenAt);
+  return {
+    nowMs: Math.max(byDevice, floor),
+    verified: byDevice >= floor - TOLERATED_STEP_BACK_MS,
+  };
+}
+
+/** Today in the railway's time zone. */
+export const readToday = () => localDate(readClock().nowMs, select(selectZone));

@@ -1,0 +1,37 @@
+import type { Store, UnknownAction } from '@reduxjs/toolkit';
+
+interface AttachedStore {
+  store: Store;
+  /** Resolves once every change so far is on disk; rejects if one is not. */
+  save: () => Promise<void>;
+}
+
+// The store is built from the modules' slices, above them, so it is handed down.
+let attached: AttachedStore;
+
+export function attachStore(next: AttachedStore) {
+  attached = next;
+}
+
+export const select = <State, Value>(selector: (state: State) => Value) =>
+  selector(attached.store.getState());
+
+export function dispatch(action: UnknownAction) {
+  attached.store.dispatch(action);
+}
+
+export class StorageError extends Error {}
+
+/** For what must be on disk before anything is sent. A failed write applies `undo` and throws. */
+export async function dispatchDurably(
+  action: UnknownAction,
+  undo: UnknownAction,
+) {
+  dispatch(action);
+  try {
+    await attached.save();
+  } catch (cause) {
+    dispatch(undo);
+    throw new StorageError('The device could not store a change', { cause });
+  }
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { BoundField } from '../../../../shared/components/bound-field.component';
+import { Button } from '../../../../shared/components/button.component';
+import { ErrorNotice } from '../../../../shared/components/notice.component';
+import { Screen } from '../../../../shared/components/screen.component';
+import { ConfirmSheet } from '../../../../shared/components/sheet.component';
+import { Text } from '../../../../shared/components/text.component';
+import { useProfileViewModel } from './profile.view-model';
+
+export default function ProfileScreen() {
+  const { t } = useTranslation();
+  const { editing, form, discard, switchAccount } = useProfileViewModel();
+  return (
+    <Screen title={editing ? undefined : t('auth.profileTitle')}>
+      <Text ink="muted">
+        {t(editing ? 'auth.editProfileIntro' : 'auth.profileIntro')}
+      </Text>
+      <BoundField
+        control={form.control}
+        name="nameKanji"
+        label={t('auth.name')}
+        hint={t('auth.nameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <BoundField
+        control={form.control}
+        name="nameKana"
+        label={t('auth.reading')}
+        hint={t(
+          form.readingOptional ? 'auth.readingOptional' : 'auth.readingHint',
+        )}
+      />
+      <BoundField
+        control={form.control}
+        name="birthDate"
+        label={t('auth.birthDate')}
+        hint={t('auth.birthDateHint')}
+        inputMode="numeric"
+        onSubmitEditing={form.submit}
+      />
+      <ErrorNotice error={form.error} />
+      <Button
+        label={t(editing ? 'common.save' : 'auth.start')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+      {!editing && (
+        <Button
+          look="quiet"
+          label={t('auth.changeEmail')}
+          onPress={switchAccount}
+        />
+      )}
+      <ConfirmSheet
+        open={discard.open}
+        danger
+        title={t('auth.discardTitle')}
+        text={t('auth.discardText')}
+        confirmLabel={t('auth.discard')}
+        onConfirm={discard.confirm}
+        onClose={discard.cancel}
+      />
+    </Screen>
+  );
+}

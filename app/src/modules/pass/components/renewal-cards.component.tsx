@@ -1,0 +1,3 @@
+export function RenewalCards() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { RouteTable } from '../../shared/routes/routes.type';
+
+export const passRoutes: RouteTable = {};

@@ -1,0 +1,3 @@
+export function MyStationCard() {
+  return null;
+}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const stationCacheSlice = createSlice({
+  name: 'stationCache',
+  initialState: {},
+  reducers: {},
+});

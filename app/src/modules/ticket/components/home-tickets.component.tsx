@@ -1,0 +1,3 @@
+export function HomeTickets() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function readAutoDisplayPassId(): string | undefined {
+  return undefined;
+}

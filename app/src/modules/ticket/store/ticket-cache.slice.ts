@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const ticketCacheSlice = createSlice({
+  name: 'ticketCache',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const ticketOutboxSlice = createSlice({
+  name: 'ticketOutbox',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,70 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { selectUser } from '../core/session.slice';
+import type { Routes } from '../shared/routes/routes.type';
+import { useColours, useScheme } from '../shared/theme/theme.hook';
+import { loadLater } from '../shared/utils/load-later.util';
+import { drawHeader } from './header.component';
+import { openingState } from './opening-state.util';
+import { frameScreen } from './screen-frame.component';
+import { screenGroups } from './screen-groups.constant';
+
+const Stack = createNativeStackNavigator<Routes>();
+const BackgroundWork = loadLater(() => import('./background-work.component'));
+
+function useNavigationTheme() {
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { ground } = useColours();
+  return useMemo(
+    () => ({ ...base, colors: { ...base.colors, background: ground } }),
+    [base, ground],
+  );
+}
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const theme = useNavigationTheme();
+  const user = useSelector(selectUser);
+  const stage = user ? (user.birthDate ? 'rider' : 'newRider') : 'signedOut';
+  const [initialState] = useState(() =>
+    stage === 'rider' ? openingState() : undefined,
+  );
+  const [ready, setReady] = useState(false);
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={initialState}
+      onReady={() => setReady(true)}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator
+        screenLayout={frameScreen}
+        screenOptions={{ header: drawHeader }}
+      >
+        {screenGroups[stage].map(({ name, component, title, task }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            // Signing in as someone else closes the screens of the account before.
+            navigationKey={user?.id}
+            component={component}
+            options={{
+              headerShown: title !== undefined,
+              title: title && t(title),
+              animation: task ? 'slide_from_bottom' : 'default',
+            }}
+          />
+        ))}
+      </Stack.Navigator>
+      {ready && stage === 'rider' && <BackgroundWork key={user?.id} />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Selection, SoldItem } from '@railticket/contract';
+import { useWording } from '../hooks/wording.hook';
+import { Column } from './stack.component';
+import { Text } from './text.component';
+
+export interface Summarised {
+  item: SoldItem;
+  selection: Selection;
+  validFrom: string;
+  validTo: string;
+}
+
+/** A ticket or a quote in a few lines: what, where, when and for how many. */
+export function ItemSummary({
+  item,
+  selection,
+  validFrom,
+  validTo,
+}: Summarised) {
+  const wording = useWording();
+  const via = wording.via(item.section?.via ?? []);
+  return (
+    <Column gap="xs">
+      <Text size="label" bold ink="accent">
+        {wording.name(item)}
+      </Text>
+      <Text size="heading">{wording.scope(item)}</Text>
+      {via ? (
+        <Text size="label" ink="muted">
+          {via}
+        </Text>
+      ) : null}
+      <Text size="label" ink="muted">
+        {wording.list([
+          wording.period(validFrom, validTo),
+          wording.party(selection),
+        ])}
+      </Text>
+    </Column>
+  );
+}

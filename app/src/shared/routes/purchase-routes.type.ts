@@ -1,0 +1,5 @@
+export type PurchaseRoutes = {
+  BuySection: { forPass?: boolean } | undefined;
+  BuyProduct: { routeId: string; validFrom: string };
+  DiscountSearch: undefined;
+};

@@ -1,0 +1,62 @@
+import type { Selection } from '@railticket/contract';
+import type {
+  NavigatorScreenParams,
+  StaticScreenProps,
+} from '@react-navigation/native';
+import type { ParseKeys } from 'i18next';
+import type { ComponentType } from 'react';
+import type { PassRoutes } from './pass-routes.type';
+import type { PurchaseRoutes } from './purchase-routes.type';
+import type { StationRoutes } from './station-routes.type';
+import type { TicketRoutes } from './ticket-routes.type';
+
+export type TabRoutes = {
+  Home: undefined;
+  MyTickets: undefined;
+  MyStation: undefined;
+  Settings: undefined;
+};
+
+/** A purchase on its way to Recipient and Payment. */
+export type Checkout = {
+  selection: Selection;
+  /** The rider, where that is not the payer. */
+  ownerUserId?: string;
+  /** Where an express ticket covers part of a journey: the whole journey's route. */
+  journeyRouteId?: string;
+};
+
+export type Routes = PurchaseRoutes &
+  PassRoutes &
+  TicketRoutes &
+  StationRoutes & {
+    SignIn: undefined;
+    SignInAgain: undefined;
+    ProfileSetup: undefined;
+    EditProfile: undefined;
+    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+    Recipient: Checkout;
+    Payment: Checkout;
+    Cards: undefined;
+  };
+
+export type ScreenProps<Name extends keyof Routes> = StaticScreenProps<
+  Routes[Name]
+>;
+
+/** A module's screens, each loaded when first opened. */
+export type RouteTable = {
+  [Name in keyof Routes]?: {
+    load: () => Promise<{ default: ComponentType<ScreenProps<Name>> }>;
+    /** Without one, the screen has no header bar. */
+    title?: ParseKeys;
+    /** A task of its own: slides up, and closes with a cross. */
+    task?: true;
+  };
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

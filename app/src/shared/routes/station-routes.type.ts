@@ -1,0 +1,3 @@
+export type StationRoutes = {
+  Timetable: { stationId: string };
+};

@@ -1,0 +1,17 @@
+export const fields = {
+  invalid: 'Check this field',
+  required: 'Fill in this field',
+  tooLong: 'This is too long',
+  emailInvalid: 'Enter an email address, like name@example.com',
+  codeLength: 'Enter all 6 characters',
+  codeInvalid: 'That code is wrong or has expired',
+  inviteInvalid: 'That invite code is wrong, used or expired',
+  nameInvalid: 'This has characters that a name cannot have',
+  kanaOnly: 'Enter the reading in hiragana or katakana',
+  dateInvalid: 'Enter a real date, year first, like 19900401',
+  dateInFuture: 'This date is in the future',
+  cardNumberInvalid: 'Check the card number',
+  expiryInvalid: 'Enter month and year, like 04/30',
+  cardExpired: 'This card has expired',
+  cvcInvalid: 'Enter 3 or 4 digits',
+};

@@ -1,0 +1,20 @@
+import type { fields as english } from '../en/fields.text';
+import type { Translation } from '../translation.type';
+
+export const fields: Translation<typeof english> = {
+  invalid: '入力内容をご確認ください',
+  required: '入力してください',
+  tooLong: '文字数が多すぎます',
+  emailInvalid: 'メールアドレスを入力してください（例：name@example.com）',
+  codeLength: '6桁すべてを入力してください',
+  codeInvalid: 'コードが違うか、有効期限が切れています',
+  inviteInvalid: '招待コードが違うか、使用済みまたは期限切れです',
+  nameInvalid: '氏名に使えない文字が含まれています',
+  kanaOnly: 'ひらがなかカタカナで入力してください',
+  dateInvalid: '正しい日付を入力してください（例：19900401）',
+  dateInFuture: '未来の日付は入力できません',
+  cardNumberInvalid: 'カード番号をご確認ください',
+  expiryInvalid: '月と年を入力してください（例：04/30）',
+  cardExpired: '有効期限が切れています',
+  cvcInvalid: '3桁か4桁で入力してください',
+};

@@ -1,0 +1,4 @@
+import type { settings as english } from '../en/settings.text';
+import type { Translation } from '../translation.type';
+
+export const settings: Translation<typeof english> = {};
