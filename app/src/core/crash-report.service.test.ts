@@ -18,7 +18,9 @@ beforeEach(async () => {
   received = [];
   behaviour = 'answer';
   receiver = createServer(async (request, reply) => {
-    received.push(`${request.url} ${request.rawHeaders}\n${await text(request)}`);
+    received.push(
+      `${request.url} ${request.rawHeaders}\n${await text(request)}`,
+    );
     if (behaviour === 'answer') {
       reply.end('{}');
     } else if (behaviour === 'dropConnection') {
@@ -37,7 +39,9 @@ afterEach(() => {
 /** The service as a newly started app has it. */
 async function start({ withDsn = true } = {}) {
   const { port } = receiver.address() as AddressInfo;
-  process.env.RAILTICKET_SENTRY_DSN = withDsn ? `http://key@127.0.0.1:${port}/1` : '';
+  process.env.RAILTICKET_SENTRY_DSN = withDsn
+    ? `http://key@127.0.0.1:${port}/1`
+    : '';
   jest.resetModules();
   const service = await import('./crash-report.service');
   service.startCrashReports();
@@ -52,15 +56,21 @@ it('sends the error type, its place in the code and the user id, and nothing per
   const url = `https://tickets.example:8443/tickets/${TICKET_NUMBER}?email=${EMAIL}`;
   setCrashReportUser(USER_ID);
   await sleep(0);
-  sentry.addBreadcrumb({ message: `Opened the pass of ${NAME}`, data: { url } });
+  sentry.addBreadcrumb({
+    message: `Opened the pass of ${NAME}`,
+    data: { url },
+  });
   sentry.setTag('holder', LATIN_NAME);
   sentry.setExtra('ticket', TICKET_NUMBER);
   sentry.setContext('request', { url });
 
   function drawTicket() {
-    return new TypeError(`No face for ${NAME}\n${LATIN_NAME}@${url}\n  at ${url}`, {
-      cause: new Error(`${EMAIL} holds ${TICKET_NUMBER}`),
-    });
+    return new TypeError(
+      `No face for ${NAME}\n${LATIN_NAME}@${url}\n  at ${url}`,
+      {
+        cause: new Error(`${EMAIL} holds ${TICKET_NUMBER}`),
+      },
+    );
   }
   reportCrash(drawTicket());
   await once(receiver, 'received');
@@ -72,8 +82,16 @@ it('sends the error type, its place in the code and the user id, and nothing per
   const event = eventIn(received[0]);
   expect(event.user).toEqual({ id: USER_ID });
   expect(event.exception.values[0].type).toBe('TypeError');
-  expect(event.exception.values[0].stacktrace.frames.at(-1).function).toBe('drawTicket');
-  for (const secret of [NAME, LATIN_NAME, 'hanako', TICKET_NUMBER, 'tickets.example']) {
+  expect(event.exception.values[0].stacktrace.frames.at(-1).function).toBe(
+    'drawTicket',
+  );
+  for (const secret of [
+    NAME,
+    LATIN_NAME,
+    'hanako',
+    TICKET_NUMBER,
+    'tickets.example',
+  ]) {
     expect(received.join('\n')).not.toContain(secret);
   }
 });
@@ -87,18 +105,23 @@ it('forgets the user id on sign-out', async () => {
   expect(received[0]).not.toContain(USER_ID);
 });
 
-it.each(['dropConnection', 'hang'] as const)('drops an event, and goes on, when Sentry fails by %s', async fault => {
-  const { reportCrash } = await start();
-  behaviour = fault;
-  expect(reportCrash(new RangeError())).toBeUndefined();
-  await once(receiver, 'received');
+it.each(['dropConnection', 'hang'] as const)(
+  'drops an event, and goes on, when Sentry fails by %s',
+  async fault => {
+    const { reportCrash } = await start();
+    behaviour = fault;
+    expect(reportCrash(new RangeError())).toBeUndefined();
+    await once(receiver, 'received');
 
-  behaviour = 'answer';
-  reportCrash(new SyntaxError());
-  await once(receiver, 'received');
-  await sleep(300);
-  expect(received.map(envelope => eventIn(envelope).exception.values[0].type)).toEqual(['RangeError', 'SyntaxError']);
-});
+    behaviour = 'answer';
+    reportCrash(new SyntaxError());
+    await once(receiver, 'received');
+    await sleep(300);
+    expect(
+      received.map(envelope => eventIn(envelope).exception.values[0].type),
+    ).toEqual(['RangeError', 'SyntaxError']);
+  },
+);
 
 it('never loads Sentry without a DSN', async () => {
   const load = jest.fn();

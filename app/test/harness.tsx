@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure, render, screen } from '@testing-library/react-native';
+import {
+  spawnServer,
+  type SpawnedServer,
+} from '../../server/test/support/process';
+import { App } from '../src/app.component';
+import { API_URL } from '../src/config/environment';
+import { queryClient } from '../src/config/query-client';
+import { endSession } from '../src/core/session.service';
+import { entries } from './native/keychain';
+
+// A first run compiles each screen as it opens.
+configure({ asyncUtilTimeout: 30_000 });
+
+/** Gives each test of the file a stand-in server and a phone with a new install. */
+export function withStandIn() {
+  const standIn = {} as SpawnedServer;
+  beforeEach(async () => {
+    Object.assign(
+      standIn,
+      await spawnServer(['--test-controls', '--port', new URL(API_URL).port]),
+    );
+  });
+  afterEach(async () => {
+    screen.unmount();
+    await endSession();
+    await standIn.kill('SIGKILL');
+    await AsyncStorage.clear();
+    entries.clear();
+  });
+  return standIn;
+}
+
+export const launchApp = () => render(<App />);
+
+/** Keeps only what is in the phone's storage and keychain. */
+export function relaunchApp() {
+  screen.unmount();
+  queryClient.clear();
+  launchApp();
+}

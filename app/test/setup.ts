@@ -1,0 +1,44 @@
+// Stand-ins for native code: each library's own where it publishes one.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@notifee/react-native', () =>
+  jest.requireActual('@notifee/react-native/jest-mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual(
+    '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  ),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-localize', () =>
+  jest.requireActual('react-native-localize/mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('react-native-keychain', () =>
+  jest.requireActual('./native/keychain'),
+);
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  useKeepAwake: jest.fn(),
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+jest.mock('react-native-capture-protection', () =>
+  jest.requireActual(
+    'react-native-capture-protection/jest/capture-protection-mock',
+  ),
+);
+jest.mock('react-native-blob-util', () =>
+  jest.requireActual('./native/blob-util'),
+);
+jest.mock('react-native-share', () => ({
+  __esModule: true,
+  default: { open: jest.fn(async () => ({ success: true, message: '' })) },
+}));

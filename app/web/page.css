@@ -1,0 +1,26 @@
+@font-face {
+  font-family: Ionicons;
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+  font-display: block;
+}
+
+html {
+  height: 100%;
+  background: color-mix(in srgb, CanvasText 10%, Canvas);
+  overscroll-behavior: none;
+}
+
+/* A phone-width column. Layout containment keeps fixed overlays inside it. */
+body {
+  max-width: 480px;
+  height: 100%;
+  margin: 0 auto;
+  overflow: hidden;
+  contain: layout;
+  background: Canvas;
+}
+
+#root {
+  display: flex;
+  height: 100%;
+}

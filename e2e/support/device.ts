@@ -1,0 +1,50 @@
+import type { BrowserContext, Page } from '@playwright/test';
+import type { User } from '@railticket/contract';
+
+export interface Account {
+  token: string;
+  user: User;
+}
+
+/** Collects uncaught errors and content security policy violations from every page. */
+export async function watchForFaults(
+  context: BrowserContext,
+  faults: string[],
+) {
+  context.on('weberror', fault =>
+    faults.push(fault.error().stack ?? String(fault.error())),
+  );
+  await context.addInitScript(() =>
+    addEventListener('securitypolicyviolation', violation =>
+      reportError(
+        new Error(
+          `CSP ${violation.effectiveDirective} blocked ${violation.blockedURI} in ${violation.sourceFile}`,
+        ),
+      ),
+    ),
+  );
+}
+
+/** Leaves in the browser's storage what a sign-in would have left. */
+export async function storeSession(page: Page, { token, user }: Account) {
+  const session = {
+    user: JSON.stringify(user),
+    _persist: JSON.stringify({ version: 1, rehydrated: true }),
+  };
+  await page.goto('/health');
+  await page.evaluate(
+    entries => {
+      localStorage.clear();
+      Object.assign(localStorage, entries);
+    },
+    { 'keychain:session': token, 'persist:session': JSON.stringify(session) },
+  );
+}
+
+/** Airplane mode, once the service worker has cached the app. */
+export async function goOffline(page: Page) {
+  await page.waitForFunction(
+    () => navigator.serviceWorker.controller?.state === 'activated',
+  );
+  await page.context().setOffline(true);
+}

@@ -1,0 +1,72 @@
+import { join } from 'node:path';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type Page,
+} from '@playwright/test';
+import { language, type Language } from '@railticket/contract';
+import {
+  spawnServer,
+  type SpawnedServer,
+} from '../../server/test/support/process';
+import { BUILD_DIR } from './build.setup';
+import { storeSession, watchForFaults, type Account } from './device';
+import { textsIn, type Translate } from './texts';
+
+/** `serve` with the browser build; `args` come last, so they can override. */
+export const serveApp = (args: string[] = []) =>
+  spawnServer(['--test-controls', '--web', join(BUILD_DIR, 'web'), ...args]);
+
+interface Fixtures {
+  /** A stand-in server for this test alone, so its clock and faults reach no other. */
+  server: SpawnedServer;
+  language: Language;
+  t: Translate;
+  /** Uncaught page errors and CSP violations so far. Any left at the end fail the test. */
+  pageFaults: string[];
+  /** Opens the app, signed in if given an account. A new device has storage of its own. */
+  openApp: (
+    account?: Account,
+    options?: { newDevice?: boolean },
+  ) => Promise<Page>;
+}
+
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from this pattern. */
+export const test = base.extend<Fixtures>({
+  server: async ({}, use) => {
+    const server = await serveApp();
+    await use(server);
+    await server.kill('SIGKILL');
+  },
+  baseURL: ({ server }, use) => use(server.url),
+  language: ({}, use, { project }) => use(language.parse(project.name)),
+  t: ({ language: chosen }, use) => use(textsIn(chosen)),
+  pageFaults: [
+    async ({ context }, use) => {
+      const faults: string[] = [];
+      await watchForFaults(context, faults);
+      await use(faults);
+      expect(faults, 'uncaught errors and CSP violations').toEqual([]);
+    },
+    { auto: true },
+  ],
+  openApp: async ({ browser, page, pageFaults }, use) => {
+    const devices: BrowserContext[] = [];
+    async function addDevice() {
+      const device = await browser.newContext();
+      devices.push(device);
+      await watchForFaults(device, pageFaults);
+      return device.newPage();
+    }
+    await use(async (account, { newDevice } = {}) => {
+      const target = newDevice ? await addDevice() : page;
+      if (account) {
+        await storeSession(target, account);
+      }
+      await target.goto('/');
+      return target;
+    });
+    await Promise.all(devices.map(device => device.close()));
+  },
+});

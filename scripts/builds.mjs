@@ -1,0 +1,95 @@
+import {
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { join } from 'node:path';
+import { ROOT, whenChanged } from './sources.mjs';
+
+export const DIST = join(ROOT, 'dist');
+export const CLI_FILE = join(DIST, 'railticket.js');
+const CLI_STAMP = join(DIST, '.cli-stamp');
+
+const SHARED_SOURCES = [
+  'packages/contract/src',
+  'packages/rules/src',
+  'package-lock.json',
+  'scripts/builds.mjs',
+];
+
+/** Bundles the server with the workspaces; each command stays a chunk that loads on demand. */
+export const buildCli = () =>
+  whenChanged(
+    {
+      sources: ['server/src', ...SHARED_SOURCES],
+      stampFile: CLI_STAMP,
+    },
+    async () => {
+      const { build } = await import('esbuild');
+      const { dependencies } = JSON.parse(
+        readFileSync(join(ROOT, 'package.json'), 'utf8'),
+      );
+      const { outputFiles } = await build({
+        entryPoints: { railticket: join(ROOT, 'server/src/cli/main.ts') },
+        absWorkingDir: ROOT,
+        outdir: DIST,
+        bundle: true,
+        splitting: true,
+        format: 'esm',
+        platform: 'node',
+        target: 'node20',
+        external: Object.keys(dependencies),
+        write: false,
+      });
+      // Another process may be starting from dist: files appear whole, and the entry last.
+      mkdirSync(DIST, { recursive: true });
+      const isEntry = file => Number(file.path === CLI_FILE);
+      for (const file of outputFiles.toSorted(
+        (a, b) => isEntry(a) - isEntry(b),
+      )) {
+        const draft = `${file.path}.${process.pid}`;
+        writeFileSync(draft, file.contents, {
+          mode: isEntry(file) ? 0o755 : 0o644,
+        });
+        renameSync(draft, file.path);
+      }
+    },
+  );
+
+/** A rebuild leaves old chunks for processes that still run; a package must not carry them. */
+export function removeCli() {
+  mkdirSync(DIST, { recursive: true });
+  rmSync(CLI_STAMP, { force: true });
+  for (const file of readdirSync(DIST).filter(name => name.endsWith('.js'))) {
+    rmSync(join(DIST, file));
+  }
+}
+
+export const VITE_CONFIG = join(ROOT, 'app/web/vite.config.mts');
+
+/** Builds the app for the browser into `dir`/web. */
+export const buildWeb = (dir = DIST) =>
+  whenChanged(
+    {
+      sources: [
+        'app/src',
+        'app/web',
+        'app/assets',
+        'app/app.json',
+        ...SHARED_SOURCES,
+      ],
+      settings: process.env.RAILTICKET_SENTRY_DSN,
+      stampFile: join(dir, 'web/.stamp'),
+    },
+    async () => {
+      const { build } = await import('vite');
+      await build({
+        configFile: VITE_CONFIG,
+        logLevel: 'warn',
+        build: { outDir: join(dir, 'web') },
+      });
+    },
+  );

@@ -1,0 +1,71 @@
+const tsc = project => ({
+  name: `types: ${project}`,
+  command: `tsc -p ${project}`,
+  quick: true,
+});
+const bundle = platform => ({
+  name: `${platform} bundle`,
+  command: `node scripts/bundle-phone.mjs ${platform}`,
+});
+
+/** Each passes or fails as a whole. They run side by side, the slowest first. */
+export const CHECKS = [
+  bundle('android'),
+  bundle('ios'),
+  { name: 'lint', command: 'eslint . --max-warnings 0', quick: true },
+  ...[
+    'app/tsconfig.test.json',
+    'app/tsconfig.web.json',
+    'app',
+    'server',
+    'packages',
+    '.',
+  ].map(tsc),
+  {
+    name: 'format',
+    command: 'prettier --check . --log-level warn',
+    quick: true,
+  },
+  {
+    name: 'import direction',
+    command: 'depcruise app/src app/web server/src packages',
+    quick: true,
+  },
+];
+
+const jestCounts = report => ({
+  passed: report.numPassedTests,
+  failed: report.numFailedTests,
+  skipped: report.numPendingTests + report.numTodoTests,
+});
+
+/** Test runners, one after another. Each writes its counts as JSON to the file in $REPORT. */
+export const SUITES = [
+  {
+    name: 'rules and server',
+    command: 'vitest run --reporter dot --reporter json --outputFile "$REPORT"',
+    // Leaves out server/test, whose tests crash, restart and pair real processes.
+    quickCommand:
+      'vitest run packages server/src --reporter dot --reporter json --outputFile "$REPORT"',
+    counts: jestCounts,
+  },
+  {
+    name: 'app',
+    command:
+      'jest --config app/jest.config.js --maxWorkers 100% --json --outputFile "$REPORT"',
+    quickCommand:
+      'jest --config app/jest.config.js app/src --json --outputFile "$REPORT"',
+    counts: jestCounts,
+  },
+  {
+    name: 'browser',
+    needs: 'chromium',
+    command:
+      'PLAYWRIGHT_JSON_OUTPUT_FILE="$REPORT" playwright test --reporter dot,json',
+    counts: ({ stats }) => ({
+      passed: stats.expected,
+      failed: stats.unexpected + stats.flaky,
+      skipped: stats.skipped,
+    }),
+  },
+];

@@ -1,0 +1,20 @@
+import { findChromium } from './chromium.mjs';
+import { installDebianPackages } from './install.mjs';
+import { findProgram } from './programs.mjs';
+
+/** Installs the programs that tests and benchmarks drive, and names those still missing. */
+export async function provideTools() {
+  const { tsImport } = await import('tsx/esm/api');
+  const { findPostgres } = await tsImport(
+    '../server/test/support/postgres.ts',
+    import.meta.url,
+  );
+  const finders = {
+    chromium: findChromium,
+    postgresql: findPostgres,
+    'poppler-utils': () => findProgram('pdftotext'),
+  };
+  const missing = () => Object.keys(finders).filter(name => !finders[name]());
+  installDebianPackages(missing());
+  return missing();
+}

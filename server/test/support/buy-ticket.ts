@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { TZDate } from '@date-fns/tz';
+import {
+  SERVER_TIME_HEADER,
+  createQuote,
+  createTicket,
+  getNetwork,
+  getTicket,
+  listRoutes,
+  networkInfo,
+  payTicket,
+  searchStations,
+  selection,
+  type PassSelection,
+  type ProductKind,
+} from '@railticket/contract';
+import { format } from 'date-fns';
+import type { Rider } from './client';
+
+export interface Order extends Partial<Omit<PassSelection, 'kind'>> {
+  kind?: ProductKind;
+  /** Station names; the section's first route is taken. */
+  from?: string;
+  to?: string;
+  productId?: string;
+  ownerUserId?: string;
+}
+
+/** The railway's date on the server's clock. */
+export async function serverToday(rider: Rider) {
+  const { headers, body } = await rider.attempt(getNetwork);
+  const now = new TZDate(
+    Number(headers.get(SERVER_TIME_HEADER)),
+    networkInfo.parse(body).timeZone,
+  );
+  return format(now, 'yyyy-MM-dd');
+}
+
+async function firstRouteId(rider: Rider, from: string, to: string) {
+  const idOf = async (q: string) =>
+    (await rider.call(searchStations, { query: { q } })).stations[0]!.id;
+  const query = { originId: await idOf(from), destId: await idOf(to) };
+  return (await rider.call(listRoutes, { query })).routes[0]!.id;
+}
+
+/** Buys and pays by card. Unless ordered otherwise: one way, one adult, today. */
+export async function buyTicket(
+  rider: Rider,
+  { from = '高知', to = '奈半利', ownerUserId, ...choices }: Order = {},
+) {
+  const chosen = selection.parse({
+    kind: 'oneway',
+    travellers: 1,
+    childCount: 0,
+    validFrom: await serverToday(rider),
+    routeId: await firstRouteId(rider, from, to),
+    ...choices,
+  });
+  const { priceYen } = await rider.call(createQuote, { body: chosen });
+  const params = { id: randomUUID() };
+  await rider.call(createTicket, {
+    body: { ...chosen, ...params, ownerUserId, expectedPriceYen: priceYen },
+  });
+  await rider.call(payTicket, {
+    params,
+    body: { method: 'card', cardToken: 'tok_ok' },
+  });
+  return rider.call(getTicket, { params });
+}
