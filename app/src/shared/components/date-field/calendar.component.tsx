@@ -1,0 +1,114 @@
+import { View } from 'react-native';
+import { useWording } from '../../hooks/wording.hook';
+import { radius, space } from '../../theme/theme';
+import { themedStyles } from '../../theme/theme.hook';
+import { Column, Row } from '../stack.component';
+import { Tappable } from '../tappable.component';
+import { Text, type Ink } from '../text.component';
+import { calendarMonths, weekOf } from './calendar.util';
+
+// Sunday red and Saturday blue, as on Japanese calendars.
+const WEEKEND_INKS: Record<number, Ink> = { 0: 'danger', 6: 'accent' };
+
+interface Props {
+  firstDate: string;
+  lastDate: string;
+  value: string;
+  onChange: (date: string) => void;
+}
+
+export function Calendar({ firstDate, lastDate, value, onChange }: Props) {
+  const { t, date } = useWording();
+  const styles = useStyles();
+
+  function drawDay(day: string | null, weekday: number) {
+    if (!day) {
+      return <View key={weekday} style={styles.cell} />;
+    }
+    const onSale = day >= firstDate && day <= lastDate;
+    const chosen = day === value;
+    const ink = onSale ? WEEKEND_INKS[weekday] : 'muted';
+    return (
+      <Tappable
+        key={weekday}
+        role="radio"
+        aria-label={date(day)}
+        aria-checked={chosen}
+        testID={`day-${day}`}
+        disabled={!onSale}
+        style={[
+          styles.cell,
+          styles.day,
+          onSale && styles.onSale,
+          day === firstDate && styles.today,
+          chosen && styles.chosen,
+        ]}
+        onPress={() => onChange(day)}
+      >
+        <Text
+          centred
+          bold={onSale}
+          maxScale={1.5}
+          ink={chosen ? 'onAccent' : ink}
+        >
+          {Number(day.slice(-2))}
+        </Text>
+      </Tappable>
+    );
+  }
+
+  return (
+    <Column gap="lg">
+      <Text size="label" ink="muted">
+        {t('purchase.date.onSale', { last: date(lastDate) })}
+      </Text>
+      {calendarMonths(firstDate, lastDate).map(({ start, weeks }) => (
+        <Column key={start} gap="xs">
+          <Text bold role="heading" aria-level={2}>
+            {date(start, 'month')}
+          </Text>
+          <View
+            role="radiogroup"
+            aria-label={date(start, 'month')}
+            style={styles.grid}
+          >
+            <Row gap="none" aria-hidden>
+              {weekOf(start).map((day, weekday) => (
+                <Text
+                  key={day}
+                  size="caption"
+                  centred
+                  maxScale={1.3}
+                  ink={WEEKEND_INKS[weekday] ?? 'muted'}
+                  style={styles.cell}
+                >
+                  {date(day, 'weekday')}
+                </Text>
+              ))}
+            </Row>
+            {weeks.map((week, index) => (
+              <Row key={index} gap="none">
+                {week.map(drawDay)}
+              </Row>
+            ))}
+          </View>
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  // Reaches into the gutters, so that seven targets of 44 pt fit a 320 pt phone.
+  grid: { marginHorizontal: -(space.md + 2) },
+  cell: { width: `${100 / 7}%`, minWidth: 0 },
+  day: {
+    minHeight: 48,
+    borderRadius: radius.inner,
+    borderWidth: 2,
+    borderColor: colours.ground,
+  },
+  onSale: { backgroundColor: colours.card },
+  today: { borderColor: colours.accent },
+  chosen: { backgroundColor: colours.accent },
+}));
