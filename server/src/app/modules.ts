@@ -1,17 +1,39 @@
-import { readFileSync } from 'node:fs';
+import { localDate } from '@railticket/rules';
 import type { Context } from '../core/context';
 import { createAuthModule } from '../modules/auth/auth.module';
 import type { Sessions } from '../modules/auth/session.service';
 import { createLinkModule } from '../modules/link/link.module';
+import { createNetworkModule } from '../modules/network/network.module';
+import { createPaymentModule } from '../modules/payment/payment.module';
+import { createSalesModule } from '../modules/sales/sales.module';
+import { activePassesOf } from '../modules/ticket/active-pass.service';
+import { createTicketModule } from '../modules/ticket/ticket.module';
+import { createTimetableModule } from '../modules/timetable/timetable.module';
+import { connectProvider } from './provider';
 
 /** Puts the modules together. Each is given the earlier ones that it needs. */
 export async function createModules(context: Context, sessions: Sessions) {
-  const pack = readFileSync(`${context.settings.network}/network.json`, 'utf8');
+  const network = createNetworkModule(context);
   const accounts = await createAuthModule(context, {
     sessions,
-    railway: JSON.parse(pack).operators.main,
-    today: () => new Date(context.clock.now()).toISOString().slice(0, 10),
+    railway: network.settings.operators.main,
+    today: () => localDate(context.clock.now(), network.zone),
   });
   const links = createLinkModule(context, accounts);
-  return { accounts, links };
+  const sales = createSalesModule(context, {
+    network,
+    accounts,
+    links,
+    activePassesOf,
+  });
+  const tickets = await createTicketModule(context, {
+    network,
+    sales,
+    accounts,
+    links,
+  });
+  const provider = await connectProvider(context);
+  createPaymentModule(context, { network, tickets, provider });
+  createTimetableModule(context, { network, accounts });
+  return { network, accounts, links, sales };
 }

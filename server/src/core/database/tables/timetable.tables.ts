@@ -1,0 +1,3 @@
+export interface TimetableTables {
+  myStations: { userId: string; stationId: string; position: number };
+}

@@ -1,0 +1,67 @@
+import { createReadStream } from 'node:fs';
+import { readdir, stat } from 'node:fs/promises';
+import { join, posix } from 'node:path';
+import yauzl from 'yauzl';
+import { isUrl, MEGABYTE, readLocation } from '../feed-location.util';
+
+const MAX_ZIP_BYTES = 100 * MEGABYTE;
+
+export interface FeedFile {
+  size: number;
+  open(): Promise<AsyncIterable<Uint8Array>>;
+}
+
+/** A GTFS feed's tables by file name. Only those that are opened are unpacked. */
+export type FeedFiles = Map<string, FeedFile>;
+
+async function folderFiles(folder: string): Promise<FeedFiles> {
+  const files: FeedFiles = new Map();
+  for (const name of await readdir(folder)) {
+    const path = join(folder, name);
+    files.set(name, {
+      size: (await stat(path)).size,
+      open: async () => createReadStream(path),
+    });
+  }
+  return files;
+}
+
+async function zipFiles(bytes: Buffer): Promise<FeedFiles> {
+  const zip = await yauzl.fromBufferPromise(bytes);
+  const files: FeedFiles = new Map();
+  for await (const entry of zip.eachEntry()) {
+    // By base name: zipping a folder puts the tables one level down.
+    files.set(posix.basename(entry.fileName), {
+      size: entry.uncompressedSize,
+      open: () => zip.openReadStreamPromise(entry),
+    });
+  }
+  return files;
+}
+
+/** Opens a folder, a zip file or the URL of one. */
+export async function openFeed(
+  location: string,
+  signal: AbortSignal,
+): Promise<FeedFiles> {
+  if (!isUrl(location) && (await stat(location)).isDirectory()) {
+    return folderFiles(location);
+  }
+  return zipFiles(
+    await readLocation(location, { maxBytes: MAX_ZIP_BYTES, signal }),
+  );
+}
+
+/** A feed whose tables are already in memory. */
+export function feedOfTexts(tables: Record<string, string>): FeedFiles {
+  return new Map(
+    Object.entries(tables).map(([name, text]) => {
+      const bytes = Buffer.from(text);
+      const open = async () =>
+        (async function* () {
+          yield bytes;
+        })();
+      return [name, { size: bytes.length, open }];
+    }),
+  );
+}

@@ -1,0 +1,37 @@
+import { TZDate } from '@date-fns/tz';
+
+const HALF_DAY_MS = 12 * 3_600_000;
+
+/** Where a service day's times count from: noon minus 12 hours, which holds when clocks change. */
+export function serviceDayStart(date: string, timeZone: string): number {
+  const day = new Date(date);
+  const noon = new TZDate(
+    day.getUTCFullYear(),
+    day.getUTCMonth(),
+    day.getUTCDate(),
+    12,
+    timeZone,
+  );
+  return noon.getTime() - HALF_DAY_MS;
+}
+
+export interface ServiceDay {
+  date: string;
+  start: number;
+}
+
+/** A feed's hours stop at 99, so a trip reaches at most this many days past its own. */
+const DAYS_BACK = 4;
+const DAY_MS = 2 * HALF_DAY_MS;
+
+/** Every service day whose trips may run within a day of `instant`, in any time zone. */
+export function serviceDaysAround(
+  instant: number,
+  timeZone: string,
+): ServiceDay[] {
+  return Array.from({ length: DAYS_BACK + 4 }, (_, index) => {
+    const day = new Date(instant + (index - DAYS_BACK - 1) * DAY_MS);
+    const date = day.toISOString().slice(0, -'T00:00:00.000Z'.length);
+    return { date, start: serviceDayStart(date, timeZone) };
+  });
+}
