@@ -37,6 +37,7 @@ export type Routes = PurchaseRoutes &
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
     Recipient: Checkout;
     Payment: Checkout;
+    Sent: { ticketId: string; riderName: string };
     Cards: undefined;
   };
 

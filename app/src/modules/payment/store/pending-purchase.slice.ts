@@ -1,4 +1,4 @@
-import type { PaymentRequest } from '@railticket/contract';
+import type { PaymentRequest, Quote } from '@railticket/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Checkout } from '../../../shared/routes/routes.type';
 
@@ -6,7 +6,8 @@ import type { Checkout } from '../../../shared/routes/routes.type';
 export interface PendingPurchase {
   ticketId: string;
   checkout: Checkout;
-  priceYen: number;
+  /** What the rider agreed to. */
+  quote: Quote;
   payment: PaymentRequest;
 }
 

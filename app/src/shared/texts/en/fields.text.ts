@@ -13,5 +13,6 @@ export const fields = {
   cardNumberInvalid: 'Check the card number',
   expiryInvalid: 'Enter month and year, like 04/30',
   cardExpired: 'This card has expired',
+  cardRefused: 'This card is not accepted',
   cvcInvalid: 'Enter 3 or 4 digits',
 };

@@ -1,1 +1,55 @@
-export const payment = {};
+export const payment = {
+  title: 'Payment',
+  rider: 'For',
+  method: 'Pay with',
+  card: 'Credit card',
+  anotherCard: 'Another card',
+  wallet: 'QR wallet',
+  cardNumber: 'Card number',
+  testCard: 'Demo: use 4242 4242 4242 4242, any future date and any code',
+  expiry: 'Expiry',
+  expiryPlaceholder: 'MM/YY',
+  cvc: 'Security code',
+  saveCard: 'Save this card for next time',
+  taxIncluded: 'Tax included',
+  pay: 'Pay',
+  overlapTitle: 'There is already a pass for this section',
+  overlap:
+    'It is valid {{period}}. On the days that overlap, you would pay for two.',
+  processing: 'Processing your payment…',
+  checking: 'Checking the result of your payment…',
+  checkingSlow:
+    'No answer yet. We keep checking, even after you close the app, and you will not be charged twice.',
+  checkingOffline:
+    'You are offline. We will check as soon as you are back, and you will not be charged twice.',
+  approveTitle: 'Waiting for your approval',
+  approve:
+    'Approve the payment on the provider’s page within 15 minutes, then come back here.',
+  openApproval: 'Open the approval page',
+  cancel: 'Cancel this purchase',
+  unsentTitle: 'The payment did not get through',
+  unsent: 'You have not been charged. It is safe to try again.',
+  declinedTitle: 'The payment was declined',
+  declined:
+    'You have not been charged. Check the details or choose another way to pay.',
+  cancelledTitle: 'The purchase was cancelled',
+  cancelled:
+    'No ticket was issued. If a charge still arrives, it is returned in full.',
+  confirmAgain:
+    'You have not been charged. Check the new total, and pay if you agree.',
+  notBought: 'This was not bought',
+  unfinished: 'A purchase is not finished',
+  resume: 'See the payment',
+  done: 'Your purchase is complete',
+  sentTitle: 'Purchase complete',
+  sentTo: 'Sent to {{name}}',
+  sent: 'It is now in My tickets on {{name}}’s phone. Only they can show it; you keep the receipt.',
+  finish: 'Done',
+  receipt: 'View receipt',
+  cardsTitle: 'Payment methods',
+  noCards: 'No saved cards',
+  addCardHint: 'To add a card, choose to save it when you pay.',
+  remove: 'Remove',
+  removeNamed: 'Remove {{card}}',
+  removeText: 'Refunds of earlier purchases still go back to this card.',
+};

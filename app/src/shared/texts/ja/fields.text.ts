@@ -16,5 +16,6 @@ export const fields: Translation<typeof english> = {
   cardNumberInvalid: 'カード番号をご確認ください',
   expiryInvalid: '月と年を入力してください（例：04/30）',
   cardExpired: '有効期限が切れています',
+  cardRefused: 'このカードはご利用いただけません',
   cvcInvalid: '3桁か4桁で入力してください',
 };

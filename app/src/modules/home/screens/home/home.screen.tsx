@@ -6,6 +6,7 @@ import { Column } from '../../../../shared/components/stack.component';
 import { Text } from '../../../../shared/components/text.component';
 import { SessionNotice } from '../../../auth/components/session-notice.component';
 import { RenewalCards } from '../../../pass/components/renewal-cards.component';
+import { PendingPurchaseNotice } from '../../../payment/components/pending-purchase-notice.component';
 import { BuyAgain } from '../../../purchase/components/buy-again.component';
 import { MyStationCard } from '../../../station/components/my-station-card.component';
 import { HomeTickets } from '../../../ticket/components/home-tickets.component';
@@ -30,6 +31,7 @@ export default function HomeScreen() {
       onRefresh={refresh}
     >
       <SessionNotice />
+      <PendingPurchaseNotice />
       <HomeTickets />
       <RenewalCards />
       {!online && (
