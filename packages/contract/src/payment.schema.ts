@@ -9,6 +9,7 @@ import {
   uuid,
   yen,
 } from './common.schema';
+import { ticketStatus } from './ticket.schema';
 
 export const paymentMethod = z.enum(['card', 'qr']);
 export type PaymentMethod = z.infer<typeof paymentMethod>;
@@ -23,6 +24,8 @@ export const payment = z.object({
   providerRef: z.string(),
   amountYen: yen,
   state: z.enum(['pending', 'succeeded', 'failed', 'refunded']),
+  /** A cancelled ticket's payment stays pending for as long as its charge is watched. */
+  ticketStatus,
   updatedAt: instant,
   /** Set while the rider must approve on the provider's page. */
   approvalUrl: z.string().optional(),

@@ -112,6 +112,15 @@ export const getTicket = {
   reply: ticket,
 } as const satisfies Call;
 
+export const cancelTicket = {
+  method: 'POST',
+  path: '/tickets/:id/cancel',
+  summary:
+    'Give up an unpaid ticket, after a last look at the provider; a paid one is left as it is',
+  params: byUuid,
+  reply: ticket,
+} as const satisfies Call;
+
 export const stampTicket = {
   method: 'POST',
   path: '/tickets/:id/use',

@@ -1,5 +1,7 @@
 import { Command } from 'commander';
 import { version } from '../../../package.json';
+import { addMoneyCommands } from './money.commands';
+import { addNetworkCommands } from './network.commands';
 import { serveOptions } from './serve.options';
 
 // Each action imports its command, so that no command waits for another's libraries.
@@ -12,6 +14,9 @@ const serve = program
   .description('Serve the API; migrates the database on start')
   .action(async settings => (await import('./serve.command')).serve(settings));
 serveOptions().forEach(option => serve.addOption(option));
+
+addNetworkCommands(program);
+addMoneyCommands(program);
 
 program.parseAsync().catch((error: Error) => {
   process.stderr.write(`${error.message}\n`);

@@ -8,14 +8,12 @@ export function setting(flags: string, description: string) {
   return option.env(`RAILTICKET_${name}`);
 }
 
-export const wholeNumber = (max: number) => (text: string) => {
-  if (!/^\d+$/.test(text) || Number(text) > max) {
-    throw new InvalidArgumentError(`Give a whole number from 0 to ${max}.`);
+export function parsePort(text: string) {
+  if (!/^\d+$/.test(text) || Number(text) > 65_535) {
+    throw new InvalidArgumentError('Give a whole number from 0 to 65535.');
   }
   return Number(text);
-};
-
-export const parsePort = wholeNumber(65_535);
+}
 
 export function parseHttpUrl(text: string) {
   if (!URL.canParse(text) || !/^https?:$/.test(new URL(text).protocol)) {
@@ -51,3 +49,23 @@ export const providerUrlOption = () =>
     '--provider-url <url>',
     'the payment provider (default: the test provider, at /test-provider)',
   ).argParser(parseHttpUrl);
+
+export const providerSecretOption = () =>
+  setting('--provider-secret <secret>', 'bearer token for the provider');
+
+const MIN_SECRET_LENGTH = 32;
+
+export function parseSecret(text: string) {
+  if (text.length < MIN_SECRET_LENGTH) {
+    throw new InvalidArgumentError(
+      `Give ${MIN_SECRET_LENGTH} random characters or more, as from \`openssl rand -hex 32\`.`,
+    );
+  }
+  return text;
+}
+
+export const keySecretOption = () =>
+  setting(
+    '--key-secret <secret>',
+    'encrypts the signing keys in the database; a real provider needs it',
+  ).argParser(parseSecret);

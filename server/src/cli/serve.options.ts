@@ -2,17 +2,17 @@ import { InvalidArgumentError } from 'commander';
 import { WEB_BUILD_DIR } from '../core/paths';
 import {
   databaseOption,
+  keySecretOption,
   networkOption,
   parseHttpUrl,
   parseNonEmpty,
   parsePort,
   portOption,
+  providerSecretOption,
   providerUrlOption,
   setting,
-  wholeNumber,
 } from './options';
 
-const MAX_PROXIES = 10;
 const LOOPBACK = '127.0.0.1';
 
 // A plain flag would take any value of its variable as "on", even `false`.
@@ -23,10 +23,8 @@ function parseSwitch(text: string) {
   return /^(true|1)$/i.test(text);
 }
 
-const parseProxyCount = (text: string) =>
-  /^\d+$/.test(text)
-    ? wholeNumber(MAX_PROXIES)(text)
-    : Number(parseSwitch(text));
+const parseProxies = (text: string) =>
+  /[.:]/.test(text) ? text : parseSwitch(text);
 
 export const serveOptions = () => [
   portOption(8080),
@@ -43,17 +41,18 @@ export const serveOptions = () => [
   setting('--gtfs-positions <location>', 'GTFS-Realtime vehicle positions'),
   setting('--gtfs-trip-updates <location>', 'GTFS-Realtime trip updates'),
   providerUrlOption(),
-  setting('--provider-secret <secret>', 'bearer token for the provider'),
+  providerSecretOption(),
+  keySecretOption(),
   setting('--public-url <url>', 'the address that riders use').argParser(
     parseHttpUrl,
   ),
   setting(
-    '--trust-proxy [count]',
-    'believe the addresses forwarded by this many proxies',
+    '--trust-proxy [addresses]',
+    'believe X-Forwarded-For from these comma-separated addresses or ranges (alone: from one proxy on a private network)',
   )
-    .preset('1')
-    .argParser(parseProxyCount)
-    .default(0),
+    .preset('true')
+    .argParser(parseProxies)
+    .default(false),
   setting('--smtp-url <url>', 'smtp:// or smtps:// server for sign-in codes'),
   setting(
     '--mail-from <address>',

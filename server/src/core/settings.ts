@@ -10,9 +10,10 @@ export interface Settings {
   gtfsTripUpdates?: string;
   providerUrl?: string;
   providerSecret?: string;
+  keySecret?: string;
   publicUrl?: string;
-  /** How many proxies stand in front of the server. */
-  trustProxy: number;
+  /** The proxies' addresses and ranges; true for one proxy on a private network. */
+  trustProxy: boolean | string;
   smtpUrl?: string;
   mailFrom?: string;
   sentryDsn?: string;

@@ -43,12 +43,12 @@ async function firstRouteId(rider: Rider, from: string, to: string) {
   return (await rider.call(listRoutes, { query })).routes[0]!.id;
 }
 
-/** Buys and pays by card. Unless ordered otherwise: one way, one adult, today. */
-export async function buyTicket(
+/** Unless ordered otherwise: one way, one adult, today. */
+export async function selectionFor(
   rider: Rider,
-  { from = '高知', to = '奈半利', ownerUserId, ...choices }: Order = {},
+  { from = '高知', to = '奈半利', ...choices }: Order = {},
 ) {
-  const chosen = selection.parse({
+  return selection.parse({
     kind: 'oneway',
     travellers: 1,
     childCount: 0,
@@ -56,14 +56,44 @@ export async function buyTicket(
     routeId: await firstRouteId(rider, from, to),
     ...choices,
   });
-  const { priceYen } = await rider.call(createQuote, { body: chosen });
-  const params = { id: randomUUID() };
-  await rider.call(createTicket, {
-    body: { ...chosen, ...params, ownerUserId, expectedPriceYen: priceYen },
-  });
-  await rider.call(payTicket, {
-    params,
-    body: { method: 'card', cardToken: 'tok_ok' },
-  });
-  return rider.call(getTicket, { params });
 }
+
+/** The body of `createTicket`, with a new id and the right price. */
+export async function orderBody(rider: Rider, order: Order = {}) {
+  const chosen = await selectionFor(rider, order);
+  const { priceYen } = await rider.call(createQuote, { body: chosen });
+  const { ownerUserId } = order;
+  return {
+    ...chosen,
+    id: randomUUID(),
+    ownerUserId,
+    expectedPriceYen: priceYen,
+  };
+}
+
+/** Makes a ticket and leaves it unpaid. */
+export const orderTicket = async (rider: Rider, order?: Order) =>
+  rider.call(createTicket, { body: await orderBody(rider, order) });
+
+export const payByCard = (
+  rider: Rider,
+  { id }: { id: string },
+  cardToken = 'tok_ok',
+) =>
+  rider.call(payTicket, {
+    params: { id },
+    body: { method: 'card', cardToken },
+  });
+
+/** Buys and pays by card. */
+export async function buyTicket(rider: Rider, order?: Order) {
+  const { id } = await orderTicket(rider, order);
+  await payByCard(rider, { id });
+  return rider.call(getTicket, { params: { id } });
+}
+
+export const WORK_PASS = {
+  kind: 'commuter',
+  termMonths: 3,
+  purpose: 'work',
+} as const satisfies Order;

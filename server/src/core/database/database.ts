@@ -1,11 +1,14 @@
 import { Kysely } from 'kysely';
 import type { Db, Tables } from './tables';
 
+export const isPostgresUrl = (target: string) =>
+  /^postgres(ql)?:\/\//.test(target);
+
 /** Opens a `postgres://` URL, a SQLite file or `:memory:`. Only that driver is loaded. */
 export async function openDatabase<Schema = Tables>(
   target: string,
 ): Promise<Kysely<Schema>> {
-  const dialect = /^postgres(ql)?:\/\//.test(target)
+  const dialect = isPostgresUrl(target)
     ? (await import('./postgres.dialect')).postgresDialect(target)
     : (await import('./sqlite.dialect')).sqliteDialect(target);
   return new Kysely<Schema>({ dialect });

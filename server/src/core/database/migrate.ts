@@ -1,20 +1,29 @@
-import { Migrator } from 'kysely';
+import { Migrator, type Kysely, type Migration } from 'kysely';
 import * as account from './migrations/001-account.migration';
+import * as money from './migrations/002-money.migration';
 import * as timetable from './migrations/003-timetable.migration';
 import type { Db } from './tables';
 
 const migrations = {
   '001-account': account,
+  '002-money': money,
   '003-timetable': timetable,
 };
 
-/** Brings the schema up to date, in one transaction. Nodes that start at once take turns. */
-export async function migrate(db: Db) {
+/** Brings one owner's tables up to date, in one transaction. Nodes that start at once take turns. */
+export async function applyMigrations<Schema>(
+  db: Kysely<Schema>,
+  steps: Record<string, Migration>,
+  owner: string,
+) {
   const { error } = await new Migrator({
     db,
-    provider: { getMigrations: async () => migrations },
+    provider: { getMigrations: async () => steps },
+    migrationTableName: `${owner}_migration`,
   }).migrateToLatest();
   if (error) {
     throw error;
   }
 }
+
+export const migrate = (db: Db) => applyMigrations(db, migrations, 'kysely');

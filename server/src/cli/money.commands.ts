@@ -1,0 +1,96 @@
+import { Option, type Command } from 'commander';
+import {
+  databaseOption,
+  keySecretOption,
+  networkOption,
+  parseNonEmpty,
+  parsePort,
+  parseSecret,
+  providerSecretOption,
+  providerUrlOption,
+  setting,
+} from './options';
+
+function addKeyCommands(keys: Command) {
+  const load = () => import('./keys.command');
+  const command = (name: string, description: string) =>
+    keys
+      .command(name, { isDefault: name === 'list' })
+      .description(description)
+      .addOption(databaseOption())
+      .addOption(keySecretOption());
+
+  command('list', 'List the keys, newest first').action(async options =>
+    (await load()).listKeys(options),
+  );
+  command('rotate', 'Sign with a new key; older ones still verify').action(
+    async options => (await load()).rotateKey(options),
+  );
+  command('withdraw <id>', 'Stop publishing an old key').action(
+    async (id, options) => (await load()).withdrawKey(id, options),
+  );
+  command('reseal', 'Encrypt the keys under a new secret')
+    .addOption(
+      setting('--new-key-secret <secret>', 'the secret from now on')
+        .argParser(parseSecret)
+        .makeOptionMandatory(),
+    )
+    .action(async options => (await load()).resealKeys(options));
+}
+
+export function addMoneyCommands(program: Command) {
+  program
+    .command('reconcile')
+    .description(
+      "List every difference from the provider's ledger; exits 1 if there is one",
+    )
+    .addOption(databaseOption())
+    .addOption(providerUrlOption())
+    .addOption(providerSecretOption())
+    .action(async options =>
+      (await import('./reconcile.command')).reconcileCommand(options),
+    );
+
+  program
+    .command('ticket <number...>')
+    .description("Print a ticket's status, payment and refund")
+    .addOption(databaseOption())
+    .addOption(networkOption())
+    .action(async (number, options) =>
+      (await import('./ticket.command')).ticketCommand(number, options),
+    );
+
+  program
+    .command('colour')
+    .description("Print the coming month's colours of the day, for staff")
+    .addOption(databaseOption())
+    .addOption(networkOption())
+    .addOption(keySecretOption())
+    .action(async options =>
+      (await import('./colour.command')).colourCommand(options),
+    );
+
+  addKeyCommands(
+    program.command('keys').description('Manage the ticket signing keys'),
+  );
+
+  // No variables here: RAILTICKET_PORT in a shared environment is the server's.
+  program
+    .command('test-provider')
+    .description('Run the test payment provider as a process of its own')
+    .addOption(
+      new Option('--port <number>', 'port to listen on; 0 picks a free one')
+        .argParser(parsePort)
+        .default(8081),
+    )
+    .option('--host <host>', 'address to listen on', parseNonEmpty, '127.0.0.1')
+    .option(
+      '--data <file>',
+      'its ledger: a SQLite file, :memory: or a postgres:// URL',
+      parseNonEmpty,
+      'data/test-provider.db',
+    )
+    .action(async options =>
+      (await import('./test-provider.command')).testProviderCommand(options),
+    );
+}

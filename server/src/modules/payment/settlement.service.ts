@@ -1,0 +1,184 @@
+import { randomUUID } from 'node:crypto';
+import type { ZoneOffsets } from '@railticket/contract';
+import { localDate, statusAfterPayment } from '@railticket/rules';
+import { DAY_MS } from '../../core/clock';
+import type { Context } from '../../core/context';
+import type { TicketRow } from '../../core/database/tables/money.tables';
+import { ProviderError } from '../../core/provider/provider.client';
+import type {
+  Charge,
+  ChargeOrder,
+  PaymentProvider,
+} from '../../core/provider/provider.schema';
+import { owesMoney, paymentDeadline } from '../ticket/due-time.util';
+import type { TicketStateService } from '../ticket/ticket-state.service';
+import { upsertCard } from './card.repository';
+import { returnableYen } from './payment-view.util';
+
+/** How long a charge that the provider has never heard of is watched before its key is closed. */
+export const UNSEEN_CHARGE_WATCH_MS = 7 * DAY_MS;
+
+export interface StoredOrder extends Pick<
+  ChargeOrder,
+  'cardToken' | 'returnUrl'
+> {
+  saveCard?: boolean;
+}
+
+interface Needs {
+  state: TicketStateService;
+  provider: PaymentProvider;
+  zone: ZoneOffsets;
+}
+
+const orderOf = ({ paymentOrder }: TicketRow) =>
+  paymentOrder === null ? undefined : (JSON.parse(paymentOrder) as StoredOrder);
+
+/**
+ * Takes a ticket's money as far as the provider allows, from wherever it stands. Paying,
+ * polling, refunding and the sweep all run it, at any time and on any node.
+ */
+export function createSettlement(
+  { db, clock, log }: Pick<Context, 'db' | 'clock' | 'log'>,
+  { state, provider, zone }: Needs,
+) {
+  async function askProvider(row: TicketRow, overdue: boolean) {
+    const key = row.paymentId!;
+    const order = orderOf(row);
+    if (order && !overdue && row.providerRef === null) {
+      return provider
+        .charge(key, {
+          ticketId: row.id,
+          amountYen: row.priceYen,
+          method: row.paymentMethod!,
+          cardToken: order.cardToken,
+          returnUrl: order.returnUrl,
+        })
+        .catch(async (error: unknown) => {
+          const found = await provider.find(key);
+          return found ?? Promise.reject(error);
+        });
+    }
+    const found = await provider.find(key);
+    return !found && clock.now() - row.createdAt > UNSEEN_CHARGE_WATCH_MS
+      ? provider.closeUnused(key)
+      : found;
+  }
+
+  function learn(row: TicketRow, charge: Charge | undefined, overdue: boolean) {
+    if (row.paymentState !== 'pending') {
+      return undefined;
+    }
+    const now = clock.now();
+    const paymentState = charge?.state ?? 'pending';
+    const outcome =
+      paymentState === 'pending' ? overdue && 'timedOut' : paymentState;
+    const status = outcome
+      ? (statusAfterPayment(
+          row,
+          outcome,
+          localDate(now, zone),
+        ) as TicketRow['status'])
+      : row.status;
+    const stillOpen = status === 'pendingPayment';
+    const providerRef = charge?.ref ?? row.providerRef;
+    const approvalUrl = stillOpen
+      ? (charge?.approvalUrl ?? row.approvalUrl)
+      : null;
+    const isNews =
+      status !== row.status ||
+      paymentState !== row.paymentState ||
+      providerRef !== row.providerRef ||
+      approvalUrl !== row.approvalUrl;
+    return isNews
+      ? {
+          status,
+          paymentState,
+          providerRef,
+          approvalUrl,
+          paymentOrder: stillOpen ? row.paymentOrder : null,
+          paymentUpdatedAt: now,
+          paidAt: paymentState === 'succeeded' ? now : null,
+        }
+      : undefined;
+  }
+
+  async function settleCharge(row: TicketRow, overdue: boolean) {
+    const charge = await askProvider(row, overdue);
+    if (charge?.state === 'succeeded' && charge.amountYen !== row.priceYen) {
+      throw new ProviderError(
+        `The provider charged ¥${charge.amountYen} for a ticket of ¥${row.priceYen}`,
+      );
+    }
+    const card = charge?.state === 'succeeded' && charge.card;
+    if (!card || !orderOf(row)?.saveCard) {
+      return state.change(row, current => learn(current, charge, overdue));
+    }
+    return db.transaction().execute(async trx => {
+      // Only the writer that closes the order saves its card: a later one could bring back a removed card.
+      let closesOrder = false;
+      const settled = await state.change(
+        row,
+        current => {
+          closesOrder = current.paymentOrder !== null;
+          return learn(current, charge, overdue);
+        },
+        trx,
+      );
+      if (closesOrder) {
+        await upsertCard(trx, {
+          id: randomUUID(),
+          userId: row.payerUserId,
+          ...card,
+          lastUsedAt: clock.now(),
+        });
+      }
+      return settled;
+    });
+  }
+
+  async function returnMoney(row: TicketRow) {
+    const amountYen = returnableYen(row);
+    if (amountYen > 0) {
+      const key = row.paymentId!;
+      const refundKey = row.refundId ?? `late-${key}`;
+      const { refundedYen } = await provider.refund(key, refundKey, amountYen);
+      if (refundedYen < amountYen) {
+        throw new ProviderError('The provider has not confirmed the refund');
+      }
+    }
+    return state.change(row, current =>
+      owesMoney(current)
+        ? { paymentState: 'refunded', paymentUpdatedAt: clock.now() }
+        : undefined,
+    );
+  }
+
+  /** `overdue` is decided before the provider is asked, so the last look comes after it. */
+  return async function settle(
+    read: TicketRow,
+    overdue = clock.now() >= paymentDeadline(read),
+  ) {
+    let row = read;
+    try {
+      if (row.paymentState === 'pending') {
+        row = await settleCharge(row, overdue);
+      } else if (overdue) {
+        row = await state.cancelUnpaid(row);
+      }
+      return owesMoney(row) ? await returnMoney(row) : row;
+    } catch (error) {
+      if (!(error instanceof ProviderError)) {
+        throw error;
+      }
+      log.warn({ ticketId: row.id }, error.message);
+      return row;
+    }
+  };
+}
+
+export type Settle = ReturnType<typeof createSettlement>;
+
+export interface Settling extends Omit<Needs, 'provider'> {
+  settle: Settle;
+}

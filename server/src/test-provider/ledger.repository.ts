@@ -1,0 +1,110 @@
+import type { Kysely } from 'kysely';
+import { applyMigrations } from '../core/database/migrate';
+import { prepared } from '../core/database/prepared';
+import type { Db } from '../core/database/tables';
+import type { Charge } from '../core/provider/provider.schema';
+import * as ledger from './ledger.migration';
+
+export interface ChargeRow {
+  key: string;
+  ticketId: string;
+  amountYen: number;
+  refundedYen: number;
+  state: Charge['state'];
+  /** Null for the wallet. */
+  cardToken: string | null;
+  returnUrl: string | null;
+  createdAt: number;
+}
+
+interface LedgerTables {
+  providerCharges: ChargeRow;
+  providerRefunds: { chargeKey: string; key: string };
+}
+
+/** The provider's own tables, which may sit in the server's database or in one of their own. */
+export type LedgerDb = Kysely<LedgerTables>;
+
+export const ledgerTablesOf = (db: Db) => db as unknown as LedgerDb;
+
+export const hasLedger = async (db: Db) =>
+  (await db.introspection.getTables()).some(
+    table => table.name === 'providerCharges',
+  );
+
+export const migrateLedger = (db: LedgerDb) =>
+  applyMigrations(db, { '001-ledger': ledger }, 'provider');
+
+export const insertCharge = prepared((db: LedgerDb, charge: ChargeRow) =>
+  db
+    .insertInto('providerCharges')
+    .values(charge)
+    .onConflict(conflict => conflict.doNothing())
+    .returning('key'),
+);
+
+export const selectCharge = prepared((db: LedgerDb, { key }: { key: string }) =>
+  db.selectFrom('providerCharges').selectAll().where('key', '=', key),
+);
+
+export const endPendingCharge = (
+  db: LedgerDb,
+  key: string,
+  state: Charge['state'],
+) =>
+  db
+    .updateTable('providerCharges')
+    .set({ state })
+    .where('key', '=', key)
+    .where('state', '=', 'pending')
+    .execute();
+
+/** False where the charge has not succeeded, or has less than `amountYen` left. */
+export const refundOnce = (
+  db: LedgerDb,
+  chargeKey: string,
+  key: string,
+  amountYen: number,
+) =>
+  db.transaction().execute(async trx => {
+    const charge = await trx
+      .selectFrom('providerCharges')
+      .select(['amountYen', 'refundedYen'])
+      .where('key', '=', chargeKey)
+      .where('state', '=', 'succeeded')
+      .forUpdate()
+      .executeTakeFirst();
+    const repeat = await trx
+      .selectFrom('providerRefunds')
+      .select('key')
+      .where('chargeKey', '=', chargeKey)
+      .where('key', '=', key)
+      .executeTakeFirst();
+    if (
+      repeat ||
+      !charge ||
+      charge.refundedYen + amountYen > charge.amountYen
+    ) {
+      return repeat !== undefined;
+    }
+    await trx
+      .insertInto('providerRefunds')
+      .values({ chargeKey, key })
+      .execute();
+    await trx
+      .updateTable('providerCharges')
+      .set({ refundedYen: charge.refundedYen + amountYen })
+      .where('key', '=', chargeKey)
+      .execute();
+    return true;
+  });
+
+export const selectSucceeded = (db: LedgerDb, after = '', limit?: number) =>
+  db
+    .selectFrom('providerCharges')
+    .select(['key', 'ticketId', 'amountYen', 'refundedYen'])
+    .where('state', '=', 'succeeded')
+    .where('key', '>', after)
+    .orderBy('key')
+    .$if(limit !== undefined, query => query.limit(limit!))
+    .execute();

@@ -1,0 +1,81 @@
+import { equal } from 'node:assert/strict';
+import Fastify, { type InjectOptions } from 'fastify';
+import { openDatabase } from '../../src/core/database/database';
+import { ledgerPage } from '../../src/core/provider/provider.schema';
+import { ledgerTablesOf } from '../../src/test-provider/ledger.repository';
+import { testProvider } from '../../src/test-provider/test-provider.routes';
+import { createCaller } from './client';
+
+export async function ledgerAt(providerUrl: string) {
+  const { body } = await createCaller(providerUrl).send('GET', '/ledger');
+  return ledgerPage.parse(body).charges;
+}
+
+/** A ticket's rows in the provider's ledger, as [charged, returned]. */
+export const chargesAt = async (providerUrl: string, ticket: { id: string }) =>
+  (await ledgerAt(providerUrl))
+    .filter(charge => charge.ticketId === ticket.id)
+    .map(charge => [charge.amountYen, charge.refundedYen]);
+
+export async function decide(
+  approvalUrl: string | undefined,
+  approve: boolean,
+) {
+  const answer = await createCaller(approvalUrl!).send('POST', '', { approve });
+  equal(answer.status, 200);
+}
+
+/**
+ * - `down`: answers 503 and does nothing.
+ * - `mute`: does the work, then answers 503.
+ * - `lost`: answers a proxy's 404.
+ * - `slowWrites`: keeps writes back until `deliverHeld`, and answers reads.
+ */
+type Condition = 'up' | 'down' | 'mute' | 'lost' | 'slowWrites';
+
+/** The test provider behind a gateway that a test can break. */
+export async function startFlakyProvider({ test = true } = {}) {
+  const db = await openDatabase(':memory:');
+  const http = Fastify({ forceCloseConnections: true });
+  const held: InjectOptions[] = [];
+  let condition: Condition = 'up';
+  const now = (path: string) =>
+    path.startsWith('/charges') ? condition : 'up';
+
+  http.addHook('preHandler', async ({ method, url, body }, reply) => {
+    if (url === '/info' && !test) {
+      return reply.send({ test, tokenUrl: 'https://provider.invalid/tokens' });
+    }
+    const holds = now(url) === 'slowWrites' && method === 'PUT';
+    if (holds) {
+      held.push({ method, url, body: body as object });
+    }
+    if (holds || now(url) === 'down' || now(url) === 'lost') {
+      return reply.code(now(url) === 'lost' ? 404 : 503).send({});
+    }
+  });
+  http.addHook('onSend', async ({ url }, reply) => {
+    if (now(url) === 'mute') {
+      reply.code(503);
+    }
+  });
+  await http.register(testProvider, { db: ledgerTablesOf(db) });
+  const url = await http.listen({ host: '127.0.0.1', port: 0 });
+
+  return {
+    url,
+    set(next: Condition) {
+      condition = next;
+    },
+    async deliverHeld() {
+      condition = 'up';
+      for (const request of held.splice(0)) {
+        await http.inject(request);
+      }
+    },
+    async close() {
+      await http.close();
+      await db.destroy();
+    },
+  };
+}
