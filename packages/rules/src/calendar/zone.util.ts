@@ -33,3 +33,11 @@ export function startOfLocalDay(date: string, zone: ZoneOffsets) {
   }
   return start;
 }
+
+/** Only the offsets that hold at some time from `fromMs` to `toMs`. */
+export const zoneDuring = (zone: ZoneOffsets, fromMs: number, toMs: number) =>
+  zone.filter(
+    ({ since }, index) =>
+      (index === 0 || since <= toMs) &&
+      (zone[index + 1]?.since ?? Infinity) > fromMs,
+  );

@@ -1,0 +1,41 @@
+import { known } from '../lookup.util';
+import type { LineStop, Span } from '../network.type';
+
+export const toKm = (tenths: number) => tenths / 10;
+
+export const operatingTenths = ({ from, to }: Span) =>
+  Math.abs(to.kmTenths - from.kmTenths);
+
+export const fareTenths = ({ from, to }: Span) =>
+  Math.abs(to.fareKmTenths - from.fareKmTenths);
+
+export const totalTenths = (spans: readonly Span[]) =>
+  spans.reduce((sum, span) => sum + operatingTenths(span), 0);
+
+export const hasExpressService = ({ from, to }: Span) =>
+  from.linksWithoutExpress === to.linksWithoutExpress;
+
+export const stopToward = (from: LineStop, to: LineStop) =>
+  known(from.line.stops[from.index + (to.index > from.index ? 1 : -1)]);
+
+export const reversed = (spans: readonly Span[]): Span[] =>
+  spans.map(({ from, to }) => ({ from: to, to: from })).reverse();
+
+/** The same ride as one span for each pair of neighbouring stations. */
+export function linksOf(spans: readonly Span[]) {
+  const links: Span[] = [];
+  for (const span of spans) {
+    for (let from = span.from; from !== span.to;) {
+      const to = stopToward(from, span.to);
+      links.push({ from, to });
+      from = to;
+    }
+  }
+  return links;
+}
+
+/** Every station between the ends, in order. */
+export const stationsBetween = (spans: readonly Span[]) =>
+  linksOf(spans)
+    .slice(1)
+    .map(link => link.from.station);

@@ -1,0 +1,47 @@
+import type { NetworkStation } from '../network.type';
+import type { RouteChoice } from './section.util';
+import { stationsBetween } from './span.util';
+
+/** Riders know express stops best, then the stations where lines meet. */
+const fame = ({ isExpressStop, stops, numbers }: NetworkStation) =>
+  (isExpressStop ? 2 : 0) + (stops.length > 1 || numbers.length > 1 ? 1 : 0);
+
+/** The best known of a stretch's stations, nearest its middle; the same from either end. */
+function landmarkOf(stretch: NetworkStation[]) {
+  const offCentre = (index: number) => Math.abs(2 * index + 1 - stretch.length);
+  let bestIndex = 0;
+  return stretch.reduce((best, station, index) => {
+    const order =
+      fame(best) - fame(station) ||
+      offCentre(index) - offCentre(bestIndex) ||
+      station.rank - best.rank;
+    if (order >= 0) {
+      return best;
+    }
+    bestIndex = index;
+    return station;
+  });
+}
+
+/** The few stations that tell a route from the others of its section, in travel order. */
+export function viaOf({ route, among }: RouteChoice) {
+  if (among.length === 1) {
+    return [];
+  }
+  const stations = stationsBetween(route.spans);
+  const differences = among
+    .filter(other => other !== route)
+    .map(other => {
+      const theirs = new Set(stationsBetween(other.spans));
+      return stations.filter(station => !theirs.has(station));
+    })
+    .filter(difference => difference.length > 0)
+    .sort((a, b) => a.length - b.length);
+  const via: NetworkStation[] = [];
+  for (const difference of differences) {
+    if (!via.some(station => difference.includes(station))) {
+      via.push(landmarkOf(difference));
+    }
+  }
+  return stations.filter(station => via.includes(station));
+}

@@ -1,0 +1,23 @@
+import type { Command } from 'commander';
+import { networkOption } from './options';
+
+export function addNetworkCommands(program: Command) {
+  program
+    .command('network')
+    .description('Work with a network pack')
+    .command('check <dir>')
+    .description('Print the counts of a pack, or every fault that it has')
+    .action(async dir =>
+      (await import('./network-check.command')).checkNetwork(dir),
+    );
+
+  program
+    .command('fare <from> <to>')
+    .description(
+      'Print the allowed routes and prices between two stations, by id, name or reading',
+    )
+    .addOption(networkOption())
+    .action(async (from, to, { network }) =>
+      (await import('./fare.command')).printFare(from, to, network),
+    );
+}

@@ -1,0 +1,68 @@
+import { PASS_KINDS, PASS_TERMS, PURPOSES } from '@railticket/contract';
+import type { PassColumn } from '@railticket/rules/network';
+import * as z from 'zod';
+import {
+  degrees,
+  flag,
+  oneOf,
+  orEmpty,
+  someWords,
+  tenths,
+  text,
+  wholeNumber,
+  words,
+  yen,
+} from './cell.schema';
+
+const MAX_AGE = 150;
+const MAX_DAYS = 366;
+
+const operator = oneOf('main', 'partner');
+const names = { id: text, name: text, name_en: orEmpty(text) };
+const band = { fare_table: text, up_to_km: tenths };
+
+const passPrices = Object.fromEntries(
+  PURPOSES.flatMap(purpose =>
+    PASS_TERMS.map(term => [`${purpose}_${term}`, yen]),
+  ),
+) as Record<PassColumn, typeof yen>;
+
+/** Each table by the name of its file, with the columns that it must have. */
+export const ROWS = {
+  stations: z.object({
+    ...names,
+    kana: orEmpty(text),
+    number: words,
+    operator,
+    area: orEmpty(text),
+    lat: degrees(90),
+    lon: degrees(180),
+    saleable: flag,
+  }),
+  lines: z.object({ ...names, operator, fare_table: text }),
+  line_stops: z.object({
+    line_id: text,
+    station_id: text,
+    km: tenths,
+    fare_km: tenths,
+    express: orEmpty(oneOf('stop', 'pass')),
+  }),
+  fares: z.object({ ...band, adult_yen: yen }),
+  express_charges: z.object({ ...band, adult_yen: yen }),
+  pass_fares: z.object({ kind: oneOf(...PASS_KINDS), ...band, ...passPrices }),
+  barred_routes: z.object({ via_station_ids: someWords }),
+  areas: z.object(names),
+  discount_tickets: z.object({
+    ...names,
+    area: someWords,
+    days: wholeNumber(1, MAX_DAYS),
+    express: flag,
+    traveller: text,
+    min_age: orEmpty(wholeNumber(0, MAX_AGE)),
+    max_age: orEmpty(wholeNumber(0, MAX_AGE)),
+    origin_id: orEmpty(text),
+    dest_id: orEmpty(text),
+    adult_yen: yen,
+    child_yen: orEmpty(yen),
+  }),
+};
