@@ -1,3 +1,6 @@
+import type { StationLabel } from '@railticket/contract';
+
 export type StationRoutes = {
-  Timetable: { stationId: string };
+  AddStation: undefined;
+  Timetable: { station: StationLabel };
 };

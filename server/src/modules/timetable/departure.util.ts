@@ -48,8 +48,8 @@ export function departuresOn(
         if (
           at >= dayStart &&
           at < dayStart + LONGEST_DAY_MS &&
-          localDate(at, zone) === date &&
-          schedule.runsOn(trip.serviceId, day.date)
+          schedule.runsOn(trip.serviceId, day.date) &&
+          localDate(at, zone) === date
         ) {
           addTo(byDirection, directionId, {
             stationId: station.id,

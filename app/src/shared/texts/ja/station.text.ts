@@ -1,4 +1,39 @@
 import type { station as english } from '../en/station.text';
 import type { Translation } from '../translation.type';
 
-export const station: Translation<typeof english> = {};
+export const station: Translation<typeof english> = {
+  add: '駅を追加',
+  edit: '編集',
+  done: '完了',
+  emptyTitle: 'マイ駅は未登録です',
+  emptyText:
+    'よく使う駅を{{max}}駅まで登録すると、次の列車をすぐに確認できます。',
+  homeHint: '次の列車をここに表示します',
+  alreadyAdded: '{{station}}は登録済みです',
+  moveUp: '{{station}}を上へ移動',
+  moveDown: '{{station}}を下へ移動',
+  remove: '{{station}}を削除',
+  editOffline: 'マイ駅の変更には通信が必要です。',
+  timetable: '時刻表',
+  timetableOf: '{{station}}の時刻表',
+  toward: '{{station}}方面',
+  bound: '{{station}}行',
+  platform: '{{platform}}番のりば',
+  late: '{{minutes}}分遅れ',
+  cancelled: '運休',
+  today: '今日',
+  tomorrow: '明日',
+  day: '日付',
+  direction: '方面',
+  earlier: '前の列車を表示',
+  noMoreTrains: '本日の運転は終了しました',
+  noTrains: 'この日に発車する列車はありません',
+  noTimetable: 'ただいま時刻表を表示できません。',
+  liveUnavailable: '列車の走行位置を取得できません',
+  savedDay: '{{date}}の時刻表を表示しています。実際と異なる場合があります。',
+  sample: 'サンプル時刻表',
+  sampleTrains: '走行位置はサンプル',
+  trainAt: '{{train}}、{{station}}に停車中',
+  trainBetween: '{{train}}、{{from}}〜{{to}}間を走行中',
+  noTrainsNear: '付近に列車はありません',
+};

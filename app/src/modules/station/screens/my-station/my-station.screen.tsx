@@ -1,3 +1,91 @@
+import { MAX_MY_STATIONS } from '@railticket/contract';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  IconButton,
+} from '../../../../shared/components/button.component';
+import {
+  ErrorNotice,
+  Notice,
+} from '../../../../shared/components/notice.component';
+import { Screen } from '../../../../shared/components/screen.component';
+import { Row } from '../../../../shared/components/stack.component';
+import {
+  EmptyState,
+  Loaded,
+} from '../../../../shared/components/state.component';
+import { StationCard } from '../../components/station-card.component';
+import { StationEditor } from '../../components/station-editor.component';
+import { useMyStationViewModel } from './my-station.view-model';
+
 export default function MyStationScreen() {
-  return null;
+  const { t } = useTranslation();
+  const { query, stations, online, error, refresh, add, editor } =
+    useMyStationViewModel();
+  const empty = stations.length === 0;
+
+  const content = () => {
+    if (empty) {
+      return (
+        <EmptyState
+          icon="train-outline"
+          title={t('station.emptyTitle')}
+          text={t('station.emptyText', { max: MAX_MY_STATIONS })}
+        >
+          <Button
+            icon="add"
+            label={t('station.add')}
+            disabled={!online}
+            onPress={add}
+          />
+        </EmptyState>
+      );
+    }
+    return editor.open ? (
+      <StationEditor
+        stations={stations}
+        disabled={!online}
+        onMove={editor.move}
+        onRemove={editor.remove}
+      />
+    ) : (
+      stations.map(station => (
+        <StationCard key={station.id} station={station} />
+      ))
+    );
+  };
+
+  return (
+    <Screen
+      title={t('common.tabs.MyStation')}
+      onRefresh={refresh}
+      besideTitle={
+        !empty && (
+          <Row gap="none">
+            <Button
+              look="quiet"
+              label={t(editor.open ? 'station.done' : 'station.edit')}
+              onPress={editor.toggle}
+            />
+            <IconButton
+              icon="add"
+              label={t('station.add')}
+              disabled={!online}
+              onPress={add}
+            />
+          </Row>
+        )
+      }
+    >
+      <ErrorNotice error={error} />
+      {!online && query.data && (empty || editor.open) && (
+        <Notice
+          tone="muted"
+          icon="cloud-offline-outline"
+          text={t('station.editOffline')}
+        />
+      )}
+      <Loaded query={query}>{content}</Loaded>
+    </Screen>
+  );
 }

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { ErrorNotice } from '../../../../shared/components/notice.component';
+import { Screen } from '../../../../shared/components/screen.component';
+import { LoadingState } from '../../../../shared/components/state.component';
+import { StationSearch } from '../../../../shared/components/station-search/station-search.component';
+import { space } from '../../../../shared/theme/theme';
+import { useAddStationViewModel } from './add-station.view-model';
+
+export default function AddStationScreen() {
+  const { error, saving, choose } = useAddStationViewModel();
+  return (
+    <Screen unscrolled footer={saving && <LoadingState />}>
+      {error && (
+        <View style={styles.error}>
+          <ErrorNotice error={error} />
+        </View>
+      )}
+      <StationSearch unrestricted onChoose={choose} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { paddingTop: space.md, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,44 @@
+import type { LineStrip, VehiclePosition } from '@railticket/contract';
+import { layOutStrip } from './strip.util';
+
+const strip: LineStrip = {
+  lineId: 'line',
+  operator: 'main',
+  line: { name: '線', nameEn: 'Line' },
+  stations: [...'abcdefg'].map(id => ({ id, name: id, nameEn: id })),
+};
+
+/** Trains are written as from, to and the station they stand at, if any. */
+const draw = (stationId: string, size: number, ...trains: string[]) =>
+  layOutStrip(
+    strip,
+    stationId,
+    trains.map(
+      ([fromStationId, toStationId, atStationId]) =>
+        ({ fromStationId, toStationId, atStationId }) as VehiclePosition,
+    ),
+    size,
+  )
+    .map(
+      slot =>
+        (slot.station?.id ?? '-') +
+        slot.trains.map(train => (train.rightward ? '>' : '<')).join(''),
+    )
+    .join('');
+
+describe('the line strip', () => {
+  it('centres the station, except near the ends of its line', () => {
+    expect(draw('d', 5)).toBe('b-c-d-e-f');
+    expect(draw('a', 3)).toBe('a-b-c');
+    expect(draw('g', 3)).toBe('e-f-g');
+    expect(draw('d', 9)).toBe('a-b-c-d-e-f-g');
+  });
+
+  it('puts trains at and between stations, facing their way', () => {
+    expect(draw('d', 3, 'cd', 'ed', 'efe', 'dc')).toBe('c-><d-<e>');
+  });
+
+  it('leaves out trains beyond it and on other lines', () => {
+    expect(draw('d', 3, 'bc', 'ef', 'dxd', 'ce')).toBe('c-d-e');
+  });
+});

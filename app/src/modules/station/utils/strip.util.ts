@@ -1,0 +1,50 @@
+import type { LineStrip, VehiclePosition } from '@railticket/contract';
+
+type StripStation = LineStrip['stations'][number];
+
+export interface StripTrain {
+  position: VehiclePosition;
+  from: StripStation;
+  to: StripStation;
+  rightward: boolean;
+}
+
+/** A place on the strip: a station, or the track between two. */
+export interface StripSlot {
+  station?: StripStation;
+  trains: StripTrain[];
+}
+
+/** Up to `size` stations around the rider's, with the trains at and between them. */
+export function layOutStrip(
+  { stations }: LineStrip,
+  stationId: string,
+  positions: VehiclePosition[],
+  size: number,
+): StripSlot[] {
+  const indexOf = (id: string) => stations.findIndex(one => one.id === id);
+  const centred = indexOf(stationId) - Math.floor(size / 2);
+  const first = Math.max(Math.min(centred, stations.length - size), 0);
+  const slots: StripSlot[] = stations
+    .slice(first, first + size)
+    .flatMap(station => [{ trains: [] }, { station, trains: [] }])
+    .slice(1);
+
+  for (const position of positions) {
+    const { fromStationId, toStationId, atStationId } = position;
+    const [fromIndex, toIndex] = [indexOf(fromStationId), indexOf(toStationId)];
+    const [from, to] = [stations[fromIndex], stations[toIndex]];
+    if (from && to && Math.abs(fromIndex - toIndex) === 1) {
+      const place = atStationId
+        ? indexOf(atStationId) * 2
+        : fromIndex + toIndex;
+      slots[place - first * 2]?.trains.push({
+        position,
+        from,
+        to,
+        rightward: toIndex > fromIndex,
+      });
+    }
+  }
+  return slots;
+}
