@@ -1,3 +1,11 @@
-export function readAutoDisplayPassId(): string | undefined {
-  return undefined;
-}
+import { autoDisplayPass } from '@railticket/rules';
+import { readToday } from '../../../core/clock.service';
+import { selectUser } from '../../../core/session.slice';
+import { select } from '../../../core/store-access.service';
+import { selectOwnTickets } from '../store/own-tickets.selector';
+
+/** The pass that the app opens on, from the cache alone. */
+export const readAutoDisplayPassId = () =>
+  select(selectUser)?.autoShowPass
+    ? autoDisplayPass(select(selectOwnTickets), readToday())?.id
+    : undefined;

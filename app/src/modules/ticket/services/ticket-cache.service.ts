@@ -1,3 +1,71 @@
 import type { Ticket } from '@railticket/contract';
+import { selectUser } from '../../../core/session.slice';
+import { dispatchDurably, select } from '../../../core/store-access.service';
+import {
+  cacheChanged,
+  selectCachedIds,
+  selectCachedTickets,
+} from '../store/ticket-cache.slice';
+import { oneAtATime } from '../utils/one-at-a-time.util';
+import { keyIdsOf, removeKey, storeKeysOf } from './verifying-key.service';
 
-export async function keepTicket(_ticket: Ticket): Promise<void> {}
+// Replies overtake each other, so each is ranked by a moment at which it was surely true.
+let lastMoment = 0;
+let listMoment = 0;
+const ticketMoments = new Map<string, number>();
+
+/** Take it before a read is sent, or after a change is answered. */
+export const nextMoment = () => ++lastMoment;
+
+const inTurn = oneAtATime();
+
+/** A failed write is not undone: the rider can still show the ticket until the app closes. */
+function commit(kept: Ticket[], droppedIds: string[]) {
+  const change = cacheChanged({ kept, droppedIds });
+  return dispatchDurably(change, change);
+}
+
+/** Answers with the tickets that are new to the device. */
+function store(tickets: Ticket[], moment: number, isWholeList: boolean) {
+  const userId = select(selectUser)?.id;
+  const isNews = (id: string) =>
+    moment > Math.max(listMoment, ticketMoments.get(id) ?? 0);
+
+  return inTurn(async () => {
+    await storeKeysOf(tickets);
+    if (select(selectUser)?.id !== userId) {
+      return [];
+    }
+    const knownIds = select(selectCachedIds);
+    const kept = tickets.filter(({ id }) => isNews(id));
+    const droppedIds = isWholeList ? knownIds.filter(isNews) : [];
+    if (isWholeList) {
+      listMoment = Math.max(listMoment, moment);
+    } else {
+      kept.forEach(({ id }) => ticketMoments.set(id, moment));
+    }
+    await commit(kept, droppedIds);
+    return kept.filter(({ id }) => !knownIds.includes(id));
+  });
+}
+
+/** Resolves once the ticket's key, and then the ticket, are on disk. */
+export async function storeTicket(ticket: Ticket, moment = nextMoment()) {
+  await store([ticket], moment, false);
+}
+
+/** Makes the cache the server's list of active tickets, but for what has changed since `moment`. */
+export const storeActiveTickets = (tickets: Ticket[], moment: number) =>
+  store(tickets, moment, true);
+
+/** For a ticket just bought. Never fails: its screen, or the next sync, fetches it again. */
+export const keepTicket = (ticket: Ticket) =>
+  storeTicket(ticket).catch(() => {});
+
+/** Removes those of these keys that no ticket on disk needs any more. */
+export const releaseKeys = (keyIds: string[]) =>
+  inTurn(async () => {
+    await commit([], []);
+    const needed = keyIdsOf(select(selectCachedTickets));
+    await Promise.all(keyIds.filter(id => !needed.includes(id)).map(removeKey));
+  });
