@@ -11,7 +11,7 @@ const API_PATHS = '^/[\\w-][^.?]*(\\?|$)';
 const { port, api } = parseArgs({
   options: {
     port: { type: 'string', default: '5173' },
-    api: { type: 'string', default: 'http://127.0.0.1:8787' },
+    api: { type: 'string', default: 'http://127.0.0.1:8080' },
   },
 }).values;
 

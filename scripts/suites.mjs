@@ -12,6 +12,7 @@ const bundle = platform => ({
 export const CHECKS = [
   bundle('android'),
   bundle('ios'),
+  { name: 'package', command: 'tsx scripts/check-package.ts' },
   { name: 'lint', command: 'eslint . --max-warnings 0', quick: true },
   ...[
     'app/tsconfig.test.json',

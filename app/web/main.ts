@@ -9,7 +9,7 @@ AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
 
 // Neither is needed for the first paint. Browsers give no service worker to a plain-HTTP host.
 window.addEventListener('load', () => {
-  import('./fonts.css');
+  import('./fonts');
   if (!__DEV__ && 'serviceWorker' in navigator) {
     cacheShell();
   }

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { constants } from 'node:zlib';
 import { defineConfig, type Plugin } from 'vite';
@@ -28,6 +29,23 @@ const dropWoff = (): Plugin => ({
         delete bundle[file];
       }
     }
+  },
+});
+
+/** The font's licence must travel with it, and Vite lists only those of scripts. */
+const fontLicence = (): Plugin => ({
+  name: 'font-licence',
+  generateBundle() {
+    this.emitFile({
+      type: 'asset',
+      fileName: 'font-licence.txt',
+      source: readFileSync(
+        resolve(
+          repoRoot,
+          'node_modules/@expo-google-fonts/noto-sans-jp/LICENSE_FONT',
+        ),
+      ),
+    });
   },
 });
 
@@ -85,7 +103,13 @@ export default defineConfig(({ mode }) => {
         'react-native-linear-gradient': 'react-native-web-linear-gradient',
       },
     },
-    plugins: [worklets(), dropWoff(), serviceWorker(), precompress()],
+    plugins: [
+      worklets(),
+      dropWoff(),
+      fontLicence(),
+      serviceWorker(),
+      precompress(),
+    ],
     optimizeDeps: {
       rolldownOptions: {
         resolve: { extensions },
@@ -97,6 +121,7 @@ export default defineConfig(({ mode }) => {
     build: {
       outDir: resolve(repoRoot, 'dist/web'),
       emptyOutDir: true,
+      license: { fileName: 'licences.md' },
       assetsInlineLimit: 0,
       reportCompressedSize: false,
       chunkSizeWarningLimit: 2500,

@@ -1,7 +1,11 @@
+import { createRequire } from 'node:module';
 import type { Language } from '@railticket/contract';
 import { createInstance } from 'i18next';
-import { en } from '../../app/src/shared/texts/en';
-import { ja } from '../../app/src/shared/texts/ja';
+
+// Playwright compiles the app's files as CommonJS, whose names an import cannot see.
+const requireFromApp = createRequire(
+  new URL('../../app/src/', import.meta.url),
+);
 
 export type Translate = (
   key: string,
@@ -10,9 +14,10 @@ export type Translate = (
 
 /** The app's own wording, so that one test serves both languages. */
 export function textsIn(language: Language): Translate {
+  const translation = requireFromApp(`./shared/texts/${language}`)[language];
   const i18n = createInstance();
   i18n.init({
-    resources: { en: { translation: en }, ja: { translation: ja } },
+    resources: { [language]: { translation } },
     lng: language,
     initAsync: false,
     interpolation: { escapeValue: false },

@@ -3,7 +3,7 @@ declare const process: { env: Record<string, string | undefined> };
 
 /** A debug build without an address talks to `npm start`; a release build must have one. */
 export const API_URL = (
-  process.env.RAILTICKET_API_URL || 'http://localhost:8787'
+  process.env.RAILTICKET_API_URL || 'http://localhost:8080'
 ).replace(/\/+$/, '');
 
 /** Empty where crash reports are off. */

@@ -1,3 +1,0 @@
-/* Each weight comes in slices by unicode-range, so a screen fetches only the characters near its own. */
-@import '@fontsource/noto-sans-jp/400.css';
-@import '@fontsource/noto-sans-jp/700.css';
