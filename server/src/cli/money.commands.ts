@@ -3,6 +3,7 @@ import {
   databaseOption,
   keySecretOption,
   networkOption,
+  parseHttpUrl,
   parseNonEmpty,
   parsePort,
   parseSecret,
@@ -73,6 +74,21 @@ export function addMoneyCommands(program: Command) {
   addKeyCommands(
     program.command('keys').description('Manage the ticket signing keys'),
   );
+
+  program
+    .command('check-provider')
+    .description("Test a provider adapter's sandbox; exits 1 if a check fails")
+    .argument('<url>', 'the adapter', parseHttpUrl)
+    .addOption(providerSecretOption())
+    .option('--ok-token <token>', 'a card that is charged', 'tok_ok')
+    .option('--decline-token <token>', 'a card that is declined', 'tok_decline')
+    .option('--approval-token <token>', 'a 3-D Secure card', 'tok_approval')
+    .action(async (url, options) =>
+      (await import('./check-provider.command')).checkProviderCommand(
+        url,
+        options,
+      ),
+    );
 
   // No variables here: RAILTICKET_PORT in a shared environment is the server's.
   program

@@ -1,5 +1,6 @@
 import { toInstant } from '../../core/clock';
 import type { Db } from '../../core/database/tables';
+import { ledgerRows } from '../../core/provider/ledger.util';
 import type {
   LedgerRow,
   PaymentProvider,
@@ -15,14 +16,9 @@ type Ledger = Pick<PaymentProvider, 'ledger'>;
 
 async function readLedger(provider: Ledger) {
   const byTicket = new Map<string, Amounts[]>();
-  let cursor;
-  do {
-    const page = await provider.ledger(cursor);
-    for (const { ticketId, ...amounts } of page.charges) {
-      byTicket.set(ticketId, [...(byTicket.get(ticketId) ?? []), amounts]);
-    }
-    cursor = page.nextCursor;
-  } while (cursor);
+  for await (const { ticketId, ...amounts } of ledgerRows(provider)) {
+    byTicket.set(ticketId, [...(byTicket.get(ticketId) ?? []), amounts]);
+  }
   return byTicket;
 }
 

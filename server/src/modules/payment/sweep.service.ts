@@ -7,7 +7,7 @@ const BATCH_SIZE = 32;
 
 /** Finishes whatever a crash, an outage or a rider who walked away left open. */
 export function createSweep(
-  { clock, log }: Pick<Context, 'clock' | 'log'>,
+  { log }: Pick<Context, 'log'>,
   state: TicketStateService,
   settle: Settle,
 ) {

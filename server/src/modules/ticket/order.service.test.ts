@@ -1,0 +1,115 @@
+import {
+  createTicket,
+  getTicket,
+  listTickets,
+  unlink,
+} from '@railticket/contract';
+import { beforeEach, expect, it } from 'vitest';
+import {
+  WORK_PASS,
+  buyTicket,
+  orderBody,
+  payByCard,
+} from '../../../test/support/buy-ticket';
+import type { Rider } from '../../../test/support/client';
+import { describeOnDatabases } from '../../../test/support/databases';
+import { serverForSuite } from '../../../test/support/server';
+
+describeOnDatabases('ordering', kind => {
+  const server = serverForSuite(kind);
+  let rider: Rider;
+  beforeEach(async () => {
+    await server.setClock('2030-04-01T08:00+09:00');
+    rider = await server.signUp();
+  });
+
+  it('makes one ticket of one request, sent many times at once', async () => {
+    const body = await orderBody(rider);
+    const [ticket, ...repeats] = await Promise.all(
+      Array.from({ length: 10 }, () => rider.call(createTicket, { body })),
+    );
+    expect(ticket).toMatchObject({
+      status: 'pendingPayment',
+      priceYen: 1410,
+      number: expect.stringMatching(/^\d{12}$/),
+    });
+    expect(repeats).toEqual(repeats.map(() => ticket));
+    expect((await rider.call(listTickets)).tickets).toEqual([ticket]);
+  });
+
+  it('answers a repeat even once the date and the link no longer hold', async () => {
+    const owner = await server.signUp();
+    const link = await server.link(rider, owner);
+    const body = await orderBody(rider, { ownerUserId: owner.user.id });
+    const { number } = await rider.call(createTicket, { body });
+    await payByCard(rider, body);
+    await rider.call(unlink, { params: { id: link.id } });
+    await server.setClock('2030-04-02T00:00+09:00');
+    expect(await rider.call(createTicket, { body })).toMatchObject({
+      number,
+      status: 'used',
+    });
+  });
+
+  it('refuses another request under the same id', async () => {
+    const body = await orderBody(rider);
+    await rider.call(createTicket, { body });
+    const stranger = await server.signUp();
+    for (const clash of [
+      rider.refusal(createTicket, {
+        body: { ...body, validFrom: '2030-04-02' },
+      }),
+      rider.refusal(createTicket, { body: { ...body, expectedPriceYen: 1 } }),
+      stranger.refusal(createTicket, { body }),
+    ]) {
+      expect(await clash).toMatchObject({ status: 409 });
+    }
+  });
+
+  it('tests the price after every other rule', async () => {
+    const body = { ...(await orderBody(rider)), expectedPriceYen: 1400 };
+    const stranger = await server.signIn();
+    expect(await stranger.refusal(createTicket, { body })).toMatchObject({
+      code: 'profileRequired',
+    });
+    expect(
+      await rider.refusal(createTicket, {
+        body: { ...body, ownerUserId: stranger.user.id },
+      }),
+    ).toMatchObject({ code: 'linkRequired' });
+    expect(
+      await rider.refusal(createTicket, {
+        body: { ...body, validFrom: '2030-03-31' },
+      }),
+    ).toMatchObject({ code: 'dateOutOfRange' });
+    expect(await rider.refusal(createTicket, { body })).toMatchObject({
+      code: 'priceChanged',
+      details: { priceYen: 1410 },
+    });
+    expect((await rider.call(listTickets)).tickets).toEqual([]);
+  });
+
+  it("puts the child's name and age on a pass that a parent buys, for the child alone to show", async () => {
+    const profile = {
+      nameKanji: '山田 太郎',
+      nameKana: 'ヤマダ タロウ',
+      birthDate: '2020-05-05',
+    };
+    const child = await server.signUp(profile);
+    await server.link(child, rider);
+    const pass = await buyTicket(rider, {
+      ...WORK_PASS,
+      purpose: 'junior',
+      childCount: 1,
+      ownerUserId: child.user.id,
+    });
+    expect(pass).toMatchObject({
+      status: 'active',
+      payerUserId: rider.user.id,
+      holder: { nameKanji: '山田 太郎' },
+    });
+    expect(pass).not.toHaveProperty('signed');
+    const { signed } = await child.call(getTicket, { params: { id: pass.id } });
+    expect(JSON.parse(signed!.payload).holder).toEqual(profile);
+  });
+});
