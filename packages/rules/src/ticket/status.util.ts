@@ -73,3 +73,9 @@ export function refundRefusal(
   }
   return ticket.usedAt === null ? undefined : { code: 'ticketInUse' };
 }
+
+const CONFIRMATION_LASTS_MS = 72 * 3_600_000;
+
+/** Such a ticket still shows, but with the day of its last confirmation prominent for staff. */
+export const isLongUnconfirmed = (confirmedAt: string, nowMs: number) =>
+  nowMs - Date.parse(confirmedAt) > CONFIRMATION_LASTS_MS;
