@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { join, resolve, sep } from 'node:path';
+import { join, resolve } from 'node:path';
 import type { Context } from '../core/context';
 
 function contentSecurityPolicy(otherServices: (string | undefined)[]) {
@@ -19,6 +19,12 @@ function contentSecurityPolicy(otherServices: (string | undefined)[]) {
   ].join('; ');
 }
 
+/** Only the names under /assets change with their content. */
+const cachePolicy = (url: string) =>
+  url.startsWith('/assets/')
+    ? 'public, max-age=31536000, immutable'
+    : 'no-cache';
+
 /** Serves the app's browser build, where there is one. */
 export async function mountWebBuild({ http, settings, log }: Context) {
   const root = resolve(settings.web);
@@ -26,24 +32,22 @@ export async function mountWebBuild({ http, settings, log }: Context) {
     log.info({ web: root }, 'No browser build; serving the API alone');
     return;
   }
-  const hashedFiles = join(root, 'assets') + sep;
   const policy = contentSecurityPolicy([
     settings.providerUrl,
     settings.sentryDsn,
   ]);
-  await http.register(import('@fastify/static'), {
-    root,
-    preCompressed: true,
-    cacheControl: false,
-    dotfiles: 'ignore',
-    setHeaders(response, file) {
-      response.setHeader('content-security-policy', policy);
-      response.setHeader(
-        'cache-control',
-        file.startsWith(hashedFiles)
-          ? 'public, max-age=31536000, immutable'
-          : 'no-cache',
-      );
-    },
+  await http.register(async scope => {
+    scope.addHook('onSend', async (request, reply) => {
+      if (reply.statusCode < 400) {
+        reply.header('content-security-policy', policy);
+        reply.header('cache-control', cachePolicy(request.url));
+        reply.header('vary', 'accept-encoding');
+      }
+    });
+    await scope.register(import('@fastify/static'), {
+      root,
+      preCompressed: true,
+      dotfiles: 'ignore',
+    });
   });
 }

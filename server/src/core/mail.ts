@@ -7,7 +7,7 @@ import type { Settings } from './settings';
 /** Each step gives up well before the app's 20 seconds do. */
 const TIMEOUT_MS = 8000;
 
-export interface Mail {
+interface Mail {
   to: string;
   subject: string;
   text: string;
@@ -18,6 +18,12 @@ export function createMailer(
   { mailFrom, publicUrl }: Settings,
   log: Log,
 ) {
+  if (!/^smtps?:\/\/./.test(smtpUrl) || !URL.canParse(smtpUrl)) {
+    // Not quoted, since it may hold a password.
+    throw new Error(
+      '--smtp-url takes smtp://USER:PASSWORD@HOST:PORT or smtps://',
+    );
+  }
   const transport = createTransport({
     url: smtpUrl,
     // A code is a password: off this machine, it travels only encrypted.

@@ -8,6 +8,11 @@ export const isPostgresUrl = (target: string) =>
 export async function openDatabase<Schema = Tables>(
   target: string,
 ): Promise<Kysely<Schema>> {
+  if (target.includes('://') && !isPostgresUrl(target)) {
+    throw new Error(
+      'A database is a SQLite file, :memory: or a postgres:// URL',
+    );
+  }
   const dialect = isPostgresUrl(target)
     ? (await import('./postgres.dialect')).postgresDialect(target)
     : (await import('./sqlite.dialect')).sqliteDialect(target);

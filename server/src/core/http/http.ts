@@ -10,12 +10,17 @@ import * as z from 'zod';
 import type { Clock } from '../clock';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
+import { isPrivate } from './address.util';
 import { invalidFields, invalidShape, sendRefusal, toRefusal } from './failure';
 
 export const MAX_BODY_BYTES = 1_000_000;
 const REQUEST_TIMEOUT_MS = 30_000;
 /** Above the longest id of the contract, so that its own limit is the one reported. */
 const MAX_PARAM_LENGTH = 2000;
+
+/** Fastify's own `true` believes the whole list, whose front any client can write. */
+const nearestPrivateProxy = (address: string, hop: number) =>
+  hop === 0 && isPrivate(address);
 
 function commonHeaders({ publicUrl }: Settings) {
   return Object.entries({
@@ -94,9 +99,8 @@ export function createHttp(settings: Settings, clock: Clock, log: Log) {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { maxParamLength: MAX_PARAM_LENGTH },
-    // By count, since a client can put any address at the front of the list.
     trustProxy:
-      settings.trustProxy > 0 && ((_address, hop) => hop < settings.trustProxy),
+      settings.trustProxy === true ? nearestPrivateProxy : settings.trustProxy,
     return503OnClosing: false,
     frameworkErrors: fail,
   });

@@ -20,6 +20,7 @@ import {
 /** No 0, O, 1, I or L. */
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const INVITE_MS = DAY_MS;
+const ENDED_LINKS_KEPT_MS = 30 * DAY_MS;
 const WRONG_CODES_PER_HOUR = 10;
 export const MAX_OPEN_INVITES = 20;
 
@@ -38,9 +39,12 @@ const namesOf = ({ nameKanji, nameKana }: Person) => ({
 
 function toLink(row: LinkRow, other?: Person): Link {
   const { id, userA, userB, code, state } = row;
-  const link = { id, userA, userB, code, state };
   return {
-    ...link,
+    id,
+    userA,
+    userB,
+    code,
+    state,
     expiresAt: toInstant(row.expiresAt),
     ...(other && { other: { id: other.id, ...namesOf(other) } }),
   };
@@ -66,13 +70,14 @@ export function createLinkService({ db, clock }: Context, accounts: Accounts) {
 
   /** Does `work` on the invite behind a typed code; any other code counts as a guess. */
   async function withInvite<Result>(
-    userId: string,
+    { id: userId, email }: User,
     code: string,
     work: (trx: Db, invite: LinkRow, by: User) => Promise<Result | undefined>,
   ) {
     const now = clock.now();
     const result = await db.transaction().execute(async trx => {
-      const subject = `wrong invite ${userId}`;
+      // By address, which deleting the account and signing up again does not change.
+      const subject = `wrong invite ${email}`;
       const countGuess = await holdCap(trx, subject, WRONG_CODES_PER_HOUR, now);
       const [invite] = await readInvite(trx, { code, now });
       if (!invite || invite.userA === userId) {
@@ -113,23 +118,23 @@ export function createLinkService({ db, clock }: Context, accounts: Accounts) {
         return toLink(invite);
       }),
 
-    preview: (userId: string, code: string) =>
-      withInvite(userId, code, async (_trx, _invite, inviter) => ({
+    preview: (user: User, code: string) =>
+      withInvite(user, code, async (_trx, _invite, inviter) => ({
         inviter: { ...namesOf(inviter), email: inviter.email },
       })),
 
     /** Two accounts have one link: a second invite is used up and gives the first. */
-    accept: (userId: string, code: string) =>
-      withInvite(userId, code, async (trx, { id }, inviter) => {
-        const pair = { one: userId, other: inviter.id };
+    accept: (user: User, code: string) =>
+      withInvite(user, code, async (trx, { id }, inviter) => {
+        const pair = { one: user.id, other: inviter.id };
         const [standing] = await readActiveLink(trx, pair);
         const state = standing ? 'revoked' : 'active';
-        const [link] = await answerInvite(trx, { id, userB: userId, state });
+        const [link] = await answerInvite(trx, { id, userB: user.id, state });
         return link && toLink(standing ?? link, inviter);
       }),
 
-    decline: (userId: string, code: string) =>
-      withInvite(userId, code, async (trx, { id }) => {
+    decline: (user: User, code: string) =>
+      withInvite(user, code, async (trx, { id }) => {
         const state = 'revoked';
         const [link] = await answerInvite(trx, { id, userB: null, state });
         return link && toLink(link);
@@ -150,7 +155,7 @@ export function createLinkService({ db, clock }: Context, accounts: Accounts) {
       return toLink(link);
     },
 
-    forgetEnded: () => forgetEndedLinks(db, clock.now() - 30 * DAY_MS),
+    forgetEnded: () => forgetEndedLinks(db, clock.now() - ENDED_LINKS_KEPT_MS),
   };
 }
 export type LinkService = ReturnType<typeof createLinkService>;

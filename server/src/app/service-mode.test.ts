@@ -1,0 +1,120 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { getNetwork } from '@railticket/contract';
+import Fastify from 'fastify';
+import { expect, it, onTestFinished } from 'vitest';
+import { createDatabase } from '../../test/support/database';
+import { describeOnDatabases } from '../../test/support/databases';
+import { startTestServer } from '../../test/support/test-server';
+import type { Settings } from '../core/settings';
+
+/** A provider that only says what it is. */
+async function startProvider(test: boolean) {
+  const provider = Fastify({ forceCloseConnections: true });
+  let status = 200;
+  provider.get('/info', (_request, reply) =>
+    reply.code(status).send({ test, tokenUrl: 'https://pay.example.com' }),
+  );
+  onTestFinished(() => provider.close());
+  const url = await provider.listen({ host: '127.0.0.1', port: 0 });
+  return { url, fail: () => (status = 503) };
+}
+
+async function start(settings: Partial<Settings>) {
+  const server = await startTestServer(settings);
+  onTestFinished(server.close);
+  return server;
+}
+
+const real = (providerUrl: string) => ({
+  providerUrl,
+  testControls: false,
+  // No test here sends a mail.
+  smtpUrl: providerUrl.replace('http:', 'smtp:'),
+  publicUrl: 'https://tickets.example.com',
+  keySecret: 'a secret that is long enough for the signing keys',
+});
+
+it.each([
+  [{ smtpUrl: undefined }, '--smtp-url'],
+  [{ publicUrl: undefined }, '--public-url'],
+  [{ smtpUrl: 'not a URL' }, '--smtp-url'],
+  [{ testControls: true, publicUrl: 'http://localhost' }, '--test-controls'],
+])('refuses a real provider with %j', async (change, flag) => {
+  const { url } = await startProvider(false);
+  await expect(start({ ...real(url), ...change })).rejects.toThrow(flag);
+});
+
+it.each([{ host: '0.0.0.0' }, { publicUrl: 'https://demo.example.com' }])(
+  'refuses the test controls with %j',
+  async change => {
+    await expect(start(change)).rejects.toThrow('--test-controls');
+  },
+);
+
+it('is a demo with a test provider of its own process', async () => {
+  const server = await start({ providerUrl: (await startProvider(true)).url });
+  const rider = await server.signIn();
+  expect(await rider.call(getNetwork)).toMatchObject({ demo: true });
+});
+
+it('serves no browser build and no test provider as a real service', async () => {
+  const web = mkdtempSync(join(tmpdir(), 'railticket-web-'));
+  onTestFinished(() => rmSync(web, { recursive: true }));
+  writeFileSync(join(web, 'index.html'), 'the app');
+  const { guest } = await start({
+    ...real((await startProvider(false)).url),
+    web,
+  });
+
+  for (const path of ['/', '/index.html', '/test-provider/ledger']) {
+    expect(await guest.send('GET', path)).toMatchObject({ status: 404 });
+  }
+  const { headers } = await guest.send('GET', '/health');
+  expect(headers.get('strict-transport-security')).toContain('max-age');
+});
+
+describeOnDatabases('a database', kind => {
+  async function newDatabase() {
+    const { target, drop } = await createDatabase(kind);
+    onTestFinished(drop);
+    return target;
+  }
+
+  it('of a demo refuses a real provider', async () => {
+    const database = await newDatabase();
+    await (await start({ database })).close();
+    const { url } = await startProvider(false);
+    await expect(start({ ...real(url), database })).rejects.toThrow(
+      'belongs to a demo',
+    );
+  });
+
+  it('of a real service refuses the test provider', async () => {
+    const database = await newDatabase();
+    const { url } = await startProvider(false);
+    await (await start({ ...real(url), database })).close();
+    await expect(start({ database })).rejects.toThrow(
+      'belongs to a real service',
+    );
+  });
+
+  it('lets a node start while its provider is down, but only one that it knows', async () => {
+    const database = await newDatabase();
+    const [known, unknown] = [
+      await startProvider(false),
+      await startProvider(false),
+    ];
+    await (await start({ ...real(known.url), database })).close();
+    for (const provider of [known, unknown]) {
+      provider.fail();
+    }
+
+    const { context } = await start({ ...real(known.url), database });
+    expect(context.demo).toBe(false);
+    await expect(start({ ...real(unknown.url), database })).rejects.toThrow(
+      'payment provider',
+    );
+  });
+});
