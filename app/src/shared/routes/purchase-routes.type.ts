@@ -1,5 +1,37 @@
+import type {
+  DiscountProduct,
+  Refusal,
+  Selection,
+  StationLabel,
+} from '@railticket/contract';
+
+export type Party = Pick<Selection, 'travellers' | 'childCount'>;
+export type SectionEnd = 'origin' | 'dest';
+/** `expressPart` is an express ticket for only part of the route. */
+export type TicketChoice = 'oneway' | 'express' | 'expressPart';
+
+/** What later steps chose. Earlier screens hold it too, so going back loses nothing. */
+export type Choices = {
+  validFrom?: string;
+  party?: Party;
+  ticket?: TicketChoice;
+  ownerUserId?: string;
+};
+
+export type SectionParams = Choices & {
+  forPass?: boolean;
+  origin?: StationLabel;
+  dest?: StationLabel;
+  /** The chosen route, as its station ids from either end. */
+  path?: string[];
+  /** Why an earlier ticket could not be bought again as it was. */
+  refusal?: Refusal;
+};
+
 export type PurchaseRoutes = {
-  BuySection: { forPass?: boolean } | undefined;
-  BuyProduct: { routeId: string; validFrom: string };
+  BuySection: SectionParams | undefined;
+  StationPicker: { end: SectionEnd; otherEndId?: string };
+  BuyProduct: Choices & { routeId: string; validFrom: string };
   DiscountSearch: undefined;
+  DiscountTrip: Choices & { product: DiscountProduct };
 };

@@ -1,1 +1,27 @@
-export const discount = {};
+export const discount = {
+  title: 'Discount tickets',
+  tripTitle: 'Date and travellers',
+  step: 'Step {{number}} of {{of}}',
+  steps: {
+    area: 'Area',
+    days: 'Period',
+    express: 'Limited express',
+    traveller: 'Traveller',
+  },
+  withExpress: 'With express',
+  withoutExpress: 'Without express',
+  travellers: {
+    general: 'Anyone',
+    youth: 'Youth',
+    student: 'Student',
+    senior: 'Senior',
+  },
+  found_one: '{{count}} ticket',
+  found_other: '{{count}} tickets',
+  restart: 'Start again',
+  none: 'No discount tickets are on sale',
+  noneHint: 'Ordinary tickets and passes are on Home.',
+  bundle: '{{section}}: one trip, either way',
+  unlimited: 'Unlimited rides: {{areas}} (not the partner line)',
+  childPrice: 'Child {{price}}',
+};

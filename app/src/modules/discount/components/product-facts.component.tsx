@@ -1,0 +1,63 @@
+import type { DiscountProduct } from '@railticket/contract';
+import { Badge } from '../../../shared/components/badge.component';
+import { Column, Row } from '../../../shared/components/stack.component';
+import { Text } from '../../../shared/components/text.component';
+import { useErrorText } from '../../../shared/hooks/error-text.hook';
+import { useWording } from '../../../shared/hooks/wording.hook';
+import { formatYen } from '../../../shared/utils/format.util';
+import { useAnswerLabel } from '../hooks/answer-label.hook';
+import { hasAgeLimit } from '../utils/wizard.util';
+
+/** The inside of a product's card: what it covers, for whom, and at what price. */
+export function ProductFacts({ product }: { product: DiscountProduct }) {
+  const { t, name, section } = useWording();
+  const errorText = useErrorText();
+  const label = useAnswerLabel();
+  const { conditions, childYen } = product;
+  const ages = {
+    minAge: conditions.minAge ?? undefined,
+    maxAge: conditions.maxAge ?? undefined,
+  };
+  return (
+    <Column gap="sm">
+      <Column gap="none">
+        <Text bold>{name(product)}</Text>
+        <Text size="label" ink="muted">
+          {product.section
+            ? t('discount.bundle', {
+                section: section(
+                  product.section.origin,
+                  product.section.dest,
+                  true,
+                ),
+              })
+            : t('discount.unlimited', {
+                areas: conditions.areas
+                  .map(id => label('area', id))
+                  .join(t('common.nameSeparator')),
+              })}
+        </Text>
+      </Column>
+      <Row wrap gap="xs">
+        <Badge tone="accent" label={label('days', product.validDays)} />
+        <Badge
+          icon={conditions.express ? 'flash' : undefined}
+          label={label('express', conditions.express)}
+        />
+      </Row>
+      {hasAgeLimit(product) && (
+        <Text size="label" ink="warning">
+          {errorText({ code: 'notEligible', details: ages })}
+        </Text>
+      )}
+      <Row wrap>
+        <Text size="heading">{formatYen(product.priceYen)}</Text>
+        {childYen !== null && (
+          <Text size="label" ink="muted">
+            {t('discount.childPrice', { price: formatYen(childYen) })}
+          </Text>
+        )}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,75 @@
+import { ActionBar } from '../../../../shared/components/action-bar.component';
+import { Button } from '../../../../shared/components/button.component';
+import { Card } from '../../../../shared/components/card.component';
+import { DateField } from '../../../../shared/components/date-field/date-field.component';
+import { Pills } from '../../../../shared/components/pills.component';
+import { Screen } from '../../../../shared/components/screen.component';
+import { Column } from '../../../../shared/components/stack.component';
+import { useWording } from '../../../../shared/hooks/wording.hook';
+import type { ScreenProps } from '../../../../shared/routes/routes.type';
+import { OnSale } from '../../../purchase/components/on-sale.component';
+import { PartyField } from '../../../purchase/components/party-field.component';
+import { PriceBreakdown } from '../../../purchase/components/price-breakdown.component';
+import { ProductFacts } from '../../components/product-facts.component';
+import { hasAgeLimit } from '../../utils/wizard.util';
+import { useTripViewModel } from './trip.view-model';
+
+export default function TripScreen({
+  route: { params },
+}: ScreenProps<'DiscountTrip'>) {
+  const { t, period } = useWording();
+  const { date, party, price, next } = useTripViewModel(params);
+  const { product } = params;
+  const quote = price.data;
+  const adultsOnly = product.childYen === null;
+
+  const valid =
+    quote &&
+    t('purchase.product.valid', {
+      period: period(quote.validFrom, quote.validTo),
+    });
+  const footer = (
+    <ActionBar
+      priceYen={quote?.priceYen}
+      note={next.online ? valid : t('common.offline')}
+    >
+      <Button
+        label={t('common.next')}
+        disabled={!next.ready}
+        onPress={next.proceed}
+      />
+    </ActionBar>
+  );
+  return (
+    <Screen footer={footer}>
+      <Column>
+        <Card>
+          <ProductFacts product={product} />
+        </Card>
+        <DateField label={t('purchase.date.start')} {...date} />
+        {!hasAgeLimit(product) && (
+          <PartyField
+            {...party}
+            noChildren={adultsOnly ? t('errors.noChildVersion') : undefined}
+          />
+        )}
+        {hasAgeLimit(product) && !adultsOnly && (
+          <Pills
+            label={t('purchase.party.title')}
+            options={[
+              { value: 0, label: t('common.adult') },
+              { value: 1, label: t('common.child') },
+            ]}
+            value={party.party.childCount}
+            onChange={childCount =>
+              party.onChange({ travellers: 1, childCount })
+            }
+          />
+        )}
+      </Column>
+      <OnSale query={price}>
+        {loaded => <PriceBreakdown quote={loaded} />}
+      </OnSale>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueries } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { selectUser } from '../../../../core/session.slice';
+import { useOnline } from '../../../../shared/hooks/online.hook';
+import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
+import type { Checkout } from '../../../../shared/routes/routes.type';
+import { useLinks } from '../../../link/repositories/link.repository';
+import { quoteQuery } from '../../../payment/repositories/quote.repository';
+import { useKeepChoices } from '../../hooks/keep-choices.hook';
+import { usePrice } from '../../repositories/sale.repository';
+import { saleRefusalOf } from '../../utils/sale-refusal.util';
+
+export function useRecipientViewModel(checkout: Checkout) {
+  const navigation = useNavigation();
+  const keep = useKeepChoices();
+  const online = useOnline();
+  const user = useSelector(selectUser);
+  const links = useLinks();
+  const validFrom = useSaleDate(checkout.selection.validFrom).date;
+  const selection = { ...checkout.selection, validFrom };
+  const price = usePrice(selection);
+  // Undefined is the payer.
+  const [ownerUserId, setOwnerUserId] = useState(
+    checkout.ownerUserId === user?.id ? undefined : checkout.ownerUserId,
+  );
+
+  const people = [
+    { id: undefined, name: user?.nameKanji ?? '' },
+    ...(links.data ?? []).map(({ other }) => ({
+      id: other.id,
+      name: other.nameKanji,
+    })),
+  ];
+  // Only the server knows a linked rider's age, so each is priced to learn who may hold it.
+  const quotes = useQueries({
+    queries: people.map(({ id }) => quoteQuery({ selection, ownerUserId: id })),
+  });
+  const riders = people.map((person, index) => ({
+    ...person,
+    quote: quotes[index],
+    refusal: saleRefusalOf(quotes[index]?.error),
+  }));
+  const wanted = riders.find(({ id }) => id === ownerUserId);
+  const chosen = wanted?.refusal ? undefined : wanted;
+
+  return {
+    order: { selection, price },
+    riders: {
+      all: riders,
+      chosen,
+      unlinked: links.data !== undefined && !wanted,
+      choose(id?: string) {
+        setOwnerUserId(id);
+        keep({ ownerUserId: id });
+      },
+    },
+    links: { query: links, open: () => navigation.navigate('Links') },
+    next: {
+      online,
+      ready: online && chosen !== undefined && !chosen.quote?.isError,
+      checking: online && chosen?.quote?.isPending,
+      proceed: () =>
+        navigation.navigate('Payment', { ...checkout, selection, ownerUserId }),
+    },
+  };
+}
+
+export type Riders = ReturnType<typeof useRecipientViewModel>['riders'];

@@ -1,0 +1,96 @@
+import { ActionBar } from '../../../../shared/components/action-bar.component';
+import { Button } from '../../../../shared/components/button.component';
+import { DateField } from '../../../../shared/components/date-field/date-field.component';
+import { Notice } from '../../../../shared/components/notice.component';
+import { Screen } from '../../../../shared/components/screen.component';
+import { Column } from '../../../../shared/components/stack.component';
+import {
+  EmptyState,
+  Loaded,
+} from '../../../../shared/components/state.component';
+import { useErrorText } from '../../../../shared/hooks/error-text.hook';
+import { useWording } from '../../../../shared/hooks/wording.hook';
+import type { ScreenProps } from '../../../../shared/routes/routes.type';
+import { formatKm } from '../../../../shared/utils/format.util';
+import { RouteChoices } from '../../components/route-choices.component';
+import { SectionEnds } from '../../components/section-ends.component';
+import { SectionRefusal } from '../../components/section-refusal.component';
+import { useSectionViewModel } from './section.view-model';
+
+export default function SectionScreen({
+  route: { params = {} },
+}: ScreenProps<'BuySection'>) {
+  const { t, list, via } = useWording();
+  const errorText = useErrorText();
+  const { ends, date, routes, next } = useSectionViewModel(params);
+  const { forPass } = params;
+  const { chosen } = routes;
+
+  function note() {
+    if (!next.online) {
+      return t('common.offline');
+    }
+    if (chosen) {
+      return list([via(chosen.via), formatKm(chosen.operatingKm)]);
+    }
+    return t(
+      routes.query.data?.routes.length
+        ? 'purchase.section.needsRoute'
+        : 'purchase.section.needsStations',
+    );
+  }
+
+  const footer = (
+    <ActionBar
+      note={note()}
+      priceYen={forPass ? undefined : (chosen?.fareYen ?? undefined)}
+    >
+      <Button
+        label={t('common.next')}
+        disabled={!next.ready}
+        onPress={next.proceed}
+      />
+    </ActionBar>
+  );
+  return (
+    <Screen footer={footer}>
+      {params.refusal && (
+        <Notice
+          tone="warning"
+          title={t('purchase.again.refused')}
+          text={errorText(params.refusal)}
+        />
+      )}
+      <Column>
+        <SectionEnds {...ends} />
+        <DateField
+          label={t(forPass ? 'purchase.date.start' : 'purchase.date.travel')}
+          {...date}
+        />
+      </Column>
+      {ends.origin && ends.dest ? (
+        <Loaded query={routes.query}>
+          {({ refusal, routes: found }) =>
+            refusal ? (
+              <SectionRefusal refusal={refusal} onPick={ends.onPick} />
+            ) : (
+              <RouteChoices
+                routes={found}
+                chosen={chosen}
+                onChoose={routes.choose}
+              />
+            )
+          }
+        </Loaded>
+      ) : (
+        <EmptyState
+          icon="train-outline"
+          title={t(
+            forPass ? 'purchase.section.startPass' : 'purchase.section.start',
+          )}
+          text={t('purchase.section.startHint')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { expect, type Page } from '@playwright/test';
+import type { Language } from '@railticket/contract';
+import { SAMPLE_NETWORK_DIR } from '../../server/src/core/paths';
+import { loadNetwork } from '../../server/src/modules/network/pack/load-network.service';
+import type { Translate } from '../support';
+
+const { stations } = loadNetwork(SAMPLE_NETWORK_DIR);
+
+/** A station of the sample network by its Japanese name, with the name that the app shows. */
+export function stationCalled(name: string, language: Language) {
+  const station = stations.find(each => each.name === name);
+  if (!station) {
+    throw new Error(`The sample network has no station ${name}`);
+  }
+  return { id: station.id, shown: language === 'ja' ? name : station.nameEn };
+}
+
+/** Screens beneath the open one stay in the page. */
+export const shownById = (page: Page, testId: string) =>
+  page.getByTestId(testId).filter({ visible: true });
+
+export const press = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+/** On Buy: section. Opens one end's search, types the station's name and gives its row. */
+export async function findStation(
+  page: Page,
+  t: Translate,
+  language: Language,
+  end: 'origin' | 'dest',
+  name: string,
+) {
+  const { id, shown } = stationCalled(name, language);
+  await shownById(page, `section-${end}`).click();
+  await page
+    .getByRole('textbox', { name: t('purchase.search.label') })
+    .fill(shown);
+  return shownById(page, `station-${id}`);
+}
+
+export async function chooseSection(
+  page: Page,
+  t: Translate,
+  language: Language,
+  from: string,
+  to: string,
+) {
+  await (await findStation(page, t, language, 'origin', from)).click();
+  await (await findStation(page, t, language, 'dest', to)).click();
+  await expect(shownById(page, 'section-dest')).toContainText(
+    stationCalled(to, language).shown,
+  );
+}
+
+/** `index` counts from the shortest. */
+export const chooseRoute = (page: Page, index: number) =>
+  shownById(page, 'route').nth(index).click();
+
+export async function chooseDate(page: Page, date: string) {
+  await shownById(page, 'date-field').click();
+  await page.getByTestId(`day-${date}`).click();
+}
+
+export const goNext = (page: Page, t: Translate) =>
+  press(page, t('common.next'));
+
+export const chooseRider = (page: Page, name: string) =>
+  page.getByRole('radio', { name }).click();
+
+/** On Recipient. */
+export const goToPayment = (page: Page, t: Translate) =>
+  press(page, t('purchase.recipient.toPayment'));
+
+/** From Home to Payment, for a one-way ticket on the shortest route. */
+export async function startPurchase(
+  page: Page,
+  t: Translate,
+  language: Language,
+  from: string,
+  to: string,
+) {
+  await press(page, t('home.buyTicket'));
+  await chooseSection(page, t, language, from, to);
+  await chooseRoute(page, 0);
+  await goNext(page, t);
+  await expect(shownById(page, 'product-oneway')).toBeChecked();
+  await goNext(page, t);
+  await goToPayment(page, t);
+}
