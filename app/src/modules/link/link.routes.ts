@@ -1,3 +1,8 @@
 import type { RouteTable } from '../../shared/routes/routes.type';
 
-export const linkRoutes: RouteTable = {};
+export const linkRoutes: RouteTable = {
+  Links: {
+    load: () => import('./screens/links/links.screen'),
+    title: 'link.title',
+  },
+};

@@ -1,1 +1,42 @@
-export const settings = { notificationChannel: 'Tickets and passes' };
+export const settings = {
+  app: 'App',
+  account: 'Account',
+  autoShow: 'Open on my pass',
+  autoShowHint: 'Shows a valid pass as soon as the app opens',
+  notifications: 'Notifications',
+  notificationsHint: 'Before a pass ends, and when a ticket is bought for you',
+  notificationsBlocked:
+    'Notifications from this app are turned off in the phone’s settings.',
+  openSystemSettings: 'Open the phone’s settings',
+  notificationChannel: 'Tickets and passes',
+  language: 'Language',
+  languages: { device: 'Same as the device', ja: '日本語', en: 'English' },
+  cards: 'Payment methods',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    text: 'Your tickets stay in your account, but cannot be shown on this device until you sign in again.',
+    offline: 'You are offline, and signing in again needs a connection.',
+    unsent:
+      'A ticket was used or refunded here, and that has not reached the railway yet. Sign out once you are connected.',
+    unfinished:
+      'A payment has no result yet. If it goes through, the ticket will be in your account; do not buy it again.',
+    checkPayment: 'Check the payment',
+  },
+  deletion: {
+    action: 'Delete account',
+    intro:
+      'Deleting erases your name, date of birth, email address, saved cards, links and stations. Records of payments are kept. It cannot be undone.',
+    blocked: 'This account cannot be deleted yet',
+    passes: 'Active passes',
+    tickets: 'Tickets that you would lose',
+    ticketsText: 'They are not refunded for you. Refund them first.',
+    refund: 'Refund',
+    confirmTitle: 'Delete this account?',
+    confirmText: '{{email}} will be deleted for good.',
+    losing_one: '{{count}} active ticket will be lost without a refund.',
+    losing_other: '{{count}} active tickets will be lost without a refund.',
+    confirm: 'Delete for good',
+    done: 'Your account has been deleted',
+  },
+};

@@ -1,0 +1,114 @@
+import type { Route } from '@railticket/contract';
+import { TappableCard } from '../../../shared/components/card.component';
+import { Icon, type IconName } from '../../../shared/components/icon.component';
+import { Notice } from '../../../shared/components/notice.component';
+import { Group } from '../../../shared/components/screen.component';
+import { Column, Row } from '../../../shared/components/stack.component';
+import { Text } from '../../../shared/components/text.component';
+import { useWording } from '../../../shared/hooks/wording.hook';
+import { formatKm, formatYen } from '../../../shared/utils/format.util';
+import {
+  isOverLimit,
+  type PassChoices,
+  type PricedProduct,
+} from '../utils/pass-choice.util';
+
+interface WayProps {
+  icon: IconName;
+  title: string;
+  lines: (string | undefined)[];
+  onPress: () => void;
+}
+
+function WayOut({ icon, title, lines, onPress }: WayProps) {
+  return (
+    <TappableCard onPress={onPress}>
+      <Row gap="md">
+        <Icon name={icon} size={28} />
+        <Column grow gap="none">
+          <Text bold>{title}</Text>
+          {lines.filter(Boolean).map(line => (
+            <Text key={line} size="label" ink="muted">
+              {line}
+            </Text>
+          ))}
+        </Column>
+        <Icon name="chevron-forward" size={18} ink="muted" />
+      </Row>
+    </TappableCard>
+  );
+}
+
+interface Props {
+  route: Route;
+  products: PricedProduct[];
+  onChoose: (change: Partial<PassChoices>) => void;
+  onBuyTickets: () => void;
+}
+
+/** Explains the limit, and offers each thing that can be bought in its place. */
+export function OverLimit({ route, products, onChoose, onBuyTickets }: Props) {
+  const { t, via, list } = useWording();
+  const km = formatKm(route.operatingKm);
+  const offers = products.map(({ offer }) => offer);
+  const tooLong = offers.filter(isOverLimit);
+  const onSale = products.filter(({ offer }) => !offer.refusal);
+  const limit = Math.max(
+    ...tooLong.map(({ refusal }) => refusal?.details?.limitKm ?? 0),
+  );
+  const reason =
+    tooLong.length === offers.length ? 'overEveryLimit' : 'overLimit';
+
+  return (
+    <>
+      <Notice
+        tone="warning"
+        title={t(`pass.${reason}`)}
+        text={t(`pass.${reason}Text`, { km, limit })}
+      />
+      <Group title={t('pass.instead')}>
+        {onSale.map(({ offer: { kind }, chosenTerm }) => (
+          <WayOut
+            key={kind}
+            icon="id-card-outline"
+            title={t(`pass.kinds.${kind}`)}
+            lines={[
+              t('pass.sameRoute', { km }),
+              chosenTerm &&
+                list([
+                  t('common.months', { count: chosenTerm.termMonths }),
+                  formatYen(chosenTerm.priceYen),
+                ]),
+            ]}
+            onPress={() => onChoose({ kind })}
+          />
+        ))}
+        {tooLong.map(
+          ({ kind, shorterRoute }) =>
+            shorterRoute && (
+              <WayOut
+                key={kind}
+                icon="git-branch-outline"
+                title={t(`pass.kinds.${kind}`)}
+                lines={[
+                  t('pass.shorterRoute', {
+                    km: formatKm(shorterRoute.operatingKm),
+                  }),
+                  via(shorterRoute.via),
+                ]}
+                onPress={() => onChoose({ routeId: shorterRoute.id, kind })}
+              />
+            ),
+        )}
+        {onSale.length === 0 && (
+          <WayOut
+            icon="ticket-outline"
+            title={t('pass.buyTickets')}
+            lines={[t('home.buyTicketHint')]}
+            onPress={onBuyTickets}
+          />
+        )}
+      </Group>
+    </>
+  );
+}

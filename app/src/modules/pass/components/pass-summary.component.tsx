@@ -1,0 +1,98 @@
+import { daysBetween, validityOn } from '@railticket/rules';
+import { View } from 'react-native';
+import { Badge } from '../../../shared/components/badge.component';
+import { Column, Row } from '../../../shared/components/stack.component';
+import { Text } from '../../../shared/components/text.component';
+import { useToday } from '../../../shared/hooks/clock.hook';
+import { useWording } from '../../../shared/hooks/wording.hook';
+import { radius } from '../../../shared/theme/theme';
+import { themedStyles, useColours } from '../../../shared/theme/theme.hook';
+import { REMINDER_DAYS, type HeldPass } from '../utils/held-pass.util';
+
+function useTimeLeft({ pass, renewedBy }: HeldPass) {
+  const { t, date } = useWording();
+  const today = useToday();
+  const validity = validityOn(pass, today);
+  if (validity === 'upcoming') {
+    const label = t('pass.starts', { date: date(pass.validFrom, 'short') });
+    return { label, tone: 'accent', share: 1 } as const;
+  }
+  if (validity === 'past') {
+    return { label: t('pass.ended'), tone: 'danger', share: 0 } as const;
+  }
+  const count = daysBetween(today, pass.validTo);
+  return {
+    label: count === 0 ? t('pass.lastDay') : t('pass.daysLeft', { count }),
+    tone: count <= REMINDER_DAYS[0] && !renewedBy ? 'warning' : 'accent',
+    share: (count + 1) / (daysBetween(pass.validFrom, pass.validTo) + 1),
+  } as const;
+}
+
+/** What a pass is, whose, and how long it still runs. */
+export function PassSummary({ held }: { held: HeldPass }) {
+  const { t, name, scope, via, date } = useWording();
+  const styles = useStyles();
+  const colours = useColours();
+  const { label, tone, share } = useTimeLeft(held);
+  const { pass, own, renewedBy } = held;
+  const route = via(pass.item.section?.via ?? []);
+  return (
+    <Column>
+      {!own && (
+        <Row>
+          <Badge
+            icon="person"
+            label={t('pass.forRider', { name: pass.holder?.nameKanji })}
+          />
+        </Row>
+      )}
+      <Column gap="xs">
+        <Text size="label" bold ink="accent">
+          {name(pass.item)}
+        </Text>
+        <Text size="heading">{scope(pass.item)}</Text>
+        {route ? (
+          <Text size="label" ink="muted">
+            {route}
+          </Text>
+        ) : null}
+      </Column>
+      <Column gap="xs">
+        <Row wrap spread>
+          <Text bold ink={tone}>
+            {label}
+          </Text>
+          <Text size="label" ink="muted">
+            {t('pass.validTo', { date: date(pass.validTo, 'full') })}
+          </Text>
+        </Row>
+        <View style={styles.track}>
+          <View
+            style={[
+              styles.left,
+              { width: `${share * 100}%`, backgroundColor: colours[tone] },
+            ]}
+          />
+        </View>
+      </Column>
+      {renewedBy && (
+        <Row>
+          <Badge
+            tone="success"
+            icon="checkmark-circle"
+            label={t('pass.renewed', { date: date(renewedBy.validTo, 'full') })}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  track: {
+    height: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colours.sunken,
+  },
+  left: { height: '100%', borderRadius: radius.pill },
+}));

@@ -1,0 +1,74 @@
+import { Badge } from '../../../shared/components/badge.component';
+import { Button } from '../../../shared/components/button.component';
+import { ChoiceCard } from '../../../shared/components/card.component';
+import { Group } from '../../../shared/components/screen.component';
+import { Column, Row } from '../../../shared/components/stack.component';
+import { Text } from '../../../shared/components/text.component';
+import { useErrorText } from '../../../shared/hooks/error-text.hook';
+import { useNetwork } from '../../../shared/hooks/network.hook';
+import { useWording } from '../../../shared/hooks/wording.hook';
+import { formatKm, formatYen } from '../../../shared/utils/format.util';
+import type { PassChoices, PricedProduct } from '../utils/pass-choice.util';
+
+interface Props {
+  products: PricedProduct[];
+  chosen: PricedProduct;
+  onChoose: (change: Partial<PassChoices>) => void;
+}
+
+export function ProductChoices({ products, chosen, onChoose }: Props) {
+  const { t } = useWording();
+  const errorText = useErrorText();
+  const limits = useNetwork().data?.passLimitKm;
+  const shorter = products.find(({ offer }) => offer.shorterRoute)?.offer
+    .shorterRoute;
+  return (
+    <Group title={t('pass.product')}>
+      <Column role="radiogroup" aria-label={t('pass.product')}>
+        {products.map(
+          ({ offer: { kind, refusal }, chosenTerm, cheaperByYen }) => (
+            <ChoiceCard
+              key={kind}
+              testID={`product-${kind}`}
+              chosen={kind === chosen.offer.kind && !refusal}
+              disabled={refusal !== undefined}
+              onPress={() => onChoose({ kind })}
+            >
+              <Row wrap spread>
+                <Text bold ink={refusal ? 'muted' : 'text'}>
+                  {t(`pass.kinds.${kind}`)}
+                </Text>
+                {chosenTerm && (
+                  <Text bold>{formatYen(chosenTerm.priceYen)}</Text>
+                )}
+              </Row>
+              <Row wrap spread>
+                <Text size="caption" ink="muted">
+                  {refusal
+                    ? errorText(refusal)
+                    : limits && t('pass.upTo', { limit: limits[kind] })}
+                </Text>
+                {cheaperByYen !== undefined && (
+                  <Badge
+                    tone="success"
+                    label={t('pass.cheaper', {
+                      saving: formatYen(cheaperByYen),
+                    })}
+                  />
+                )}
+              </Row>
+            </ChoiceCard>
+          ),
+        )}
+      </Column>
+      {shorter && (
+        <Button
+          look="secondary"
+          icon="git-branch-outline"
+          label={t('pass.useShorter', { km: formatKm(shorter.operatingKm) })}
+          onPress={() => onChoose({ routeId: shorter.id, kind: undefined })}
+        />
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useSelector } from 'react-redux';
+import { hasCode } from '../../../core/api-error.util';
+import { useOnline } from '../../../shared/hooks/online.hook';
+import { leaveAccount } from '../../auth/repositories/account.repository';
+import { selectPendingPurchase } from '../../payment/store/pending-purchase.slice';
+import { sendWaiting } from '../../ticket/services/ticket-outbox.service';
+import { selectWaiting } from '../../ticket/store/ticket-outbox.slice';
+
+/** A stamp that is lost would leave a used ticket refundable, so it holds the sign-out up. */
+async function signOut() {
+  await sendWaiting();
+  await leaveAccount();
+}
+
+export function useSignOut(close: () => void) {
+  const navigation = useNavigation();
+  const purchase = useSelector(selectPendingPurchase);
+  const waiting = useSelector(selectWaiting).length > 0;
+  const { mutate, isPending, error } = useMutation({ mutationFn: signOut });
+  const heldUp = waiting && error !== null;
+
+  function signInAgain() {
+    close();
+    navigation.navigate('SignInAgain');
+  }
+
+  return {
+    online: useOnline(),
+    busy: isPending,
+    heldUp,
+    error: heldUp ? null : error,
+    confirm: () => mutate(),
+    signInAgain: hasCode(error, 'unauthenticated') ? signInAgain : undefined,
+    checkPayment:
+      purchase &&
+      (() => {
+        close();
+        navigation.navigate('Payment', purchase.checkout);
+      }),
+  };
+}
