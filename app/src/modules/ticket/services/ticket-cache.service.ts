@@ -1,6 +1,10 @@
 import type { Ticket } from '@railticket/contract';
 import { selectUser } from '../../../core/session.slice';
-import { dispatchDurably, select } from '../../../core/store-access.service';
+import {
+  dispatch,
+  saveStore,
+  select,
+} from '../../../core/store-access.service';
 import {
   cacheChanged,
   selectCachedIds,
@@ -18,12 +22,6 @@ const ticketMoments = new Map<string, number>();
 export const nextMoment = () => ++lastMoment;
 
 const inTurn = oneAtATime();
-
-/** A failed write is not undone: the rider can still show the ticket until the app closes. */
-function commit(kept: Ticket[], droppedIds: string[]) {
-  const change = cacheChanged({ kept, droppedIds });
-  return dispatchDurably(change, change);
-}
 
 /** Answers with the tickets that are new to the device. */
 function store(tickets: Ticket[], moment: number, isWholeList: boolean) {
@@ -44,7 +42,8 @@ function store(tickets: Ticket[], moment: number, isWholeList: boolean) {
     } else {
       kept.forEach(({ id }) => ticketMoments.set(id, moment));
     }
-    await commit(kept, droppedIds);
+    dispatch(cacheChanged({ kept, droppedIds }));
+    await saveStore();
     return kept.filter(({ id }) => !knownIds.includes(id));
   });
 }
@@ -65,7 +64,7 @@ export const keepTicket = (ticket: Ticket) =>
 /** Removes those of these keys that no ticket on disk needs any more. */
 export const releaseKeys = (keyIds: string[]) =>
   inTurn(async () => {
-    await commit([], []);
+    await saveStore();
     const needed = keyIdsOf(select(selectCachedTickets));
     await Promise.all(keyIds.filter(id => !needed.includes(id)).map(removeKey));
   });

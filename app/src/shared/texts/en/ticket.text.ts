@@ -41,7 +41,6 @@ export const ticket = {
     more: 'Show older tickets',
   },
   display: {
-    title: 'Ticket',
     bought: 'Payment complete',
     switch: 'Tickets valid today',
     use: 'Use',
@@ -49,7 +48,6 @@ export const ticket = {
     useText:
       'This stamps the time on your ticket for staff to see. Once it is stamped, it can no longer be refunded.',
     useConfirm: 'Stamp and use',
-    refundOffline: 'Refunds need a connection.',
     captured: 'A screenshot is not a ticket. Show staff this live screen.',
     refused: 'This ticket cannot be shown',
     refusedHint:
@@ -58,8 +56,8 @@ export const ticket = {
     notYoursHint: 'It is in their app. You can see its receipt.',
     addExpress: 'Add express ticket',
     addFare: 'Add fare ticket',
-    expressOffered: 'Taking a limited express? You need this too.',
-    fareOffered: 'You also need a fare ticket or a pass.',
+    expressOffered: 'A limited express serves {{section}}, for a charge.',
+    fareOffered: 'You also need a fare ticket or pass for {{section}}.',
   },
   face: {
     colour: 'Colour of the day',
@@ -116,7 +114,9 @@ export const ticket = {
       '{{amount}} is returned, and the ticket stops being valid at once. This cannot be undone.',
     confirm: 'Yes, refund',
     done: 'Refund complete',
-    doneHint: '{{amount}} is on its way back. It may take a few days to show.',
+    doneHint: 'The money is on its way back. It may take a few days to show.',
+    finish: 'Done',
+    offline: 'Refunds need a connection.',
     doneNothing: 'The ticket has ended. Nothing was returned.',
     waiting: 'Waiting for the server',
     waitingHint:
@@ -127,7 +127,6 @@ export const ticket = {
   receipt: {
     title: 'Receipt',
     issueDate: 'Issue date',
-    amount: 'Amount',
     tax: 'Includes {{percent}}% consumption tax of {{tax}}',
     method: 'Payment method',
     methods: { card: 'Credit card', qr: 'QR payment' },

@@ -44,7 +44,6 @@ export const ticket: Translation<typeof english> = {
     more: 'さらに表示',
   },
   display: {
-    title: 'きっぷ',
     bought: '購入が完了しました',
     switch: '今日有効なきっぷ',
     use: '使用する',
@@ -52,7 +51,6 @@ export const ticket: Translation<typeof english> = {
     useText:
       '係員が確認できるよう、きっぷに時刻を記録します。使用を開始すると、払い戻しはできなくなります。',
     useConfirm: '使用を開始する',
-    refundOffline: '払い戻しには通信が必要です。',
     captured:
       'スクリーンショットでは乗車できません。この画面を係員にお見せください。',
     refused: 'このきっぷは表示できません',
@@ -62,8 +60,8 @@ export const ticket: Translation<typeof english> = {
     notYoursHint: 'きっぷは相手のアプリに届いています。領収書は確認できます。',
     addExpress: '特急券を追加',
     addFare: '乗車券を追加',
-    expressOffered: '特急に乗るには特急券も必要です。',
-    fareOffered: '乗車券または定期券も必要です。',
+    expressOffered: '{{section}}で特急に乗るには特急券が必要です',
+    fareOffered: '{{section}}の乗車券か定期券も必要です',
   },
   face: {
     colour: '本日の色',
@@ -120,7 +118,9 @@ export const ticket: Translation<typeof english> = {
       '払い戻し額は{{amount}}です。きっぷはすぐに使えなくなり、元には戻せません。',
     confirm: '払い戻しを確定',
     done: '払い戻しが完了しました',
-    doneHint: '{{amount}}を返金します。反映まで数日かかることがあります。',
+    doneHint: '返金の反映まで数日かかることがあります。',
+    finish: '完了',
+    offline: '払い戻しには通信が必要です。',
     doneNothing: 'きっぷは無効になりました。返金はありません。',
     waiting: 'サーバーの応答を待っています',
     waitingHint:
@@ -131,7 +131,6 @@ export const ticket: Translation<typeof english> = {
   receipt: {
     title: '領収書',
     issueDate: '発行日',
-    amount: '金額',
     tax: '{{percent}}%対象・うち消費税 {{tax}}',
     method: 'お支払い方法',
     methods: { card: 'クレジットカード', qr: 'QRコード決済' },

@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const RING = 112;
+const COLUMNS = 5;
+const ROWS = 7;
+
+/** Interlocking rings (七宝), like the pattern printed on ticket paper. */
+export const GroundPattern = memo(function Rings({
+  colour,
+}: {
+  colour: string;
+}) {
+  return (
+    <View style={styles.ground}>
+      {Array.from({ length: COLUMNS * ROWS }, (_, at) => {
+        const row = Math.floor(at / COLUMNS);
+        const left = ((at % COLUMNS) - (row % 2) / 2) * RING;
+        const top = ((row - 1) * RING) / 2;
+        return (
+          <View
+            key={at}
+            style={[styles.ring, { left, top, borderColor: colour }]}
+          />
+        );
+      })}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  ground: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    opacity: 0.1,
+    pointerEvents: 'none',
+  },
+  ring: {
+    position: 'absolute',
+    width: RING,
+    height: RING,
+    borderWidth: 1,
+    borderRadius: RING / 2,
+  },
+});

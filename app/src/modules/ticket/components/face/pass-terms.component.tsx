@@ -1,0 +1,75 @@
+import type { PassSelection } from '@railticket/contract';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '../../../../shared/components/stack.component';
+import { Text } from '../../../../shared/components/text.component';
+import type { Wording } from '../../../../shared/utils/wording.util';
+import { useFittedType } from '../../hooks/fitted-type.hook';
+import { FaceMark } from './face-mark.component';
+import { FaceText, japanese } from './face-text.component';
+
+/** 通勤 or 通学 with its level, and 小児. */
+export function PassMarks({ purpose, childCount }: PassSelection) {
+  const child = childCount > 0;
+  return (
+    <Row wrap style={styles.marks}>
+      <FaceMark
+        reversed
+        say={({ t }) =>
+          t(purpose === 'work' ? 'ticket.face.work' : 'ticket.face.school')
+        }
+      />
+      {purpose !== 'work' && (
+        <FaceMark
+          say={({ t }) =>
+            t(`ticket.face.level.${child ? 'elementary' : purpose}`)
+          }
+        />
+      )}
+      {child && <FaceMark reversed say={({ t }) => t('common.child')} />}
+    </Row>
+  );
+}
+
+interface Props {
+  validFrom: string;
+  validTo: string;
+}
+
+/** The end date's month and day are the largest type on the screen, as on a paper pass. */
+export function PassPeriod({ validFrom, validTo }: Props) {
+  const fitted = useFittedType();
+  const until = ({ t, date }: Wording) =>
+    t('ticket.face.until', { date: date(validTo, 'full') });
+  const pieces = until(japanese).split(/(\d+)(?=[月日])/);
+  return (
+    <Column gap="none">
+      <FaceText
+        size="label"
+        centred
+        say={({ t, date }) =>
+          t('ticket.face.from', { date: date(validFrom, 'full') })
+        }
+      />
+      <FaceText
+        testID="pass-end-date"
+        bold
+        centred
+        maxScale={1}
+        style={{ ...fitted(64), fontSize: fitted(18).fontSize }}
+        say={until}
+      >
+        {pieces.map((piece, at) =>
+          at % 2 ? (
+            <Text key={at} bold maxScale={1} style={fitted(64)}>
+              {piece}
+            </Text>
+          ) : (
+            piece
+          ),
+        )}
+      </FaceText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ marks: { justifyContent: 'center' } });

@@ -1,0 +1,54 @@
+import type { TicketFace } from '@railticket/contract';
+import { readClock } from '../../../../core/clock.service';
+import { Icon } from '../../../../shared/components/icon.component';
+import { Row } from '../../../../shared/components/stack.component';
+import { useClockValue } from '../../../../shared/hooks/clock.hook';
+import { space } from '../../../../shared/theme/theme';
+import { themedStyles } from '../../../../shared/theme/theme.hook';
+import type { Wording } from '../../../../shared/utils/wording.util';
+import { localMoment } from '../../utils/ticket-format.util';
+import { FaceText } from './face-text.component';
+
+const isLongUnconfirmed = (confirmedAt: string, nowMs: number) =>
+  nowMs - Date.parse(confirmedAt) > 72 * 3_600_000;
+
+function Alert({ say }: { say: (wording: Wording) => string }) {
+  return (
+    <Row style={useStyles().alert}>
+      <Icon name="warning" ink="onAccent" />
+      <FaceText size="heading" ink="onAccent" say={say} />
+    </Row>
+  );
+}
+
+/** Reasons for staff to look twice at a ticket that still shows. */
+export function StaffAlerts({ face }: { face: TicketFace }) {
+  const clockVerified = useClockValue(() => readClock().verified);
+  const unconfirmed = useClockValue(() =>
+    isLongUnconfirmed(face.confirmedAt, readClock().nowMs),
+  );
+  const { day } = localMoment(face.confirmedAt, face.zone);
+  return (
+    <>
+      {!clockVerified && (
+        <Alert say={({ t }) => t('ticket.face.clockUnverified')} />
+      )}
+      {unconfirmed && (
+        <Alert
+          say={({ t, date }) =>
+            t('ticket.face.lastConfirmed', { date: date(day) })
+          }
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  alert: {
+    justifyContent: 'center',
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+    backgroundColor: colours.warning,
+  },
+}));

@@ -1,0 +1,77 @@
+import type { ZoneOffsets } from '@railticket/contract';
+import { View } from 'react-native';
+import { Row } from '../../../../shared/components/stack.component';
+import { Text } from '../../../../shared/components/text.component';
+import { radius, space } from '../../../../shared/theme/theme';
+import { themedStyles } from '../../../../shared/theme/theme.hook';
+import { localMoment } from '../../utils/ticket-format.util';
+import { FaceText, japanese } from './face-text.component';
+
+interface Props {
+  usedAt: string | null;
+  zone: ZoneOffsets;
+}
+
+/** The place for the gate stamp: an empty dashed box, or the stamp with its time. */
+export function StampStrip({ usedAt, zone }: Props) {
+  const styles = useStyles();
+  if (!usedAt) {
+    return (
+      <Row gap="md" style={[styles.strip, styles.empty]} testID="ticket-stamp">
+        <Text size="title" ink="warning" maxScale={1} style={styles.whole}>
+          {japanese.t('ticket.state.unstamped')}
+        </Text>
+        <FaceText size="label" bold say={({ t }) => t('ticket.face.tapUse')} />
+      </Row>
+    );
+  }
+  const { day, time } = localMoment(usedAt, zone);
+  return (
+    <Row
+      gap="md"
+      wrap
+      spread
+      style={[styles.strip, styles.stamped]}
+      testID="ticket-stamp"
+    >
+      <FaceText
+        size="title"
+        ink="onAccent"
+        maxScale={1}
+        say={({ t }) => t('ticket.state.stamped')}
+      />
+      <View style={styles.seal}>
+        <Text size="caption" bold centred ink="onAccent" maxScale={1}>
+          {japanese.date(day, 'short')}
+        </Text>
+        <Text size="heading" centred ink="onAccent" maxScale={1}>
+          {time}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  strip: {
+    minHeight: 68,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.inner,
+  },
+  empty: {
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colours.warning,
+    backgroundColor: colours.card,
+  },
+  stamped: { backgroundColor: colours.success },
+  whole: { flexShrink: 0 },
+  seal: {
+    paddingHorizontal: space.lg,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+    borderColor: colours.onAccent,
+    transform: [{ rotate: '-6deg' }],
+  },
+}));

@@ -1,0 +1,164 @@
+import type { Ticket, ZoneOffsets } from '@railticket/contract';
+import { isPass } from '@railticket/rules';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../../shared/components/card.component';
+import { Column, Row } from '../../../../shared/components/stack.component';
+import { Text } from '../../../../shared/components/text.component';
+import { space } from '../../../../shared/theme/theme';
+import { useColours } from '../../../../shared/theme/theme.hook';
+import { formatYen } from '../../../../shared/utils/format.util';
+import type { Wording } from '../../../../shared/utils/wording.util';
+import {
+  formatTicketNumber,
+  localMoment,
+} from '../../utils/ticket-format.util';
+import { Perforation } from '../perforation.component';
+import { FaceHolder, type Holder } from './face-holder.component';
+import { FaceSection } from './face-section.component';
+import { FACE_MAX_SCALE, FaceText, japanese } from './face-text.component';
+import { GroundPattern } from './ground-pattern.component';
+import { PassMarks, PassPeriod } from './pass-terms.component';
+
+/** What both a verified face and an ended ticket can say. */
+export type Printed = Pick<
+  Ticket,
+  | 'number'
+  | 'selection'
+  | 'item'
+  | 'validFrom'
+  | 'validTo'
+  | 'priceYen'
+  | 'demo'
+  | 'createdAt'
+> & { holder: Holder | null };
+
+interface Props {
+  printed: Printed;
+  zone: ZoneOffsets;
+  today: string;
+  band: ReactNode;
+  stamp?: ReactNode;
+  /** Not valid: the paper loses its colour. */
+  faded?: boolean;
+}
+
+const PAPER_TONES = {
+  oneway: 'accent',
+  express: 'accent',
+  discount: 'warning',
+  commuter: 'success',
+  commuterPlus: 'success',
+} as const;
+
+const coverage = ({ item }: Printed) => {
+  if (!item.coversFare) {
+    return 'ticket.face.expressOnly';
+  }
+  return item.coversExpress
+    ? 'ticket.face.withExpress'
+    : 'ticket.face.withoutExpress';
+};
+
+const validity = ({ validFrom, validTo }: Printed, wording: Wording) =>
+  validFrom === validTo
+    ? wording.t('ticket.face.validOn', { date: wording.date(validFrom) })
+    : wording.t('ticket.face.validBetween', {
+        period: wording.period(validFrom, validTo),
+      });
+
+function Stub({ printed, zone }: Pick<Props, 'printed' | 'zone'>) {
+  const { day } = localMoment(printed.createdAt, zone);
+  return (
+    <Column gap="xs" style={styles.stub}>
+      <Row wrap spread>
+        <Column gap="none">
+          <Text size="label" bold maxScale={FACE_MAX_SCALE}>
+            No. {formatTicketNumber(printed.number)}
+          </Text>
+          <Text size="caption" ink="muted" maxScale={FACE_MAX_SCALE}>
+            {japanese.t('ticket.face.issued', {
+              date: japanese.date(day, 'full'),
+            })}
+          </Text>
+        </Column>
+        <Text size="heading" maxScale={FACE_MAX_SCALE}>
+          {formatYen(printed.priceYen)}
+        </Text>
+      </Row>
+      {printed.demo && (
+        <FaceText
+          size="caption"
+          bold
+          centred
+          ink="danger"
+          say={({ t }) => t('common.demo')}
+        />
+      )}
+    </Column>
+  );
+}
+
+/** The ticket as staff read it: band, printed paper, perforation and stub. */
+export function TicketPaper({
+  printed,
+  zone,
+  today,
+  band,
+  stamp,
+  faded,
+}: Props) {
+  const colours = useColours();
+  const { item, selection, holder } = printed;
+  const tone = PAPER_TONES[selection.kind];
+  const backgroundColor = colours[faded ? 'sunken' : (`${tone}Soft` as const)];
+  return (
+    <Card testID="ticket-face" style={styles.ticket}>
+      {band}
+      <View style={[styles.paper, { backgroundColor }]}>
+        {!faded && <GroundPattern colour={colours[tone]} />}
+        {stamp}
+        <FaceText
+          size={isPass(selection) ? 'body' : 'heading'}
+          bold
+          centred
+          role="heading"
+          style={styles.title}
+          say={({ name }) => name(item)}
+        />
+        {isPass(selection) && <PassMarks {...selection} />}
+        <FaceSection item={item} />
+        {isPass(selection) ? (
+          <PassPeriod {...printed} />
+        ) : (
+          <>
+            <FaceText bold centred say={words => validity(printed, words)} />
+            <FaceText
+              size="heading"
+              centred
+              say={({ party }) => party(selection)}
+            />
+          </>
+        )}
+        {item.personal && holder && (
+          <FaceHolder holder={holder} today={today} />
+        )}
+        <FaceText
+          size="label"
+          centred
+          bold={item.coversExpress}
+          say={({ t }) => t(coverage(printed))}
+        />
+      </View>
+      <Perforation />
+      <Stub printed={printed} zone={zone} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  ticket: { padding: 0, gap: 0, overflow: 'hidden' },
+  paper: { padding: space.lg, gap: space.md },
+  title: { letterSpacing: 2 },
+  stub: { paddingVertical: space.md, paddingHorizontal: space.lg },
+});

@@ -1,0 +1,72 @@
+import type { Ticket } from '@railticket/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Badge } from '../../../../shared/components/badge.component';
+import { IconButton } from '../../../../shared/components/button.component';
+import { Row } from '../../../../shared/components/stack.component';
+import {
+  EmptyState,
+  Loaded,
+} from '../../../../shared/components/state.component';
+import type { ScreenProps } from '../../../../shared/routes/routes.type';
+import { CompanionOffer } from '../../components/companion-offer.component';
+import { OfflineBadge } from '../../components/offline-badge.component';
+import { ShownTicket } from '../../components/shown-ticket.component';
+import { TicketSwitcher } from '../../components/ticket-switcher.component';
+import { isTrip } from '../../utils/companion.util';
+import { useStyles } from './ticket-display.style';
+import { useTicketDisplayViewModel } from './ticket-display.view-model';
+
+export default function TicketDisplayScreen({
+  route: { params },
+}: ScreenProps<'TicketDisplay'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { query, userId, switcher, close, openDetail } =
+    useTicketDisplayViewModel(params);
+
+  const draw = (ticket: Ticket) =>
+    ticket.ownerUserId === userId ? (
+      <ShownTicket key={ticket.id} ticket={ticket}>
+        {params.justBought && isTrip(ticket.selection) && (
+          <CompanionOffer
+            bought={ticket.selection}
+            journeyRouteId={params.journeyRouteId}
+          />
+        )}
+      </ShownTicket>
+    ) : (
+      <EmptyState
+        icon="person-outline"
+        title={t('ticket.display.notYours')}
+        text={t('ticket.display.notYoursHint')}
+      />
+    );
+
+  return (
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <Row style={styles.bar}>
+        <IconButton icon="close" label={t('common.close')} onPress={close} />
+        <Row grow wrap style={styles.badges}>
+          {params.justBought && (
+            <Badge
+              tone="success"
+              icon="checkmark-circle"
+              label={t('ticket.display.bought')}
+            />
+          )}
+          <OfflineBadge />
+        </Row>
+        <IconButton
+          icon="information-circle-outline"
+          label={t('ticket.detail.title')}
+          onPress={openDetail}
+        />
+      </Row>
+      <TicketSwitcher shownId={params.ticketId} {...switcher} />
+      <Loaded query={query}>{draw}</Loaded>
+    </View>
+  );
+}

@@ -1,0 +1,8 @@
+import { space } from '../../../../shared/theme/theme';
+import { themedStyles } from '../../../../shared/theme/theme.hook';
+
+export const useStyles = themedStyles(colours => ({
+  screen: { flex: 1, backgroundColor: colours.ground },
+  bar: { paddingHorizontal: space.sm, paddingTop: space.xs },
+  badges: { justifyContent: 'center' },
+}));

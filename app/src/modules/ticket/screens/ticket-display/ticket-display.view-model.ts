@@ -1,0 +1,36 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { validityOn } from '@railticket/rules';
+import { useSelector } from 'react-redux';
+import { selectUser } from '../../../../core/session.slice';
+import { useToday } from '../../../../shared/hooks/clock.hook';
+import type { Routes } from '../../../../shared/routes/routes.type';
+import { useGateMode } from '../../hooks/gate-mode.hook';
+import { useOwnTickets } from '../../hooks/own-tickets.hook';
+import { useTicket } from '../../repositories/ticket.repository';
+
+export function useTicketDisplayViewModel(opened: Routes['TicketDisplay']) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const userId = useSelector(selectUser)?.id;
+  const { ticketId } = opened;
+  const query = useTicket(ticketId);
+  useGateMode();
+
+  const validToday = useOwnTickets().filter(
+    ticket => validityOn(ticket, today) === 'valid',
+  );
+  const hasOthers = validToday.some(({ id }) => id !== ticketId);
+  return {
+    query,
+    userId,
+    switcher: {
+      tickets: hasOthers ? validToday : [],
+      choose: (id: string) =>
+        navigation.dispatch(
+          CommonActions.setParams({ ticketId: id, justBought: false }),
+        ),
+    },
+    close: () => navigation.goBack(),
+    openDetail: () => navigation.navigate('TicketDetail', { ticketId }),
+  };
+}

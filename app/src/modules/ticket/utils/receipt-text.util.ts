@@ -1,0 +1,69 @@
+import type { Receipt } from '@railticket/contract';
+import { formatYen } from '../../../shared/utils/format.util';
+import type { Wording } from '../../../shared/utils/wording.util';
+import {
+  formatTicketNumber,
+  fullPeriod,
+  presentLines,
+} from './ticket-format.util';
+
+/** A receipt in words, for the screen and the PDF alike. */
+export function receiptText(receipt: Receipt, wording: Wording) {
+  const { t, date, name } = wording;
+  const { issuer, returnedYen } = receipt;
+  return {
+    title: t('ticket.receipt.title'),
+    amount: formatYen(receipt.amountYen),
+    tax: t('ticket.receipt.tax', {
+      percent: receipt.taxPercent,
+      tax: formatYen(receipt.taxYen),
+    }),
+    refunded: receipt.refunded ? t('ticket.state.refunded') : undefined,
+    demo: receipt.demo ? t('ticket.receipt.demo') : undefined,
+    sections: [
+      presentLines([
+        [
+          t('ticket.receipt.name'),
+          name({ name: receipt.ticketName, nameEn: receipt.ticketNameEn }),
+        ],
+        [
+          t('ticket.receipt.section'),
+          name({ name: receipt.section, nameEn: receipt.sectionEn }),
+        ],
+        [t('ticket.detail.validity'), fullPeriod(receipt, wording)],
+        [t('ticket.receipt.holder'), receipt.holderName],
+        [
+          t('ticket.receipt.travellers'),
+          t('ticket.receipt.people', { count: receipt.travellers }),
+        ],
+        [t('ticket.detail.number'), formatTicketNumber(receipt.ticketNumber)],
+      ]),
+      presentLines([
+        [t('ticket.receipt.purchaseDate'), date(receipt.purchaseDate, 'full')],
+        [
+          t('ticket.receipt.method'),
+          t(`ticket.receipt.methods.${receipt.method}`),
+        ],
+        [
+          t('ticket.receipt.status'),
+          t(
+            receipt.refunded
+              ? 'ticket.state.refunded'
+              : 'ticket.receipt.notRefunded',
+          ),
+        ],
+        [
+          t('ticket.refund.returned'),
+          returnedYen !== undefined && formatYen(returnedYen),
+        ],
+      ]),
+      presentLines([
+        [t('ticket.receipt.issueDate'), date(receipt.issueDate, 'full')],
+        [t('ticket.receipt.issuer'), name(issuer)],
+        [t('ticket.receipt.registration'), issuer.registrationNumber],
+      ]),
+    ],
+  };
+}
+
+export type ReceiptText = ReturnType<typeof receiptText>;
