@@ -4,6 +4,7 @@ import type {
   Selection,
   StationLabel,
 } from '@railticket/contract';
+import type { PassWishes } from './pass-routes.type';
 
 export type Party = Pick<Selection, 'travellers' | 'childCount'>;
 export type SectionEnd = 'origin' | 'dest';
@@ -15,6 +16,7 @@ export type Choices = {
   validFrom?: string;
   party?: Party;
   ticket?: TicketChoice;
+  pass?: PassWishes;
   ownerUserId?: string;
 };
 

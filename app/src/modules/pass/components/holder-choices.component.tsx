@@ -5,11 +5,8 @@ import { Pills } from '../../../shared/components/pills.component';
 import { Group } from '../../../shared/components/screen.component';
 import { Column, Row } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
-import {
-  LEVELS,
-  type PassChoices,
-  type Traveller,
-} from '../utils/pass-choice.util';
+import type { Traveller } from '../../../shared/routes/pass-routes.type';
+import { LEVELS, type PassChoices } from '../utils/pass-choice.util';
 
 const USES = ['work', 'school'] as const;
 const TRAVELLERS = ['adult', 'child'] as const;

@@ -29,7 +29,7 @@ export function ProductChoices({ products, chosen, onChoose }: Props) {
           ({ offer: { kind, refusal }, chosenTerm, cheaperByYen }) => (
             <ChoiceCard
               key={kind}
-              testID={`product-${kind}`}
+              testID={`pass-${kind}`}
               chosen={kind === chosen.offer.kind && !refusal}
               disabled={refusal !== undefined}
               onPress={() => onChoose({ kind })}

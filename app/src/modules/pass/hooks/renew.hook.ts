@@ -1,8 +1,10 @@
-import type { RefusalCode, Renewal } from '@railticket/contract';
+import type { PassSelection, RefusalCode, Renewal } from '@railticket/contract';
 import { isPass } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../../core/session.slice';
+import type { PassWishes } from '../../../shared/routes/pass-routes.type';
+import { levelOf } from '../utils/pass-choice.util';
 
 /** Any other refusal is about the section or its route. */
 const KEEPS_ROUTE: RefusalCode[] = [
@@ -19,6 +21,18 @@ export const isOnSale = ({ quote, refusal }: Renewal) =>
 export const isUnchanged = ({ quote, asksSchoolLevel }: Renewal) =>
   quote !== undefined && !asksSchoolLevel;
 
+function wishesOf(
+  { kind, termMonths, purpose, childCount }: PassSelection,
+  { refusal, asksSchoolLevel }: Renewal,
+): PassWishes {
+  const grownUp = refusal?.code === 'holderNotChild';
+  const traveller = childCount > 0 && !grownUp ? 'child' : 'adult';
+  const level =
+    asksSchoolLevel || grownUp ? undefined : levelOf(purpose, traveller);
+  const use = purpose === 'work' ? 'work' : 'school';
+  return { kind, termMonths, use, traveller, level, enrolledAt: level };
+}
+
 /** The ways on from a pass whose successor is on sale. */
 export function useRenew() {
   const navigation = useNavigation();
@@ -28,32 +42,27 @@ export function useRenew() {
 
   /** Opens the choices, with those that still hold filled in. */
   function chooseAgain(renewal: Renewal) {
-    const { pass, selection, refusal, asksSchoolLevel } = renewal;
+    const { selection, refusal } = renewal;
     if (!isPass(selection)) {
       return;
     }
-    const { routeId, validFrom, kind, termMonths, purpose } = selection;
+    const { routeId, validFrom } = selection;
+    const kept = {
+      pass: wishesOf(selection, renewal),
+      ownerUserId: riderOf(renewal),
+    };
     if (refusal && !KEEPS_ROUTE.includes(refusal.code)) {
+      const { origin, dest } = renewal.pass.item.section ?? {};
       navigation.navigate('BuySection', {
+        ...kept,
         forPass: true,
-        origin: pass.item.section?.origin,
-        dest: pass.item.section?.dest,
+        origin,
+        dest,
         validFrom,
-        ownerUserId: riderOf(renewal),
       });
-      return;
+    } else {
+      navigation.navigate('PassChoice', { routeId, validFrom, renewal: kept });
     }
-    const grownUp = refusal?.code === 'holderNotChild';
-    const levelOpen = purpose !== 'work' && (asksSchoolLevel || grownUp);
-    navigation.navigate('PassChoice', {
-      routeId,
-      validFrom,
-      kind,
-      termMonths,
-      purpose: levelOpen ? 'school' : purpose,
-      child: selection.childCount > 0 && !grownUp,
-      ownerUserId: pass.ownerUserId,
-    });
   }
 
   function renew(renewal: Renewal) {

@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { send } from '../../../core/api.service';
 import { useBriefPlaceholder } from '../../../shared/hooks/brief-placeholder.hook';
 import { useToday } from '../../../shared/hooks/clock.hook';
-import type { Traveller } from '../utils/pass-choice.util';
+import type { Traveller } from '../../../shared/routes/pass-routes.type';
 
 export const usePassOffers = (query: {
   routeId: string;

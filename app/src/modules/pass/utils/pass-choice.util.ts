@@ -5,9 +5,11 @@ import type {
   Purpose,
   TermMonths,
 } from '@railticket/contract';
-
-export type Traveller = 'adult' | 'child';
-export type Level = Exclude<Purpose, 'work'> | 'elementary';
+import type {
+  Level,
+  PassWishes,
+  Traveller,
+} from '../../../shared/routes/pass-routes.type';
 
 export const LEVELS: Record<Traveller, Level[]> = {
   adult: ['university', 'high', 'junior'],
@@ -18,18 +20,10 @@ export const LEVELS: Record<Traveller, Level[]> = {
 export const purposeOf = (level: Level): Purpose =>
   level === 'elementary' ? 'junior' : level;
 
-/** What the rider has chosen so far. What they have not, the screen decides. */
-export interface PassChoices {
-  routeId: string;
-  validFrom: string;
-  kind?: PassKind;
-  termMonths: TermMonths;
-  use: 'work' | 'school';
-  traveller?: Traveller;
-  level?: Level;
-  /** The level at which the rider confirmed the enrolment. */
-  enrolledAt?: Level;
-}
+export const levelOf = (purpose: Purpose, traveller: Traveller) =>
+  LEVELS[traveller].find(level => purposeOf(level) === purpose);
+
+export type PassChoices = PassWishes & { routeId: string; validFrom: string };
 
 export interface PricedProduct {
   offer: PassOffer;

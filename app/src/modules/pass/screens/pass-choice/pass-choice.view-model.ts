@@ -20,7 +20,7 @@ export function usePassChoiceViewModel(params: Routes['PassChoice']) {
   const user = useSelector(selectUser);
   const online = useOnline();
   const links = useLinks();
-  const [choices, choose] = usePassChoices(params);
+  const { choices, choose, riderId } = usePassChoices(params);
   const { routeId, termMonths, use } = choices;
   const validFrom = useSaleDate(choices.validFrom).date;
 
@@ -53,10 +53,9 @@ export function usePassChoiceViewModel(params: Routes['PassChoice']) {
       travellers: 1,
       childCount: traveller === 'child' ? 1 : 0,
     };
-    const { ownerUserId } = params;
-    navigation.navigate(ownerUserId ? 'Payment' : 'Recipient', {
+    navigation.navigate(params.renewal ? 'Payment' : 'Recipient', {
       selection,
-      ownerUserId: ownerUserId === user?.id ? undefined : ownerUserId,
+      ownerUserId: riderId(),
     });
   }
 
@@ -66,8 +65,9 @@ export function usePassChoiceViewModel(params: Routes['PassChoice']) {
     choose,
     products,
     product,
-    riderName: links.data?.find(link => link.other.id === params.ownerUserId)
-      ?.other.nameKanji,
+    riderName: links.data?.find(
+      link => link.other.id === params.renewal?.ownerUserId,
+    )?.other.nameKanji,
     checkout: {
       online,
       missing,
