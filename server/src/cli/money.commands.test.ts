@@ -79,7 +79,7 @@ describeOnDatabases('the commands for staff', kind => {
     await rider.call(refundTicket, { params: { id } });
     const fullWidth = number
       .slice(8)
-      .replace(/\d/g, digit => '0123456789'[Number(digit)]!);
+      .replace(/\d/g, digit => String.fromCharCode(0xff10 + Number(digit)));
     const { stdout } = await run(
       'ticket',
       `${number.slice(0, 4)}-${number.slice(4, 8)}`,

@@ -32,9 +32,9 @@ export const APPROVAL_PAGE_POLICY = `default-src 'none'; style-src 'sha256-${sty
 const both = (ja: string, en: string) => `${ja}<small lang="en">${en}</small>`;
 
 const HEADINGS = {
-  pending: both('お支払いを承認しますか?', 'Approve this payment?'),
+  pending: both('お支払いを承認しますか？', 'Approve this payment?'),
   succeeded: both('お支払いを承認しました', 'Payment approved'),
-  failed: both('お支払いは行われませんでした', 'Nothing was charged'),
+  failed: both('お支払いを中止しました', 'Nothing was charged'),
 };
 
 function meansOfPayment({ cardToken }: ChargeRow) {
@@ -64,7 +64,7 @@ export const approvalPage = (charge: ChargeRow) => `<!doctype html>
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>テスト決済 Test payment</title>
 <style>${STYLE}</style>
-<header>${both('テスト決済(実際の請求はありません)', 'Test payment: no money moves')}</header>
+<header>${both('テスト決済（実際の請求なし）', 'Test payment: no money moves')}</header>
 <main>
 <h1 class="${charge.state}">${HEADINGS[charge.state]}</h1>
 <p class="amount">¥${charge.amountYen.toLocaleString('en')}</p>

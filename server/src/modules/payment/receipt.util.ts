@@ -13,7 +13,7 @@ import { itemOf, selectionOf } from '../ticket/ticket-view.util';
 import { returnableYen } from './payment-view.util';
 
 const WORDING = {
-  name: { comma: '・', via: (stations: string) => `(${stations}経由)` },
+  name: { comma: '・', via: (stations: string) => `（${stations}経由）` },
   nameEn: { comma: ', ', via: (stations: string) => ` (via ${stations})` },
 };
 

@@ -4,7 +4,13 @@ import type {
   Ticket,
   ZoneOffsets,
 } from '@railticket/contract';
-import { localDate, statusOn } from '@railticket/rules';
+import {
+  addDays,
+  localDate,
+  startOfLocalDay,
+  statusOn,
+  zoneDuring,
+} from '@railticket/rules';
 import { toInstant } from '../../core/clock';
 import type { TicketRow } from '../../core/database/tables/money.tables';
 import type { DayColours } from '../../core/signing/day-colour.service';
@@ -63,7 +69,11 @@ export function createTicketView({ zone, demo, signer, colours }: Needs) {
             ...facts,
             holder: { ...holder, birthDate: row.holderBirthDate },
             confirmedAt: toInstant(now),
-            zone,
+            zone: zoneDuring(
+              zone,
+              now,
+              startOfLocalDay(addDays(row.validTo, 1), zone),
+            ),
             colours: colours(row.validFrom, row.validTo),
           })
         : undefined,
