@@ -13,6 +13,12 @@ const SCHEDULE = {
   patienceMs: 5_000,
   timeoutMs: 120_000,
 };
+/** It never changes, and comes from no other machine, so it is always worth the wait. */
+const SAMPLE_SCHEDULE = {
+  ...SCHEDULE,
+  refreshMs: Infinity,
+  patienceMs: SCHEDULE.timeoutMs,
+};
 const REALTIME = {
   refreshMs: 10_000,
   retryMs: 10_000,
@@ -65,8 +71,8 @@ export function createFeeds(
     });
   }
 
-  const refreshMs = sources.sample ? Infinity : SCHEDULE.refreshMs;
-  const timetable = cached('gtfs', { ...SCHEDULE, refreshMs }, async signal => {
+  const scheduleTiming = sources.sample ? SAMPLE_SCHEDULE : SCHEDULE;
+  const timetable = cached('gtfs', scheduleTiming, async signal => {
     if (!sources.schedule) {
       return undefined;
     }

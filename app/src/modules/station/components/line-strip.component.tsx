@@ -4,19 +4,19 @@ import { Icon } from '../../../shared/components/icon.component';
 import { Column } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
 import { useWording } from '../../../shared/hooks/wording.hook';
+import { typeScale } from '../../../shared/theme/theme';
 import { useColours } from '../../../shared/theme/theme.hook';
 import type { Wording } from '../../../shared/utils/wording.util';
 import {
+  fitStrip,
   layOutStrip,
   type StripSlot,
   type StripTrain,
 } from '../utils/strip.util';
 import { trainWords } from '../utils/train-wording.util';
-import { useLineStripStyles } from './line-strip.style';
+import { STRIP_INSETS, useLineStripStyles } from './line-strip.style';
 
 const MAX_TEXT_SCALE = 1.3;
-/** The screen width at which five names fit side by side. */
-const WIDTH_FOR_FIVE = { ja: 320, en: 375 };
 
 function describe(slots: StripSlot[], wording: Wording) {
   const { t, name, list } = wording;
@@ -81,29 +81,34 @@ interface Props {
 
 export function LineStrip({ strip, stationId, positions, sample }: Props) {
   const wording = useWording();
-  const { t, name, list, language } = wording;
+  const { t, name, list } = wording;
   const styles = useLineStripStyles();
   const colour = useColours()[strip.operator];
   const { width, fontScale } = useWindowDimensions();
-  const roomy =
-    width / Math.min(fontScale, MAX_TEXT_SCALE) >= WIDTH_FOR_FIVE[language];
-  const slots = layOutStrip(strip, stationId, positions, roomy ? 5 : 3);
+  const slots = fitStrip(
+    size => layOutStrip(strip, stationId, positions, size),
+    name,
+    (width - STRIP_INSETS) /
+      Math.min(fontScale, MAX_TEXT_SCALE) /
+      typeScale.caption.fontSize,
+  );
+  const empty = slots.every(slot => slot.trains.length === 0);
   const stations = slots.flatMap(slot => slot.station ?? []);
   const track = (drawn: boolean) => (
     <View style={[styles.track, drawn && { backgroundColor: colour }]} />
   );
 
   return (
-    <Column gap="none">
-      <Text size="caption" bold ink="muted">
+    <Column gap="none" style={styles.strip}>
+      <Text size="caption" bold ink="muted" style={styles.heading}>
         {list([name(strip.line), sample && t('station.sampleTrains')])}
       </Text>
-      <View
-        accessible
-        role="img"
-        aria-label={describe(slots, wording)}
-        style={styles.strip}
-      >
+      <View accessible role="img" aria-label={describe(slots, wording)}>
+        {empty && (
+          <Text size="caption" ink="muted" style={styles.heading}>
+            {t('station.noTrainsNear')}
+          </Text>
+        )}
         <View style={styles.lane}>
           <View style={styles.margin} />
           {slots.map(({ trains }, index) => (

@@ -3,11 +3,15 @@ import { themedStyles } from '../../../shared/theme/theme.hook';
 
 const DOT = 14;
 const TRACK = 4;
+/** The strip reaches into its card's padding, to give the names room. */
+const BLEED = space.md;
+export const STRIP_INSETS = 2 * (space.gutter + space.lg - BLEED);
 
 export const useLineStripStyles = themedStyles(colours => ({
-  strip: { marginHorizontal: -space.md },
+  strip: { marginHorizontal: -BLEED },
+  heading: { paddingHorizontal: BLEED },
   // Every slot is half a station's width, so trains, dots and names line up.
-  lane: { flexDirection: 'row', alignItems: 'flex-end', minHeight: 40 },
+  lane: { flexDirection: 'row', alignItems: 'flex-end', marginTop: space.xs },
   margin: { flex: 0.5 },
   slot: { flex: 1, minWidth: 0, alignItems: 'center', gap: 2 },
   train: { alignItems: 'center', width: 44 },

@@ -4,12 +4,13 @@ import { Text } from '../../../shared/components/text.component';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { useColours } from '../../../shared/theme/theme.hook';
 import type { NextTrainsView } from '../hooks/station-board.hook';
+import type { BoardRow } from '../utils/board.util';
 import { BoardNotes } from './board-notes.component';
 import { DepartureRow } from './departure-row.component';
 
 interface Props {
   view: NextTrainsView;
-  /** Heads each direction's trains with its line. */
+  /** Groups the trains by direction, in place of one list by time. */
   headed?: boolean;
 }
 
@@ -28,27 +29,27 @@ export function NextTrains({ view: { days, live, board }, headed }: Props) {
       </Text>
     );
   }
+  const draw = (row: BoardRow) => (
+    <DepartureRow key={row.key} row={row} tomorrow={row.date !== board.today} />
+  );
   return (
     <>
-      {board.next.map(({ direction, rows }) => (
-        <Column key={direction.id} gap="xs">
-          {headed && (
-            <Text size="caption" bold ink="muted">
-              {list([
-                direction.line !== null && name(direction.line),
-                t('station.toward', { station: name(direction.toward) }),
-              ])}
-            </Text>
-          )}
-          {rows.map(row => (
-            <DepartureRow
-              key={row.key}
-              row={row}
-              tomorrow={row.date !== board.today}
-            />
-          ))}
-        </Column>
-      ))}
+      {headed
+        ? board.next.map(({ direction, rows }) => (
+            <Column key={direction.id} gap="xs">
+              <Text size="caption" bold ink="muted">
+                {list([
+                  direction.line !== null && name(direction.line),
+                  t('station.toward', { station: name(direction.toward) }),
+                ])}
+              </Text>
+              {rows.map(draw)}
+            </Column>
+          ))
+        : board.next
+            .flatMap(({ rows }) => rows)
+            .sort((a, b) => a.leavesAt - b.leavesAt)
+            .map(draw)}
       {board.next.length === 0 && (
         <Text size="label" ink="muted">
           {t('station.noMoreTrains')}

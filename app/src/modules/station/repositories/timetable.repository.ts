@@ -33,6 +33,7 @@ export function useStationDays(stationId: string, today: string) {
     queryKey: ['station', 'days', stationId, today],
     queryFn: () => loadDays(stationId, today),
     staleTime: TIMETABLE_STALE_MS,
+    refetchInterval: ({ state }) => state.status === 'error' && POLL_MS,
   });
   useEffect(() => {
     if (data) {

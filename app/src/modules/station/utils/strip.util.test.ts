@@ -1,5 +1,5 @@
 import type { LineStrip, VehiclePosition } from '@railticket/contract';
-import { layOutStrip } from './strip.util';
+import { fitStrip, layOutStrip } from './strip.util';
 
 const strip: LineStrip = {
   lineId: 'line',
@@ -40,5 +40,17 @@ describe('the line strip', () => {
 
   it('leaves out trains beyond it and on other lines', () => {
     expect(draw('d', 3, 'bc', 'ef', 'dxd', 'ce')).toBe('c-d-e');
+  });
+
+  it('draws fewer stations where a name would break mid-word', () => {
+    const count = (name: string) =>
+      fitStrip(
+        size => layOutStrip(strip, 'd', [], size),
+        () => name,
+        28,
+      ).filter(slot => slot.station).length;
+    expect(
+      ['Sanuki-Shioya', '栗林公園北口', 'Ritsurinkōen'].map(count),
+    ).toEqual([5, 4, 3]);
   });
 });

@@ -48,3 +48,27 @@ export function layOutStrip(
   }
   return slots;
 }
+
+const LATIN_LETTER_EMS = 0.6;
+
+/** Roughly the widest part of a name that cannot wrap well. */
+const widestWordEms = (name: string) =>
+  Math.max(
+    ...name
+      .split(/[\s-]/)
+      .map(word => word.length * (/[a-z]/i.test(word) ? LATIN_LETTER_EMS : 1)),
+  );
+
+/** The longest strip, of three to five stations, whose names fit a width in ems. */
+export function fitStrip(
+  layOut: (size: number) => StripSlot[],
+  nameOf: (station: StripStation) => string,
+  widthEms: number,
+): StripSlot[] {
+  const fits = (size: number) =>
+    layOut(size).every(
+      ({ station }) =>
+        !station || widestWordEms(nameOf(station)) <= widthEms / size,
+    );
+  return layOut([5, 4].find(fits) ?? 3);
+}

@@ -4,7 +4,7 @@ import {
   type StationLabel,
 } from '@railticket/contract';
 import { useNavigation } from '@react-navigation/native';
-import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useOnline } from '../../../../shared/hooks/online.hook';
 import {
@@ -40,9 +40,7 @@ export function useMyStationViewModel() {
     stations,
     online,
     error: refusal ?? save.error,
-    // Offline, a refetch waits for the connection, and the spinner with it.
-    refresh: async () =>
-      onlineManager.isOnline() &&
+    refresh: () =>
       queries.refetchQueries({ queryKey: ['station'], type: 'active' }),
     add() {
       // Said here, it spares the rider a search that the server would refuse.

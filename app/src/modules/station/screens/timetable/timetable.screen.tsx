@@ -27,7 +27,7 @@ export default function TimetableScreen({ route }: ScreenProps<'Timetable'>) {
     const { directions, direction, rows, hidesEarlier, notes } = pageOf(saved);
     return (
       <>
-        <Column gap="sm">
+        <Column gap="lg">
           <Pills
             label={t('station.day')}
             value={dates.chosen}
