@@ -1,3 +1,9 @@
+import { listTickets } from '@railticket/contract';
+import { ledgerAt } from '../../server/test/support/provider';
+import { expect } from '../support';
+import { button } from './locators';
+import { startPurchase } from './purchase.steps';
+
 export const TEST_CARDS = {
   ok: '4242 4242 4242 4242',
   decline: '4000 0000 0000 0002',
@@ -5,8 +11,7 @@ export const TEST_CARDS = {
   approval: '4000 0000 0000 3220',
 };
 
-export const payButton = (page, t) =>
-  page.getByRole('button', { name: t('payment.pay'), exact: true });
+export const payButton = (page, t) => button(page, t('payment.pay'));
 
 export async function typeCard(page, t, number = TEST_CARDS.ok) {
   await page.getByLabel(t('payment.cardNumber')).fill(number);
@@ -21,3 +26,32 @@ export async function payByCard(page, t, number = TEST_CARDS.ok) {
 }
 
 export const payBySavedCard = (page, t) => payButton(page, t).click();
+
+/** Pays by QR wallet, and answers with the provider's page. */
+export async function chooseWallet(page, t) {
+  await page.getByRole('radio', { name: t('payment.wallet') }).click();
+  const opened = page.context().waitForEvent('page');
+  await payButton(page, t).click();
+  const approval = await opened;
+  await approval.waitForLoadState();
+  return approval;
+}
+
+/** Takes a new rider to Payment for 高知 → 奈半利. */
+export async function openPayment({ page, t, language, server, openApp }) {
+  const rider = await server.signUp();
+  await openApp(rider);
+  await startPurchase(page, t, language, '高知', '奈半利');
+  return rider;
+}
+
+export const statusesOf = async rider =>
+  (await rider.call(listTickets)).tickets.map(ticket => ticket.status);
+
+export async function expectBoughtOnce(page, server, rider, amountYen = 1410) {
+  await expect(page.getByTestId('ticket-band')).toBeVisible();
+  expect(await statusesOf(rider)).toEqual(['active']);
+  expect(await ledgerAt(`${server.url}/test-provider`)).toMatchObject([
+    { amountYen, refundedYen: 0 },
+  ]);
+}

@@ -2,7 +2,6 @@ import type { Store, UnknownAction } from '@reduxjs/toolkit';
 
 interface AttachedStore {
   store: Store;
-  /** Resolves once every change so far is on disk; rejects if one is not. */
   save: () => Promise<void>;
 }
 
@@ -22,6 +21,15 @@ export function dispatch(action: UnknownAction) {
 
 export class StorageError extends Error {}
 
+/** Resolves once every change so far is on disk. */
+export async function saveStore() {
+  try {
+    await attached.save();
+  } catch (cause) {
+    throw new StorageError('The device could not store a change', { cause });
+  }
+}
+
 /** For what must be on disk before anything is sent. A failed write applies `undo` and throws. */
 export async function dispatchDurably(
   action: UnknownAction,
@@ -29,9 +37,9 @@ export async function dispatchDurably(
 ) {
   dispatch(action);
   try {
-    await attached.save();
-  } catch (cause) {
+    await saveStore();
+  } catch (error) {
     dispatch(undo);
-    throw new StorageError('The device could not store a change', { cause });
+    throw error;
   }
 }

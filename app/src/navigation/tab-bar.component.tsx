@@ -38,7 +38,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               size={24}
               ink={ink}
             />
-            <Text size="caption" centred bold={chosen} ink={ink} maxScale={1.3}>
+            <Text
+              size="caption"
+              centred
+              bold={chosen}
+              ink={ink}
+              maxScale={1.15}
+            >
               {t(`common.tabs.${name}`)}
             </Text>
           </Tappable>
@@ -60,5 +66,6 @@ const useStyles = themedStyles(colours => ({
     alignItems: 'center',
     justifyContent: 'flex-start',
     paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
   },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { space } from '../theme/theme';
 import { useColours } from '../theme/theme.hook';
 import { Icon, type IconName } from './icon.component';
@@ -65,12 +65,23 @@ export function SwitchRow({ value, onChange, ...row }: SwitchProps) {
   const colours = useColours();
   return (
     <ListRow {...row}>
+      {/* Makes the whole row the target; screen readers get the switch alone. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        disabled={row.disabled}
+        onPress={() => onChange(!value)}
+      />
       <Switch
         aria-label={row.label}
         value={value}
         onValueChange={onChange}
         disabled={row.disabled}
         trackColor={{ false: colours.outline, true: colours.main }}
+        thumbColor={colours.thumb}
+        // The browser's switch has a colour of its own for when it is on.
+        {...{ activeThumbColor: colours.thumb }}
       />
     </ListRow>
   );

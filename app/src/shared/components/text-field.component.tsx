@@ -63,6 +63,7 @@ const useStyles = themedStyles(colours => ({
     fontFamily: FONT_FAMILY,
     fontSize: typeScale.body.fontSize,
     includeFontPadding: false,
+    outlineColor: colours.accent,
   },
-  invalid: { borderColor: colours.danger },
+  invalid: { borderColor: colours.danger, outlineColor: colours.danger },
 }));

@@ -21,6 +21,7 @@ const light = {
   /** Track and station badges, by operator. Not for text. */
   main: '#007aff',
   partner: '#ff9500',
+  thumb: '#ffffff',
   scrim: '#00000080',
   shadow: '#0000001a',
 };
@@ -46,6 +47,7 @@ const dark: Colours = {
   dangerSoft: '#3b1614',
   main: '#0a84ff',
   partner: '#ff9f0a',
+  thumb: '#ffffff',
   scrim: '#000000b3',
   shadow: '#00000066',
 };

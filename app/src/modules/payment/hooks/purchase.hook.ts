@@ -68,9 +68,12 @@ export function usePurchase(
     mutationKey,
     async mutationFn([name, subject]: [keyof typeof STEPS, PendingPurchase]) {
       const queryKey = progressKey(subject.ticketId);
-      // What was known before this step no longer counts, whatever becomes of it.
-      await queries.resetQueries({ queryKey });
-      const progress = await STEPS[name](subject);
+      const progress = await STEPS[name](subject).catch(async error => {
+        // What was known before this step no longer counts.
+        await queries.resetQueries({ queryKey });
+        throw error;
+      });
+      await queries.cancelQueries({ queryKey });
       queries.setQueryData<Progress>(queryKey, progress);
       if (progress.stage === 'waiting') {
         openApproval(progress);
@@ -81,8 +84,7 @@ export function usePurchase(
   const result = useQuery({
     queryKey: progressKey(purchase?.ticketId),
     queryFn: () => lookUpPurchase(purchase?.ticketId ?? ''),
-    enabled: () =>
-      purchase !== null && focused && queries.isMutating({ mutationKey }) === 0,
+    enabled: purchase !== null && focused && !sending,
     staleTime: POLL_MS,
     refetchInterval: ({ state }) =>
       state.data?.stage === 'unsent' ? IDLE_POLL_MS : POLL_MS,

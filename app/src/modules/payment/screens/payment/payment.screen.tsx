@@ -5,6 +5,7 @@ import {
   ErrorNotice,
   Notice,
 } from '../../../../shared/components/notice.component';
+import { DateMovedNotice } from '../../../../shared/components/date-field/date-field.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { Loaded } from '../../../../shared/components/state.component';
 import { useErrorText } from '../../../../shared/hooks/error-text.hook';
@@ -82,6 +83,7 @@ export default function PaymentScreen({
   return (
     <Screen key="form" footer={footer}>
       {pay.setback && <SetbackNotice setback={pay.setback} />}
+      <DateMovedNotice chosen={params.selection.validFrom} />
       <Loaded query={order.quote}>
         {quote => (
           <>

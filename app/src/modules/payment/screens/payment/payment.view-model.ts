@@ -7,6 +7,7 @@ import uuid from 'react-native-uuid';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../../../core/session.slice';
 import { useOnline } from '../../../../shared/hooks/online.hook';
+import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
 import type { Checkout } from '../../../../shared/routes/routes.type';
 import { useLinks } from '../../../link/repositories/link.repository';
 import { usePaymentMethod } from '../../hooks/payment-method.hook';
@@ -16,7 +17,9 @@ import type { Ending } from '../../services/purchase.service';
 
 export type Setback = Exclude<Ending, { stage: 'paid' }>;
 
-export function usePaymentViewModel(checkout: Checkout) {
+export function usePaymentViewModel(chosen: Checkout) {
+  const validFrom = useSaleDate(chosen.selection.validFrom).date;
+  const checkout = { ...chosen, selection: { ...chosen.selection, validFrom } };
   const navigation = useNavigation();
   const user = useSelector(selectUser);
   const online = useOnline();

@@ -1,0 +1,20 @@
+import { en } from './en';
+import { ja } from './ja';
+
+const flatten = (texts, prefix = '') =>
+  Object.entries(texts).flatMap(([key, text]) =>
+    typeof text === 'string'
+      ? [[prefix + key, text]]
+      : flatten(text, `${prefix}${key}.`),
+  );
+
+const placeholdersByKey = texts =>
+  Object.fromEntries(
+    flatten(texts)
+      .filter(([key]) => !key.endsWith('_one'))
+      .map(([key, text]) => [key, [...new Set(text.match(/{{\w+}}/g))].sort()]),
+  );
+
+it('has every text in both languages, with the same placeholders', () => {
+  expect(placeholdersByKey(ja)).toEqual(placeholdersByKey(en));
+});

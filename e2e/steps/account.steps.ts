@@ -1,0 +1,27 @@
+import { expect } from '../support';
+import { button } from './locators';
+
+/** Answers with the code that was mailed. */
+export async function askForCode(page, t, server, email) {
+  await page.getByLabel(t('auth.email')).fill(email);
+  await button(page, t('auth.sendCode')).click();
+  await expect(page.getByLabel(t('auth.code'))).toBeVisible();
+  const mail = await server.guest.send(
+    'GET',
+    `/_test/mail?${new URLSearchParams({ email })}`,
+  );
+  return mail.body.code;
+}
+
+export async function signIn(page, t, server, email) {
+  const code = await askForCode(page, t, server, email);
+  await page.getByLabel(t('auth.code')).fill(code);
+  await button(page, t('auth.signIn')).click();
+}
+
+export async function fillProfile(page, t, { name, reading = '', birthDate }) {
+  await page.getByLabel(t('auth.name'), { exact: true }).fill(name);
+  await page.getByLabel(t('auth.reading')).fill(reading);
+  await page.getByLabel(t('auth.birthDate')).fill(birthDate);
+  await button(page, t('auth.start')).click();
+}
