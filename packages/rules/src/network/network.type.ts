@@ -52,8 +52,8 @@ export interface Arc extends Span {
 export interface Graph {
   /** By station rank; -1 for a station inside an arc. */
   nodeOf: readonly number[];
+  /** By node. Every arc has a twin the other way. */
   arcsFrom: readonly (readonly Arc[])[];
-  arcsInto: readonly (readonly Arc[])[];
   /** By node: the barred routings, as nodes, that name it. */
   barsAt: readonly (readonly (readonly number[])[] | undefined)[];
 }

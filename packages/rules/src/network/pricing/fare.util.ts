@@ -7,8 +7,13 @@ import type {
 } from '@railticket/contract';
 import type { AllowedRoute, Span } from '../network.type';
 import type { Band, FareTable } from '../pack.type';
-import { expressServes } from '../routing/express.util';
-import { fareTenths, operatingTenths } from '../routing/span.util';
+import {
+  fareTenths,
+  hasExpressService,
+  operatingTenths,
+} from '../routing/span.util';
+
+type Ride = Pick<AllowedRoute, 'spans'>;
 
 /** One adult's price on one fare table. */
 export interface FarePart {
@@ -31,7 +36,7 @@ const priceAt = <Price>(bands: Band<Price>[], tenths: number) =>
 
 /** Totals the distance for each fare table, looks each total up, and adds the prices. */
 function fareOf(
-  route: AllowedRoute,
+  route: Ride,
   measure: (span: Span) => number,
   lookUp: (table: FareTable, tenths: number) => number | undefined,
 ): Fare | Refusal {
@@ -57,10 +62,15 @@ function fareOf(
   return { parts, adultYen };
 }
 
-export const onewayFare = (route: AllowedRoute) =>
+export const onewayFare = (route: Ride) =>
   fareOf(route, fareTenths, (table, tenths) => priceAt(table.oneway, tenths));
 
-export const expressFare = (route: AllowedRoute): Fare | Refusal =>
+const expressServes = ({ spans }: Ride) =>
+  spans[0]?.from.express === 'stop' &&
+  spans.at(-1)?.to.express === 'stop' &&
+  spans.every(hasExpressService);
+
+export const expressFare = (route: Ride): Fare | Refusal =>
   expressServes(route)
     ? fareOf(route, operatingTenths, (table, tenths) =>
         priceAt(table.express, tenths),
@@ -74,7 +84,7 @@ export interface PassChoice {
 }
 
 export const passFare = (
-  route: AllowedRoute,
+  route: Ride,
   { kind, purpose, termMonths }: PassChoice,
 ) =>
   fareOf(

@@ -15,7 +15,8 @@ import { passEndDate } from '../../calendar/date.util';
 import { isRefusal } from '../../refusal.util';
 import { known } from '../lookup.util';
 import type { AllowedRoute, Network } from '../network.type';
-import { describeRoute, expressPartOf } from '../routing/describe-route.util';
+import { describeRoute } from '../routing/describe-route.util';
+import { longestExpressPart } from '../routing/express-part.util';
 import type { RouteChoice } from '../routing/section.util';
 import { childPrice, onewayFare, passFare, type Fare } from './fare.util';
 import {
@@ -64,7 +65,7 @@ export function routeOffers(
       ),
     );
   const express = ticket('express', choice);
-  const part = express.refusal && expressPartOf(network, choice.route);
+  const part = express.refusal && longestExpressPart(network, choice.route);
   const partQuote = part && ticket('express', part).quote;
   return {
     route: describeRoute(network, choice),

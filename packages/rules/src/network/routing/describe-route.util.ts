@@ -2,7 +2,7 @@ import type { Route, RouteLeg } from '@railticket/contract';
 import { isRefusal } from '../../refusal.util';
 import type { AllowedRoute, Network, Span } from '../network.type';
 import { expressFare, onewayFare } from '../pricing/fare.util';
-import { longestExpressPart } from './express.util';
+import { longestExpressPart } from './express-part.util';
 import type { RouteChoice } from './section.util';
 import {
   operatingTenths,
@@ -11,11 +11,6 @@ import {
   totalTenths,
 } from './span.util';
 import { viaOf } from './via.util';
-
-const sellsExpress = (route: AllowedRoute) => !isRefusal(expressFare(route));
-
-export const expressPartOf = (network: Network, route: AllowedRoute) =>
-  longestExpressPart(network, route, sellsExpress);
 
 function legsOf(spans: readonly Span[]): RouteLeg[] {
   const legs: (Span & { tenths: number })[] = [];
@@ -43,10 +38,10 @@ function legsOf(spans: readonly Span[]): RouteLeg[] {
 }
 
 function expressReach(network: Network, route: AllowedRoute) {
-  if (sellsExpress(route)) {
+  if (!isRefusal(expressFare(route))) {
     return 'whole';
   }
-  return expressPartOf(network, route) ? 'part' : 'none';
+  return longestExpressPart(network, route) ? 'part' : 'none';
 }
 
 export function describeRoute(network: Network, choice: RouteChoice): Route {

@@ -5,6 +5,7 @@ import type {
   LineStop,
   NetworkLine,
   NetworkStation,
+  Span,
 } from '../network.type';
 import {
   fareTenths,
@@ -47,18 +48,6 @@ function arcOf(from: LineStop, to: LineStop, tail: number, head: number): Arc {
   };
 }
 
-/** The arcs, both ways, between each of a line's `stops` and the next. */
-function arcsAlong(stops: LineStop[], nodeAt: (stop: LineStop) => number) {
-  const arcs: Arc[] = [];
-  stops.reduce((from, to) => {
-    const tail = nodeAt(from);
-    const head = nodeAt(to);
-    arcs.push(arcOf(from, to, tail, head), arcOf(to, from, head, tail));
-    return to;
-  });
-  return arcs;
-}
-
 interface Track {
   stations: NetworkStation[];
   lines: NetworkLine[];
@@ -76,13 +65,14 @@ export function buildGraph(
     known(nodeOf[station.rank]);
 
   const arcsFrom = nodes.map((): Arc[] => []);
-  const arcsInto = nodes.map((): Arc[] => []);
   for (const line of lines) {
     const stops = line.stops.filter(stop => nodeAt(stop) >= 0);
-    for (const arc of arcsAlong(stops, nodeAt)) {
-      known(arcsFrom[arc.tail]).push(arc);
-      known(arcsInto[arc.head]).push(arc);
-    }
+    stops.reduce((from, to) => {
+      const [tail, head] = [nodeAt(from), nodeAt(to)];
+      known(arcsFrom[tail]).push(arcOf(from, to, tail, head));
+      known(arcsFrom[head]).push(arcOf(to, from, head, tail));
+      return to;
+    });
   }
 
   const barsAt = nodes.map((): number[][] | undefined => undefined);
@@ -90,7 +80,7 @@ export function buildGraph(
     const members = [...new Set(bar)].map(station => nodeAt({ station }));
     members.forEach(node => (barsAt[node] ??= []).push(members));
   }
-  return { nodeOf, arcsFrom, arcsInto, barsAt };
+  return { nodeOf, arcsFrom, barsAt };
 }
 
 export interface SectionGraph extends Omit<Graph, 'nodeOf'> {
@@ -98,51 +88,59 @@ export interface SectionGraph extends Omit<Graph, 'nodeOf'> {
   target: number;
 }
 
-/** A copy of the graph in which both ends are nodes, by cutting the arcs that they lie in. */
+const runsThrough = ({ from, to }: Arc, { line, index }: LineStop) =>
+  from.line === line && from.index < index && index < to.index;
+
+const replacing = (arcs: readonly Arc[] | undefined, old: Span, arc: Arc) =>
+  known(arcs).map(other =>
+    other.from === old.from && other.to === old.to ? arc : other,
+  );
+
+/** The station's node. Where it has none, one is added by cutting the arc that it lies in. */
+function nodeFor(
+  graph: Graph,
+  arcsFrom: (readonly Arc[])[],
+  station: NetworkStation,
+) {
+  const own = known(graph.nodeOf[station.rank]);
+  if (own >= 0) {
+    return own;
+  }
+  const stop = known(station.stops[0]);
+  let nodeBefore = -1;
+  for (let index = stop.index - 1; nodeBefore < 0; index -= 1) {
+    nodeBefore = graph.nodeOf[known(stop.line.stops[index]).station.rank] ?? -1;
+  }
+  // The section's other end may have cut the same arc already.
+  const whole = known(
+    [...known(arcsFrom[nodeBefore]), ...known(arcsFrom.at(-1))].find(arc =>
+      runsThrough(arc, stop),
+    ),
+  );
+  const { from, to, tail, head } = whole;
+  const node = arcsFrom.length;
+  arcsFrom.push([arcOf(stop, from, node, tail), arcOf(stop, to, node, head)]);
+  arcsFrom[tail] = replacing(
+    arcsFrom[tail],
+    whole,
+    arcOf(from, stop, tail, node),
+  );
+  arcsFrom[head] = replacing(
+    arcsFrom[head],
+    { from: to, to: from },
+    arcOf(to, stop, head, node),
+  );
+  return node;
+}
+
+/** A copy of the graph in which both ends are nodes. */
 export function withEnds(
   graph: Graph,
   first: NetworkStation,
   last: NetworkStation,
 ): SectionGraph {
-  const arcsFrom = [...graph.arcsFrom];
-  const arcsInto = [...graph.arcsInto];
-  const added: NetworkStation[] = [];
-  const nodeAt = ({ station }: { station: NetworkStation }) => {
-    const cut = added.indexOf(station);
-    return cut < 0
-      ? known(graph.nodeOf[station.rank])
-      : graph.arcsFrom.length + cut;
-  };
-  const nodeBeside = (start: LineStop, step: 1 | -1) => {
-    let stop = start;
-    do {
-      stop = known(stop.line.stops[stop.index + step]);
-    } while (nodeAt(stop) < 0);
-    return stop;
-  };
-
-  for (const station of [first, last]) {
-    if (nodeAt({ station }) >= 0) {
-      continue;
-    }
-    const stop = known(station.stops[0]);
-    const before = nodeBeside(stop, -1);
-    const after = nodeBeside(stop, 1);
-    const isUncut = ({ from, to }: Arc) =>
-      !(from === before && to === after) && !(from === after && to === before);
-    added.push(station);
-    arcsFrom.push([]);
-    arcsInto.push([]);
-    for (const arc of arcsAlong([before, stop, after], nodeAt)) {
-      arcsFrom[arc.tail] = [arc, ...known(arcsFrom[arc.tail]).filter(isUncut)];
-      arcsInto[arc.head] = [arc, ...known(arcsInto[arc.head]).filter(isUncut)];
-    }
-  }
-  return {
-    arcsFrom,
-    arcsInto,
-    barsAt: graph.barsAt,
-    source: nodeAt({ station: first }),
-    target: nodeAt({ station: last }),
-  };
+  const arcsFrom = graph.arcsFrom.slice();
+  const source = nodeFor(graph, arcsFrom, first);
+  const target = nodeFor(graph, arcsFrom, last);
+  return { arcsFrom, barsAt: graph.barsAt, source, target };
 }

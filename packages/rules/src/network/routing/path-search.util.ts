@@ -1,59 +1,65 @@
 import TinyQueue from 'tinyqueue';
 import { known } from '../lookup.util';
 import type { Arc } from '../network.type';
-import type { SectionGraph } from './graph.util';
-import { arcsOf, compareTrails, outdoes, type Trail } from './trail.util';
+import { distancesFrom } from './distance.util';
+import { detourLimit, type SectionGraph } from './graph.util';
+import { NOTHING, Recall } from './recall.util';
+import { compareTrails, outdoes, type Trail } from './trail.util';
 
+/** As a graph's target: find a path to each node. */
 export const EVERY_NODE = -1;
 
 /** Avoiding barred routings is NP-hard, so a pack built to defeat the search is cut off here. */
 const MAX_EFFORT = 1_000_000;
 
-const NOTHING: readonly never[] = [];
-
-export interface Demands {
-  needsOperator: boolean;
-  /** The highest cost allowed from a node. */
-  limitAt: (node: number) => number;
-  admits?: (arc: Arc) => boolean;
+/** The paths that follow the first `shared` of `arcs`, then go to no station in `shunned`. */
+export interface Course {
+  arcs: readonly Arc[];
+  shared: number;
+  shunned: readonly number[];
 }
 
-/**
- * Finds best paths to one target that visit no station twice and are not barred.
- *
- * Dijkstra's search cannot know either, as it forgets where a path has been, and
- * remembering everything is exponential. So it starts by remembering nothing; when
- * its answer breaks a rule, it remembers the stations involved, over just the
- * stretch where they matter, and runs again (a dynamic ng-path relaxation).
- */
+export const ANY_COURSE: Course = { arcs: [], shared: 0, shunned: [] };
+
+function keepsTo({ arcs, shared, shunned }: Course, place: number, arc: Arc) {
+  if (place < shared) {
+    return arc.nextRank === arcs[place]?.nextRank;
+  }
+  return place > shared || !shunned.includes(arc.nextRank);
+}
+
+/** An A* search for best paths that visit no station twice, and are neither barred nor detours. */
 export class PathSearch {
-  /** By node: the least cost to the target, barred or not. */
+  /** By node: the least cost to the target, or from the source if every node is one. */
   readonly distance: number[];
-  /** By node: up to which `distance` a trail remembers having passed it. */
-  private readonly recallUntil: number[];
-  private readonly placeOnPath: number[];
+  /** The detour limit of the path to the target. */
+  readonly maxCost: number;
+  private readonly recall: Recall;
   private effort = 0;
 
-  /** With `EVERY_NODE` as the graph's source, it finds a path from each node. */
-  constructor(readonly graph: SectionGraph) {
-    this.distance = distancesTo(graph);
-    this.recallUntil = this.distance.map(() => -1);
-    this.placeOnPath = this.distance.map(() => -1);
+  constructor(
+    readonly graph: SectionGraph,
+    private readonly maxDetourPercent: number,
+  ) {
+    const { arcsFrom, source, target } = graph;
+    const toAll = target === EVERY_NODE;
+    this.distance = distancesFrom(arcsFrom, toAll ? source : target);
+    this.maxCost = toAll ? Infinity : this.limitAt(source);
+    this.recall = new Recall(graph, this.distance, toAll ? 1 : -1);
   }
 
   get gaveUp() {
     return this.effort > MAX_EFFORT;
   }
 
-  /** By node. Nothing once it has given up. */
-  bestTrails(demands: Demands): (Trail | undefined)[] {
+  /** The best trail to each target that has one. None once it has given up. */
+  bestTrails(needsOperator: boolean, course: Course, maxCost = this.maxCost) {
     for (;;) {
-      const best = this.sweep(demands);
+      const settled = new Array<Trail[] | undefined>(this.distance.length);
+      const best = this.sweep(needsOperator, course, maxCost, settled);
       let lawful = true;
       for (const trail of best) {
-        if (trail && this.learnsFrom(trail)) {
-          lawful = false;
-        }
+        lawful = !this.recall.learnsFrom(trail, settled) && lawful;
       }
       if (lawful) {
         return best;
@@ -61,53 +67,67 @@ export class PathSearch {
     }
   }
 
-  private sweep({ needsOperator, limitAt, admits }: Demands) {
-    const { arcsInto, source, target } = this.graph;
-    const best: (Trail | undefined)[] = new Array(arcsInto.length);
-    const settled: (Trail[] | undefined)[] = new Array(arcsInto.length);
+  private limitAt(node: number) {
+    return detourLimit(this.distance[node] ?? Infinity, this.maxDetourPercent);
+  }
+
+  private sweep(
+    needsOperator: boolean,
+    course: Course,
+    maxCost: number,
+    settled: (Trail[] | undefined)[],
+  ): Trail[] {
+    const { arcsFrom, source, target } = this.graph;
+    const best: Trail[] = [];
+    const closed = new Array<boolean>(settled.length);
     const queue = new TinyQueue<Trail>([], compareTrails);
-    if (!this.completesBar(target, NOTHING)) {
-      queue.push({
-        node: target,
-        cost: 0,
-        drawback: 0,
-        qualifies: !needsOperator,
-        recalled: NOTHING,
-        arc: undefined,
-        rest: undefined,
-      });
+    if (!this.recall.forbids(NOTHING, source)) {
+      queue.push(startAt(source, !needsOperator));
     }
-    const maxCost = limitAt(source);
 
     for (let trail = queue.pop(); trail; trail = queue.pop()) {
+      const { node, qualifies, arcCount } = trail;
+      const earlier = settled[node];
       if (this.gaveUp) {
         return [];
       }
-      const { node } = trail;
-      if (this.isOutdone(trail, settled[node])) {
+      if (earlier && this.isOutdone(trail, earlier)) {
         continue;
       }
-      (settled[node] ??= []).push(trail);
-      const isWanted = source === EVERY_NODE || node === source;
-      if (isWanted && trail.qualifies && trail.cost <= limitAt(node)) {
-        best[node] ??= trail;
+      if (
+        target === EVERY_NODE &&
+        qualifies &&
+        trail.cost <= this.limitAt(node) &&
+        !earlier?.some(other => other.qualifies)
+      ) {
+        best.push(trail);
       }
-      if (node === source) {
-        if (trail.qualifies) {
-          break;
+      if (earlier) {
+        earlier.push(trail);
+      } else {
+        settled[node] = [trail];
+      }
+      if (node === target) {
+        if (qualifies) {
+          return [trail];
         }
         continue;
       }
-      for (const arc of known(arcsInto[node])) {
+      if (arcCount <= course.shared) {
+        closed[node] = true;
+      }
+      for (const arc of known(arcsFrom[node])) {
+        const { head } = arc;
+        const rest = target === EVERY_NODE ? 0 : (this.distance[head] ?? 0);
         if (
-          arc.tail !== target &&
-          trail.cost + arc.cost <= maxCost &&
-          (!admits || admits(arc)) &&
-          !trail.recalled.includes(arc.tail) &&
-          !this.completesBar(arc.tail, trail.recalled)
+          trail.cost + arc.cost + rest <= maxCost &&
+          (arcCount < course.shared || !closed[head]) &&
+          keepsTo(course, arcCount, arc) &&
+          !this.recall.forbids(trail.recalled, head)
         ) {
-          const longer = this.extend(trail, arc);
-          if (!this.isOutdone(longer, settled[arc.tail])) {
+          const longer = this.extend(trail, arc, rest);
+          const rivals = settled[head];
+          if (!rivals || !this.isOutdone(longer, rivals)) {
             queue.push(longer);
           }
         }
@@ -116,97 +136,39 @@ export class PathSearch {
     return best;
   }
 
-  private isOutdone(trail: Trail, earlier: Trail[] | undefined) {
-    if (!earlier) {
-      return false;
-    }
+  private isOutdone(trail: Trail, earlier: Trail[]) {
     if (trail.recalled.length > 0) {
       this.effort += earlier.length;
     }
     return earlier.some(other => outdoes(other, trail));
   }
 
-  private extend(rest: Trail, arc: Arc): Trail {
-    const node = arc.tail;
-    const here = known(this.distance[node]);
-    const matters = (passed: number) => here <= known(this.recallUntil[passed]);
+  private extend(before: Trail, arc: Arc, rest: number): Trail {
+    const cost = before.cost + arc.cost;
     return {
-      node,
-      cost: rest.cost + arc.cost,
-      drawback: rest.drawback + arc.drawback,
-      qualifies: rest.qualifies || arc.onOperator,
-      recalled:
-        rest.recalled.length > 0 || matters(node)
-          ? [...rest.recalled, node].filter(matters)
-          : NOTHING,
+      node: arc.head,
+      cost,
+      estimate: cost + rest,
+      drawback: before.drawback + arc.drawback,
+      qualifies: before.qualifies || arc.onOperator,
+      recalled: this.recall.after(before.recalled, arc.head),
+      arcCount: before.arcCount + 1,
       arc,
-      rest,
+      before,
+      checked: false,
     };
-  }
-
-  private completesBar(node: number, recalled: readonly number[]) {
-    const { barsAt, source, target } = this.graph;
-    return barsAt[node]?.some(bar =>
-      bar.every(
-        member =>
-          member === node ||
-          member === source ||
-          member === target ||
-          recalled.includes(member),
-      ),
-    );
-  }
-
-  /** True if the trail breaks a rule, which no later sweep then breaks in the same way. */
-  private learnsFrom(trail: Trail) {
-    const { barsAt, source, target } = this.graph;
-    const { placeOnPath, recallUntil, distance } = this;
-    const nodes = arcsOf(trail).map(arc => arc.tail);
-    let broken = false;
-    const recall = (passed: number, from: number, to: number) => {
-      broken = true;
-      for (const node of nodes.slice(from, to + 1)) {
-        recallUntil[passed] = Math.max(
-          known(recallUntil[passed]),
-          known(distance[node]),
-        );
-      }
-    };
-    const placeOf = (node: number) => known(placeOnPath[node]);
-
-    nodes.forEach((node, place) => {
-      if (placeOf(node) >= 0) {
-        recall(node, placeOf(node), place);
-      }
-      placeOnPath[node] = place;
-      for (const bar of barsAt[node] ?? NOTHING) {
-        const inner = bar.filter(end => end !== source && end !== target);
-        const first = Math.min(...inner.map(placeOf));
-        if (first >= 0) {
-          inner.forEach(member => recall(member, first, placeOf(member)));
-        }
-      }
-    });
-    nodes.forEach(node => (placeOnPath[node] = -1));
-    return broken;
   }
 }
 
-function distancesTo({ arcsInto, target }: SectionGraph) {
-  const distance = arcsInto.map(() => Infinity);
-  distance[target] = 0;
-  const queue = new TinyQueue(
-    [{ node: target, cost: 0 }],
-    (a, b) => a.cost - b.cost,
-  );
-  for (let next = queue.pop(); next; next = queue.pop()) {
-    for (const arc of known(arcsInto[next.node])) {
-      const cost = next.cost + arc.cost;
-      if (cost < known(distance[arc.tail])) {
-        distance[arc.tail] = cost;
-        queue.push({ node: arc.tail, cost });
-      }
-    }
-  }
-  return distance;
-}
+const startAt = (node: number, qualifies: boolean): Trail => ({
+  node,
+  cost: 0,
+  estimate: 0,
+  drawback: 0,
+  qualifies,
+  recalled: NOTHING,
+  arcCount: 0,
+  arc: undefined,
+  before: undefined,
+  checked: true,
+});

@@ -1,91 +1,81 @@
 import { known } from '../lookup.util';
 import type { Arc } from '../network.type';
-import type { Demands, PathSearch } from './path-search.util';
+import { ANY_COURSE, type Course, type PathSearch } from './path-search.util';
 import { arcsOf } from './trail.util';
 
-/** The paths that follow the first `shared` of `arcs`, then go to no station in `shunned`. */
-interface Family {
-  shared: number;
-  shunned: readonly number[];
-  /** Once solved, `arcs` and `cost` are its best path's; before, they are a lower bound. */
+/** Once solved, `arcs` and `cost` are those of its best path; before, a lower bound. */
+interface Family extends Course {
   solved: boolean;
-  arcs: readonly Arc[];
   cost: number;
 }
 
-function compareFamilies(a: Family, b: Family) {
+function bestLast(b: Family, a: Family) {
   if (a.cost !== b.cost) {
     return a.cost - b.cost;
   }
   const fork = a.arcs.findIndex(
-    (arc, i) => arc.nextRank !== b.arcs[i]?.nextRank,
+    (arc, place) => arc.nextRank !== b.arcs[place]?.nextRank,
   );
-  return (a.arcs[fork]?.nextRank ?? -1) - (b.arcs[fork]?.nextRank ?? -1);
+  return fork < 0
+    ? a.arcs.length - b.arcs.length
+    : known(a.arcs[fork]).nextRank - (b.arcs[fork]?.nextRank ?? -1);
 }
 
-function solve(search: PathSearch, family: Family, demands: Demands) {
-  const { shared, shunned, arcs } = family;
-  const placeOf = search.distance.map(() => -1);
-  arcs
-    .slice(0, shared + 1)
-    .forEach((arc, place) => (placeOf[arc.tail] = place));
-  const admits = ({ tail, head, nextRank }: Arc) => {
-    const place = known(placeOf[tail]);
-    if (place >= 0 && place < shared) {
-      return nextRank === arcs[place]?.nextRank;
-    }
-    return placeOf[head] === -1 && (place < 0 || !shunned.includes(nextRank));
-  };
-  const { needsOperator, limitAt } = demands;
-  const trail = search.bestTrails({ needsOperator, limitAt, admits })[
-    search.graph.source
-  ];
+function solve(
+  search: PathSearch,
+  needsOperator: boolean,
+  course: Course,
+  maxCost: number,
+): Family | undefined {
+  const [trail] = search.bestTrails(needsOperator, course, maxCost);
+  const { shared, shunned } = course;
   return (
     trail && {
+      arcs: arcsOf(trail),
       shared,
       shunned,
       solved: true,
-      arcs: arcsOf(trail),
       cost: trail.cost,
     }
   );
 }
 
 /** What is left of a solved family without its best path: one family for each place to leave it. */
-function branches(search: PathSearch, parent: Family, maxCost: number) {
+function branches(search: PathSearch, parent: Family) {
   const families: Family[] = [];
-  const passed: number[] = [];
   let costSoFar = 0;
+  let cameFrom = -1;
   parent.arcs.forEach((taken, place) => {
-    passed.push(taken.tail);
-    const choices = known(search.graph.arcsFrom[taken.tail]);
-    const shunned =
-      place === parent.shared
-        ? [...parent.shunned, taken.nextRank]
-        : [taken.nextRank];
+    const ruledOut = place === parent.shared ? parent.shunned : [];
     let cheapestLink = taken.cost;
     let exit: Arc | undefined;
-    let cost = maxCost;
-    for (const arc of choices) {
-      const bound = costSoFar + arc.cost + known(search.distance[arc.head]);
+    let cost = search.maxCost;
+    for (const arc of known(search.graph.arcsFrom[taken.tail])) {
+      const bound = costSoFar + arc.cost + (search.distance[arc.head] ?? 0);
       if (arc.nextRank === taken.nextRank) {
         cheapestLink = Math.min(cheapestLink, arc.cost);
       } else if (
         place >= parent.shared &&
+        arc.head !== cameFrom &&
         (bound < cost ||
           (bound === cost && arc.nextRank < (exit?.nextRank ?? Infinity))) &&
-        !shunned.includes(arc.nextRank) &&
-        !passed.includes(arc.head)
+        !ruledOut.includes(arc.nextRank)
       ) {
         exit = arc;
         cost = bound;
       }
     }
     if (exit) {
-      const arcs = [...parent.arcs.slice(0, place), exit];
-      families.push({ shared: place, shunned, solved: false, arcs, cost });
+      families.push({
+        arcs: [...parent.arcs.slice(0, place), exit],
+        shared: place,
+        shunned: [...ruledOut, taken.nextRank],
+        solved: false,
+        cost,
+      });
     }
     costSoFar += cheapestLink;
+    cameFrom = taken.tail;
   });
   return families;
 }
@@ -96,27 +86,34 @@ function branches(search: PathSearch, parent: Family, maxCost: number) {
  */
 export function rankedPaths(
   search: PathSearch,
-  demands: Demands,
+  needsOperator: boolean,
   count: number,
 ) {
-  const maxCost = demands.limitAt(search.graph.source);
   const paths: (readonly Arc[])[] = [];
-  const waiting: Family[] = [
-    { shared: 0, shunned: [], solved: false, arcs: [], cost: 0 },
-  ];
-  for (let next = waiting.pop(); next && !search.gaveUp; next = waiting.pop()) {
+  const waiting: Family[] = [];
+  let next = solve(search, needsOperator, ANY_COURSE, search.maxCost);
+  while (next && !search.gaveUp) {
     if (next.solved) {
       if (paths.push(next.arcs) === count) {
         break;
       }
-      waiting.push(...branches(search, next, maxCost));
+      waiting.push(...branches(search, next));
     } else {
-      const solved = solve(search, next, demands);
+      // With enough paths in hand, only a better one than the last of them matters.
+      const last = waiting
+        .filter(({ solved }) => solved)
+        .at(paths.length - count);
+      const solved = solve(
+        search,
+        needsOperator,
+        next,
+        last?.cost ?? search.maxCost,
+      );
       if (solved) {
         waiting.push(solved);
       }
     }
-    waiting.sort((a, b) => compareFamilies(b, a));
+    next = waiting.sort(bestLast).pop();
   }
   return paths;
 }

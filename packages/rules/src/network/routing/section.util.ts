@@ -2,8 +2,8 @@ import type { Refusal, RefusalCode } from '@railticket/contract';
 import { isRefusal } from '../../refusal.util';
 import { known } from '../lookup.util';
 import type { AllowedRoute, Network, NetworkStation } from '../network.type';
-import { detourLimit, withEnds } from './graph.util';
-import { EVERY_NODE, PathSearch } from './path-search.util';
+import { withEnds } from './graph.util';
+import { ANY_COURSE, EVERY_NODE, PathSearch } from './path-search.util';
 import { rankedPaths } from './ranked-paths.util';
 import { endsOfRouteId, routeIdOf } from './route-id.util';
 import { reversed, totalTenths } from './span.util';
@@ -47,18 +47,13 @@ export function findRoutes(
   const graph = forward
     ? withEnds(junctionGraph, origin, dest)
     : withEnds(junctionGraph, dest, origin);
-  const search = new PathSearch(graph);
-  const shortest = known(search.distance[graph.source]);
-  if (shortest === Infinity) {
+  const search = new PathSearch(graph, settings.maxDetourPercent);
+  if (search.distance[graph.source] === Infinity) {
     return { code: 'noAllowedRoute' };
   }
-  const limit = detourLimit(shortest, settings.maxDetourPercent);
-  const best = (count: number, needsOperator: boolean) =>
-    rankedPaths(search, { needsOperator, limitAt: () => limit }, count);
-
-  const paths = best(settings.maxRoutes, true);
+  const paths = rankedPaths(search, true, settings.maxRoutes);
   if (paths.length === 0) {
-    const code = routelessCode(best(1, false).length > 0);
+    const code = routelessCode(rankedPaths(search, false, 1).length > 0);
     return { code: search.gaveUp ? 'unavailable' : code };
   }
   return paths.map(arcs => ({
@@ -95,20 +90,24 @@ export function blockedFrom(
   origin: NetworkStation,
 ): (dest: NetworkStation) => RefusalCode | undefined {
   const nodeOf = ({ rank }: NetworkStation) => known(stationGraph.nodeOf[rank]);
-  const search = new PathSearch({
-    ...stationGraph,
-    source: EVERY_NODE,
-    target: nodeOf(origin),
-  });
-  const limitAt = (node: number) =>
-    node === EVERY_NODE
-      ? Infinity
-      : detourLimit(known(search.distance[node]), settings.maxDetourPercent);
-  const allowed = search.bestTrails({ needsOperator: true, limitAt });
-  const unbarred = search.bestTrails({ needsOperator: false, limitAt });
-  return dest =>
-    endsRefusal(origin, dest)?.code ??
-    (allowed[nodeOf(dest)] || search.gaveUp
+  const search = new PathSearch(
+    { ...stationGraph, source: nodeOf(origin), target: EVERY_NODE },
+    settings.maxDetourPercent,
+  );
+  const reached = (needsOperator: boolean) =>
+    new Set(
+      search.bestTrails(needsOperator, ANY_COURSE).map(({ node }) => node),
+    );
+  const allowed = reached(true);
+  let unbarred: Set<number> | undefined;
+  return dest => {
+    const refusal = endsRefusal(origin, dest);
+    if (refusal || allowed.has(nodeOf(dest))) {
+      return refusal?.code;
+    }
+    unbarred ??= reached(false);
+    return search.gaveUp
       ? undefined
-      : routelessCode(unbarred[nodeOf(dest)] !== undefined));
+      : routelessCode(unbarred.has(nodeOf(dest)));
+  };
 }

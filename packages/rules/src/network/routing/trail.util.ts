@@ -1,44 +1,53 @@
 import type { Arc } from '../network.type';
 
-/** A way from `node` to the search's target. Trails share their tails. */
+/** A way from the search's source to `node`. Trails share their beginnings. */
 export interface Trail {
   node: number;
   cost: number;
+  /** `cost` and the least that the rest of the way can add. */
+  estimate: number;
   drawback: number;
   /** Uses operator track, or need not. */
   qualifies: boolean;
   /** The nodes on it that the search still keeps in mind here. */
   recalled: readonly number[];
+  arcCount: number;
   arc: Arc | undefined;
-  rest: Trail | undefined;
+  before: Trail | undefined;
+  /** It has been looked over for broken rules. */
+  checked: boolean;
+}
+
+function compareStations(a: Trail, b: Trail) {
+  let order = a.arcCount - b.arcCount;
+  let one: Trail | undefined = a;
+  let other: Trail | undefined = b;
+  // Walks back to where they part, so that the earliest difference is the last seen.
+  while (one && other && one !== other) {
+    const lead: number = one.arcCount - other.arcCount;
+    if (lead === 0 && one.arc && other.arc) {
+      order = one.arc.nextRank - other.arc.nextRank || order;
+    }
+    one = lead >= 0 ? one.before : one;
+    other = lead <= 0 ? other.before : other;
+  }
+  return order;
 }
 
 /** The order of routes: km, fare km, station ids; then which parallel links they take. */
-export function compareTrails(a: Trail, b: Trail) {
-  if (a.cost !== b.cost) {
-    return a.cost - b.cost;
-  }
-  let one: Trail | undefined = a;
-  let other: Trail | undefined = b;
-  while (one?.arc && other?.arc && one !== other) {
-    if (one.arc.nextRank !== other.arc.nextRank) {
-      return one.arc.nextRank - other.arc.nextRank;
-    }
-    one = one.rest;
-    other = other.rest;
-  }
-  return a.drawback - b.drawback;
-}
+export const compareTrails = (a: Trail, b: Trail) =>
+  a.estimate - b.estimate || compareStations(a, b) || a.drawback - b.drawback;
 
 /** Whether `earlier`, which is no longer, can go on in every way that `trail` can. */
 export const outdoes = (earlier: Trail, trail: Trail) =>
   (earlier.qualifies || !trail.qualifies) &&
-  earlier.recalled.every(node => trail.recalled.includes(node));
+  (earlier.recalled.length === 0 ||
+    earlier.recalled.every(node => trail.recalled.includes(node)));
 
 export function arcsOf(trail: Trail) {
   const arcs: Arc[] = [];
-  for (let at: Trail | undefined = trail; at?.arc; at = at.rest) {
+  for (let at: Trail | undefined = trail; at?.arc; at = at.before) {
     arcs.push(at.arc);
   }
-  return arcs;
+  return arcs.reverse();
 }

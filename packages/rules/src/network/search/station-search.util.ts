@@ -51,17 +51,20 @@ function matchesOf(index: StationIndex, query: string) {
   keys.delete('');
   const typed = [...keys].map(written => ({
     written,
-    // Also while a keyboard is half way through a kana: たかm.
-    spoken: /[a-z]/.test(written) ? spokenKey(written) : undefined,
+    spoken: spokenKey(written),
+    // Kana are exact already, so the sound of a part of them would only add noise.
+    // Latin letters also follow kana while a keyboard is half way through one: たかm.
+    worstBySound: /[a-z]/.test(written) ? INSIDE : WHOLE,
   }));
   const matches: { station: NetworkStation; match: number }[] = [];
   for (const entry of index) {
     let match = Infinity;
-    for (const { written, spoken } of typed) {
+    for (const { written, spoken, worstBySound } of typed) {
+      const bySound = spoken ? matchOf(entry.spoken, spoken) : Infinity;
       match = Math.min(
         match,
         matchOf(entry.written, written),
-        spoken ? matchOf(entry.spoken, spoken) + BY_SOUND : Infinity,
+        bySound <= worstBySound ? bySound + BY_SOUND : Infinity,
       );
     }
     if (match < Infinity) {

@@ -1,0 +1,86 @@
+import TinyQueue from 'tinyqueue';
+import { isRefusal } from '../../refusal.util';
+import { known } from '../lookup.util';
+import type { AllowedRoute, Network, Span } from '../network.type';
+import { expressFare } from '../pricing/fare.util';
+import { routeIdOf } from './route-id.util';
+import { findRouteById, type RouteChoice } from './section.util';
+import { hasExpressService, linksOf, operatingTenths } from './span.util';
+
+/** A part can be refused as a section of its own, and trying every one would be quadratic. */
+const MAX_PARTS_TRIED = 100;
+
+interface Boarding {
+  link: number;
+  tenths: number;
+}
+
+/** A ride that ends before link `end`, from the first of `boardings` on. */
+interface Part {
+  boardings: Boarding[];
+  end: number;
+  tenths: number;
+}
+
+const lengthOf = ({ boardings, tenths }: Part) =>
+  tenths - known(boardings[0]).tenths;
+
+/** For each express stop, the longest ride to it that has an express charge. */
+function pricedParts(links: Span[]) {
+  const parts: Part[] = [];
+  let boardings: Boarding[] = [];
+  let tenths = 0;
+  links.forEach((link, index) => {
+    if (!hasExpressService(link)) {
+      boardings = [];
+      return;
+    }
+    if (link.from.express === 'stop') {
+      boardings.push({ link: index, tenths });
+    }
+    tenths += operatingTenths(link);
+    if (link.to.express === 'stop') {
+      const end = index + 1;
+      while (
+        boardings[0] &&
+        isRefusal(expressFare({ spans: links.slice(boardings[0].link, end) }))
+      ) {
+        boardings.shift();
+      }
+      if (boardings[0]) {
+        parts.push({ boardings: boardings.slice(), end, tenths });
+      }
+    }
+  });
+  return parts;
+}
+
+/** The longest part of a route that an express ticket can be bought for. */
+export function longestExpressPart(
+  network: Network,
+  route: AllowedRoute,
+): RouteChoice | undefined {
+  const links = linksOf(route.spans);
+  const parts = new TinyQueue(
+    pricedParts(links),
+    (a, b) => lengthOf(b) - lengthOf(a) || a.end - b.end,
+  );
+  for (let tried = 0; tried < MAX_PARTS_TRIED; tried += 1) {
+    const part = parts.pop();
+    if (!part) {
+      break;
+    }
+    const ride = links.slice(known(part.boardings.shift()).link, part.end);
+    const { from } = known(ride[0]);
+    const { to } = known(ride.at(-1));
+    const id = routeIdOf(from.station, to.station, ride);
+    const choice = findRouteById(network, id);
+    if (!isRefusal(choice) && !isRefusal(expressFare(choice.route))) {
+      return choice;
+    }
+    if (part.boardings.length > 0) {
+      parts.push(part);
+    }
+  }
+  return undefined;
+}
