@@ -47,7 +47,7 @@ const ticketFacts = z.object({
 
 /** All that the ticket screen shows, so that it needs no network. */
 export const ticketFace = ticketFacts.extend({
-  /** As it was at purchase. The date of birth is set on personal items only. */
+  /** On a personal item: as at purchase, with the date of birth. */
   holder: personName.extend({ birthDate: calendarDate.nullable() }),
   /** When the server last vouched for the ticket. */
   confirmedAt: instant,
@@ -65,7 +65,7 @@ export const ticket = ticketFacts.extend({
   travellers: z.int(),
   childCount: z.int(),
   status: ticketStatus,
-  /** The owner's name at purchase; null once that account is deleted. */
+  /** The owner's name, as at purchase on a personal item or a gift; null once that account is deleted. */
   holder: personName.nullable(),
   /** Only for the owner of an active ticket. */
   signed: signedTicket.optional(),

@@ -75,11 +75,7 @@ export function createPaymentModule(
     answer(await payments.poll(user.id, params.id), request),
   );
   mount(cancelTicket, async ({ user, params }) =>
-    tickets.view(
-      await payments.cancel(user.id, params.id),
-      clock.now(),
-      user.id,
-    ),
+    tickets.view(await payments.cancel(user.id, params.id), clock.now(), user),
   );
   mount(previewRefund, ({ user, params }) =>
     refunds.preview(user.id, params.id),

@@ -4,11 +4,12 @@ import {
   getPayment,
   getReceipt,
   getTicket,
+  payTicket,
   refundTicket,
 } from '@railticket/contract';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 import { orderTicket, payByCard } from '../../../test/support/buy-ticket';
-import type { Rider } from '../../../test/support/client';
+import { createCaller, type Rider } from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
 import { chargesAt, startFlakyProvider } from '../../../test/support/provider';
 import { serverForSuite } from '../../../test/support/server';
@@ -99,6 +100,33 @@ describeOnDatabases('a provider in trouble', kind => {
     });
     await provider.deliverHeld();
     expect(await charges()).toEqual([]);
+  });
+
+  it('issues no ticket for a charge of another amount', async () => {
+    provider.set('down');
+    const { id } = await payByCard(rider, params);
+    provider.set('up');
+    const order = {
+      ticketId: params.id,
+      amountYen: 1,
+      method: 'card',
+      cardToken: 'tok_ok',
+    };
+    await createCaller(provider.url).send('PUT', `/charges/${id}`, order);
+    expect(await payment()).toMatchObject({ ticketStatus: 'pendingPayment' });
+  });
+
+  it('returns the charge of an account that was deleted during an outage of days', async () => {
+    provider.set('mute');
+    await rider.call(payTicket, {
+      params,
+      body: { method: 'card', cardToken: 'tok_ok', saveCard: true },
+    });
+    await server.setClock(MORNING + 2 * DAY_MS);
+    await rider.call(deleteMe);
+    provider.set('up');
+    await server.setClock(MORNING + 3 * DAY_MS);
+    expect(await charges()).toEqual([[1410, 1410]]);
   });
 
   it('never says "succeeded" of a late charge that it still owes', async () => {

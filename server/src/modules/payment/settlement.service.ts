@@ -1,22 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import type { ZoneOffsets } from '@railticket/contract';
-import { localDate, statusAfterPayment } from '@railticket/rules';
 import { DAY_MS } from '../../core/clock';
 import type { Context } from '../../core/context';
 import type { TicketRow } from '../../core/database/tables/money.tables';
 import { ProviderError } from '../../core/provider/provider.client';
 import type {
-  Charge,
   ChargeOrder,
   PaymentProvider,
 } from '../../core/provider/provider.schema';
 import { owesMoney, paymentDeadline } from '../ticket/due-time.util';
 import type { TicketStateService } from '../ticket/ticket-state.service';
 import { upsertCard } from './card.repository';
+import { changesAfterLook } from './charge-outcome.util';
 import { returnableYen } from './payment-view.util';
 
 /** How long a charge that the provider has never heard of is watched before its key is closed. */
-export const UNSEEN_CHARGE_WATCH_MS = 7 * DAY_MS;
+const UNSEEN_CHARGE_WATCH_MS = 7 * DAY_MS;
 
 export interface StoredOrder extends Pick<
   ChargeOrder,
@@ -65,44 +64,6 @@ export function createSettlement(
       : found;
   }
 
-  function learn(row: TicketRow, charge: Charge | undefined, overdue: boolean) {
-    if (row.paymentState !== 'pending') {
-      return undefined;
-    }
-    const now = clock.now();
-    const paymentState = charge?.state ?? 'pending';
-    const outcome =
-      paymentState === 'pending' ? overdue && 'timedOut' : paymentState;
-    const status = outcome
-      ? (statusAfterPayment(
-          row,
-          outcome,
-          localDate(now, zone),
-        ) as TicketRow['status'])
-      : row.status;
-    const stillOpen = status === 'pendingPayment';
-    const providerRef = charge?.ref ?? row.providerRef;
-    const approvalUrl = stillOpen
-      ? (charge?.approvalUrl ?? row.approvalUrl)
-      : null;
-    const isNews =
-      status !== row.status ||
-      paymentState !== row.paymentState ||
-      providerRef !== row.providerRef ||
-      approvalUrl !== row.approvalUrl;
-    return isNews
-      ? {
-          status,
-          paymentState,
-          providerRef,
-          approvalUrl,
-          paymentOrder: stillOpen ? row.paymentOrder : null,
-          paymentUpdatedAt: now,
-          paidAt: paymentState === 'succeeded' ? now : null,
-        }
-      : undefined;
-  }
-
   async function settleCharge(row: TicketRow, overdue: boolean) {
     const charge = await askProvider(row, overdue);
     if (charge?.state === 'succeeded' && charge.amountYen !== row.priceYen) {
@@ -110,9 +71,11 @@ export function createSettlement(
         `The provider charged ¥${charge.amountYen} for a ticket of ¥${row.priceYen}`,
       );
     }
+    const learn = (current: TicketRow) =>
+      changesAfterLook(current, { charge, overdue, now: clock.now(), zone });
     const card = charge?.state === 'succeeded' && charge.card;
     if (!card || !orderOf(row)?.saveCard) {
-      return state.change(row, current => learn(current, charge, overdue));
+      return state.change(row, learn);
     }
     return db.transaction().execute(async trx => {
       // Only the writer that closes the order saves its card: a later one could bring back a removed card.
@@ -121,11 +84,11 @@ export function createSettlement(
         row,
         current => {
           closesOrder = current.paymentOrder !== null;
-          return learn(current, charge, overdue);
+          return learn(current);
         },
         trx,
       );
-      if (closesOrder) {
+      if (closesOrder && settled.status === 'active') {
         await upsertCard(trx, {
           id: randomUUID(),
           userId: row.payerUserId,

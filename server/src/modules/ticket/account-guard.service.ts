@@ -1,4 +1,4 @@
-import { RefusalError } from '@railticket/rules';
+import { RefusalError, addDays } from '@railticket/rules';
 import type { Accounts } from '../auth/auth.module';
 import {
   findPricedByAge,
@@ -15,8 +15,10 @@ export function guardAccounts(
   today: () => string,
 ) {
   accounts.onDelete(async (trx, userId) => {
+    // An older ticket can only end cancelled, and its charge is returned without the account.
+    const recent = { userId, from: addDays(today(), -1) };
     // Payments before passes: a pass that is paid meanwhile then shows in one of the two.
-    for (const unpaid of await selectAwaitingPayment(trx, userId)) {
+    for (const unpaid of await selectAwaitingPayment(trx, recent)) {
       const row = await state.cancelUnpaid(unpaid, trx);
       if (row.status === 'pendingPayment') {
         throw new RefusalError('paymentInProgress');

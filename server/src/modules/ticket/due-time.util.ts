@@ -1,10 +1,11 @@
 import { PAYMENT_WINDOW_MS } from '@railticket/rules';
+import { MINUTE_MS } from '../../core/clock';
 import type { TicketRow } from '../../core/database/tables/money.tables';
 
 const OPEN_PAYMENT_LOOK_MS = 10_000;
-const OWED_RETRY_MS = 30_000;
+const RETRY_MS = 30_000;
 /** Leaves the sweep room to keep the promise of a look every 15 minutes. */
-const CANCELLED_LOOK_MS = 10 * 60_000;
+const LONGEST_WAIT_MS = 10 * MINUTE_MS;
 
 export const paymentDeadline = (row: Pick<TicketRow, 'createdAt'>) =>
   row.createdAt + PAYMENT_WINDOW_MS;
@@ -24,7 +25,9 @@ export function nextDueAt(row: TicketRow, now: number) {
     );
   }
   if (row.paymentState === 'pending') {
-    return now + CANCELLED_LOOK_MS;
+    // A late approval is likeliest just after the deadline, so the waits grow from there.
+    const wait = Math.max(RETRY_MS, now - paymentDeadline(row));
+    return now + Math.min(wait, LONGEST_WAIT_MS);
   }
-  return owesMoney(row) ? now + OWED_RETRY_MS : null;
+  return owesMoney(row) ? now + RETRY_MS : null;
 }

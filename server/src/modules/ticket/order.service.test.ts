@@ -3,6 +3,7 @@ import {
   getTicket,
   listTickets,
   unlink,
+  updateMe,
 } from '@railticket/contract';
 import { beforeEach, expect, it } from 'vitest';
 import {
@@ -64,6 +65,20 @@ describeOnDatabases('ordering', kind => {
     ]) {
       expect(await clash).toMatchObject({ status: 409 });
     }
+  });
+
+  it('keeps the name that a pass was bought with', async () => {
+    const [ticket, pass] = [
+      await buyTicket(rider),
+      await buyTicket(rider, WORK_PASS),
+    ];
+    await rider.call(updateMe, { body: { nameKanji: '川田 花子' } });
+    const nameOn = async ({ id }: { id: string }) =>
+      (await rider.call(getTicket, { params: { id } })).holder?.nameKanji;
+    expect([await nameOn(ticket), await nameOn(pass)]).toEqual([
+      '川田 花子',
+      '山田 花子',
+    ]);
   });
 
   it('tests the price after every other rule', async () => {

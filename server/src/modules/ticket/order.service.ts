@@ -51,6 +51,7 @@ export function createOrderService(
     const pricedByAge =
       item.personal &&
       (selection.kind === 'discount' || selection.childCount > 0);
+    const keepsName = item.personal || holder.id !== buyer.id;
     return state.open(
       {
         id: order.id,
@@ -66,8 +67,8 @@ export function createOrderService(
         priceYen,
         oneMonthYen,
         pricedByAge: Number(pricedByAge),
-        holderNameKanji: holder.nameKanji,
-        holderNameKana: holder.nameKana,
+        holderNameKanji: keepsName ? holder.nameKanji : null,
+        holderNameKana: keepsName ? holder.nameKana : null,
         holderBirthDate: item.personal ? holder.birthDate : null,
         createdAt: clock.now(),
       },

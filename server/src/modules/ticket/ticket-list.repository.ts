@@ -89,9 +89,9 @@ export const selectOwnedOrBoughtPasses = prepared(
     ownedOrBought(db, userId, tickets => paidPasses(tickets, from)),
 );
 
-export const selectAwaitingPayment = (db: Db, userId: string) =>
+export const selectAwaitingPayment = (db: Db, { userId, from }: EndingFrom) =>
   ownedOrBought(db, userId, tickets =>
-    tickets.where('status', '=', 'pendingPayment'),
+    tickets.where('validTo', '>=', from).where('status', '=', 'pendingPayment'),
   ).execute();
 
 /** Unpaid tickets count too: their price already rests on the date of birth. */

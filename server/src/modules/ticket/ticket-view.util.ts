@@ -2,6 +2,7 @@ import type {
   Selection,
   SoldItem,
   Ticket,
+  User,
   ZoneOffsets,
 } from '@railticket/contract';
 import {
@@ -20,6 +21,13 @@ export const itemOf = (row: TicketRow) => JSON.parse(row.item) as SoldItem;
 export const selectionOf = (row: TicketRow) =>
   JSON.parse(row.selection) as Selection;
 
+/** A row that keeps no name is seen by its owner alone, or has outlived their account. */
+function holderOf(row: TicketRow, owner: User | undefined) {
+  const nameKanji = row.holderNameKanji ?? owner?.nameKanji;
+  const nameKana = row.holderNameKana ?? owner?.nameKana ?? '';
+  return nameKanji ? { nameKanji, nameKana } : null;
+}
+
 interface Needs {
   zone: ZoneOffsets;
   demo: boolean;
@@ -28,8 +36,8 @@ interface Needs {
 }
 
 export function createTicketView({ zone, demo, signer, colours }: Needs) {
-  /** Without `viewerId`, or for anyone but the owner, the ticket is not signed. */
-  return (row: TicketRow, now: number, viewerId?: string): Ticket => {
+  /** Without `viewer`, or for anyone but the owner, the ticket is not signed. */
+  return (row: TicketRow, now: number, viewer?: User): Ticket => {
     const selection = selectionOf(row);
     const facts = {
       id: row.id,
@@ -44,16 +52,10 @@ export function createTicketView({ zone, demo, signer, colours }: Needs) {
       demo,
       createdAt: toInstant(row.createdAt),
     };
-    const holder =
-      row.holderNameKanji === null
-        ? null
-        : {
-            nameKanji: row.holderNameKanji,
-            nameKana: row.holderNameKana ?? '',
-          };
+    const owner = viewer?.id === row.ownerUserId ? viewer : undefined;
+    const holder = holderOf(row, owner);
     const status = statusOn(row, localDate(now, zone));
-    const mayShow =
-      holder && status === 'active' && viewerId === row.ownerUserId;
+    const mayShow = owner && holder && status === 'active';
     return {
       ...facts,
       payerUserId: row.payerUserId,

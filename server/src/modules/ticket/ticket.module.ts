@@ -59,13 +59,13 @@ export async function createTicketModule(context: Context, needs: Needs) {
   context.dueWork.register('pick up a new signing key', signer.refresh);
 
   mount(createTicket, async ({ user, body }) =>
-    view(await order(user, body), clock.now(), user.id),
+    view(await order(user, body), clock.now(), user),
   );
   mount(getTicket, async ({ user, params }) => {
     const read = await state.visibleTo(user.id, params.id);
     const row =
       read.status === 'pendingPayment' ? await bringUpToDate(read) : read;
-    return view(row, clock.now(), user.id);
+    return view(row, clock.now(), user);
   });
   mount(listTickets, async ({ user, query }) => {
     const now = clock.now();
@@ -75,10 +75,10 @@ export async function createTicketModule(context: Context, needs: Needs) {
       localDate(now, zone),
       query,
     );
-    return { tickets: rows.map(row => view(row, now, user.id)), nextCursor };
+    return { tickets: rows.map(row => view(row, now, user)), nextCursor };
   });
   mount(stampTicket, async ({ user, params, body }) =>
-    view(await stamp(user.id, params.id, body?.usedAt), clock.now(), user.id),
+    view(await stamp(user.id, params.id, body?.usedAt), clock.now(), user),
   );
   mount(listRenewals, async ({ user }) => ({
     renewals: await renewalsOf(user),

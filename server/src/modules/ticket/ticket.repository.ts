@@ -133,4 +133,5 @@ export const eraseHolder = (db: Db, ownerUserId: string) =>
     .updateTable('tickets')
     .set({ holderNameKanji: null, holderNameKana: null, holderBirthDate: null })
     .where('ownerUserId', '=', ownerUserId)
+    .where('holderNameKanji', 'is not', null)
     .execute();

@@ -67,6 +67,7 @@ async function createTickets({ schema }: Kysely<unknown>) {
     index('ticketsByPayerEnd', ['payerUserId', 'validTo']).where(
       boughtForAnother,
     ),
+    index('ticketsNaming', ['ownerUserId']).where(isSet('holderNameKanji')),
     index('ticketsDue', ['dueAt']).where(isSet('dueAt')),
   ]) {
     await statement.execute();

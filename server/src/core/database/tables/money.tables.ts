@@ -22,7 +22,7 @@ export interface TicketRow {
   oneMonthYen: number;
   /** 1 where the price rests on the holder's date of birth. */
   pricedByAge: number;
-  /** Null once the owner's account is deleted. */
+  /** Kept only on a personal item or a gift, and only until the owner's account is deleted. */
   holderNameKanji: string | null;
   holderNameKana: string | null;
   holderBirthDate: string | null;

@@ -1,0 +1,47 @@
+import { listTickets } from '@railticket/contract';
+import type { Rider } from '../support/client';
+
+/** Not a secret: it shows that keys sealed by a release still open. */
+export const KEY_SECRET = 'the key secret of the stored test databases';
+
+/** What a release recorded beside its database. */
+export interface Snapshot {
+  now: number;
+  session: Pick<Rider, 'token' | 'user'>;
+  replies: Record<string, unknown>;
+}
+
+/** These depend on the moment of the call, or on the server's port. */
+const FLEETING = [
+  'issuedAt',
+  'confirmedAt',
+  'signature',
+  'approvalUrl',
+  'tokenUrl',
+];
+
+const lasting = (json: string): unknown =>
+  JSON.parse(json, (key, value) =>
+    FLEETING.includes(key)
+      ? undefined
+      : key === 'payload'
+        ? lasting(value)
+        : value,
+  );
+
+/** All that the API shows of an account, by path. */
+export async function readAccount(rider: Rider) {
+  const { tickets } = await rider.call(listTickets);
+  const paths = [
+    ...['/me', '/links', '/my-stations', '/cards', '/keys', '/tickets'],
+    ...tickets.flatMap(({ id }) =>
+      ['payment', 'refund', 'receipt'].map(part => `/tickets/${id}/${part}`),
+    ),
+  ];
+  const replies: Snapshot['replies'] = {};
+  for (const path of paths) {
+    const { status, body } = await rider.send('GET', path);
+    replies[path] = status === 200 ? lasting(JSON.stringify(body)) : status;
+  }
+  return replies;
+}
