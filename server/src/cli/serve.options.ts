@@ -61,7 +61,7 @@ export const serveOptions = () => [
   setting(
     '--sentry-dsn <url>',
     'where the browser build may send crash reports',
-  ).argParser(parseHttpUrl),
+  ).argParser(text => text && parseHttpUrl(text)),
   setting(
     '--metrics-port <number>',
     'serve Prometheus metrics on this port',

@@ -2,25 +2,13 @@ import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {
-  CompiledQuery,
   SqliteAdapter,
-  SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
-  type DatabaseConnection,
   type Dialect,
   type SelectQueryNode,
 } from 'kysely';
-
-const MAX_CACHED_STATEMENTS = 1000;
-const BEGIN = CompiledQuery.raw('begin immediate');
-
-/** A deferred transaction fails, not waits, when another process writes first. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection) {
-    await connection.executeQuery(BEGIN);
-  }
-}
+import { createSqliteDriver } from './sqlite.driver';
 
 /** Leaves out `for update`: a transaction here already holds the whole database. */
 class LocklessCompiler extends SqliteQueryCompiler {
@@ -50,27 +38,10 @@ function openFile(file: string) {
   return sqlite;
 }
 
-function cacheStatements(sqlite: Sqlite.Database) {
-  const statements = new Map<string, Sqlite.Statement>();
-  return {
-    close: () => sqlite.close(),
-    get inTransaction() {
-      return sqlite.inTransaction;
-    },
-    prepare(text: string) {
-      const statement = statements.get(text) ?? sqlite.prepare(text);
-      if (statements.size < MAX_CACHED_STATEMENTS) {
-        statements.set(text, statement);
-      }
-      return statement;
-    },
-  };
-}
-
 export function sqliteDialect(file: string): Dialect {
-  const database = cacheStatements(openFile(file));
+  const database = openFile(file);
   return {
-    createDriver: () => new ImmediateDriver({ database }),
+    createDriver: () => createSqliteDriver(database),
     createQueryCompiler: () => new LocklessCompiler(),
     createAdapter: () => new TransactionalAdapter(),
     createIntrospector: db => new SqliteIntrospector(db),

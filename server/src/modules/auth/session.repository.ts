@@ -1,4 +1,5 @@
 import { prepared } from '../../core/database/prepared';
+import type { Db } from '../../core/database/tables';
 
 interface SessionKey {
   tokenHash: string;
@@ -9,14 +10,24 @@ export const insertSession = prepared(
     db.insertInto('sessions').values(row),
 );
 
-export const readSession = prepared((db, { tokenHash }: SessionKey) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
-    .select('sessions.expiresAt')
-    .where('tokenHash', '=', tokenHash),
-);
+const selectSessions = () =>
+  prepared((db, tokenHashes: string[]) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .selectAll('users')
+      .select(['tokenHash', 'expiresAt'])
+      .where('tokenHash', 'in', Object.values(tokenHashes)),
+  );
+
+/** A statement for each number of placeholders. */
+const selectByCount: ReturnType<typeof selectSessions>[] = [];
+
+export async function readSessions(db: Db, tokenHashes: string[]) {
+  const select = (selectByCount[tokenHashes.length] ??= selectSessions());
+  const rows = await select(db, tokenHashes);
+  return new Map(rows.map(row => [row.tokenHash, row]));
+}
 
 export const extendSession = prepared(
   (db, { tokenHash, expiresAt }: SessionKey & { expiresAt: number }) =>

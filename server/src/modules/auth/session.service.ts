@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, type Clock } from '../../core/clock';
+import { batched } from '../../core/database/batched';
 import { forgetExpired } from '../../core/database/forget-expired';
 import type { Db } from '../../core/database/tables';
 import { sha256 } from '../../core/hash.util';
@@ -7,7 +8,7 @@ import {
   deleteSession,
   extendSession,
   insertSession,
-  readSession,
+  readSessions,
 } from './session.repository';
 import { toUser } from './user.repository';
 
@@ -17,6 +18,8 @@ const EXTEND_AFTER_MS = 10 * MINUTE_MS;
 const TOKEN_BYTES = 32;
 
 export function createSessions(db: Db, clock: Clock) {
+  const readSession = batched(tokenHashes => readSessions(db, tokenHashes));
+
   return {
     async open(trx: Db, userId: string) {
       const token = randomBytes(TOKEN_BYTES).toString('base64url');
@@ -30,7 +33,7 @@ export function createSessions(db: Db, clock: Clock) {
 
     async userOf(token: string) {
       const tokenHash = sha256(token);
-      const [session] = await readSession(db, { tokenHash });
+      const session = await readSession(tokenHash);
       const now = clock.now();
       if (!session || session.expiresAt <= now) {
         return undefined;

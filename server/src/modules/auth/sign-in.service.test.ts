@@ -164,6 +164,22 @@ describeOnDatabases('sign-in', kind => {
     expect(stored).not.toContain(token);
   });
 
+  it('gives each of many requests at the same moment its own user', async () => {
+    const riders = await Promise.all([1, 2, 3].map(() => server.signIn()));
+    const callers = Array.from({ length: 70 }, (_, n) => riders[n % 4]);
+    const replies = await Promise.all(
+      callers.map(rider =>
+        server.context.http.inject({
+          url: '/me',
+          headers: { authorization: `Bearer ${rider?.token ?? 'made-up'}` },
+        }),
+      ),
+    );
+    expect(replies.map(reply => reply.json().id)).toEqual(
+      callers.map(rider => rider?.user.id),
+    );
+  });
+
   it('signs out one device and leaves the other', async () => {
     const phone = await server.signIn();
     const tablet = await server.signIn(phone.user.email);
