@@ -33,6 +33,7 @@ export {
   findRouteById,
   findRoutes,
   stationRefusal,
+  type RouteChoice,
 } from './routing/section.util';
 export { toKm } from './routing/span.util';
 export {

@@ -9,7 +9,6 @@ import {
 import {
   describeRoute,
   findDiscounts,
-  findRouteById,
   oneMonthYenOf,
   passOffers,
   quoteSelection,
@@ -23,6 +22,7 @@ import type { Db } from '../../core/database/tables';
 import type { Accounts } from '../auth/auth.module';
 import type { Links } from '../link/link.module';
 import type { LoadedNetwork } from '../network/pack/load-network.service';
+import { createRouteCache } from './route-cache.util';
 
 type HeldPass = Pick<Quote, 'item' | 'validFrom' | 'validTo'>;
 
@@ -44,11 +44,17 @@ export function createSalesService(
   { db, clock }: Context,
   { network, accounts, links, activePassesOf }: SalesNeeds,
 ) {
+  const findRoute = createRouteCache();
   const today = () => localDate(clock.now(), network.zone);
 
   const price = (selection: Selection, holderBirthDate?: string) =>
     orRefuse(
-      quoteSelection(network, selection, { today: today(), holderBirthDate }),
+      quoteSelection(
+        network,
+        selection,
+        { today: today(), holderBirthDate },
+        findRoute,
+      ),
     );
 
   async function holderFor(buyer: User, ownerUserId: string) {
@@ -96,16 +102,20 @@ export function createSalesService(
       profileOf(buyer);
       const holder = await holderFor(buyer, ownerUserId);
       const quote = price(selection, holder.birthDate);
-      return { quote, oneMonthYen: oneMonthYenOf(network, selection), holder };
+      return {
+        quote,
+        oneMonthYen: oneMonthYenOf(network, selection, findRoute),
+        holder,
+      };
     },
 
     routeOffers(routeId: string, trip: Trip) {
-      const choice = orRefuse(findRouteById(network, routeId));
+      const choice = orRefuse(findRoute(network, routeId));
       return routeOffers(network, choice, trip, today());
     },
 
     passOffers(routeId: string, wish: PassWish) {
-      const choice = orRefuse(findRouteById(network, routeId));
+      const choice = orRefuse(findRoute(network, routeId));
       return {
         route: describeRoute(network, choice),
         offers: passOffers(network, choice, wish, today()),

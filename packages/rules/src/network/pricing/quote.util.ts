@@ -12,22 +12,28 @@ export function quoteSelection(
   network: Network,
   selection: Selection,
   context: QuoteContext,
+  findRoute = findRouteById,
 ): Quote | Refusal {
   if (selection.kind === 'discount') {
     return quoteDiscount(network, selection, context);
   }
-  const choice = findRouteById(network, selection.routeId);
+  const choice = findRoute(network, selection.routeId);
   return isRefusal(choice)
     ? choice
     : quoteOnRoute(network, choice, selection, context);
 }
 
 /** What a refund deducts for each used month of a pass; 0 for anything else. */
-export function oneMonthYenOf(network: Network, selection: Selection) {
+export function oneMonthYenOf(
+  network: Network,
+  selection: Selection,
+  findRoute = findRouteById,
+) {
   if (!isPass(selection)) {
     return 0;
   }
   const oneMonth = { ...selection, termMonths: 1 } as const;
   const context = { today: selection.validFrom };
-  return orRefuse(quoteSelection(network, oneMonth, context)).priceYen;
+  return orRefuse(quoteSelection(network, oneMonth, context, findRoute))
+    .priceYen;
 }

@@ -1,4 +1,3 @@
-/* eslint-disable no-bitwise -- a hash */
 import type { NetworkStation, Span } from '../network.type';
 
 /** Joins the parts of a route id, so no station id may hold it. */

@@ -69,6 +69,8 @@ export function findRoutes(
 export interface RouteChoice {
   route: AllowedRoute;
   among: AllowedRoute[];
+  /** Kept here by `viaOf`, for a caller that reuses the choice. */
+  via?: NetworkStation[];
 }
 
 export function findRouteById(

@@ -23,8 +23,7 @@ function landmarkOf(stretch: NetworkStation[]) {
   });
 }
 
-/** The few stations that tell a route from the others of its section, in travel order. */
-export function viaOf({ route, among }: RouteChoice) {
+function landmarksOf({ route, among }: RouteChoice) {
   if (among.length === 1) {
     return [];
   }
@@ -45,3 +44,7 @@ export function viaOf({ route, among }: RouteChoice) {
   }
   return stations.filter(station => via.includes(station));
 }
+
+/** The few stations that tell a route from the others of its section, in travel order. */
+export const viaOf = (choice: RouteChoice) =>
+  (choice.via ??= landmarksOf(choice));

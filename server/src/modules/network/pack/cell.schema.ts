@@ -22,6 +22,7 @@ export const orEmpty = <Value>(schema: z.ZodType<Value, string>) =>
 const plain = (text: string) => text.normalize('NFKC').toLowerCase();
 
 const THOUSANDS = /^[1-9]\d{0,2}([, ']\d{3})+(\.\d+)?$/;
+// No exponents: a spreadsheet that shows 1.07E+05 saves just that, and the last digits are lost.
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 
 /** A comma before exactly three digits groups thousands; any other is a decimal mark. */
@@ -96,10 +97,12 @@ export const flag = cell('is not true or false', text =>
 const MAX_TEXT_LENGTH = 200;
 
 export const text = cell(
-  `is longer than ${MAX_TEXT_LENGTH} characters or has a line break`,
+  `is longer than ${MAX_TEXT_LENGTH} characters or has a line break, tab or other control character`,
   typed =>
-    typed.length > MAX_TEXT_LENGTH || /[\r\n]/.test(typed) ? undefined : typed,
+    typed.length > MAX_TEXT_LENGTH || /\p{Cc}/u.test(typed) ? undefined : typed,
 );
+
+export const keyword = text.transform(plain);
 
 export const words = z.transform((typed: string) => typed.match(/\S+/g) ?? []);
 

@@ -37,6 +37,7 @@ describe('tables as a spreadsheet saves them', () => {
       'TRUE and FALSE',
       text => text.replace(/\b(true|false)\b/g, word => word.toUpperCase()),
     ],
+    ['keywords in capitals', swap(/,general,/g, ',General,')],
     ['12 for 12.0', swap(/\.0\b/g, '')],
     ['a formula’s noise', swap(/,3\.4,/g, ',3.4000000000000004,')],
     ['thousands and yen signs', swap(/,(\d+)(\d{3})$/gm, ',"¥$1,$2"')],
@@ -182,6 +183,16 @@ describe('a faulty pack', () => {
       'stations.csv',
       swap('34.350754', '134.04'),
       'row 2: lat "134.04" is not degrees',
+    ],
+    [
+      'stations.csv',
+      swap('高松', '高松\0'),
+      'row 2: name "高松\\u0000" is longer than 200 characters or has',
+    ],
+    [
+      'pass_fares.csv',
+      swap('5910', '5.9E+03'),
+      'row 2: work_1 "5.9E+03" is not whole yen',
     ],
     ['stations.csv', () => null, 'the file is missing'],
     [

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import {
   degrees,
   flag,
+  keyword,
   oneOf,
   orEmpty,
   someWords,
@@ -57,7 +58,7 @@ export const ROWS = {
     area: someWords,
     days: wholeNumber(1, MAX_DAYS),
     express: flag,
-    traveller: text,
+    traveller: keyword,
     min_age: orEmpty(wholeNumber(0, MAX_AGE)),
     max_age: orEmpty(wholeNumber(0, MAX_AGE)),
     origin_id: orEmpty(text),
