@@ -65,7 +65,10 @@ export const goNext = (page: Page, t: Translate) =>
   press(page, t('common.next'));
 
 export const chooseRider = (page: Page, name: string) =>
-  page.getByRole('radio', { name }).click();
+  page
+    .getByRole('radio')
+    .filter({ has: page.getByText(name, { exact: true }) })
+    .click();
 
 /** On Recipient. */
 export const goToPayment = (page: Page, t: Translate) =>
@@ -87,3 +90,18 @@ export async function startPurchase(
   await goNext(page, t);
   await goToPayment(page, t);
 }
+
+/** On Buy: product, or a discount ticket's travellers. */
+export async function addTravellers(
+  page: Page,
+  t: Translate,
+  more: { adults?: number; children?: number },
+) {
+  for (const [group, count] of Object.entries(more)) {
+    for (let added = 0; added < count; added += 1) {
+      await press(page, t(`purchase.party.${group}.more`));
+    }
+  }
+}
+
+export const runningPrice = (page: Page) => shownById(page, 'running-price');

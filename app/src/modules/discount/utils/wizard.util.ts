@@ -12,9 +12,13 @@ const ANSWERS_OF: Record<Step, (product: DiscountProduct) => Answer[]> = {
   traveller: ({ conditions }) => [conditions.traveller],
 };
 
-/** Answers are in the order of `STEPS`. */
-export const conditionsOf = (answers: Answer[]): Conditions =>
-  Object.fromEntries(answers.map((answer, index) => [STEPS[index], answer]));
+export interface Answered {
+  step: Step;
+  answer: Answer;
+}
+
+export const conditionsOf = (answered: Answered[]): Conditions =>
+  Object.fromEntries(answered.map(({ step, answer }) => [step, answer]));
 
 /** The answers that some product has, with how many have each, so none is a dead end. */
 export function optionsOf(step: Step, products: DiscountProduct[]) {

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,8 @@ import { Button } from '../../../shared/components/button.component';
 import { EmptyState, Loaded } from '../../../shared/components/state.component';
 import { useErrorText } from '../../../shared/hooks/error-text.hook';
 import { saleRefusalOf } from '../utils/sale-refusal.util';
+
+const FIRST_STEPS = ['BuySection', 'DiscountSearch'];
 
 /** `Loaded`, for a price. What a sale rule refuses leads back to the choices, not to a retry. */
 export function OnSale<Data>(props: ComponentProps<typeof Loaded<Data>>) {
@@ -18,9 +20,14 @@ export function OnSale<Data>(props: ComponentProps<typeof Loaded<Data>>) {
     return <Loaded {...props} />;
   }
   const chooseAgain = () => {
-    // The earlier step still lists what has just been refused.
+    // The first step still lists what has just been refused.
     queries.invalidateQueries();
-    navigation.goBack();
+    const first = navigation
+      .getState()
+      ?.routes.find(({ name }) => FIRST_STEPS.includes(name));
+    navigation.dispatch(
+      first ? StackActions.popTo(first.name, first.params) : StackActions.pop(),
+    );
   };
   return (
     <EmptyState

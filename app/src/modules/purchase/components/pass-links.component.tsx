@@ -45,7 +45,7 @@ export function PassLinks({ offers, onOpen }: Props) {
             >
               <Column grow gap="none">
                 <PricedTitle
-                  title={t(`purchase.product.${kind}`)}
+                  title={t(`pass.kinds.${kind}`)}
                   priceYen={quote?.priceYen}
                 />
                 {refusal && (

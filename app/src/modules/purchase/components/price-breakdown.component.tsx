@@ -11,6 +11,8 @@ import { formatKm, formatYen } from '../../../shared/utils/format.util';
 export function PriceBreakdown({ quote }: { quote: Quote }) {
   const { t, name, list } = useWording();
   const { parts, adults, adultYen, children, childYen } = quote.breakdown;
+  const pricedKm = formatKm(parts.reduce((sum, { km }) => sum + km, 0));
+  const byFareKm = pricedKm !== formatKm(quote.item.section?.operatingKm ?? 0);
   const groups = [
     { group: 'adults', number: adults, yen: adultYen },
     { group: 'children', number: children, yen: childYen ?? 0 },
@@ -33,6 +35,11 @@ export function PriceBreakdown({ quote }: { quote: Quote }) {
                   value={formatYen(part.adultYen)}
                 />
               ))}
+              {byFareKm && (
+                <Text size="caption" ink="muted">
+                  {t('purchase.breakdown.fareKm')}
+                </Text>
+              )}
             </Column>
             <Divider />
           </>

@@ -1,4 +1,5 @@
 import type { Route } from '@railticket/contract';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../../shared/components/badge.component';
 import { ChoiceCard } from '../../../shared/components/card.component';
 import { RouteDiagram } from '../../../shared/components/route-diagram/route-diagram.component';
@@ -53,7 +54,7 @@ interface Props {
 }
 
 export function RouteChoices({ routes, chosen, onChoose }: Props) {
-  const { t, via } = useWording();
+  const { t, section, via } = useWording();
   const several = routes.length > 1;
   const title = several
     ? t('purchase.route.several', { number: routes.length })
@@ -73,17 +74,22 @@ export function RouteChoices({ routes, chosen, onChoose }: Props) {
             key={route.id}
             testID="route"
             chosen={route === chosen}
+            style={styles.route}
             onPress={() => onChoose(route)}
           >
             <Column gap="sm">
-              <PricedTitle
-                title={via(route.via) || formatKm(route.operatingKm)}
-                note={
-                  route.via.length > 0 ? formatKm(route.operatingKm) : undefined
-                }
-                priceYen={route.fareYen}
-                unpriced={t('purchase.route.noFare')}
-              />
+              <Column gap="none">
+                <PricedTitle
+                  title={via(route.via) || section(route.origin, route.dest)}
+                  priceYen={route.fareYen}
+                  unpriced={t('purchase.route.noFare')}
+                />
+                <Text size="label" ink="muted">
+                  {t('purchase.route.operatingKm', {
+                    km: formatKm(route.operatingKm),
+                  })}
+                </Text>
+              </Column>
               <RouteDiagram route={route} />
               <RouteBadges route={route} routes={routes} />
             </Column>
@@ -93,3 +99,8 @@ export function RouteChoices({ routes, chosen, onChoose }: Props) {
     </Group>
   );
 }
+
+const styles = StyleSheet.create({
+  // Beside the title, where the tick cannot be taken for a station.
+  route: { alignItems: 'flex-start' },
+});

@@ -1,6 +1,5 @@
 import type { StationLabel } from '@railticket/contract';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { IconButton } from '../../../shared/components/button.component';
 import { Card, Divider } from '../../../shared/components/card.component';
 import { Column } from '../../../shared/components/stack.component';
@@ -30,18 +29,17 @@ export function SectionEnds({ onPick, onSwap, ...ends }: Props) {
         style={styles.end}
         onPress={() => onPick(end)}
       >
-        <Text size="label" bold ink="muted" style={styles.label}>
+        <Text size="caption" ink="muted">
           {t(`purchase.section.${end}`)}
         </Text>
-        <View style={styles.station}>
-          {station ? (
-            <StationSign station={station} size="heading" />
-          ) : (
-            <Text size="heading" ink="accent">
-              {t('purchase.section.choose')}
-            </Text>
-          )}
-        </View>
+
+        {station ? (
+          <StationSign station={station} size="heading" />
+        ) : (
+          <Text size="heading" ink="accent">
+            {t('purchase.section.choose')}
+          </Text>
+        )}
       </Tappable>
     );
   }
@@ -72,17 +70,6 @@ const useStyles = themedStyles(colours => ({
     paddingVertical: 0,
     paddingRight: space.md,
   },
-  end: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'flex-start',
-    columnGap: space.md,
-    minHeight: 70,
-    paddingVertical: space.md,
-  },
-  label: { minWidth: 36 },
-  station: { flexGrow: 1, flexShrink: 1 },
+  end: { minHeight: 72, paddingVertical: space.sm + 2 },
   swap: { borderRadius: radius.pill, backgroundColor: colours.accentSoft },
 }));

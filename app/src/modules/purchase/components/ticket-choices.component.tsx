@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function TicketChoices({ options, chosen, onChoose }: Props) {
-  const { t, period, scope } = useWording();
+  const { t, list, period, scope } = useWording();
   const errorText = useErrorText();
   return (
     <Column>
@@ -42,9 +42,12 @@ export function TicketChoices({ options, chosen, onChoose }: Props) {
               )}
               <Text size="label" ink="muted">
                 {quote
-                  ? t('purchase.product.valid', {
-                      period: period(quote.validFrom, quote.validTo),
-                    })
+                  ? list([
+                      kind === 'express' && t('purchase.product.unreserved'),
+                      t('purchase.product.valid', {
+                        period: period(quote.validFrom, quote.validTo),
+                      }),
+                    ])
                   : errorText(refusal)}
               </Text>
             </Column>
@@ -55,7 +58,7 @@ export function TicketChoices({ options, chosen, onChoose }: Props) {
         <Notice
           title={
             chosen.choice === 'expressPart'
-              ? t('errors.noExpressService')
+              ? t('purchase.product.expressPartReason')
               : undefined
           }
           text={t('purchase.product.expressNeedsFare')}

@@ -12,11 +12,16 @@ function tripKey({
   ownerUserId,
 }: Ticket) {
   const { section } = item;
-  const stations = section
-    ? [section.origin, section.dest, ...section.via]
-    : [];
-  const ids = stations.map(({ id }) => id).sort();
-  return JSON.stringify([productId, ids, travellers, childCount, ownerUserId]);
+  const ends = [section?.origin.id, section?.dest.id].sort();
+  const via = section?.via.map(({ id }) => id).sort();
+  return JSON.stringify([
+    productId,
+    ends,
+    via,
+    travellers,
+    childCount,
+    ownerUserId,
+  ]);
 }
 
 /** The latest different trips that were paid and kept, for the riders given. Passes renew instead. */

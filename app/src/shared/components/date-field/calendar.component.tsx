@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useWording } from '../../hooks/wording.hook';
-import { radius, space } from '../../theme/theme';
+import { radius } from '../../theme/theme';
 import { themedStyles } from '../../theme/theme.hook';
 import { Column, Row } from '../stack.component';
 import { Tappable } from '../tappable.component';
@@ -9,6 +9,9 @@ import { calendarMonths, weekOf } from './calendar.util';
 
 // Sunday red and Saturday blue, as on Japanese calendars.
 const WEEKEND_INKS: Record<number, Ink> = { 0: 'danger', 6: 'accent' };
+
+// So that seven targets of 44 pt fit a 320 pt phone.
+const INTO_GUTTER = 14;
 
 interface Props {
   firstDate: string;
@@ -58,20 +61,16 @@ export function Calendar({ firstDate, lastDate, value, onChange }: Props) {
   }
 
   return (
-    <Column gap="lg">
-      <Text size="label" ink="muted">
+    <Column gap="lg" style={styles.calendar}>
+      <Text size="label" ink="muted" style={styles.words}>
         {t('purchase.date.onSale', { last: date(lastDate) })}
       </Text>
       {calendarMonths(firstDate, lastDate).map(({ start, weeks }) => (
         <Column key={start} gap="xs">
-          <Text bold role="heading" aria-level={2}>
+          <Text bold role="heading" aria-level={2} style={styles.words}>
             {date(start, 'month')}
           </Text>
-          <View
-            role="radiogroup"
-            aria-label={date(start, 'month')}
-            style={styles.grid}
-          >
+          <View role="radiogroup" aria-label={date(start, 'month')}>
             <Row gap="none" aria-hidden>
               {weekOf(start).map((day, weekday) => (
                 <Text
@@ -99,8 +98,8 @@ export function Calendar({ firstDate, lastDate, value, onChange }: Props) {
 }
 
 const useStyles = themedStyles(colours => ({
-  // Reaches into the gutters, so that seven targets of 44 pt fit a 320 pt phone.
-  grid: { marginHorizontal: -(space.md + 2) },
+  calendar: { marginHorizontal: -INTO_GUTTER },
+  words: { paddingHorizontal: INTO_GUTTER },
   cell: { width: `${100 / 7}%`, minWidth: 0 },
   day: {
     minHeight: 48,

@@ -13,6 +13,7 @@ export function StationList<Item extends { id: string }>(
       tabIndex={0}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       initialNumToRender={14}
       windowSize={7}
       contentContainerStyle={{ paddingBottom }}

@@ -1,7 +1,7 @@
 export const purchase = {
   search: {
     label: 'Station name or number',
-    example: 'In English, kanji or kana',
+    example: 'English, kanji or kana',
     clear: 'Clear the search',
     recent: 'Recent stations',
     byLine: 'Browse by line',
@@ -34,7 +34,7 @@ export const purchase = {
     needsRoute: 'Choose a route',
     changeAStation: 'Change one of the stations to see routes.',
     partnerHint:
-      'For a trip within the partner line, buy from the partner railway. To go on here, change one of the stations.',
+      'Trips within the partner line are sold by the partner railway. Change one of the stations to go on.',
     changeOrigin: 'Change the origin',
     changeDest: 'Change the destination',
   },
@@ -46,6 +46,7 @@ export const purchase = {
     fareBasis: '1 adult, one way',
     partnerLine: 'Partner line',
     partnerKm: 'Partner line {{km}}',
+    operatingKm: '{{km}} operating distance',
     noFare: 'No fare',
     express: {
       whole: 'Express all the way',
@@ -57,7 +58,7 @@ export const purchase = {
     title: 'Travellers',
     adults: {
       name: 'Adults',
-      hint: 'Junior high age and over',
+      hint: 'Junior high and up',
       more: 'Add an adult',
       fewer: 'Remove an adult',
     },
@@ -73,20 +74,22 @@ export const purchase = {
     title: 'Choose a ticket',
     tickets: 'Tickets',
     oneway: 'One-way ticket',
+    unreserved: 'Unreserved seat',
     expressPart: '{{section}} only',
-    express: 'Unreserved express',
+    express: 'Express ticket',
+    expressPartReason: 'No express serves the whole section',
     expressNeedsFare:
       'An express ticket covers the express charge only. You also need a fare ticket or a pass.',
     valid: 'Valid {{period}}',
     passes: 'Passes',
     passBasis: '1 adult, work, 1 month',
-    commuter: 'Commuter pass',
-    commuterPlus: 'Discounted pass',
     notOnSale: 'This is not on sale',
     chooseAgain: 'Choose again',
   },
   breakdown: {
     title: 'Price breakdown',
+    fareKm:
+      'Fares count fare km, which differ from operating km on this route.',
     oneAdult: '{{product}}, for one adult',
     adults: 'Adult {{price}} × {{number}}',
     children: 'Child {{price}} × {{number}}',

@@ -1,5 +1,5 @@
+import type { DiscountProduct } from '@railticket/contract';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../shared/components/button.component';
 import { TappableCard } from '../../../../shared/components/card.component';
 import { Icon } from '../../../../shared/components/icon.component';
 import { Pills } from '../../../../shared/components/pills.component';
@@ -10,6 +10,7 @@ import {
   Loaded,
 } from '../../../../shared/components/state.component';
 import { Text } from '../../../../shared/components/text.component';
+import { AnswerChips } from '../../components/answer-chips.component';
 import { ProductFacts } from '../../components/product-facts.component';
 import { useAnswerLabel } from '../../hooks/answer-label.hook';
 import { STEPS } from '../../utils/wizard.util';
@@ -18,77 +19,63 @@ import { useSearchViewModel } from './search.view-model';
 export default function SearchScreen() {
   const { t } = useTranslation();
   const label = useAnswerLabel();
-  const { network, steps, matches, restart, open } = useSearchViewModel();
+  const { network, matches, earlier, question, open } = useSearchViewModel();
 
-  const wizard = steps.map(({ step, options, ...answer }, index) => (
+  const asked = question && (
     <Group
-      key={step}
-      title={t(`discount.steps.${step}`)}
+      title={t(`discount.steps.${question.step}`)}
       beside={
         <Text size="caption" ink="muted">
-          {t('discount.step', { number: index + 1, of: STEPS.length })}
+          {t('discount.step', { number: question.number, of: STEPS.length })}
         </Text>
       }
     >
       <Pills
-        label={t(`discount.steps.${step}`)}
-        options={options.map(option => ({
+        label={t(`discount.steps.${question.step}`)}
+        options={question.options.map(option => ({
           ...option,
-          label: label(step, option.value),
+          label: label(question.step, option.value),
         }))}
-        {...answer}
+        value={undefined}
+        onChange={question.onAnswer}
       />
     </Group>
-  ));
-  const restartButton = restart && (
-    <Button look="quiet" label={t('discount.restart')} onPress={restart} />
   );
 
-  const results = (
-    <Loaded query={matches}>
-      {products =>
-        products.length === 0 ? (
-          <EmptyState
-            icon="pricetags-outline"
-            title={t('discount.none')}
-            text={t('discount.noneHint')}
-          >
-            {restartButton}
-          </EmptyState>
-        ) : (
-          <Group
-            title={t('discount.found', { count: products.length })}
-            beside={restartButton}
-          >
-            {products.map(product => (
-              <TappableCard
-                key={product.id}
-                testID="discount"
-                onPress={() => open(product)}
-              >
-                <Row>
-                  <Column grow>
-                    <ProductFacts product={product} />
-                  </Column>
-                  <Icon name="chevron-forward" size={18} ink="muted" />
-                </Row>
-              </TappableCard>
-            ))}
-          </Group>
-        )
-      }
-    </Loaded>
-  );
+  const drawMatches = (products: DiscountProduct[]) =>
+    products.length === 0 ? (
+      <EmptyState
+        icon="pricetags-outline"
+        title={t('discount.none')}
+        text={t('discount.noneHint')}
+      />
+    ) : (
+      <>
+        {asked}
+        <Group title={t('discount.found', { count: products.length })}>
+          {products.map(product => (
+            <TappableCard
+              key={product.id}
+              testID="discount"
+              onPress={() => open(product)}
+            >
+              <Row>
+                <Column grow>
+                  <ProductFacts product={product} />
+                </Column>
+                <Icon name="chevron-forward" size={18} ink="muted" />
+              </Row>
+            </TappableCard>
+          ))}
+        </Group>
+      </>
+    );
 
   return (
     <Screen>
+      <AnswerChips {...earlier} />
       <Loaded query={network}>
-        {() => (
-          <>
-            {wizard}
-            {results}
-          </>
-        )}
+        {() => <Loaded query={matches}>{drawMatches}</Loaded>}
       </Loaded>
     </Screen>
   );

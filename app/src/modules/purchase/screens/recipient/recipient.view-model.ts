@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../../../core/session.slice';
@@ -14,6 +14,7 @@ import { saleRefusalOf } from '../../utils/sale-refusal.util';
 
 export function useRecipientViewModel(checkout: Checkout) {
   const navigation = useNavigation();
+  const queries = useQueryClient();
   const keep = useKeepChoices();
   const online = useOnline();
   const user = useSelector(selectUser);
@@ -45,8 +46,15 @@ export function useRecipientViewModel(checkout: Checkout) {
   const wanted = riders.find(({ id }) => id === ownerUserId);
   const chosen = wanted?.refusal ? undefined : wanted;
 
+  // One lost connection fails the price, the links and each rider's check together.
+  const retryAll = () =>
+    queries.refetchQueries({
+      type: 'active',
+      predicate: ({ state }) => state.status === 'error',
+    });
+
   return {
-    order: { selection, price },
+    order: { selection, price: { ...price, refetch: retryAll } },
     riders: {
       all: riders,
       chosen,

@@ -31,7 +31,12 @@ export default function SectionScreen({
       return t('common.offline');
     }
     if (chosen) {
-      return list([via(chosen.via), formatKm(chosen.operatingKm)]);
+      return list([
+        via(chosen.via),
+        forPass
+          ? formatKm(chosen.operatingKm)
+          : t('common.adults', { count: 1 }),
+      ]);
     }
     return t(
       routes.query.data?.routes.length

@@ -1,0 +1,239 @@
+import { listTickets } from '@railticket/contract';
+import type { Rider } from '../server/test/support/client';
+import { button } from './steps/locators';
+import { payByCard, payBySavedCard } from './steps/payment.steps';
+import {
+  addTravellers,
+  chooseDate,
+  chooseRider,
+  chooseRoute,
+  chooseSection,
+  findStation,
+  goNext,
+  goToPayment,
+  press,
+  runningPrice,
+  shownById,
+} from './steps/purchase.steps';
+import { MORNING, band, face, shownText } from './steps/ticket.steps';
+import { expect, expectAccessible, expectTextFits, test } from './support';
+
+const ticketsOf = async (rider: Rider) =>
+  (await rider.call(listTickets)).tickets;
+
+test.beforeEach(({ server }) => server.setClock(MORNING));
+
+test('a party buys a two-day ticket on the second route', async ({
+  page,
+  t,
+  language,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  await openApp(rider);
+  await press(page, t('home.buyTicket'));
+  await chooseSection(page, t, language, '松山', '宇和島');
+  await chooseDate(page, '2030-04-10');
+  await chooseRoute(page, 1);
+  await goNext(page, t);
+
+  await expect(button(page, t('purchase.party.adults.fewer'))).toBeDisabled();
+  await addTravellers(page, t, { adults: 1, children: 4 });
+  await expect(button(page, t('purchase.party.adults.more'))).toBeDisabled();
+  await expect(button(page, t('purchase.party.children.more'))).toBeDisabled();
+  await expect(runningPrice(page)).toHaveText('¥9,220');
+  await expect(shownById(page, 'breakdown')).toContainText(
+    t('purchase.breakdown.children', { price: '¥1,150', number: 4 }) + '¥4,600',
+  );
+  await expect(shownById(page, 'product-commuter')).toContainText(/103\.2\skm/);
+  await expect(shownById(page, 'product-commuterPlus')).toContainText('¥');
+  await expectAccessible(page);
+  await expectTextFits(page);
+
+  await goNext(page, t);
+  await expect(
+    page.getByRole('radio', { name: t('purchase.recipient.myself') }),
+  ).toBeChecked();
+  await goToPayment(page, t);
+  await payByCard(page, t);
+  await expect(face(page)).toContainText('伊予長浜');
+  expect(await ticketsOf(rider)).toMatchObject([
+    {
+      status: 'active',
+      priceYen: 9220,
+      travellers: 6,
+      childCount: 4,
+      validFrom: '2030-04-10',
+      validTo: '2030-04-11',
+    },
+  ]);
+});
+
+test('an express ticket says that it needs a fare ticket, which is then one tap away @ja', async ({
+  page,
+  t,
+  language,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  await openApp(rider);
+  await press(page, t('home.buyTicket'));
+  await chooseSection(page, t, language, '高松', '徳島');
+  await goNext(page, t);
+  await shownById(page, 'product-express').click();
+  await expect(
+    shownText(page, t('purchase.product.expressNeedsFare')),
+  ).toBeVisible();
+  await goNext(page, t);
+  await goToPayment(page, t);
+  await payByCard(page, t);
+
+  await page.getByRole('button', { name: t('ticket.display.addFare') }).click();
+  await payBySavedCard(page, t);
+  await expect(face(page)).toContainText('片道乗車券');
+  expect(await ticketsOf(rider)).toMatchObject([
+    { kind: 'oneway', status: 'active', priceYen: 1640 },
+    { kind: 'express', status: 'active', priceYen: 1200 },
+  ]);
+});
+
+test('where no express serves the whole section, its longest part is offered @en', async ({
+  page,
+  t,
+  language,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  await openApp(rider);
+  await press(page, t('home.buyTicket'));
+  await chooseSection(page, t, language, '高知', '宇和島');
+  await goNext(page, t);
+  const express = shownById(page, 'product-express');
+  await expect(express).toContainText('Kōchi → Kubokawa only');
+  await express.click();
+  await goNext(page, t);
+  await goToPayment(page, t);
+  await payByCard(page, t);
+
+  // The fare ticket on offer is the whole journey's.
+  await expect(
+    page.getByRole('button', { name: t('ticket.display.addFare') }),
+  ).toContainText('¥3,400');
+  expect(await ticketsOf(rider)).toMatchObject([
+    { kind: 'express', item: { section: { dest: { name: '窪川' } } } },
+  ]);
+});
+
+test('a through ticket from a partner station shows the share of each operator @en', async ({
+  page,
+  t,
+  language,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  await openApp(rider);
+  await press(page, t('home.buyTicket'));
+  await chooseSection(page, t, language, '奈半利', '高知');
+  await expect(shownById(page, 'route')).toContainText(
+    /Nahari.*Gomen-Nahari Line.*Gomen.*Dosan Line.*Kōchi.*Partner line 42\.7\skm/,
+  );
+  await goNext(page, t);
+  await expect(shownById(page, 'breakdown')).toContainText(
+    /Partner Sample Railway · 42\.7\skm¥1,080Shikoku Sample Railway · 10\.4\skm¥330/,
+  );
+  await goNext(page, t);
+  await goToPayment(page, t);
+  await payByCard(page, t);
+  await expect(band(page)).toBeVisible();
+  expect(await ticketsOf(rider)).toMatchObject([
+    {
+      status: 'active',
+      priceYen: 1410,
+      item: { section: { origin: { operator: 'partner' } } },
+    },
+  ]);
+});
+
+test('going back keeps the choices, and a new section drops those that no longer hold @ja', async ({
+  page,
+  t,
+  language,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  await server.link(rider, await server.signUp({ nameKanji: '佐藤 次郎' }));
+  await openApp(rider);
+  await press(page, t('home.buyTicket'));
+  await chooseSection(page, t, language, '高松', '徳島');
+  await goNext(page, t);
+  await addTravellers(page, t, { children: 2 });
+  await shownById(page, 'product-express').click();
+  await goNext(page, t);
+  await chooseRider(page, '佐藤 次郎');
+  await press(page, t('common.back'));
+  await press(page, t('common.back'));
+
+  await (await findStation(page, t, language, 'dest', '高知')).click();
+  await goNext(page, t);
+  await expect(shownById(page, 'product-express')).toBeChecked();
+  await press(page, t('common.back'));
+
+  await (await findStation(page, t, language, 'dest', '香西')).click();
+  await goNext(page, t);
+  await expect(shownById(page, 'product-express')).toBeDisabled();
+  await expect(shownById(page, 'product-express')).toContainText(
+    t('errors.noExpressService'),
+  );
+  await expect(shownById(page, 'product-oneway')).toBeChecked();
+  await expect(shownById(page, 'party-children')).toHaveText('2');
+  await goNext(page, t);
+  await expect(page.getByRole('radio', { name: '佐藤 次郎' })).toBeChecked();
+});
+
+test("Recipient greys out whoever cannot hold a child's pass @en", async ({
+  page,
+  t,
+  language,
+  server,
+  openApp,
+}) => {
+  const parent = await server.signUp();
+  await server.link(
+    parent,
+    await server.signUp({ nameKanji: '山田 一郎', birthDate: '2021-05-05' }),
+  );
+  await server.link(parent, await server.signIn());
+  await openApp(parent);
+  await press(page, t('home.buyTicket'));
+  await chooseSection(page, t, language, '高松', '坂出');
+  await goNext(page, t);
+  await shownById(page, 'product-commuter').click();
+  await page
+    .getByRole('radio', { name: t('common.child'), exact: true })
+    .click();
+  await goNext(page, t);
+
+  const myself = page.getByRole('radio', {
+    name: t('purchase.recipient.myself'),
+  });
+  await expect(myself).toBeDisabled();
+  await expect(myself).toContainText(t('errors.holderNotChild'));
+  await expect(
+    page.getByRole('radio', { name: t('purchase.recipient.unnamed') }),
+  ).toContainText(t('errors.profileRequired'));
+  await expect(button(page, t('purchase.recipient.toPayment'))).toBeDisabled();
+  await chooseRider(page, '山田 一郎');
+  await expect(button(page, t('purchase.recipient.toPayment'))).toBeEnabled();
+  await expectAccessible(page);
+  await expectTextFits(page);
+
+  await press(page, t('purchase.recipient.link'));
+  await expect(
+    page.getByRole('heading', { name: t('link.title') }).first(),
+  ).toBeVisible();
+});

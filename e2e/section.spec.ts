@@ -1,0 +1,216 @@
+import type { Page } from '@playwright/test';
+import { button } from './steps/locators';
+import {
+  chooseDate,
+  chooseRoute,
+  chooseSection,
+  findStation,
+  goNext,
+  goToPayment,
+  press,
+  runningPrice,
+  shownById,
+} from './steps/purchase.steps';
+import { MORNING, shownText } from './steps/ticket.steps';
+import {
+  expect,
+  expectAccessible,
+  expectTextFits,
+  test,
+  type Translate,
+} from './support';
+
+const searchField = (page: Page, t: Translate) =>
+  page.getByRole('textbox', { name: t('purchase.search.label') });
+const stationRows = (page: Page) =>
+  page.getByTestId(/^station-/).filter({ visible: true });
+
+test.beforeEach(async ({ page, t, server, openApp }) => {
+  await server.setClock(MORNING);
+  await openApp(await server.signUp());
+  await press(page, t('home.buyTicket'));
+});
+
+test('acceptance 2: the boundary station is greyed out and cannot be chosen', async ({
+  page,
+  t,
+  language,
+}) => {
+  const boundary = await findStation(page, t, language, 'origin', '児島');
+  await expect(boundary).toBeDisabled();
+  await expect(boundary).toContainText(t('errors.stationNotSaleable'));
+  await boundary.click({ force: true });
+  await searchField(page, t).press('Enter');
+  await expectAccessible(page);
+  await expectTextFits(page);
+
+  await press(page, t('common.close'));
+  await expect(shownById(page, 'section-origin')).toContainText(
+    t('purchase.section.choose'),
+  );
+  await expect(button(page, t('common.next'))).toBeDisabled();
+});
+
+test('acceptance 3: two partner stations get the message and no routes', async ({
+  page,
+  t,
+  language,
+}) => {
+  const message =
+    language === 'en'
+      ? 'Section must include an operator station'
+      : t('errors.operatorStationRequired');
+  await (await findStation(page, t, language, 'origin', '奈半利')).click();
+  const second = await findStation(page, t, language, 'dest', '安芸');
+  await expect(second).toContainText(message);
+  await second.click();
+
+  await expect(page.getByRole('alert')).toContainText(message);
+  await expect(page.getByTestId('route')).toHaveCount(0);
+  await expect(button(page, t('common.next'))).toBeDisabled();
+  await expectAccessible(page);
+  await expectTextFits(page);
+
+  await (await findStation(page, t, language, 'dest', '高知')).click();
+  await expect(shownById(page, 'route')).toBeChecked();
+  await expect(runningPrice(page)).toHaveText('¥1,410');
+});
+
+test('a blocked section is marked when the destination was chosen first @ja', async ({
+  page,
+  t,
+  language,
+}) => {
+  await (await findStation(page, t, language, 'dest', '奈半利')).click();
+  const junction = await findStation(page, t, language, 'origin', '後免');
+  await expect(junction).toContainText(t('errors.partnerOnlySection'));
+  await searchField(page, t).fill('なはり');
+  await expect(shownById(page, 'station-nahari')).toBeDisabled();
+  await searchField(page, t).fill('ごめん');
+  await junction.click();
+  await expect(page.getByRole('alert')).toContainText(
+    t('errors.partnerOnlySection'),
+  );
+});
+
+test('the search follows an IME without disturbing it, and Enter takes the best match @ja', async ({
+  page,
+  t,
+}) => {
+  await shownById(page, 'section-origin').click();
+  await expect(searchField(page, t)).toBeFocused();
+  const keyboard = await page.context().newCDPSession(page);
+  for (const text of ['た', 'たかm', 'たかま', 'たかまつ']) {
+    await keyboard.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+    await expect(shownById(page, 'station-takamatsu')).toBeVisible();
+    await expect(searchField(page, t)).toHaveValue(text);
+  }
+  await keyboard.send('Input.insertText', { text: '高松' });
+  await expect(searchField(page, t)).toHaveValue('高松');
+
+  await searchField(page, t).fill('？！');
+  await expect(shownText(page, t('purchase.search.noMatch'))).toBeVisible();
+  await searchField(page, t).fill('ｺｳﾁ駅');
+  await expect(stationRows(page).first()).toHaveAttribute(
+    'data-testid',
+    'station-kochi',
+  );
+  await searchField(page, t).press('Enter');
+  await expect(shownById(page, 'section-origin')).toContainText('高知');
+});
+
+test('before any typing come the lines, and the recent stations of earlier runs @en', async ({
+  page,
+  t,
+}) => {
+  await shownById(page, 'section-origin').click();
+  await expect(page.getByRole('button', { name: /^Yosan Line/ })).toHaveCount(
+    1,
+  );
+  await page.getByRole('button', { name: /^Naruto Line/ }).click();
+  await expect(stationRows(page)).toHaveCount(7);
+  await shownById(page, 'station-naruto').click();
+  await expect(shownById(page, 'section-origin')).toContainText('Naruto');
+  await page.waitForFunction(() =>
+    localStorage.getItem('persist:recentStations')?.includes('naruto'),
+  );
+
+  await page.reload();
+  await press(page, t('home.buyTicket'));
+  await shownById(page, 'section-dest').click();
+  await expect(stationRows(page)).toHaveText([/Naruto/]);
+  await expectAccessible(page);
+  await expectTextFits(page);
+});
+
+test('of several routes none is preselected, and a swap keeps the chosen one @en', async ({
+  page,
+  t,
+  language,
+}) => {
+  await chooseSection(page, t, language, '松山', '宇和島');
+  const routes = shownById(page, 'route');
+  await expect(routes).toHaveText([
+    /via Uchiko¥2,010.*96\.9\skm.*Express all the way/,
+    /via Iyo-Nagahama¥2,310.*103\.2\skm.*Express part of the way/,
+  ]);
+  await expect(button(page, t('common.next'))).toBeDisabled();
+  await chooseRoute(page, 1);
+  await expectAccessible(page);
+  await expectTextFits(page);
+
+  await press(page, t('purchase.section.swap'));
+  await expect(shownById(page, 'section-origin')).toContainText('Uwajima');
+  await expect(routes.nth(1)).toContainText(/Uwajima.*Matsuyama/);
+  await expect(routes.nth(1)).toBeChecked();
+
+  await (await findStation(page, t, language, 'dest', '伊予市')).click();
+  await expect(routes).toHaveCount(2);
+  await expect(
+    routes.and(page.getByRole('radio', { checked: true })),
+  ).toHaveCount(0);
+});
+
+test("the calendar holds the railway's days on sale, whatever the phone's zone @en", async ({
+  page,
+}) => {
+  await shownById(page, 'date-field').click();
+  const days = page.getByTestId(/^day-/);
+  await expect(page.getByTestId('day-2030-04-01')).toBeChecked();
+  await expect(page.getByTestId('day-2030-05-01')).toBeEnabled();
+  await expect(page.getByTestId('day-2030-05-02')).toBeDisabled();
+  await expect(
+    days.and(page.getByRole('radio', { disabled: false })),
+  ).toHaveCount(31);
+  await expectAccessible(page);
+  await expectTextFits(page);
+  await page.getByTestId('day-2030-05-01').click();
+  await expect(shownById(page, 'date-field')).toContainText('Wed 1 May');
+});
+
+test('a day that midnight puts off sale moves to today, and the rider is told @en', async ({
+  page,
+  t,
+  language,
+  server,
+}) => {
+  const moved = t('purchase.date.moved', {
+    chosen: 'Mon 1 Apr',
+    date: 'Tue 2 Apr',
+  });
+  await chooseSection(page, t, language, '高松', '徳島');
+  await chooseDate(page, '2030-04-01');
+  await goNext(page, t);
+  await expect(shownById(page, 'product-oneway')).toContainText('Mon 1 Apr');
+
+  await server.setClock('2030-04-01T15:00:01Z');
+  await goNext(page, t);
+  await expect(shownText(page, moved)).toBeVisible();
+  await goToPayment(page, t);
+  await expect(shownText(page, 'Tue 2 Apr · 1 adult')).toBeVisible();
+  await expect(button(page, t('payment.pay'))).toBeEnabled();
+});
