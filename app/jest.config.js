@@ -32,6 +32,8 @@ module.exports = {
     ],
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
+  // The app's caches and polls keep timers, as it never has to exit.
+  forceExit: true,
   // A first run compiles each screen as it opens.
   testTimeout: 60_000,
 };

@@ -92,3 +92,24 @@ test('the large-text check sees text that outgrows its box @en', async ({
     ['clipped', 'spilling', 'sideways'],
   );
 });
+
+test('a long vowel is drawn as one letter, from the slice that has it @en', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  await page.waitForFunction(() => document.fonts.size > 1);
+  const overhangs = await page.evaluate(async () => {
+    const pen = document.createElement('canvas').getContext('2d')!;
+    const measure = async (weight: number) => {
+      pen.font = `${weight} 100px "Noto Sans JP"`;
+      await document.fonts.load(pen.font, 'Kōūoū');
+      return [...'ōūŌ'].map(letter => {
+        const { actualBoundingBoxRight, width } = pen.measureText(letter);
+        return actualBoundingBoxRight - width;
+      });
+    };
+    return [...(await measure(400)), ...(await measure(700))];
+  });
+  expect(Math.max(...overhangs)).toBeLessThanOrEqual(0);
+});

@@ -7,6 +7,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
+import { licencesOf } from './licences.mjs';
 import { ROOT, whenChanged } from './sources.mjs';
 
 export const DIST = join(ROOT, 'dist');
@@ -20,7 +21,13 @@ const SHARED_SOURCES = [
   'scripts/builds.mjs',
 ];
 
-/** Bundles the server with the workspaces; each command stays a chunk that loads on demand. */
+const REQUIRE_FOR_COMMONJS =
+  "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);";
+
+/**
+ * Bundles the server with all but the root's dependencies, since finding hundreds
+ * of small files is most of a command's start. Each command is a chunk of its own.
+ */
 export const buildCli = () =>
   whenChanged(
     {
@@ -32,7 +39,7 @@ export const buildCli = () =>
       const { dependencies } = JSON.parse(
         readFileSync(join(ROOT, 'package.json'), 'utf8'),
       );
-      const { outputFiles } = await build({
+      const { outputFiles, metafile } = await build({
         entryPoints: { railticket: join(ROOT, 'server/src/cli/main.ts') },
         absWorkingDir: ROOT,
         outdir: DIST,
@@ -42,10 +49,17 @@ export const buildCli = () =>
         platform: 'node',
         target: 'node20',
         external: Object.keys(dependencies),
+        // Bundled CommonJS packages require Node's own modules.
+        banner: { js: REQUIRE_FOR_COMMONJS },
+        metafile: true,
         write: false,
       });
       // Another process may be starting from dist: files appear whole, and the entry last.
       mkdirSync(DIST, { recursive: true });
+      writeFileSync(
+        join(DIST, 'licences.md'),
+        licencesOf(Object.keys(metafile.inputs)),
+      );
       const isEntry = file => Number(file.path === CLI_FILE);
       for (const file of outputFiles.toSorted(
         (a, b) => isEntry(a) - isEntry(b),

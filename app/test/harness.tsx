@@ -1,5 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, render, screen } from '@testing-library/react-native';
+import {
+  cleanup,
+  configure,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import {
   spawnServer,
   type SpawnedServer,
@@ -23,9 +28,9 @@ export function withStandIn() {
     );
   });
   afterEach(async () => {
-    screen.unmount();
-    await endSession();
+    cleanup();
     await standIn.kill('SIGKILL');
+    await endSession();
     await AsyncStorage.clear();
     entries.clear();
   });

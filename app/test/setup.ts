@@ -14,14 +14,14 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('react-native-localize', () =>
-  jest.requireActual('react-native-localize/mock'),
-);
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native-localize', () => ({
+  findBestLanguageTag: jest.fn(() => ({ languageTag: 'en', isRTL: false })),
+}));
 jest.mock('react-native-keychain', () =>
   jest.requireActual('./native/keychain'),
 );

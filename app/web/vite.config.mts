@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { constants } from 'node:zlib';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
 import { compression, defineAlgorithm } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
+import { fonts } from './fonts.plugin.mts';
 import { worklets } from './worklets.plugin.mts';
 
 const repoRoot = resolve(import.meta.dirname, '../..');
@@ -19,35 +19,6 @@ const extensions = [
 ];
 // React Native libraries publish JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
-
-/** Every browser that runs the app reads WOFF2, so the WOFF copies are dead weight. */
-const dropWoff = (): Plugin => ({
-  name: 'drop-woff',
-  generateBundle(_, bundle) {
-    for (const file of Object.keys(bundle)) {
-      if (file.endsWith('.woff')) {
-        delete bundle[file];
-      }
-    }
-  },
-});
-
-/** The font's licence must travel with it, and Vite lists only those of scripts. */
-const fontLicence = (): Plugin => ({
-  name: 'font-licence',
-  generateBundle() {
-    this.emitFile({
-      type: 'asset',
-      fileName: 'font-licence.txt',
-      source: readFileSync(
-        resolve(
-          repoRoot,
-          'node_modules/@expo-google-fonts/noto-sans-jp/LICENSE_FONT',
-        ),
-      ),
-    });
-  },
-});
 
 const serviceWorker = () =>
   VitePWA({
@@ -103,13 +74,7 @@ export default defineConfig(({ mode }) => {
         'react-native-linear-gradient': 'react-native-web-linear-gradient',
       },
     },
-    plugins: [
-      worklets(),
-      dropWoff(),
-      fontLicence(),
-      serviceWorker(),
-      precompress(),
-    ],
+    plugins: [worklets(), fonts(), serviceWorker(), precompress()],
     optimizeDeps: {
       rolldownOptions: {
         resolve: { extensions },
