@@ -110,6 +110,20 @@ describeOnDatabases('the database', kind => {
     ]);
   });
 
+  it('serves an older node through a migration, but does not start one after it', async () => {
+    const open = await newDatabase(kind);
+    const [older, newer] = [await open(), await open()];
+    await add(older, note(1));
+    const up = async (trx: NotesDb) => {
+      await sql`alter table notes add column extra text`.execute(trx);
+    };
+    await applyMigrations(newer, { '001': createNotes, '002': { up } }, 'test');
+
+    const retried = add(older, note(2)).catch(() => add(older, note(2)));
+    expect(await retried).toMatchObject([note(2)]);
+    await expect(open()).rejects.toThrow('A later release');
+  });
+
   it('keeps nothing of a migration that fails', async () => {
     const db = await (await newDatabase(kind))();
     const up = async (trx: NotesDb) => {

@@ -21,6 +21,11 @@ export async function applyMigrations<Schema>(
     provider: { getMigrations: async () => steps },
     migrationTableName: `${owner}_migration`,
   }).migrateToLatest();
+  if (/previously executed migration .* is missing/.test(String(error))) {
+    throw new Error(
+      'A later release has migrated this database. Upgrade, or restore a backup from before.',
+    );
+  }
   if (error) {
     throw error;
   }

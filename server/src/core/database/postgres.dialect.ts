@@ -7,8 +7,11 @@ const CONNECT_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 60_000;
 const MAX_NAMED_STATEMENTS = 1000;
 
-/** SQLSTATE classes: connection lost, out of resources, shut down by the operator. */
-const OUTAGE = /^(08|53|57P)/;
+/**
+ * SQLSTATEs that a new connection may cure: connection lost, out of resources, shut down
+ * by the operator, and a prepared statement outdated by another node's migration.
+ */
+const OUTAGE = /^(08|53|57P|0A000)/;
 
 const ignore = () => {};
 
