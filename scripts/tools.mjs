@@ -1,6 +1,5 @@
 import { findChromium } from './chromium.mjs';
 import { installDebianPackages } from './install.mjs';
-import { findProgram } from './programs.mjs';
 
 /** Installs the programs that tests and benchmarks drive, and names those still missing. */
 export async function provideTools() {
@@ -12,7 +11,6 @@ export async function provideTools() {
   const finders = {
     chromium: findChromium,
     postgresql: findPostgres,
-    'poppler-utils': () => findProgram('pdftotext'),
   };
   const missing = () => Object.keys(finders).filter(name => !finders[name]());
   installDebianPackages(missing());

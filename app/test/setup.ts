@@ -3,9 +3,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
-jest.mock('@notifee/react-native', () =>
-  jest.requireActual('@notifee/react-native/jest-mock'),
-);
+jest.mock('@notifee/react-native', () => {
+  const notifee = jest.requireActual('@notifee/react-native/jest-mock');
+  // Otherwise every launch looks like a tap on a notification.
+  notifee.default.getInitialNotification.mockResolvedValue(null);
+  return notifee;
+});
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
     '@react-native-async-storage/async-storage/jest/async-storage-mock',
@@ -30,11 +33,15 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
   activateKeepAwake: jest.fn(),
   deactivateKeepAwake: jest.fn(),
 }));
-jest.mock('react-native-capture-protection', () =>
-  jest.requireActual(
+jest.mock('react-native-capture-protection', () => ({
+  ...jest.requireActual(
     'react-native-capture-protection/jest/capture-protection-mock',
   ),
-);
+  // The library's stand-in leaves out its event types.
+  ...jest.requireActual(
+    '../../node_modules/react-native-capture-protection/src/type',
+  ),
+}));
 jest.mock('react-native-blob-util', () =>
   jest.requireActual('./native/blob-util'),
 );
