@@ -5,33 +5,15 @@ import { Text } from '../../../shared/components/text.component';
 import { useOnline } from '../../../shared/hooks/online.hook';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { formatYen } from '../../../shared/utils/format.util';
-import { useOwnTickets } from '../hooks/own-tickets.hook';
-import { useJourneyOffers } from '../repositories/offer.repository';
-import { companionOf, type Trip } from '../utils/companion.util';
-
-interface Props {
-  bought: Trip;
-  /** Where an express ticket covers only a part of the journey. */
-  journeyRouteId?: string;
-}
+import type { Companion } from '../utils/companion.util';
 
 /** After a fare ticket its express ticket is one tap away, and the other way round. */
-export function CompanionOffer({ bought, journeyRouteId }: Props) {
+export function CompanionOffer({ quote, checkout }: Companion) {
   const { t, list, scope } = useWording();
   const navigation = useNavigation();
   const online = useOnline();
-  const held = useOwnTickets();
-  const { kind, routeId, ...party } = bought;
-  const offers = useJourneyOffers({
-    ...party,
-    routeId: journeyRouteId ?? routeId,
-  }).data;
-  const companion = offers && companionOf(bought, offers, held);
-  if (!companion) {
-    return null;
-  }
-  const { item, priceYen } = companion.quote;
-  const needsFare = kind === 'express';
+  const { item, priceYen } = quote;
+  const needsFare = item.coversFare;
   return (
     <Column gap="xs">
       <Text
@@ -56,7 +38,7 @@ export function CompanionOffer({ bought, journeyRouteId }: Props) {
           formatYen(priceYen),
         ])}
         disabled={!online}
-        onPress={() => navigation.navigate('Payment', companion.checkout)}
+        onPress={() => navigation.navigate('Payment', checkout)}
       />
     </Column>
   );

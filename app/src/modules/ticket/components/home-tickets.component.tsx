@@ -12,7 +12,7 @@ import { useSyncQuery } from '../repositories/ticket.repository';
 import { bySoonestStart } from '../utils/ticket-order.util';
 import { TicketCard } from './ticket-card.component';
 
-const MOST_ON_HOME = 4;
+const MOST_ON_HOME = 3;
 
 /** An empty cache proves nothing until the server has answered. */
 function NoTickets() {

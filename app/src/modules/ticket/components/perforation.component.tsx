@@ -31,7 +31,8 @@ const useStyles = themedStyles(colours => ({
     height: NOTCH,
     borderRadius: NOTCH / 2,
     backgroundColor: colours.ground,
-    boxShadow: `inset 0 0 3px ${colours.shadow}`,
+    borderWidth: 1,
+    borderColor: colours.hairline,
   },
   // iOS dashes only a border that runs all the way round.
   clip: { flex: 1, height: 1, overflow: 'hidden' },

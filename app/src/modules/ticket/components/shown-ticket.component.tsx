@@ -14,13 +14,14 @@ import { space } from '../../../shared/theme/theme';
 import { useTicketStanding } from '../hooks/ticket-standing.hook';
 import { useFace } from '../repositories/face.repository';
 import { useSyncQuery } from '../repositories/ticket.repository';
+import type { Companion } from '../utils/companion.util';
 import { isRideable, type VoidState } from '../utils/ticket-state.util';
 import { LiveBand } from './face/live-band.component';
 import { StaffAlerts } from './face/staff-alerts.component';
 import { StampStrip } from './face/stamp-strip.component';
 import { TicketPaper, type Printed } from './face/ticket-paper.component';
 import { VoidBand } from './face/void-band.component';
-import { TicketActions } from './ticket-actions.component';
+import { RefundButton, TicketActions } from './ticket-actions.component';
 
 function Page({ children }: { children: ReactNode }) {
   const paddingBottom = space.lg + useSafeAreaInsets().bottom;
@@ -54,13 +55,12 @@ function VoidTicket({
 
 function VerifiedTicket({
   face,
-  children,
-}: {
-  face: TicketFace;
-  children: ReactNode;
-}) {
-  const standing = useTicketStanding({ ...face, status: 'active' });
-  const { state, today, usedAt } = standing;
+  companion,
+}: Pick<Props, 'companion'> & { face: TicketFace }) {
+  const { state, today, usedAt, refundable } = useTicketStanding({
+    ...face,
+    status: 'active',
+  });
   return (
     <>
       <Page>
@@ -84,10 +84,9 @@ function VerifiedTicket({
         ) : (
           <VoidTicket printed={face} state={state} />
         )}
+        {refundable && <RefundButton ticketId={face.id} />}
       </Page>
-      <TicketActions ticketId={face.id} standing={standing}>
-        {children}
-      </TicketActions>
+      <TicketActions ticketId={face.id} state={state} companion={companion} />
     </>
   );
 }
@@ -115,12 +114,11 @@ function RefusedTicket() {
 interface Props {
   /** One of the rider's own. */
   ticket: Ticket;
-  /** Stands with the actions. */
-  children: ReactNode;
+  companion: Companion | undefined;
 }
 
 /** Only a verified face can look valid; what the cache says beside it can only void it. */
-export function ShownTicket({ ticket, children }: Props) {
+export function ShownTicket({ ticket, companion }: Props) {
   const query = useFace(ticket);
   if (ticket.status !== 'active') {
     return (
@@ -133,7 +131,7 @@ export function ShownTicket({ ticket, children }: Props) {
     <Loaded query={query}>
       {face =>
         face ? (
-          <VerifiedTicket face={face}>{children}</VerifiedTicket>
+          <VerifiedTicket face={face} companion={companion} />
         ) : (
           <RefusedTicket />
         )
@@ -143,5 +141,5 @@ export function ShownTicket({ ticket, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  page: { paddingTop: space.sm, paddingHorizontal: space.lg },
+  page: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.lg },
 });

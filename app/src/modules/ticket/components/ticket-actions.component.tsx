@@ -1,55 +1,57 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ActionBar } from '../../../shared/components/action-bar.component';
 import { Button } from '../../../shared/components/button.component';
 import { ConfirmSheet } from '../../../shared/components/sheet.component';
-import { Row } from '../../../shared/components/stack.component';
 import { useOnline } from '../../../shared/hooks/online.hook';
-import type { TicketStanding } from '../hooks/ticket-standing.hook';
 import { stamp } from '../services/ticket-outbox.service';
+import type { Companion } from '../utils/companion.util';
+import { CompanionOffer } from './companion-offer.component';
+import type { TicketState } from '../utils/ticket-state.util';
+
+/** Beneath the ticket and out of the action bar, where a thumb at the gate would hit it. */
+export function RefundButton({ ticketId }: { ticketId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      look="quiet"
+      label={t('ticket.refund.title')}
+      disabled={!useOnline()}
+      onPress={() => navigation.navigate('Refund', { ticketId })}
+    />
+  );
+}
 
 interface Props {
   ticketId: string;
-  standing: TicketStanding;
-  children: ReactNode;
+  state: TicketState;
+  companion: Companion | undefined;
 }
 
-/** Use and Refund, beneath the ticket. A stamped ticket has neither. */
-export function TicketActions({ ticketId, standing, children }: Props) {
+/** Use, with its confirmation, and the offer of the other ticket. */
+export function TicketActions({ ticketId, state, companion }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const online = useOnline();
   const [asking, setAsking] = useState(false);
   const stamping = useMutation({
     mutationFn: () => stamp(ticketId),
     onSuccess: () => setAsking(false),
   });
-  const usable = standing.state === 'unstamped';
+  const usable = state === 'unstamped';
 
   return (
     <>
-      {standing.refundable && (
+      {(usable || companion) && (
         <ActionBar>
-          {children}
-          <Row wrap>
+          {companion && <CompanionOffer {...companion} />}
+          {usable && (
             <Button
-              look="quiet"
-              label={t('ticket.refund.title')}
-              disabled={!online}
-              style={styles.refund}
-              onPress={() => navigation.navigate('Refund', { ticketId })}
+              label={t('ticket.display.use')}
+              onPress={() => setAsking(true)}
             />
-            {usable && (
-              <Button
-                label={t('ticket.display.use')}
-                style={styles.use}
-                onPress={() => setAsking(true)}
-              />
-            )}
-          </Row>
+          )}
         </ActionBar>
       )}
       <ConfirmSheet
@@ -65,8 +67,3 @@ export function TicketActions({ ticketId, standing, children }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  refund: { flexGrow: 1 },
-  use: { flexGrow: 4 },
-});

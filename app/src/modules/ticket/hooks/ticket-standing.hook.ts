@@ -24,5 +24,3 @@ export function useTicketStanding(ticket: Facts) {
   const refundable = own && state !== 'refunding' && !refusal;
   return { today, own, state, usedAt, refundable };
 }
-
-export type TicketStanding = ReturnType<typeof useTicketStanding>;

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual, useSelector } from 'react-redux';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { reportCrash } from '../../../core/crash-report.service';
 import { showToast } from '../../../shared/components/toast.component';
 import { useErrorText } from '../../../shared/hooks/error-text.hook';
@@ -39,11 +39,17 @@ function useOutboxDelivery() {
 /** A key goes when its last ticket has gone, by sync or by sign-out. */
 function useKeyRelease() {
   const keyIds = useSelector(selectKeyIds, shallowEqual);
+  const store = useStore<Parameters<typeof selectKeyIds>[0]>();
   useEffect(
     () => () => {
-      releaseKeys(keyIds).catch(reportCrash);
+      // This store's word: when Android restarts the app's root, the next is still loading.
+      const needed = selectKeyIds(store.getState());
+      const unused = keyIds.filter(id => !needed.includes(id));
+      if (unused.length > 0) {
+        releaseKeys(unused).catch(reportCrash);
+      }
     },
-    [keyIds],
+    [keyIds, store],
   );
 }
 

@@ -61,7 +61,7 @@ export async function buildReceiptPdf(receipt: ReceiptText) {
 
   centred(receipt.title, 24);
   if (receipt.refunded) {
-    centred(`【${receipt.refunded}】`, 14);
+    centred(receipt.refunded, 14);
   }
   y -= GAP;
   centred(receipt.amount, 32);

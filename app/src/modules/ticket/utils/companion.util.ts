@@ -43,3 +43,5 @@ export function companionOf(bought: Trip, offers: RouteOffers, held: Ticket[]) {
   };
   return { quote, checkout };
 }
+
+export type Companion = NonNullable<ReturnType<typeof companionOf>>;

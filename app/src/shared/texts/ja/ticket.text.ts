@@ -65,7 +65,7 @@ export const ticket: Translation<typeof english> = {
   },
   face: {
     colour: '本日の色',
-    tapUse: '乗車前に「使用する」を押してください',
+    tapUse: '乗車前に「使用する」をタップ',
     notForTravel: 'このきっぷでは乗車できません',
     startsOn: '{{date}}から有効',
     validOn: '{{date}} 当日限り有効',

@@ -1,13 +1,13 @@
-import type { SoldItem } from '@railticket/contract';
+import type { SoldItem, StationLabel } from '@railticket/contract';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../../shared/components/text.component';
 import { Column, Row } from '../../../../shared/components/stack.component';
 import { useFittedType } from '../../hooks/fitted-type.hook';
 import { FaceText } from './face-text.component';
 
-const NAME_ROOM = 136;
-const LARGEST_NAME = 38;
-const SMALLEST_NAME = 19;
+const NAMES_ROOM = 250;
+const LARGEST_NAME = 40;
+const SMALLEST_NAME = 22;
 
 /** Where the ticket goes: its two ends and via, or its areas. */
 export function FaceSection({ item }: { item: SoldItem }) {
@@ -16,7 +16,13 @@ export function FaceSection({ item }: { item: SoldItem }) {
   if (!section) {
     return (
       <Column gap="none">
-        <FaceText size="title" centred say={({ scope }) => scope(item)} />
+        <FaceText
+          bold
+          centred
+          maxScale={1}
+          style={fitted(34)}
+          say={({ scope }) => scope(item)}
+        />
         <FaceText
           size="label"
           centred
@@ -25,25 +31,27 @@ export function FaceSection({ item }: { item: SoldItem }) {
       </Column>
     );
   }
-  const end = (station: typeof section.origin) => {
-    const size = NAME_ROOM / station.name.length;
-    return (
-      <Column grow>
-        <FaceText
-          bold
-          centred
-          maxScale={1}
-          style={fitted(Math.max(SMALLEST_NAME, Math.min(LARGEST_NAME, size)))}
-          say={({ name }) => name(station)}
-        />
-      </Column>
-    );
-  };
+  const letters = section.origin.name.length + section.dest.name.length;
+  const size = Math.min(LARGEST_NAME, NAMES_ROOM / letters);
+  const type = fitted(Math.max(SMALLEST_NAME, size));
+  const end = (station: StationLabel) => (
+    <FaceText
+      bold
+      centred
+      maxScale={1}
+      style={type}
+      say={({ name }) => name(station)}
+    />
+  );
   return (
     <Column gap="xs">
-      <Row gap="xs">
+      <Row gap="md" style={styles.ends}>
         {end(section.origin)}
-        <Text bold maxScale={1} style={[styles.arrow, fitted(30)]}>
+        <Text
+          bold
+          maxScale={1}
+          style={[styles.arrow, fitted(28), { lineHeight: type.lineHeight }]}
+        >
           {section.bothWays ? '⇔' : '→'}
         </Text>
         {end(section.dest)}
@@ -55,4 +63,7 @@ export function FaceSection({ item }: { item: SoldItem }) {
   );
 }
 
-const styles = StyleSheet.create({ arrow: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  ends: { justifyContent: 'center', alignItems: 'flex-start' },
+  arrow: { flexShrink: 0 },
+});

@@ -16,16 +16,18 @@ interface Props extends ComponentProps<typeof Text> {
   colour?: string;
 }
 
-/** Japanese for staff, with English beneath for a rider who reads English. `children` set the Japanese in type of their own. */
+/** Japanese for staff, with English beneath for a rider who reads English. `children` stand in for the Japanese line. */
 export function FaceText({ say, colour, children, style, ...text }: Props) {
   const wording = useWording();
   const tint = colour !== undefined && { color: colour };
   const beneath = say(wording);
   return (
     <Column gap="none" style={styles.lines}>
-      <Text maxScale={FACE_MAX_SCALE} style={[style, tint]} {...text}>
-        {children ?? say(japanese)}
-      </Text>
+      {children ?? (
+        <Text maxScale={FACE_MAX_SCALE} style={[style, tint]} {...text}>
+          {say(japanese)}
+        </Text>
+      )}
       {beneath !== say(japanese) && (
         <Text
           size="caption"

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const RING = 112;
-const COLUMNS = 5;
-const ROWS = 7;
+const RING = 128;
+const COLUMNS = 4;
+const ROWS = 10;
 
 /** Interlocking rings (七宝), like the pattern printed on ticket paper. */
 export const GroundPattern = memo(function Rings({
@@ -28,6 +28,20 @@ export const GroundPattern = memo(function Rings({
   );
 });
 
+export const GroundCross = ({ colour }: { colour: string }) => (
+  <View style={[styles.ground, styles.cross]}>
+    {['45deg', '-45deg'].map(rotate => (
+      <View
+        key={rotate}
+        style={[
+          styles.stroke,
+          { backgroundColor: colour, transform: [{ rotate }] },
+        ]}
+      />
+    ))}
+  </View>
+);
+
 const styles = StyleSheet.create({
   ground: {
     position: 'absolute',
@@ -36,6 +50,8 @@ const styles = StyleSheet.create({
     opacity: 0.1,
     pointerEvents: 'none',
   },
+  cross: { alignItems: 'center', justifyContent: 'center', opacity: 0.22 },
+  stroke: { position: 'absolute', width: 900, height: 28 },
   ring: {
     position: 'absolute',
     width: RING,

@@ -50,26 +50,20 @@ export function PassPeriod({ validFrom, validTo }: Props) {
           t('ticket.face.from', { date: date(validFrom, 'full') })
         }
       />
-      <FaceText
-        testID="pass-end-date"
-        bold
-        centred
-        maxScale={1}
-        style={{ ...fitted(64), fontSize: fitted(18).fontSize }}
-        say={until}
-      >
-        {pieces.map((piece, at) =>
-          at % 2 ? (
-            <Text key={at} bold maxScale={1} style={fitted(64)}>
+      <FaceText centred say={until}>
+        <Row accessible gap="none" testID="pass-end-date" style={styles.end}>
+          {pieces.map((piece, at) => (
+            <Text key={at} bold maxScale={1} style={fitted(at % 2 ? 64 : 18)}>
               {piece}
             </Text>
-          ) : (
-            piece
-          ),
-        )}
+          ))}
+        </Row>
       </FaceText>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ marks: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  marks: { justifyContent: 'center' },
+  end: { justifyContent: 'center', alignItems: 'baseline' },
+});

@@ -1,4 +1,5 @@
 import type { TicketFace } from '@railticket/contract';
+import { isLongUnconfirmed } from '@railticket/rules';
 import { readClock } from '../../../../core/clock.service';
 import { Icon } from '../../../../shared/components/icon.component';
 import { Row } from '../../../../shared/components/stack.component';
@@ -8,9 +9,6 @@ import { themedStyles } from '../../../../shared/theme/theme.hook';
 import type { Wording } from '../../../../shared/utils/wording.util';
 import { localMoment } from '../../utils/ticket-format.util';
 import { FaceText } from './face-text.component';
-
-const isLongUnconfirmed = (confirmedAt: string, nowMs: number) =>
-  nowMs - Date.parse(confirmedAt) > 72 * 3_600_000;
 
 function Alert({ say }: { say: (wording: Wording) => string }) {
   return (

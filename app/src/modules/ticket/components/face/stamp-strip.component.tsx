@@ -29,7 +29,6 @@ export function StampStrip({ usedAt, zone }: Props) {
   return (
     <Row
       gap="md"
-      wrap
       spread
       style={[styles.strip, styles.stamped]}
       testID="ticket-stamp"

@@ -14,10 +14,11 @@ import {
   localMoment,
 } from '../../utils/ticket-format.util';
 import { Perforation } from '../perforation.component';
+import { DemoLabel } from './demo-label.component';
 import { FaceHolder, type Holder } from './face-holder.component';
 import { FaceSection } from './face-section.component';
 import { FACE_MAX_SCALE, FaceText, japanese } from './face-text.component';
-import { GroundPattern } from './ground-pattern.component';
+import { GroundCross, GroundPattern } from './ground-pattern.component';
 import { PassMarks, PassPeriod } from './pass-terms.component';
 
 /** What both a verified face and an ended ticket can say. */
@@ -39,7 +40,7 @@ interface Props {
   today: string;
   band: ReactNode;
   stamp?: ReactNode;
-  /** Not valid: the paper loses its colour. */
+  /** Not valid: the paper is grey and crossed out. */
   faded?: boolean;
 }
 
@@ -70,32 +71,21 @@ const validity = ({ validFrom, validTo }: Printed, wording: Wording) =>
 function Stub({ printed, zone }: Pick<Props, 'printed' | 'zone'>) {
   const { day } = localMoment(printed.createdAt, zone);
   return (
-    <Column gap="xs" style={styles.stub}>
-      <Row wrap spread>
-        <Column gap="none">
-          <Text size="label" bold maxScale={FACE_MAX_SCALE}>
-            No. {formatTicketNumber(printed.number)}
-          </Text>
-          <Text size="caption" ink="muted" maxScale={FACE_MAX_SCALE}>
-            {japanese.t('ticket.face.issued', {
-              date: japanese.date(day, 'full'),
-            })}
-          </Text>
-        </Column>
-        <Text size="heading" maxScale={FACE_MAX_SCALE}>
-          {formatYen(printed.priceYen)}
+    <Row wrap spread style={styles.stub}>
+      <Column gap="none">
+        <Text size="label" bold maxScale={FACE_MAX_SCALE}>
+          No. {formatTicketNumber(printed.number)}
         </Text>
-      </Row>
-      {printed.demo && (
-        <FaceText
-          size="caption"
-          bold
-          centred
-          ink="danger"
-          say={({ t }) => t('common.demo')}
-        />
-      )}
-    </Column>
+        <Text size="caption" ink="muted" maxScale={FACE_MAX_SCALE}>
+          {japanese.t('ticket.face.issued', {
+            date: japanese.date(day, 'full'),
+          })}
+        </Text>
+      </Column>
+      <Text size="heading" maxScale={FACE_MAX_SCALE}>
+        {formatYen(printed.priceYen)}
+      </Text>
+    </Row>
   );
 }
 
@@ -115,8 +105,13 @@ export function TicketPaper({
   return (
     <Card testID="ticket-face" style={styles.ticket}>
       {band}
+      {printed.demo && <DemoLabel />}
       <View style={[styles.paper, { backgroundColor }]}>
-        {!faded && <GroundPattern colour={colours[tone]} />}
+        {faded ? (
+          <GroundCross colour={colours.muted} />
+        ) : (
+          <GroundPattern colour={colours[tone]} />
+        )}
         {stamp}
         <FaceText
           size={isPass(selection) ? 'body' : 'heading'}

@@ -10,11 +10,9 @@ import {
   Loaded,
 } from '../../../../shared/components/state.component';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
-import { CompanionOffer } from '../../components/companion-offer.component';
 import { OfflineBadge } from '../../components/offline-badge.component';
 import { ShownTicket } from '../../components/shown-ticket.component';
 import { TicketSwitcher } from '../../components/ticket-switcher.component';
-import { isTrip } from '../../utils/companion.util';
 import { useStyles } from './ticket-display.style';
 import { useTicketDisplayViewModel } from './ticket-display.view-model';
 
@@ -24,19 +22,12 @@ export default function TicketDisplayScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { query, userId, switcher, close, openDetail } =
+  const { query, userId, companion, switcher, close, openDetail } =
     useTicketDisplayViewModel(params);
 
   const draw = (ticket: Ticket) =>
     ticket.ownerUserId === userId ? (
-      <ShownTicket key={ticket.id} ticket={ticket}>
-        {params.justBought && isTrip(ticket.selection) && (
-          <CompanionOffer
-            bought={ticket.selection}
-            journeyRouteId={params.journeyRouteId}
-          />
-        )}
-      </ShownTicket>
+      <ShownTicket key={ticket.id} ticket={ticket} companion={companion} />
     ) : (
       <EmptyState
         icon="person-outline"

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { selectUser } from '../../../../core/session.slice';
 import { useToday } from '../../../../shared/hooks/clock.hook';
 import type { Routes } from '../../../../shared/routes/routes.type';
+import { useCompanion } from '../../hooks/companion.hook';
 import { useGateMode } from '../../hooks/gate-mode.hook';
 import { useOwnTickets } from '../../hooks/own-tickets.hook';
 import { useTicket } from '../../repositories/ticket.repository';
@@ -14,6 +15,10 @@ export function useTicketDisplayViewModel(opened: Routes['TicketDisplay']) {
   const userId = useSelector(selectUser)?.id;
   const { ticketId } = opened;
   const query = useTicket(ticketId);
+  const companion = useCompanion(
+    opened.justBought ? query.data : undefined,
+    opened.journeyRouteId,
+  );
   useGateMode();
 
   const validToday = useOwnTickets().filter(
@@ -23,6 +28,7 @@ export function useTicketDisplayViewModel(opened: Routes['TicketDisplay']) {
   return {
     query,
     userId,
+    companion,
     switcher: {
       tickets: hasOthers ? validToday : [],
       choose: (id: string) =>

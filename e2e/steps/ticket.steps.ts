@@ -1,0 +1,73 @@
+import { expect, type Page } from '@playwright/test';
+import type { Translate } from '../support';
+import { press, shownById } from './purchase.steps';
+
+/** 08:10 on Monday 1 April in the sample network's zone. */
+export const MORNING = '2030-03-31T23:10:00Z';
+export const daysLater = (days: number) =>
+  Date.parse(MORNING) + days * 86_400_000;
+
+export const face = (page: Page) => shownById(page, 'ticket-face');
+export const band = (page: Page) => shownById(page, 'ticket-band');
+/** The other tabs stay in the page, behind the open one. */
+export const cards = (page: Page) =>
+  shownById(page, 'ticket-card').and(
+    page.locator(':not([aria-hidden=true] *)'),
+  );
+export const shownText = (page: Page, text: string) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
+/** From a list, the ticket whose card holds `text`, or else the first. */
+export const openTicket = (page: Page, t: Translate, text = '') =>
+  cards(page)
+    .filter({ hasText: text })
+    .getByRole('button', { name: t('ticket.show') })
+    .first()
+    .click();
+
+export async function showTicket(page: Page, t: Translate, text?: string) {
+  await openTicket(page, t, text);
+  await expect(band(page)).toBeVisible();
+}
+
+export async function openMyTickets(
+  page: Page,
+  t: Translate,
+  tab: 'active' | 'upcoming' | 'past' = 'active',
+) {
+  await page.getByRole('tab', { name: t('common.tabs.MyTickets') }).click();
+  await page.getByRole('tab', { name: t(`ticket.list.${tab}`) }).click();
+}
+
+export const openDetail = (page: Page) =>
+  cards(page).first().getByRole('button').first().click();
+
+export async function stampShownTicket(page: Page, t: Translate) {
+  await press(page, t('ticket.display.use'));
+  await press(page, t('ticket.display.useConfirm'));
+  await expect(shownById(page, 'ticket-stamp')).toContainText('使用中');
+}
+
+/** On the Refund screen. */
+export async function confirmRefund(page: Page, t: Translate) {
+  await press(page, t('ticket.refund.start'));
+  await press(page, t('ticket.refund.confirm'));
+}
+
+/** As when the phone sleeps or wakes. */
+export const setInFront = (page: Page, inFront: boolean) =>
+  page.evaluate(
+    value => {
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+    },
+    inFront ? 'visible' : 'hidden',
+  );
+
+export async function comeToFront(page: Page) {
+  await setInFront(page, false);
+  await setInFront(page, true);
+}

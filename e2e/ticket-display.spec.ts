@@ -1,0 +1,249 @@
+import type { Page } from '@playwright/test';
+import {
+  DAY_COLOURS,
+  getTicket,
+  refundTicket,
+  ticketFace,
+} from '@railticket/contract';
+import { payByCard, payBySavedCard } from './steps/payment.steps';
+import { press, shownById, startPurchase } from './steps/purchase.steps';
+import {
+  MORNING,
+  band,
+  cards,
+  comeToFront,
+  daysLater,
+  face,
+  openDetail,
+  openMyTickets,
+  setInFront,
+  showTicket,
+  stampShownTicket,
+} from './steps/ticket.steps';
+import {
+  buyTicket,
+  expect,
+  expectAccessible,
+  expectTextFits,
+  test,
+} from './support';
+
+test.beforeEach(({ server }) => server.setClock(MORNING));
+
+const bandPosition = (page: Page) =>
+  band(page).evaluate(element => element.getBoundingClientRect().x);
+
+async function expectBandToMove(page: Page) {
+  // A band that jumped to its end would show only two.
+  const places = new Set<number>();
+  await expect
+    .poll(async () => places.add(await bandPosition(page)).size, {
+      intervals: [70],
+    })
+    .toBeGreaterThan(3);
+}
+
+test('the face tells staff everything in Japanese, before and after Use', async ({
+  page,
+  t,
+  language,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  const ticket = await buyTicket(rider, {
+    from: '松山',
+    to: '宇和島',
+    travellers: 3,
+    childCount: 1,
+  });
+  const colour =
+    DAY_COLOURS[
+      ticketFace.parse(JSON.parse(ticket.signed!.payload)).colours[0]!
+    ]!;
+  await openApp(rider);
+  await showTicket(page, t);
+
+  for (const text of [
+    '片道乗車券',
+    '松山',
+    '宇和島',
+    '内子経由',
+    '4月1日(月) 当日限り有効',
+    '大人2名 · 小児1名',
+    '特急券は別に必要です',
+    'デモ：乗車できません',
+    '使用前',
+    t('ticket.face.tapUse'),
+    ticket.number.match(/.{4}/g)!.join(' '),
+  ]) {
+    await expect(face(page)).toContainText(text);
+  }
+  await expect(page.getByTestId('ticket-colour')).toContainText(colour.name);
+  await expect(face(page).getByText('Matsuyama')).toHaveCount(
+    language === 'en' ? 1 : 0,
+  );
+  await expectAccessible(page);
+  await expectTextFits(page);
+
+  await stampShownTicket(page, t);
+  await expect(page.getByTestId('ticket-stamp')).toContainText(/4月1日08:1\d/);
+  await expect(
+    page.getByRole('button', { name: t('ticket.refund.title') }),
+  ).toBeHidden();
+  await expect
+    .poll(
+      async () =>
+        (await rider.call(getTicket, { params: { id: ticket.id } })).usedAt,
+    )
+    .toMatch(/^2030-03-31T23:1/);
+});
+
+test('the band and the clock move, under Reduce Motion and after the phone wakes @en', async ({
+  page,
+  t,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  await buyTicket(rider);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(rider);
+  await showTicket(page, t);
+
+  await expectBandToMove(page);
+  const clock = page.getByTestId('ticket-clock');
+  await expect(clock).toHaveText(/^08:1\d:\d\d$/);
+  for (let second = 0; second < 2; second++) {
+    await expect(clock).not.toHaveText(await clock.innerText());
+  }
+  await expectBandToMove(page);
+
+  await setInFront(page, false);
+  await setInFront(page, true);
+  await expectBandToMove(page);
+});
+
+test('a pass shows its holder, and its end date in the largest type', async ({
+  page,
+  t,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp({
+    nameKanji: '髙﨑 𠮷子',
+    nameKana: 'タカサキ ヨシコ',
+    birthDate: '2020-05-05',
+  });
+  await buyTicket(rider, {
+    kind: 'commuter',
+    termMonths: 1,
+    purpose: 'junior',
+    childCount: 1,
+    from: '松山',
+    to: '宇和島',
+  });
+  await openApp(rider);
+  await openMyTickets(page, t);
+  await showTicket(page, t);
+
+  for (const text of [
+    '髙﨑 𠮷子 様',
+    'タカサキ ヨシコ',
+    '9歳',
+    '通学',
+    '小学生',
+    '小児',
+    '内子経由',
+  ]) {
+    await expect(face(page).getByText(text, { exact: true })).toBeVisible();
+  }
+  await expect(page.getByTestId('pass-end-date')).toHaveText(
+    '2030年4月30日まで',
+  );
+  const largest = await face(page).evaluate(paper => {
+    const size = (element: Element) =>
+      parseFloat(getComputedStyle(element).fontSize);
+    const all = [...paper.querySelectorAll('*')];
+    const most = Math.max(...all.map(size));
+    return all
+      .filter(element => size(element) === most)
+      .map(element => element.textContent);
+  });
+  expect(largest).toEqual(['4', '30']);
+  await expect(
+    page.getByRole('button', { name: t('ticket.display.use'), exact: true }),
+  ).toBeHidden();
+  await expectAccessible(page);
+  await expectTextFits(page);
+});
+
+test('a ticket is void before its first day, when refunded elsewhere, and after its last day @ja', async ({
+  page,
+  t,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  await buyTicket(rider, { validFrom: '2030-04-02' });
+  const { id } = await buyTicket(rider, { from: '高松', to: 'オレンジタウン' });
+  async function expectVoid(reason: string) {
+    await expect(shownById(page, 'ticket-void')).toContainText(reason);
+    await expect(band(page)).toBeHidden();
+    await expect(page.getByTestId('ticket-clock')).toBeHidden();
+    await expect(
+      page.getByRole('button', { name: t('ticket.display.use') }),
+    ).toBeHidden();
+  }
+  await openApp(rider);
+  await showTicket(page, t);
+  await expectTextFits(page);
+  await rider.call(refundTicket, { params: { id } });
+  await comeToFront(page);
+  await expectVoid('払い戻し済み');
+  await expectAccessible(page);
+
+  await press(page, t('common.close'));
+  await expect(cards(page)).toHaveCount(1);
+  await openDetail(page);
+  await press(page, t('ticket.show'));
+  await expectVoid('4月2日(火)から有効');
+
+  await server.setClock(daysLater(1));
+  await comeToFront(page);
+  await expect(band(page)).toBeVisible();
+
+  await server.setClock(daysLater(2));
+  await comeToFront(page);
+  await expectVoid('使用済み');
+});
+
+test('the express ticket is one tap from its fare ticket, and one tap switches between them @en', async ({
+  page,
+  t,
+  language,
+  server,
+  openApp,
+}) => {
+  await openApp(await server.signUp());
+  await startPurchase(page, t, language, '高松', '奈半利');
+  await payByCard(page, t);
+  await expect(face(page)).toContainText('片道乗車券');
+  await expectTextFits(page);
+
+  await page
+    .getByRole('button', { name: t('ticket.display.addExpress') })
+    .click();
+  await payBySavedCard(page, t);
+  // No express runs on the partner line.
+  await expect(face(page)).toContainText(/自由席特急券.*高松.*後免/);
+  await expect(face(page)).toContainText('乗車券が別に必要です');
+
+  const addFare = page.getByRole('button', {
+    name: t('ticket.display.addFare'),
+  });
+  await expect(addFare).toBeHidden();
+  await page.getByRole('tab', { name: 'One-way ticket' }).click();
+  await expect(face(page)).toContainText(/片道乗車券.*高松.*奈半利/);
+  await expectAccessible(page);
+});

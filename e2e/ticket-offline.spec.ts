@@ -1,0 +1,259 @@
+import type { Page } from '@playwright/test';
+import {
+  DAY_COLOURS,
+  getTicket,
+  signOut,
+  ticketFace,
+} from '@railticket/contract';
+import { signIn } from './steps/account.steps';
+import { press } from './steps/purchase.steps';
+import {
+  MORNING,
+  band,
+  cards,
+  face,
+  openMyTickets,
+  openTicket,
+  showTicket,
+  shownText,
+  stampShownTicket,
+} from './steps/ticket.steps';
+import { buyTicket, expect, goOffline, serveApp, test } from './support';
+
+const DAY_MS = 86_400_000;
+const API = /\/(tickets|keys|me|network|renewals|my-stations)\b/;
+
+test.beforeEach(({ server }) => server.setClock(MORNING));
+
+const editCache = (page: Page, from: string, to: string) =>
+  page.evaluate(
+    ([before, after]) => {
+      const key = 'persist:ticketCache';
+      localStorage[key] = localStorage[key].replaceAll(before, after);
+    },
+    [from, to] as const,
+  );
+
+test('acceptance 10: in airplane mode the ticket shows with the offline badge, and Buy is disabled', async ({
+  page,
+  t,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  await buyTicket(rider);
+  await openApp(rider);
+  await expect(cards(page)).toHaveCount(1);
+  await goOffline(page);
+  await page.reload();
+
+  const buy = page.getByRole('button', { name: t('home.buyTicket') });
+  const refund = page.getByRole('button', { name: t('ticket.refund.title') });
+  await expect(buy).toBeDisabled();
+  await openMyTickets(page, t);
+  await showTicket(page, t);
+  await expect(shownText(page, t('common.offline'))).toBeVisible();
+  await expect(refund).toBeDisabled();
+  const clock = page.getByTestId('ticket-clock');
+  await expect(clock).not.toHaveText(await clock.innerText());
+
+  await page.context().setOffline(false);
+  await expect(refund).toBeEnabled();
+  await expect(shownText(page, t('common.offline'))).toBeHidden();
+  await press(page, t('common.close'));
+  await page.getByRole('tab', { name: t('common.tabs.Home') }).click();
+  await expect(buy).toBeEnabled();
+});
+
+test('a stamp made offline outlasts a restart, and is sent on reconnect @ja', async ({
+  page,
+  t,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  const params = { id: (await buyTicket(rider)).id };
+  await openApp(rider);
+  await showTicket(page, t);
+  await goOffline(page);
+  await stampShownTicket(page, t);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.reload();
+  await expect(cards(page)).toContainText(t('ticket.state.stamped'));
+  expect((await rider.call(getTicket, { params })).usedAt).toBeNull();
+
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await rider.call(getTicket, { params })).usedAt)
+    .not.toBeNull();
+});
+
+test('an edited cached ticket is refused, hides no other, and is replaced once online @en', async ({
+  page,
+  t,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  await buyTicket(rider, { from: '高知', to: '後免' });
+  await buyTicket(rider, { from: '高松', to: '坂出' });
+  const damaged = await buyTicket(rider, { from: '松山', to: '内子' });
+  await openApp(rider);
+  await expect(cards(page)).toHaveCount(3);
+  await goOffline(page);
+  await editCache(page, 'Gomen', 'Nahari');
+  await editCache(page, damaged.createdAt, 'no date');
+  await page.reload();
+
+  await expect(cards(page)).toHaveCount(2);
+  await openTicket(page, t, 'Nahari');
+  await expect(shownText(page, t('ticket.display.refused'))).toBeVisible();
+  await expect(face(page)).toBeHidden();
+  await page.getByRole('tab', { name: 'Sakaide' }).click();
+  await expect(band(page)).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Nahari' }).click();
+  await page.context().setOffline(false);
+  await expect(face(page)).toContainText('後免');
+  await expect(page.getByRole('tab', { name: 'One-way' })).toHaveCount(3);
+});
+
+test('offline, a pass knows each day’s colour, and survives a wrong clock @ja', async ({
+  page,
+  t,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  const pass = await buyTicket(rider, {
+    kind: 'commuter',
+    termMonths: 1,
+    purpose: 'work',
+  });
+  const { colours } = ticketFace.parse(JSON.parse(pass.signed!.payload));
+  await openApp(rider);
+  await openMyTickets(page, t);
+  await showTicket(page, t);
+  await goOffline(page);
+  const moveClock = (days: number) =>
+    page.clock.setSystemTime(Date.now() + days * DAY_MS);
+  const lastConfirmed = shownText(page, '最終確認 4月1日(月)');
+
+  await moveClock(2.9);
+  await expect(face(page)).toContainText('4月4日(木)');
+  await expect(lastConfirmed).toBeHidden();
+  await moveClock(4);
+  await expect(lastConfirmed).toBeVisible();
+  await expect(page.getByTestId('ticket-colour')).toContainText(
+    DAY_COLOURS[colours[4]!]!.name,
+  );
+
+  await moveClock(400);
+  await expect(page.getByTestId('ticket-void')).toContainText('期限切れ');
+  await page.reload();
+  await moveClock(-30);
+  await openMyTickets(page, t);
+  await showTicket(page, t);
+  await expect(shownText(page, t('ticket.face.clockUnverified'))).toBeVisible();
+  await expect(face(page)).toContainText('4月1日(月)');
+});
+
+test('the ticket shows when the network is connected but silent @en', async ({
+  page,
+  t,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  await buyTicket(rider);
+  await openApp(rider);
+  await expect(cards(page)).toHaveCount(1);
+  let unanswered = 0;
+  await page.context().route(
+    ({ pathname }) => API.test(pathname) && !pathname.startsWith('/assets'),
+    () => {
+      unanswered += 1;
+    },
+  );
+  await page.reload();
+  await showTicket(page, t);
+  expect(unanswered).toBeGreaterThan(0);
+});
+
+test('the ticket shows while the server is down, and after both have restarted @en', async ({
+  page,
+  t,
+}, testInfo) => {
+  const database = ['--database', testInfo.outputPath('tickets.db')];
+  let server = await serveApp(database);
+  try {
+    const rider = await server.signUp();
+    const { number } = await buyTicket(rider);
+    await page.goto(server.url);
+    await signIn(page, t, server, rider.user.email);
+    await expect(cards(page)).toHaveCount(1);
+    await goOffline(page);
+    await page.context().setOffline(false);
+
+    await server.kill('SIGKILL');
+    await page.reload();
+    await showTicket(page, t);
+    await expect(shownText(page, t('common.offline'))).toBeVisible();
+
+    server = await serveApp([...database, '--port', new URL(server.url).port]);
+    const synced = page.waitForResponse(/view=active/);
+    await page.reload();
+    expect((await synced).ok()).toBe(true);
+    await showTicket(page, t);
+    await expect(face(page)).toContainText(number.slice(-4));
+    await expect(shownText(page, t('common.offline'))).toBeHidden();
+  } finally {
+    await server.kill('SIGKILL');
+  }
+});
+
+test('the ticket shows after the session has expired @ja', async ({
+  page,
+  t,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  await buyTicket(rider);
+  await openApp(rider);
+  await expect(cards(page)).toHaveCount(1);
+  await rider.call(signOut);
+  await page.reload();
+  await expect(shownText(page, t('auth.expired'))).toBeVisible();
+  await showTicket(page, t);
+});
+
+test('a new phone gets the ticket by signing in, and signing out sends its stamp and clears it @en', async ({
+  page,
+  t,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  const { id } = await buyTicket(rider);
+  await openApp();
+  await signIn(page, t, server, rider.user.email);
+  await showTicket(page, t);
+  await server.addFault({ path: `/tickets/${id}/use`, mode: 'fail' });
+  await stampShownTicket(page, t);
+  await press(page, t('common.close'));
+
+  await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
+  await press(page, t('settings.signOut.action'));
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('settings.signOut.action') })
+    .click();
+  await expect(page.getByLabel(t('auth.email'))).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(new RegExp(`${id}|keychain:`));
+  expect(
+    (await rider.call(getTicket, { params: { id } })).usedAt,
+  ).not.toBeNull();
+});
