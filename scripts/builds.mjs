@@ -50,7 +50,7 @@ export const buildCli = () =>
         target: 'node20',
         external: Object.keys(dependencies),
         // Bundled CommonJS packages require Node's own modules.
-        banner: { js: REQUIRE_FOR_COMMONJS },
+        banner: { js: `#!/usr/bin/env node\n${REQUIRE_FOR_COMMONJS}` },
         metafile: true,
         write: false,
       });
