@@ -10,7 +10,6 @@ import {
 } from './purchase.steps';
 
 export const passCards = (page: Page) => shownById(page, 'pass-card');
-export const runningPrice = (page: Page) => shownById(page, 'running-price');
 export const term = (page: Page, months: number) =>
   shownById(page, `term-${months}`);
 

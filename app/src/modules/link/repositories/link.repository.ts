@@ -29,11 +29,13 @@ const onlyActive = (links: Link[]) => links.filter(isActiveLink);
 /** The active links; `other` is the account at the far end. */
 export const useLinks = () => useQuery({ ...linksQuery, select: onlyActive });
 
-/** Reloads after a failure too, since a lost reply may have changed the list. */
+/** After a failure too, since a lost reply may have changed the links. */
 const thenReload = <Reply>(change: Promise<Reply>) =>
-  change.finally(() =>
-    queryClient.invalidateQueries({ queryKey: linksQuery.queryKey }),
-  );
+  change.finally(() => {
+    // A payer renews a rider's pass only while they are linked.
+    queryClient.invalidateQueries({ queryKey: ['renewals'] });
+    return queryClient.invalidateQueries({ queryKey: linksQuery.queryKey });
+  });
 
 export const invite = () => thenReload(send(createInvite));
 

@@ -1,4 +1,4 @@
-import type { Route } from '@railticket/contract';
+import type { PassKind, Route } from '@railticket/contract';
 import { TappableCard } from '../../../shared/components/card.component';
 import { Icon, type IconName } from '../../../shared/components/icon.component';
 import { Notice } from '../../../shared/components/notice.component';
@@ -42,12 +42,19 @@ function WayOut({ icon, title, lines, onPress }: WayProps) {
 interface Props {
   route: Route;
   products: PricedProduct[];
+  shorter?: { route: Route; products: PricedProduct[] };
   onChoose: (change: Partial<PassChoices>) => void;
   onBuyTickets: () => void;
 }
 
 /** Explains the limit, and offers each thing that can be bought in its place. */
-export function OverLimit({ route, products, onChoose, onBuyTickets }: Props) {
+export function OverLimit({
+  route,
+  products,
+  shorter,
+  onChoose,
+  onBuyTickets,
+}: Props) {
   const { t, via, list } = useWording();
   const km = formatKm(route.operatingKm);
   const offers = products.map(({ offer }) => offer);
@@ -59,6 +66,17 @@ export function OverLimit({ route, products, onChoose, onBuyTickets }: Props) {
   const reason =
     tooLong.length === offers.length ? 'overEveryLimit' : 'overLimit';
 
+  function priceOf(priced: PricedProduct[], kind: PassKind) {
+    const term = priced.find(({ offer }) => offer.kind === kind)?.chosenTerm;
+    return (
+      term &&
+      list([
+        t('common.months', { count: term.termMonths }),
+        formatYen(term.priceYen),
+      ])
+    );
+  }
+
   return (
     <>
       <Notice
@@ -67,19 +85,12 @@ export function OverLimit({ route, products, onChoose, onBuyTickets }: Props) {
         text={t(`pass.${reason}Text`, { km, limit })}
       />
       <Group title={t('pass.instead')}>
-        {onSale.map(({ offer: { kind }, chosenTerm }) => (
+        {onSale.map(({ offer: { kind } }) => (
           <WayOut
             key={kind}
             icon="id-card-outline"
             title={t(`pass.kinds.${kind}`)}
-            lines={[
-              t('pass.sameRoute', { km }),
-              chosenTerm &&
-                list([
-                  t('common.months', { count: chosenTerm.termMonths }),
-                  formatYen(chosenTerm.priceYen),
-                ]),
-            ]}
+            lines={[t('pass.sameRoute', { km }), priceOf(products, kind)]}
             onPress={() => onChoose({ kind })}
           />
         ))}
@@ -95,6 +106,9 @@ export function OverLimit({ route, products, onChoose, onBuyTickets }: Props) {
                     km: formatKm(shorterRoute.operatingKm),
                   }),
                   via(shorterRoute.via),
+                  shorter?.route.id === shorterRoute.id
+                    ? priceOf(shorter.products, kind)
+                    : undefined,
                 ]}
                 onPress={() => onChoose({ routeId: shorterRoute.id, kind })}
               />

@@ -1,9 +1,10 @@
 import { daysBetween, validityOn } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/button.component';
 import { Card } from '../../../shared/components/card.component';
+import { Icon } from '../../../shared/components/icon.component';
 import { Column, Row } from '../../../shared/components/stack.component';
 import { Tappable } from '../../../shared/components/tappable.component';
 import { useToday } from '../../../shared/hooks/clock.hook';
@@ -37,6 +38,9 @@ export function PassCard({ held }: { held: HeldPass }) {
         onPress={() => navigation.navigate('TicketDetail', params)}
       >
         <PassSummary held={held} />
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={18} ink="muted" />
+        </View>
       </Tappable>
       {(showable || renewable) && (
         <>
@@ -77,5 +81,6 @@ export function PassCard({ held }: { held: HeldPass }) {
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   part: { padding: space.lg },
+  chevron: { position: 'absolute', top: space.lg, right: space.md },
   action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
 });

@@ -5,7 +5,7 @@ import { Column, Row } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
 import { useToday } from '../../../shared/hooks/clock.hook';
 import { useWording } from '../../../shared/hooks/wording.hook';
-import { radius } from '../../../shared/theme/theme';
+import { radius, space } from '../../../shared/theme/theme';
 import { themedStyles, useColours } from '../../../shared/theme/theme.hook';
 import { REMINDER_DAYS, type HeldPass } from '../utils/held-pass.util';
 
@@ -39,14 +39,14 @@ export function PassSummary({ held }: { held: HeldPass }) {
   return (
     <Column>
       {!own && (
-        <Row>
+        <Row style={styles.inset}>
           <Badge
             icon="person"
             label={t('pass.forRider', { name: pass.holder?.nameKanji })}
           />
         </Row>
       )}
-      <Column gap="xs">
+      <Column gap="xs" style={styles.inset}>
         <Text size="label" bold ink="accent">
           {name(pass.item)}
         </Text>
@@ -89,6 +89,8 @@ export function PassSummary({ held }: { held: HeldPass }) {
 }
 
 const useStyles = themedStyles(colours => ({
+  // Clear of the chevron of a card that can be opened.
+  inset: { paddingRight: space.lg },
   track: {
     height: 6,
     borderRadius: radius.pill,

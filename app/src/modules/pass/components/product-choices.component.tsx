@@ -1,3 +1,4 @@
+import type { Route } from '@railticket/contract';
 import { Badge } from '../../../shared/components/badge.component';
 import { Button } from '../../../shared/components/button.component';
 import { ChoiceCard } from '../../../shared/components/card.component';
@@ -13,15 +14,20 @@ import type { PassChoices, PricedProduct } from '../utils/pass-choice.util';
 interface Props {
   products: PricedProduct[];
   chosen: PricedProduct;
+  /** A route on which a product that is greyed here can be bought. */
+  shorterRoute?: Route;
   onChoose: (change: Partial<PassChoices>) => void;
 }
 
-export function ProductChoices({ products, chosen, onChoose }: Props) {
+export function ProductChoices({
+  products,
+  chosen,
+  shorterRoute,
+  onChoose,
+}: Props) {
   const { t } = useWording();
   const errorText = useErrorText();
   const limits = useNetwork().data?.passLimitKm;
-  const shorter = products.find(({ offer }) => offer.shorterRoute)?.offer
-    .shorterRoute;
   return (
     <Group title={t('pass.product')}>
       <Column role="radiogroup" aria-label={t('pass.product')}>
@@ -61,12 +67,16 @@ export function ProductChoices({ products, chosen, onChoose }: Props) {
           ),
         )}
       </Column>
-      {shorter && (
+      {shorterRoute && (
         <Button
           look="secondary"
           icon="git-branch-outline"
-          label={t('pass.useShorter', { km: formatKm(shorter.operatingKm) })}
-          onPress={() => onChoose({ routeId: shorter.id, kind: undefined })}
+          label={t('pass.useShorter', {
+            km: formatKm(shorterRoute.operatingKm),
+          })}
+          onPress={() =>
+            onChoose({ routeId: shorterRoute.id, kind: undefined })
+          }
         />
       )}
     </Group>

@@ -23,7 +23,7 @@ function TermFacts({ term }: { term: PassOption }) {
   const { t, date } = useWording();
   const saves = term.savingYen > 0;
   return (
-    <>
+    <Column gap="sm" style={useStyles().facts}>
       <Column gap="none">
         <Text bold centred>
           {formatYen(term.priceYen)}
@@ -41,7 +41,7 @@ function TermFacts({ term }: { term: PassOption }) {
           {t('pass.paysOff', { count: term.roundTripsToPayOff })}
         </Text>
       )}
-    </>
+    </Column>
   );
 }
 
@@ -109,12 +109,11 @@ const useStyles = themedStyles(colours => ({
     minWidth: 'auto',
     justifyContent: 'flex-start',
     gap: space.sm,
-    paddingTop: space.xs,
-    paddingBottom: space.xs,
-    paddingHorizontal: space.xs,
+    padding: space.xs,
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  facts: { paddingBottom: space.sm },
   stacked: { flexBasis: '100%' },
   chosen: { borderColor: colours.accent, backgroundColor: colours.accentSoft },
   months: {

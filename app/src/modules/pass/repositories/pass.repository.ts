@@ -1,19 +1,32 @@
 import { getPassOffers, listRenewals } from '@railticket/contract';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  queryOptions,
+  skipToken,
+  useQuery,
+} from '@tanstack/react-query';
 import { send } from '../../../core/api.service';
 import { useBriefPlaceholder } from '../../../shared/hooks/brief-placeholder.hook';
 import { useToday } from '../../../shared/hooks/clock.hook';
 import type { Traveller } from '../../../shared/routes/pass-routes.type';
 
-export const usePassOffers = (query: {
-  routeId: string;
+interface Wish {
   validFrom: string;
   traveller: Traveller;
-}) =>
+}
+
+export const passOffersQuery = (routeId: string | undefined, wish: Wish) =>
+  queryOptions({
+    queryKey: ['passOffers', routeId, wish],
+    queryFn: routeId
+      ? () => send(getPassOffers, { query: { routeId, ...wish } })
+      : skipToken,
+  });
+
+export const usePassOffers = (routeId: string, wish: Wish) =>
   useBriefPlaceholder(
     useQuery({
-      queryKey: ['passOffers', query],
-      queryFn: () => send(getPassOffers, { query }),
+      ...passOffersQuery(routeId, wish),
       placeholderData: keepPreviousData,
     }),
   );

@@ -33,10 +33,9 @@ export const pass = {
   until: 'Until\n{{date}}',
   pricesByLevel: 'Prices depend on the school level.',
   saves: 'Saves {{saving}}',
-  paysOff_one: 'Pays off in {{count}} round trip',
-  paysOff_other: 'Pays off in {{count}} round trips',
-  termsNote:
-    'Savings are against 1-month passes; round trips are at the one-way fare.',
+  paysOff_one: 'Pays off in\n{{count}} round trip',
+  paysOff_other: 'Pays off in\n{{count}} round trips',
+  termsNote: 'Compared with 1-month passes and one-way tickets.',
   missing: {
     level: 'Choose the school level',
     enrolment: 'Confirm enrolment',
@@ -57,7 +56,7 @@ export const pass = {
     opensOn: 'The next pass is on sale from {{date}}.',
     newSchoolYear:
       'The next pass starts in a new school year, so choose the school level again.',
-    changed: 'The same pass can no longer be bought',
+    changed: 'It cannot be renewed as it is',
     noLongerChild: 'The holder now needs an adult pass.',
     chooseAgain: 'Choose the next pass',
     change: 'Change term or pass',

@@ -26,6 +26,7 @@ export default function PassChoiceScreen({
     choose,
     products,
     product,
+    shorter,
     riderName,
     checkout,
     buyTickets,
@@ -38,9 +39,7 @@ export default function PassChoiceScreen({
     return checkout.missing
       ? t(`pass.missing.${checkout.missing}`)
       : list([
-          choices.use === 'school' && choices.level
-            ? t(`pass.levels.${choices.level}`)
-            : t('pass.uses.work'),
+          product && t(`pass.kinds.${product.offer.kind}`),
           t('common.months', { count: choices.termMonths }),
         ]);
   }
@@ -81,12 +80,14 @@ export default function PassChoiceScreen({
                 <ProductChoices
                   products={products}
                   chosen={product}
+                  shorterRoute={shorter?.route}
                   onChoose={choose}
                 />
               </>
             ) : (
               <OverLimit
                 route={route}
+                shorter={shorter}
                 products={products}
                 onChoose={choose}
                 onBuyTickets={buyTickets}

@@ -1,5 +1,6 @@
 import { isChildOn } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../../../core/session.slice';
 import { useOnline } from '../../../../shared/hooks/online.hook';
@@ -7,7 +8,10 @@ import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
 import type { Routes } from '../../../../shared/routes/routes.type';
 import { useLinks } from '../../../link/repositories/link.repository';
 import { usePassChoices } from '../../hooks/pass-choices.hook';
-import { usePassOffers } from '../../repositories/pass.repository';
+import {
+  passOffersQuery,
+  usePassOffers,
+} from '../../repositories/pass.repository';
 import {
   LEVELS,
   chosenProduct,
@@ -30,10 +34,16 @@ export function usePassChoiceViewModel(params: Routes['PassChoice']) {
   const enrolled = level !== undefined && choices.enrolledAt === level;
   const purpose = use === 'work' ? use : level && purposeOf(level);
 
-  const query = usePassOffers({ routeId, validFrom, traveller });
+  const wish = { validFrom, traveller };
+  const query = usePassOffers(routeId, wish);
   const products = priceProducts(query.data?.offers ?? [], purpose, termMonths);
   const product = chosenProduct(products, choices.kind);
   const term = product?.chosenTerm;
+
+  const shorterRoute = products.find(({ offer }) => offer.shorterRoute)?.offer
+    .shorterRoute;
+  const shorterOffers = useQuery(passOffersQuery(shorterRoute?.id, wish)).data
+    ?.offers;
 
   let missing: 'level' | 'enrolment' | undefined;
   if (use === 'school' && !enrolled) {
@@ -65,6 +75,10 @@ export function usePassChoiceViewModel(params: Routes['PassChoice']) {
     choose,
     products,
     product,
+    shorter: shorterRoute && {
+      route: shorterRoute,
+      products: priceProducts(shorterOffers ?? [], purpose, termMonths),
+    },
     riderName: links.data?.find(
       link => link.other.id === params.renewal?.ownerUserId,
     )?.other.nameKanji,

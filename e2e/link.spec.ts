@@ -1,0 +1,191 @@
+import { createInvite, listLinks } from '@railticket/contract';
+import {
+  chooseLevel,
+  openSetting,
+  option,
+  passCards,
+  startPass,
+} from './steps/pass.steps';
+import { payByCard } from './steps/payment.steps';
+import {
+  chooseRider,
+  chooseRoute,
+  chooseSection,
+  goNext,
+  goToPayment,
+  press,
+  shownById,
+} from './steps/purchase.steps';
+import {
+  MORNING,
+  cards,
+  comeToFront,
+  daysLater,
+  face,
+  openMyTickets,
+  shownText,
+} from './steps/ticket.steps';
+import { expect, expectAccessible, expectTextFits, test } from './support';
+
+const TARO = { nameKanji: '佐藤 太郎', nameKana: 'サトウ タロウ' };
+
+test.beforeEach(({ server }) => server.setClock(MORNING));
+
+test('acceptance 7: A and B link by code, A buys for B, and only B can show the ticket', async ({
+  t,
+  language,
+  server,
+  openApp,
+}) => {
+  const payer = await server.signUp();
+  const a = await openApp(payer);
+  const b = await openApp(await server.signUp(TARO), { newDevice: true });
+
+  await openSetting(a, t, t('link.title'));
+  await press(a, t('link.invite'));
+  const code = await shownById(a, 'invite-code').innerText();
+  await expectAccessible(a);
+  await expectTextFits(a);
+
+  await openSetting(b, t, t('link.title'));
+  await b.getByLabel(t('link.code')).fill(` ${code.toLowerCase()} `);
+  await press(b, t('link.lookUp'));
+  await expect(b.getByRole('dialog')).toContainText(
+    `山田 花子ヤマダ ハナコ${payer.user.email}`,
+  );
+  await press(b, t('link.accept'));
+  await expect(shownText(a, TARO.nameKanji)).toBeVisible();
+  await expect(shownById(a, 'invite-code')).toHaveCount(0);
+
+  await a.reload();
+  await press(a, t('home.buyTicket'));
+  await chooseSection(a, t, language, '高知', '奈半利');
+  await chooseRoute(a, 0);
+  await goNext(a, t);
+  await expect(shownById(a, 'product-oneway')).toBeChecked();
+  await goNext(a, t);
+  await chooseRider(a, TARO.nameKanji);
+  await goToPayment(a, t);
+  await payByCard(a, t);
+  await expect(
+    shownText(a, t('payment.sentTo', { name: TARO.nameKanji })),
+  ).toBeVisible();
+
+  await press(b, t('common.back'));
+  await comeToFront(b);
+  await expect(b.getByText(t('ticket.received'))).toBeVisible();
+  await openMyTickets(b, t);
+  await press(b, t('ticket.show'));
+  await expect(face(b)).toContainText('奈半利');
+
+  await press(a, t('payment.finish'));
+  await openMyTickets(a, t);
+  await expect(cards(a)).toContainText(TARO.nameKanji);
+  await expect(a.getByRole('button', { name: t('ticket.show') })).toHaveCount(
+    0,
+  );
+  await press(a, t('ticket.receipt.title'));
+  await expect(shownText(a, '¥1,410').first()).toBeVisible();
+});
+
+test('a parent buys a junior high pass for a linked child @ja', async ({
+  page,
+  t,
+  language,
+  server,
+  openApp,
+}) => {
+  const parent = await server.signUp();
+  const child = await server.signUp({ ...TARO, birthDate: '2016-08-20' });
+  await server.link(parent, child);
+  await openApp(parent);
+  await startPass(page, t, language, '高知', '奈半利');
+
+  await option(page, t('common.child')).click();
+  await goNext(page, t);
+  const taro = page.getByRole('radio', { name: TARO.nameKanji });
+  await expect(taro).toBeDisabled();
+  await expect(taro).toContainText(t('errors.holderNotChild'));
+  await press(page, t('common.back'));
+
+  await option(page, t('common.adult')).click();
+  await chooseLevel(page, t, 'junior');
+  await goNext(page, t);
+  await taro.click();
+  await goToPayment(page, t);
+  await payByCard(page, t);
+  await press(page, t('payment.finish'));
+  await expect(passCards(page)).toContainText(
+    t('pass.forRider', { name: TARO.nameKanji }),
+  );
+  await expect(page.getByRole('button', { name: t('pass.show') })).toHaveCount(
+    0,
+  );
+
+  const phone = await openApp(child, { newDevice: true });
+  await press(phone, t('pass.show'));
+  for (const text of [
+    TARO.nameKanji,
+    TARO.nameKana,
+    '13歳',
+    '通学定期（中学）',
+  ]) {
+    await expect(face(phone)).toContainText(text);
+  }
+
+  await openSetting(page, t, t('link.title'));
+  await press(page, t('link.unlinkPerson', { name: TARO.nameKanji }));
+  await press(page, t('link.unlink'));
+  await expect(shownText(page, t('link.none'))).toBeVisible();
+  await press(page, t('common.back'));
+  await page.getByRole('tab', { name: t('common.tabs.Home') }).click();
+  await expect(passCards(page)).toHaveCount(0);
+  await phone.reload();
+  await expect(passCards(phone)).toHaveCount(1);
+});
+
+test('an invite can be shared, withdrawn and declined, and ends after 24 hours @en', async ({
+  page,
+  t,
+  server,
+  openApp,
+}) => {
+  const [rider, other] = [await server.signUp(), await server.signUp(TARO)];
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openApp(rider);
+  await openSetting(page, t, t('link.title'));
+  const ownCode = shownById(page, 'invite-code');
+  async function enter(code: string) {
+    await page.getByLabel(t('link.code')).fill(code);
+    await press(page, t('link.lookUp'));
+  }
+
+  await press(page, t('link.invite'));
+  await press(page, t('link.share'));
+  await expect(shownText(page, t('link.copied'))).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    t('link.shareMessage', {
+      code: await ownCode.innerText(),
+      time: '08:10',
+      date: 'Tue 2 Apr',
+    }),
+  );
+  await press(page, t('link.withdraw'));
+  await expect(ownCode).toHaveCount(0);
+
+  await enter('ABC');
+  await expect(shownText(page, t('fields.codeLength'))).toBeVisible();
+  await enter((await other.call(createInvite)).code);
+  await press(page, t('link.decline'));
+  await expect(shownText(page, t('link.declined'))).toBeVisible();
+  expect((await other.call(listLinks)).links).toEqual([]);
+
+  await press(page, t('link.invite'));
+  await expect(ownCode).toBeVisible();
+  await enter((await other.call(createInvite)).code);
+  await expect(page.getByRole('dialog')).toContainText(TARO.nameKanji);
+  await server.setClock(daysLater(1.01));
+  await press(page, t('link.accept'));
+  await expect(shownText(page, t('fields.inviteInvalid'))).toBeVisible();
+  await expect(ownCode).toHaveCount(0);
+});
