@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { BUILD_DIR } from './e2e/support/build.setup';
@@ -11,7 +12,7 @@ export default defineConfig({
     : 'test-results/browser',
   globalSetup: './e2e/support/build.setup.ts',
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 10_000 },

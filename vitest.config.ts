@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     include: ['{server,packages,scripts}/**/*.test.ts'],
     globalSetup: 'server/test/support/global-setup.ts',
+    // Most tests wait on a server, so the default of one spare core is wasted.
+    maxWorkers: '100%',
     // Tests start real servers and databases, on machines that may be busy.
     testTimeout: 30_000,
     hookTimeout: 60_000,
