@@ -28,7 +28,7 @@ const typedName = z
   .trim()
   .min(1, 'required')
   .max(NAME_MAX_LENGTH, 'tooLong')
-  .regex(/^[^\p{Cc}\u2028-\u202e\u2066-\u2069]*$/u, 'nameInvalid');
+  .regex(/^[^\p{Cc}\p{Cs}\u2028-\u202e\u2066-\u2069]*$/u, 'nameInvalid');
 
 const HIRAGANA_TO_KATAKANA = 0x60;
 const typedReading = z

@@ -43,11 +43,12 @@ export function createCaller(url: string, headers: HeaderMap = {}) {
           : { ...headers, 'content-type': 'application/json' },
       body: JSON.stringify(body),
     });
+    const text = await response.text();
     const isJson = response.headers.get('content-type')?.includes('json');
     return {
       status: response.status,
       headers: response.headers,
-      body: (await (isJson ? response.json() : response.text())) as unknown,
+      body: (isJson ? JSON.parse(text) : text) as unknown,
     };
   }
 

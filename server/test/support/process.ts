@@ -7,6 +7,7 @@ import { packagePath } from '../../src/core/paths';
 import { createClient } from './client';
 
 const CLI = packagePath('scripts', 'railticket.mjs');
+const COMMAND_TIMEOUT_MS = 25_000;
 
 export function lastPrintedCode(lines: string[], email: string) {
   const start = `Sign-in code for ${email}: `;
@@ -55,10 +56,12 @@ export function spawnCli(args: string[], env: NodeJS.ProcessEnv = {}) {
   };
 }
 
-/** Runs a command to its end. */
+/** Runs a command to its end. One that does not end is killed, and its code is null. */
 export async function runCli(args: string[], env?: NodeJS.ProcessEnv) {
-  const { exited, printed, logged } = spawnCli(args, env);
+  const { exited, printed, logged, kill } = spawnCli(args, env);
+  const overdue = setTimeout(kill, COMMAND_TIMEOUT_MS, 'SIGKILL');
   const code = await exited;
+  clearTimeout(overdue);
   return { code, stdout: printed.join('\n'), stderr: logged.join('\n') };
 }
 
