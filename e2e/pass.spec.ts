@@ -82,13 +82,13 @@ test('the terms and products stand side by side, and going back keeps the choice
   await shownById(page, 'pass-commuter').click();
   await chooseDate(page, '2030-04-10');
   await expect(term(page, 1)).toContainText(
-    /¥16,470\s*Until\s9 May 2030Pays off in\s16 round trips/,
+    /¥16,470Until\s9 May 2030Pays off in\s16 round trips/,
   );
   await expect(term(page, 3)).toContainText(
-    /¥46,840Saves ¥2,570Until\s9 Jul 2030Pays off in\s45 round trips/,
+    /¥46,840Until\s9 Jul 2030Pays off in\s45 round tripsSaves ¥2,570/,
   );
   await expect(term(page, 6)).toContainText(
-    /¥88,940Saves ¥9,880Until\s9 Oct 2030Pays off in\s84 round trips/,
+    /¥88,940Until\s9 Oct 2030Pays off in\s84 round tripsSaves ¥9,880/,
   );
 
   await term(page, 6).click();

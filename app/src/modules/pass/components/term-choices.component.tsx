@@ -21,24 +21,28 @@ const STACK_ABOVE_FONT_SCALE = 1.2;
 
 function TermFacts({ term }: { term: PassOption }) {
   const { t, date } = useWording();
-  const saves = term.savingYen > 0;
   return (
     <Column gap="sm" style={useStyles().facts}>
-      <Column gap="none">
+      <Column gap="xs">
         <Text bold centred>
           {formatYen(term.priceYen)}
         </Text>
-        <Text size="caption" centred ink={saves ? 'success' : 'muted'} bold>
-          {saves ? t('pass.saves', { saving: formatYen(term.savingYen) }) : ' '}
+        <Text size="caption" centred>
+          {t('pass.until', {
+            day: date(term.validTo, 'short'),
+            year: term.validTo.slice(0, 4),
+          })}
         </Text>
       </Column>
       <Divider />
-      <Text size="caption" centred>
-        {t('pass.until', { date: date(term.validTo, 'full') })}
-      </Text>
       {term.roundTripsToPayOff !== null && (
         <Text size="caption" ink="muted" centred>
           {t('pass.paysOff', { count: term.roundTripsToPayOff })}
+        </Text>
+      )}
+      {term.savingYen > 0 && (
+        <Text size="caption" ink="success" bold centred>
+          {t('pass.saves', { saving: formatYen(term.savingYen) })}
         </Text>
       )}
     </Column>

@@ -30,7 +30,7 @@ export const pass = {
   enrolled: 'The holder is enrolled at this level',
   studentId: 'Carry the student ID when riding. Staff may ask to see it.',
   term: 'Term',
-  until: 'Until\n{{date}}',
+  until: 'Until\n{{day}} {{year}}',
   pricesByLevel: 'Prices depend on the school level.',
   saves: 'Saves {{saving}}',
   paysOff_one: 'Pays off in\n{{count}} round trip',

@@ -32,9 +32,9 @@ export const pass: Translation<typeof english> = {
   enrolled: '利用する方は在学中です',
   studentId: 'ご乗車の際は学生証を携帯し、係員の求めに応じてご提示ください。',
   term: '期間',
-  until: '{{date}}\nまで',
+  until: '{{year}}年\n{{day}}まで',
   pricesByLevel: '学校の種類を選ぶと金額を表示します。',
-  saves: '{{saving}}おトク',
+  saves: '{{saving}}\nおトク',
   paysOff_other: '{{count}}往復で\n元が取れます',
   termsNote: 'おトク額は1か月定期と、往復回数は片道運賃との比較です。',
   missing: {

@@ -1,0 +1,92 @@
+import { format, parseISO } from 'date-fns';
+import { termMonths } from '@railticket/contract';
+import { PROCESS_ZONES, readExamples } from '../packages/rules/test/examples';
+import { passCards, startPass, term } from './steps/pass.steps';
+import { press, shownById } from './steps/purchase.steps';
+import { comeToFront } from './steps/ticket.steps';
+import { buyTicket, expect, test } from './support';
+
+/** Still the day before in UTC and in Los Angeles. */
+const earlyOn = (date: string) => `${date}T00:30:00+09:00`;
+const yen = (amount: number) => `¥${amount.toLocaleString('en-US')}`;
+
+for (const timezoneId of PROCESS_ZONES) {
+  test.describe(`with the phone in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test('each term shows its exact end date @en', async ({
+      page,
+      t,
+      language,
+      server,
+      openApp,
+    }) => {
+      const rows = readExamples<'valid_from' | 'term_months' | 'valid_to'>(
+        'pass_end_dates',
+      ).sort((a, b) => a.valid_from.localeCompare(b.valid_from));
+      await server.setClock(earlyOn(rows[0]!.valid_from));
+      await openApp(await server.signUp());
+      await startPass(page, t, language, '高松', '坂出');
+      for (const row of rows) {
+        await server.setClock(earlyOn(row.valid_from));
+        await comeToFront(page);
+        await expect(shownById(page, 'date-field')).toContainText(
+          format(parseISO(row.valid_from), 'EEE d MMM'),
+        );
+        await expect(term(page, Number(row.term_months))).toContainText(
+          `Until ${format(parseISO(row.valid_to), 'd MMM yyyy')}`,
+        );
+      }
+    });
+
+    test('a refund shows the used months and the amount returned @en', async ({
+      page,
+      t,
+      server,
+      openApp,
+    }) => {
+      for (const row of readExamples<
+        | 'valid_from'
+        | 'term_months'
+        | 'price_yen'
+        | 'one_month_yen'
+        | 'refund_date'
+        | 'used_months'
+        | 'returned_yen'
+      >('pass_refunds')) {
+        await server.setClock(
+          earlyOn(
+            row.refund_date < row.valid_from ? row.refund_date : row.valid_from,
+          ),
+        );
+        const rider = await server.signUp();
+        await buyTicket(rider, {
+          from: '高松',
+          to: '丸亀',
+          kind: 'commuter',
+          purpose: 'work',
+          termMonths: termMonths.parse(Number(row.term_months)),
+          validFrom: row.valid_from,
+        });
+        await server.setClock(earlyOn(row.refund_date));
+        await openApp(rider);
+        await passCards(page).getByRole('button').first().click();
+        await press(page, t('ticket.refund.title'));
+
+        const lines = shownById(page, 'refund-lines');
+        await expect(lines).toContainText(
+          t('ticket.refund.price') + yen(Number(row.price_yen)),
+        );
+        await expect(lines).toContainText(
+          t('ticket.refund.usedMonths', {
+            months: t('common.months', { count: Number(row.used_months) }),
+            price: yen(Number(row.one_month_yen)),
+          }),
+        );
+        await expect(lines).toContainText(
+          t('ticket.refund.returned') + yen(Number(row.returned_yen)),
+        );
+      }
+    });
+  });
+}
