@@ -21,15 +21,6 @@ import { launchApp, relaunchApp, withStandIn } from './harness';
 import { files } from './native/blob-util';
 import { entries, getGenericPassword } from './native/keychain';
 
-jest.mock('react-native-capture-protection', () => ({
-  ...jest.requireActual(
-    'react-native-capture-protection/jest/capture-protection-mock',
-  ),
-  ...jest.requireActual(
-    '../../node_modules/react-native-capture-protection/src/type',
-  ),
-}));
-
 jest.mock('@notifee/react-native', () => {
   jest.requireActual('./native/notifee').installNotifeeModule();
   return jest.requireActual('@notifee/react-native');

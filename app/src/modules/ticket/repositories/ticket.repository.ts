@@ -20,10 +20,11 @@ export const useRecentTickets = () =>
   });
 
 /** How the cache's sync stands. The tickets themselves are read from the cache. */
-export const useSyncQuery = () =>
+export const useSyncQuery = ({ onlyWatch = false } = {}) =>
   useQuery({
     queryKey: ['tickets', 'sync'],
     queryFn: syncTickets,
+    enabled: !onlyWatch,
     refetchOnWindowFocus: 'always',
     refetchOnReconnect: 'always',
     refetchInterval: ({ state }) => state.error !== null && RETRY_MS,

@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { writeSecret } from '../src/core/keychain.service';
+import { select } from '../src/core/store-access.service';
+import { selectCachedTickets } from '../src/modules/ticket/store/ticket-cache.slice';
+import { i18n } from '../src/shared/texts/i18n';
+import { openStore } from '../src/store/store';
+import written from './fixtures/device-cache-1.json';
+import { launchApp } from './harness';
+
+// What release 1.0 left on a device. Never edit the fixture: a new format gets a migration.
+beforeEach(async () => {
+  const startedAt = performance.now();
+  jest
+    .spyOn(Date, 'now')
+    .mockImplementation(
+      () => written.deviceMs + Math.round(performance.now() - startedAt),
+    );
+  await AsyncStorage.multiSet(Object.entries(written.storage));
+  for (const [name, value] of Object.entries(written.keychain)) {
+    await writeSecret(name, value);
+  }
+});
+
+it('restores every field of every slice', async () => {
+  const { store, persistor } = openStore();
+  await waitFor(() => expect(persistor.getState().bootstrapped).toBe(true));
+  for (const [key, slice] of Object.entries(written.storage)) {
+    const { _persist, ...fields } = JSON.parse(slice) as Record<string, string>;
+    for (const [field, value] of Object.entries(fields)) {
+      expect(store.getState()).toHaveProperty(
+        [key.replace('persist:', ''), field],
+        JSON.parse(value),
+      );
+    }
+  }
+  expect(select(selectCachedTickets)).toHaveLength(4);
+});
+
+it('opens on the pass with no server, with its stamp and its refund still waiting', async () => {
+  launchApp();
+  await screen.findByTestId('ticket-band');
+  const face = () => within(screen.getByTestId('ticket-face'));
+  expect(face().getByText('髙﨑 𠮷子 様')).toBeOnTheScreen();
+  expect(face().queryByText(i18n.t('ticket.face.clockUnverified'))).toBeNull();
+
+  // The ticket being refunded, and the one bought for a child, cannot be shown.
+  expect(screen.getAllByRole('tab')).toHaveLength(2);
+  fireEvent.press(screen.getByRole('tab', { name: /Sakaide/ }));
+  await screen.findByText('使用中');
+  expect(face().getByText('坂出')).toBeOnTheScreen();
+});
