@@ -71,6 +71,7 @@ export default function MyTicketsScreen() {
         initialNumToRender={5}
         refreshing={list.refreshing}
         onRefresh={list.refresh}
+        onEndReached={list.reachEnd}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column>

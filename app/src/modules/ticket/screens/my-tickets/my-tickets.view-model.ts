@@ -65,6 +65,16 @@ export function useMyTicketsViewModel() {
         ...source,
         data: tab !== 'past' && cached.length > 0 ? true : source.data,
       },
+      reachEnd() {
+        if (
+          tab === 'past' &&
+          past.hasNextPage &&
+          !past.isFetchingNextPage &&
+          !past.isError
+        ) {
+          past.fetchNextPage();
+        }
+      },
       refreshing,
       refresh() {
         setRefreshing(online);
