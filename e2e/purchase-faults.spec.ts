@@ -62,11 +62,12 @@ test('a slow search keeps its last matches for a moment, then says that it is sl
   await press(page, t('home.buyTicket'));
   const earlier = await findStation(page, t, language, 'origin', '高松');
   await expect(earlier).toBeVisible();
-  await server.guest.send('POST', '/_test/faults', {
-    path: '/stations',
-    mode: 'slow',
-    delayMs: 60_000,
-  });
+  const slowSearches = async (times: number) => {
+    const fault = { path: '/stations', mode: 'slow', delayMs: 60_000, times };
+    const { status } = await server.guest.send('POST', '/_test/faults', fault);
+    expect(status).toBe(200);
+  };
+  await slowSearches(10);
 
   await page.getByRole('textbox').fill('Aki');
   await expect(earlier).toBeVisible();
@@ -75,6 +76,7 @@ test('a slow search keeps its last matches for a moment, then says that it is sl
   await expect(shownText(page, t('common.slow'))).toBeVisible();
   await expect(earlier).toBeHidden();
 
+  await slowSearches(0);
   await page.getByRole('textbox').fill('あき');
   await expect(shownById(page, 'station-aki')).toBeVisible();
 });

@@ -79,7 +79,7 @@ export const purchase: Translation<typeof english> = {
     unreserved: '自由席',
     expressPart: '{{section}} のみ',
     express: '特急券',
-    expressPartReason: '特急は一部の区間のみ運転します',
+    expressPartReason: '特急を使えるのは一部の区間です',
     expressNeedsFare:
       '特急券だけではご乗車になれません。別に乗車券または定期券が必要です。',
     valid: '{{period}} 有効',
