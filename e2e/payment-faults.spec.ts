@@ -1,6 +1,4 @@
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { SAMPLE_NETWORK_DIR } from '../server/src/core/paths';
+import type { Page, Route } from '@playwright/test';
 import { decide } from '../server/test/support/provider';
 import { button } from './steps/locators';
 import {
@@ -13,12 +11,17 @@ import {
   statusesOf,
   typeCard,
 } from './steps/payment.steps';
-import { expect, serveApp, test } from './support';
+import { expect, test } from './support';
+import { restartable } from './support/restartable';
 
 const PAYMENT = '**/tickets/*/payment';
 
 /** Hands each POST to `onPost`, and lets every other request through. */
-const interceptPosts = (page, url, onPost) =>
+const interceptPosts = (
+  page: Page,
+  url: string,
+  onPost: (route: Route) => unknown,
+) =>
   page
     .context()
     .route(url, route =>
@@ -126,7 +129,7 @@ test('repeated taps buy one ticket @ja', async ({
 }) => {
   const rider = await openPayment({ page, t, language, server, openApp });
   await typeCard(page, t);
-  await payButton(page, t).evaluate(pay =>
+  await payButton(page, t).evaluate((pay: HTMLElement) =>
     [1, 2, 3, 4].forEach(() => pay.click()),
   );
   await expectBoughtOnce(page, server, rider);
@@ -150,39 +153,16 @@ test('nothing is sent while the device cannot store the purchase @en', async ({
   expect(await statusesOf(rider)).toEqual([]);
 });
 
-const onDisk = test.extend({
-  server: async ({ language: _ }, use, { outputDir }) => {
-    const network = join(outputDir, 'network');
-    cpSync(SAMPLE_NETWORK_DIR, network, { recursive: true });
-    const args = [
-      '--database',
-      join(outputDir, 'service.db'),
-      '--network',
-      network,
-    ];
-    let server = await serveApp(args);
-    await use({
-      ...server,
-      async restartWithFare(from, to) {
-        await server.kill();
-        const fares = join(network, 'fares.csv');
-        writeFileSync(fares, readFileSync(fares, 'utf8').replace(from, to));
-        server = await serveApp([...args, '--port', new URL(server.url).port]);
-      },
-    });
-    await server.kill('SIGKILL');
-  },
-});
-
-onDisk(
+restartable(
   'a price that changed is shown and confirmed again @ja',
-  async ({ page, t, language, server, openApp }) => {
+  async ({ page, t, language, server, service, openApp }) => {
     const rider = await openPayment({ page, t, language, server, openApp });
     await typeCard(page, t);
-    await server.restartWithFare(
-      'gomen-nahari,43,1080',
-      'gomen-nahari,43,1180',
+    await service.stop();
+    service.editPack('fares.csv', text =>
+      text.replace('gomen-nahari,43,1080', 'gomen-nahari,43,1180'),
     );
+    await service.start();
     await payButton(page, t).click();
 
     await expect(

@@ -31,7 +31,7 @@ test('acceptance 5: a one-way ticket is paid by card and shown full screen', asy
   await expectAccessible(page);
   await expectTextFits(page);
 
-  const seenByOurServer = [];
+  const seenByOurServer: (string | null)[] = [];
   page.on('request', request => {
     if (!request.url().includes('/test-provider/')) {
       seenByOurServer.push(request.url(), request.postData());

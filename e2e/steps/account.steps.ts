@@ -1,8 +1,15 @@
-import { expect } from '../support';
+import type { Page } from '@playwright/test';
+import type { Client } from '../../server/test/support/client';
+import { expect, type Translate } from '../support';
 import { button } from './locators';
 
 /** Answers with the code that was mailed. */
-export async function askForCode(page, t, server, email) {
+export async function askForCode(
+  page: Page,
+  t: Translate,
+  server: Client,
+  email: string,
+) {
   await page.getByLabel(t('auth.email')).fill(email);
   await button(page, t('auth.sendCode')).click();
   await expect(page.getByLabel(t('auth.code'))).toBeVisible();
@@ -10,16 +17,29 @@ export async function askForCode(page, t, server, email) {
     'GET',
     `/_test/mail?${new URLSearchParams({ email })}`,
   );
-  return mail.body.code;
+  return (mail.body as { code: string }).code;
 }
 
-export async function signIn(page, t, server, email) {
+export async function signIn(
+  page: Page,
+  t: Translate,
+  server: Client,
+  email: string,
+) {
   const code = await askForCode(page, t, server, email);
   await page.getByLabel(t('auth.code')).fill(code);
   await button(page, t('auth.signIn')).click();
 }
 
-export async function fillProfile(page, t, { name, reading = '', birthDate }) {
+export async function fillProfile(
+  page: Page,
+  t: Translate,
+  {
+    name,
+    reading = '',
+    birthDate,
+  }: { name: string; reading?: string; birthDate: string },
+) {
   await page.getByLabel(t('auth.name'), { exact: true }).fill(name);
   await page.getByLabel(t('auth.reading')).fill(reading);
   await page.getByLabel(t('auth.birthDate')).fill(birthDate);

@@ -16,6 +16,9 @@ import { openingState } from './opening-state.util';
 import { frameScreen } from './screen-frame.component';
 import { screenGroups } from './screen-groups.constant';
 
+/** A rider at the gate gets the pass on screen before anything else loads. */
+const PASS_FIRST_MS = 1000;
+
 const Stack = createNativeStackNavigator<Routes>();
 const BackgroundWork = loadLater(() => import('./background-work.component'));
 
@@ -36,13 +39,16 @@ export function RootNavigator() {
   const [initialState] = useState(() =>
     stage === 'rider' ? openingState() : undefined,
   );
+  const opensOnPass = initialState?.routes.at(-1)?.name === 'TicketDisplay';
   const [ready, setReady] = useState(false);
 
   return (
     <NavigationContainer
       theme={theme}
       initialState={initialState}
-      onReady={() => setReady(true)}
+      onReady={() =>
+        setTimeout(() => setReady(true), opensOnPass ? PASS_FIRST_MS : 0)
+      }
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator

@@ -42,7 +42,12 @@ export function StationSign({ station, size = 'body', greyed }: Props) {
   return (
     <Row wrap spread style={styles.sign}>
       <Column gap="none" style={styles.numbers}>
-        <Text size={size} bold ink={greyed ? 'muted' : 'text'}>
+        <Text
+          size={size}
+          maxScale={size === 'heading' ? 1.6 : 2}
+          bold
+          ink={greyed ? 'muted' : 'text'}
+        >
           {name(station)}
         </Text>
         <Text size="caption" ink="muted">

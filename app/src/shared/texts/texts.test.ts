@@ -1,14 +1,14 @@
 import { en } from './en';
 import { ja } from './ja';
 
-const flatten = (texts, prefix = '') =>
+const flatten = (texts: object, prefix = ''): [string, string][] =>
   Object.entries(texts).flatMap(([key, text]) =>
     typeof text === 'string'
       ? [[prefix + key, text]]
       : flatten(text, `${prefix}${key}.`),
   );
 
-const placeholdersByKey = texts =>
+const placeholdersByKey = (texts: object) =>
   Object.fromEntries(
     flatten(texts)
       .filter(([key]) => !key.endsWith('_one'))

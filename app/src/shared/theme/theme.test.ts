@@ -1,7 +1,7 @@
 import { dayColours, palettes } from './theme';
 
-function luminance(hex) {
-  const [red, green, blue] = [1, 3, 5]
+function luminance(hex: string) {
+  const [red = 0, green = 0, blue = 0] = [1, 3, 5]
     .map(start => parseInt(hex.slice(start, start + 2), 16) / 255)
     .map(part =>
       part <= 0.04045 ? part / 12.92 : ((part + 0.055) / 1.055) ** 2.4,
@@ -9,8 +9,8 @@ function luminance(hex) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-function tooFaint([ink, ground]) {
-  const [darker, lighter] = [luminance(ink), luminance(ground)].sort();
+function tooFaint([ink = '', ground = '']: string[]) {
+  const [darker = 0, lighter = 0] = [luminance(ink), luminance(ground)].sort();
   return (lighter + 0.05) / (darker + 0.05) < 4.5;
 }
 
@@ -33,7 +33,9 @@ it.each(Object.entries(palettes))(
       ['onAccent', 'danger'],
     ];
     expect(
-      pairs.filter(pair => tooFaint(pair.map(name => colours[name]))),
+      pairs.filter(pair =>
+        tooFaint(pair.map(name => colours[name as keyof typeof colours])),
+      ),
     ).toEqual([]);
   },
 );

@@ -3,7 +3,7 @@ import { openStore } from '../../../store/store';
 import { cardForm } from './card-form.schema';
 
 const GOOD = { number: '4242424242424242', expiry: '0430', cvc: '123' };
-const faultOf = typed =>
+const faultOf = (typed: object) =>
   cardForm.safeParse({ ...GOOD, ...typed }).error?.issues[0]?.message;
 
 beforeAll(() => {
