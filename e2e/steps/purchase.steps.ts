@@ -3,6 +3,9 @@ import type { Language } from '@railticket/contract';
 import { SAMPLE_NETWORK_DIR } from '../../server/src/core/paths';
 import { loadNetwork } from '../../server/src/modules/network/pack/load-network.service';
 import type { Translate } from '../support';
+import { press, shownById } from './locators';
+
+export { press, shownById };
 
 const { stations } = loadNetwork(SAMPLE_NETWORK_DIR);
 
@@ -14,13 +17,6 @@ export function stationCalled(name: string, language: Language) {
   }
   return { id: station.id, shown: language === 'ja' ? name : station.nameEn };
 }
-
-/** Screens beneath the open one stay in the page. */
-export const shownById = (page: Page, testId: string) =>
-  page.getByTestId(testId).filter({ visible: true });
-
-export const press = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 /** On Buy: section. Opens one end's search, types the station's name and gives its row. */
 export async function findStation(
