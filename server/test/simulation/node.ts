@@ -1,5 +1,6 @@
 import type { Call, ReplyOf, User } from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
+import { Registry } from 'prom-client';
 import type { Context } from '../../src/core/context';
 import type { Sweep } from '../../src/core/due-work';
 import type { PaymentProvider } from '../../src/core/provider/provider.schema';
@@ -45,6 +46,7 @@ function boot({ world, server, databases, provider, sabotage, ...site }: Site) {
     ...server.context,
     db: databases.behind(life.gate),
     clock: { now: world.now },
+    metrics: new Registry(),
     log: { warn() {}, error: ({ err }: { err: unknown }) => report(err) },
     publicUrl: () => 'https://railway.invalid',
     mount: (call: Call, handler: Handler) => handlers.set(call, handler),

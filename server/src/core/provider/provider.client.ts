@@ -32,7 +32,7 @@ export function createProviderClient({ url, secret }: Address) {
   async function call<Reply>(
     method: Dispatcher.HttpMethod,
     path: string,
-    read: (status: number, body: unknown) => Reply,
+    read: (status: number, text: string) => Reply,
     body?: object,
   ) {
     base ??= new URL(url().replace(/\/*$/, '/'));
@@ -47,7 +47,7 @@ export function createProviderClient({ url, secret }: Address) {
         body: body && JSON.stringify(body),
         signal: timeout.signal,
       });
-      return read(reply.statusCode, await reply.body.json());
+      return read(reply.statusCode, await reply.body.text());
     } catch (cause) {
       const reason = cause instanceof Error ? cause.message : String(cause);
       throw new ProviderError(
@@ -60,11 +60,11 @@ export function createProviderClient({ url, secret }: Address) {
 
   const success =
     <Reply>(schema: z.ZodType<Reply>) =>
-    (status: number, body: unknown) => {
+    (status: number, text: string) => {
       if (status < 200 || status > 299) {
         throw new Error(`status ${status}`);
       }
-      return schema.parse(body);
+      return schema.parse(JSON.parse(text));
     };
   const readCharge = success(charge);
 
@@ -72,10 +72,10 @@ export function createProviderClient({ url, secret }: Address) {
     describe: () => call('GET', 'info', success(providerInfo)),
     charge: (key, order) => call('PUT', `charges/${key}`, readCharge, order),
     find: key =>
-      call('GET', `charges/${key}`, (status, body) =>
-        status === 404 && chargeNotFound.safeParse(body).success
+      call('GET', `charges/${key}`, (status, text) =>
+        status === 404 && chargeNotFound.safeParse(JSON.parse(text)).success
           ? undefined
-          : readCharge(status, body),
+          : readCharge(status, text),
       ),
     closeUnused: key => call('POST', `charges/${key}/close`, readCharge, {}),
     refund: (key, refundKey, amountYen) =>

@@ -16,6 +16,7 @@ import type { Rider } from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
 import { chargesAt } from '../../../test/support/provider';
 import { serverForSuite } from '../../../test/support/server';
+import { findTicket } from '../ticket/ticket.repository';
 
 const byId = ({ id }: { id: string }) => ({ params: { id } });
 
@@ -82,6 +83,25 @@ describeOnDatabases('use, refund and receipt', kind => {
       }),
     ).toMatchObject({ code: 'priceChanged', details: { priceYen: 16_550 } });
     expect(await charges(pass)).toEqual([[56_450, 0]]);
+  });
+
+  it('returns nothing more for a refund that a restored backup has forgotten', async () => {
+    const pass = await buyTicket(rider, { ...WORK_PASS, to: '佐川' });
+    const { db } = server.context;
+    const backup = (await findTicket(db, pass.id))!;
+    await server.setClock('2030-05-01T08:00+09:00');
+    await rider.call(refundTicket, byId(pass));
+    await db
+      .updateTable('tickets')
+      .set(backup)
+      .where('id', '=', pass.id)
+      .execute();
+
+    await rider.call(refundTicket, byId(pass));
+    expect(await charges(pass)).toEqual([[56_450, 16_550]]);
+    expect(await rider.call(getPayment, byId(pass))).toMatchObject({
+      state: 'refunded',
+    });
   });
 
   it('refunds neither an unpaid, a stamped nor an ended ticket', async () => {

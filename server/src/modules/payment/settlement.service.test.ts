@@ -102,9 +102,10 @@ describeOnDatabases('a provider in trouble', kind => {
     expect(await charges()).toEqual([]);
   });
 
-  it('issues no ticket for a charge of another amount', async () => {
+  it('issues no ticket for a charge of another amount, and raises the alarm', async () => {
     provider.set('down');
     const { id } = await payByCard(rider, params);
+    server.context.metrics.resetMetrics();
     provider.set('up');
     const order = {
       ticketId: params.id,
@@ -114,6 +115,9 @@ describeOnDatabases('a provider in trouble', kind => {
     };
     await createCaller(provider.url).send('PUT', `/charges/${id}`, order);
     expect(await payment()).toMatchObject({ ticketStatus: 'pendingPayment' });
+    expect(await server.context.metrics.metrics()).toMatch(
+      /^railticket_provider_failures_total [1-9]/m,
+    );
   });
 
   it('returns the charge of an account that was deleted during an outage of days', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ZoneOffsets } from '@railticket/contract';
+import { Counter } from 'prom-client';
 import { DAY_MS } from '../../core/clock';
 import type { Context } from '../../core/context';
 import type { TicketRow } from '../../core/database/tables/money.tables';
@@ -38,9 +39,15 @@ const orderOf = ({ paymentOrder }: TicketRow) =>
  * polling, refunding and the sweep all run it, at any time and on any node.
  */
 export function createSettlement(
-  { db, clock, log }: Pick<Context, 'db' | 'clock' | 'log'>,
+  { db, clock, log, metrics }: Context,
   { state, provider, zone }: Needs,
 ) {
+  const providerFailures = new Counter({
+    name: 'railticket_provider_failures_total',
+    help: 'Looks at a charge or refund that brought no usable answer',
+    registers: [metrics],
+  });
+
   async function askProvider(row: TicketRow, overdue: boolean) {
     const key = row.paymentId!;
     const order = orderOf(row);
@@ -104,7 +111,8 @@ export function createSettlement(
     const amountYen = returnableYen(row);
     if (amountYen > 0) {
       const key = row.paymentId!;
-      const refundKey = row.refundId ?? `late-${key}`;
+      // Made from the charge's key, so that a restored backup cannot return it again.
+      const refundKey = `return-${key}`;
       const { refundedYen } = await provider.refund(key, refundKey, amountYen);
       if (refundedYen < amountYen) {
         throw new ProviderError('The provider has not confirmed the refund');
@@ -134,6 +142,7 @@ export function createSettlement(
       if (!(error instanceof ProviderError)) {
         throw error;
       }
+      providerFailures.inc();
       log.warn({ ticketId: row.id }, error.message);
       return row;
     }

@@ -46,7 +46,6 @@ export interface TicketRow {
   paymentUpdatedAt: number | null;
   paidAt: number | null;
 
-  /** Also the refund's key at the provider. */
   refundId: string | null;
   refundUsedMonths: number | null;
   refundFeeYen: number | null;
