@@ -12,6 +12,7 @@ import { WORK_PASS, buyTicket } from '../../test/support/buy-ticket';
 import { createCaller } from '../../test/support/client';
 import { createDatabase } from '../../test/support/database';
 import { describeOnDatabases } from '../../test/support/databases';
+import { toFullWidth } from '../../test/support/full-width';
 import { runCli, spawnCli } from '../../test/support/process';
 import { ledgerAt } from '../../test/support/provider';
 import { serverForSuite } from '../../test/support/server';
@@ -77,13 +78,10 @@ describeOnDatabases('the commands for staff', kind => {
     const rider = await server.signUp();
     const { id, number } = await buyTicket(rider);
     await rider.call(refundTicket, { params: { id } });
-    const fullWidth = number
-      .slice(8)
-      .replace(/\d/g, digit => String.fromCharCode(0xff10 + Number(digit)));
     const { stdout } = await run(
       'ticket',
       `${number.slice(0, 4)}-${number.slice(4, 8)}`,
-      fullWidth,
+      toFullWidth(number.slice(8)),
     );
     expect(stdout).toMatch(
       /Status +refunded\n[^]*Payment +refunded \(card\)[^]*Refund +¥1,190 returned/,

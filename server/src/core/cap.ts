@@ -23,9 +23,22 @@ export const tooManyRequests = (waitMs: number) =>
     retryAfterSeconds: Math.ceil(waitMs / 1000),
   });
 
+/** Locks a subject across nodes until `trx` ends, and reads its hits of the last hour. */
+export async function lockHits(trx: Db, subject: string, now: number) {
+  const key = sha256(subject);
+  const [cap] = await lockCap(trx, { key, expiresAt: now + HOUR_MS });
+  return {
+    hits: (JSON.parse(cap!.hits) as number[]).filter(
+      time => time > now - HOUR_MS,
+    ),
+    save: (hits: number[]) =>
+      saveHits(trx, { key, hits: JSON.stringify(hits) }),
+  };
+}
+
 /**
- * Holds a cap on how often something happens in any one hour, across nodes, until
- * `trx` ends. Refuses if it is reached; else gives the function that counts one more.
+ * Holds a cap on how often something happens in any one hour. Refuses if it is
+ * reached; else gives the function that counts one more.
  */
 export async function holdCap(
   trx: Db,
@@ -33,13 +46,15 @@ export async function holdCap(
   perHour: number,
   now: number,
 ) {
-  const key = sha256(subject);
-  const [cap] = await lockCap(trx, { key, expiresAt: now + HOUR_MS });
-  const hits = (JSON.parse(cap!.hits) as number[]).filter(
-    time => time > now - HOUR_MS,
-  );
+  const { hits, save } = await lockHits(trx, subject, now);
   if (hits.length >= perHour) {
     throw tooManyRequests(Math.min(...hits) + HOUR_MS - now);
   }
-  return () => saveHits(trx, { key, hits: JSON.stringify([...hits, now]) });
+  return () => save([...hits, now]);
+}
+
+/** Takes back the hit that was counted at `time`. */
+export async function uncount(trx: Db, subject: string, time: number) {
+  const { hits, save } = await lockHits(trx, subject, time);
+  await save(hits.filter((_, place) => place !== hits.indexOf(time)));
 }

@@ -15,7 +15,7 @@ interface Mail {
 
 export function createMailer(
   smtpUrl: string,
-  { mailFrom, publicUrl }: Settings,
+  { mailFrom, publicUrl }: Pick<Settings, 'mailFrom' | 'publicUrl'>,
   log: Log,
 ) {
   if (!/^smtps?:\/\/./.test(smtpUrl) || !URL.canParse(smtpUrl)) {
@@ -24,26 +24,32 @@ export function createMailer(
       '--smtp-url takes smtp://USER:PASSWORD@HOST:PORT or smtps://',
     );
   }
+  // A code is a password: off this machine, it goes only encrypted, to a verified server.
+  const isRemote = !isLoopback(new URL(smtpUrl).hostname);
   const transport = createTransport({
     url: smtpUrl,
-    // A code is a password: off this machine, it travels only encrypted.
-    requireTLS: !isLoopback(new URL(smtpUrl).hostname),
+    requireTLS: isRemote,
+    tls: { rejectUnauthorized: isRemote },
     dnsTimeout: TIMEOUT_MS,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
   });
   const from =
-    mailFrom ??
+    mailFrom ||
     `no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}`;
 
   return async ({ to, subject, text }: Mail) => {
     try {
       await transport.sendMail({ from, to, subject, text });
     } catch (error) {
-      // Not its message: servers quote the recipient in it.
-      const { code, command, responseCode } = error as Record<string, unknown>;
-      log.error({ code, command, responseCode }, 'A mail was not sent');
+      const { code, command, responseCode, message } = error as Record<
+        string,
+        unknown
+      >;
+      // Only a socket's message: a server's quotes the recipient.
+      const reason = code === 'ESOCKET' ? message : undefined;
+      log.error({ code, command, responseCode, reason }, 'A mail was not sent');
       throw new RefusalError('unavailable');
     }
   };

@@ -2,6 +2,7 @@ import { getMe, requestCode, signOut, verifyCode } from '@railticket/contract';
 import { expect, it } from 'vitest';
 import { createCaller, newEmail } from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
+import { toFullWidth } from '../../../test/support/full-width';
 import { serverForSuite } from '../../../test/support/server';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/clock';
 import {
@@ -12,9 +13,6 @@ import {
 const WRONG = 'wrong!';
 const RIDER = '203.0.113.1';
 const STRANGER = '203.0.113.2';
-
-const toFullWidth = (text: string) =>
-  text.replace(/[!-~]/g, c => String.fromCharCode(c.charCodeAt(0) + 0xfee0));
 
 describeOnDatabases('sign-in', kind => {
   const server = serverForSuite(kind, { trustProxy: true });

@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { Language } from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
-import { holdCap } from '../../core/cap';
+import { holdCap, lockHits, uncount } from '../../core/cap';
 import { MINUTE_MS } from '../../core/clock';
 import type { Context } from '../../core/context';
 import { forgetExpired } from '../../core/database/forget-expired';
@@ -30,6 +30,7 @@ export const WRONG_TRIES_PER_ADDRESS_HOUR = 50;
 
 type CodeListener = (email: string, code: string) => void;
 
+const mailsTo = (email: string) => `mail ${email}`;
 const hashCode = (id: string, code: string) => sha256(`${id} ${code}`);
 
 const triesOf = (code: SignInCodeRow) =>
@@ -57,12 +58,29 @@ export function createSignIn(
     ? createRateLimit(MAILS_PER_SOURCE_HOUR, 3600)
     : noRateLimit;
 
-  async function storeCode(trx: Db, email: string, code: string, by: string) {
+  const transact = <Result>(work: (trx: Db) => Promise<Result>) =>
+    db.transaction().execute(work);
+
+  /** A mail that was not taken does not count, or an outage would lock riders out for an hour. */
+  async function mailCode(email: string, code: string, language?: Language) {
     const now = clock.now();
     const cap = capsMail ? MAILS_PER_ADDRESS_HOUR : Infinity;
-    const countMail = await holdCap(trx, `mail ${email}`, cap, now);
-    await countMail();
+    await transact(async trx => {
+      const countMail = await holdCap(trx, mailsTo(email), cap, now);
+      await countMail();
+    });
+    try {
+      await deliver(email, code, language);
+    } catch (error) {
+      await transact(trx => uncount(trx, mailsTo(email), now));
+      throw error;
+    }
+  }
 
+  async function storeCode(trx: Db, email: string, code: string, by: string) {
+    const now = clock.now();
+    // Codes for one address are stored in turn, also its first ones, which have no row to lock.
+    await lockHits(trx, mailsTo(email), now);
     const emailHash = sha256(email);
     const live = await lockLiveCodes(trx, { emailHash, now });
     if (live.length >= MAX_LIVE_CODES) {
@@ -120,10 +138,9 @@ export function createSignIn(
         CODE_DIGITS,
         '0',
       );
-      await db
-        .transaction()
-        .execute(trx => storeCode(trx, email, code, sha256(source)));
-      await deliver(email, code, language);
+      // Stored once it is on its way, so that a failed mail pushes out no live code.
+      await mailCode(email, code, language);
+      await transact(trx => storeCode(trx, email, code, sha256(source)));
       codeSent?.(email, code);
     },
 
@@ -133,9 +150,9 @@ export function createSignIn(
 
     async verify(email: string, code: string, source: string) {
       // Refused after the commit, or the wrong try would be rolled back.
-      const session = await db
-        .transaction()
-        .execute(trx => redeem(trx, email, code, sha256(source)));
+      const session = await transact(trx =>
+        redeem(trx, email, code, sha256(source)),
+      );
       if (!session) {
         throw new RefusalError('codeInvalid');
       }

@@ -10,6 +10,7 @@ import {
 import { expect, it } from 'vitest';
 import type { Rider } from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
+import { toFullWidth } from '../../../test/support/full-width';
 import { serverForSuite } from '../../../test/support/server';
 import { HOUR_MS } from '../../core/clock';
 import { MAX_OPEN_INVITES } from './link.service';
@@ -36,7 +37,7 @@ describeOnDatabases('linked accounts', kind => {
     const [parent, child] = await pair();
     const { code, id } = await parent.call(createInvite);
     expect(code).toMatch(/^[2-9A-HJKMNP-Z]{6}$/);
-    const body = { code: ` ${code.toLowerCase()}\u3000` };
+    const body = { code: ` ${toFullWidth(code.toLowerCase())}\u3000` };
     expect(await child.call(previewInvite, { body })).toEqual({
       inviter: { ...PARENT, email: parent.user.email },
     });
