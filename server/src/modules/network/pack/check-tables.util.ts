@@ -1,5 +1,5 @@
 import { ROUTE_ID_SEPARATOR, toKm } from '@railticket/rules/network';
-import type { Fault } from './pack-error.util';
+import { quoted, type Fault } from './pack-error.util';
 import type { Row, Table, TableName, Tables, Values } from './table.repository';
 
 // The faults that only show between rows and files. An unreadable table is not
@@ -24,10 +24,14 @@ function repeats<Name extends TableName>(
 ) {
   const firstRows = new Map<string, number>();
   return check(table, ({ number, cells, values }) => {
-    const key = columns.map(column => (values ?? cells)[column]).join('\n');
+    // A row with a fault has only its cells, which are in km.
+    const key = columns
+      .map(column => values?.[column] ?? cells[column])
+      .map(value => (typeof value === 'number' ? toKm(value) : value))
+      .join('\n');
     const first = firstRows.get(key);
     firstRows.set(key, first ?? number);
-    const what = () => columns.map(name => `${name} "${cells[name]}"`);
+    const what = () => columns.map(name => `${name} ${quoted(cells[name])}`);
     return [
       key &&
         first !== undefined &&
@@ -48,7 +52,7 @@ function danglers<From extends TableName, To extends TableName>(
         id &&
         other.rows &&
         !ids.has(id) &&
-        `${column} "${id}" is not in ${other.file}`,
+        `${column} ${quoted(id)} is not in ${other.file}`,
     ),
   );
 }
@@ -65,7 +69,7 @@ function strayBands<Name extends 'fares' | 'express_charges' | 'pass_fares'>(
       lines.rows &&
       !used.has(name) &&
       names.indexOf(name) === names.lastIndexOf(name) &&
-      `fare_table "${name}" is not in ${lines.file}`,
+      `fare_table ${quoted(name)} is not in ${lines.file}`,
   ]);
 }
 
@@ -92,10 +96,10 @@ function stopFaults({ line_stops, lines, stations }: Tables) {
       stop.km === last?.km &&
         `km ${toKm(stop.km)} is the same as at the stop before`,
       station_id === last?.station_id &&
-        `station_id "${station_id}" is the same as at the stop before`,
+        `station_id ${quoted(station_id)} is the same as at the stop before`,
       lineOperator.get(line_id) === 'main' &&
         stationOperator.get(station_id) === 'partner' &&
-        `partner station "${station_id}" is on an operator line; a junction of both is main`,
+        `partner station ${quoted(station_id)} is on an operator line; a junction of both is main`,
     ];
   });
 }
@@ -111,12 +115,12 @@ function unusedFaults({ line_stops, lines, stations }: Tables) {
   }
   return [
     ...check(stations, ({ cells: { id } }) => [
-      id && !served.has(id) && `station "${id}" is on no line`,
+      id && !served.has(id) && `station ${quoted(id)} is on no line`,
     ]),
     ...check(lines, ({ cells: { id } }) => [
       id &&
         (stopCounts.get(id) ?? 0) < 2 &&
-        `line "${id}" has fewer than two stops in ${line_stops.file}`,
+        `line ${quoted(id)} has fewer than two stops in ${line_stops.file}`,
     ]),
   ];
 }
@@ -127,6 +131,10 @@ const discountFaults = ({ discount_tickets }: Tables) =>
     origin_id && origin_id === dest_id && 'origin_id and dest_id are the same',
     (values?.min_age ?? 0) > (values?.max_age ?? Infinity) &&
       'min_age is above max_age',
+    // Also what 3,750 without quotation marks before an empty child_yen reads as.
+    values &&
+      (values.child_yen ?? 0) > values.adult_yen &&
+      'child_yen is above adult_yen',
   ]);
 
 export function checkTables(tables: Tables): Fault[] {
@@ -160,7 +168,7 @@ export function checkTables(tables: Tables): Fault[] {
     ...danglers([discounts, 'dest_id'], [stations, 'id']),
     ...check(stations, ({ cells: { id } }) => [
       id.includes(ROUTE_ID_SEPARATOR) &&
-        `id "${id}" holds ${ROUTE_ID_SEPARATOR}, which is kept for route ids`,
+        `id ${quoted(id)} holds ${ROUTE_ID_SEPARATOR}, which is kept for route ids`,
     ]),
     ...stopFaults(tables),
     ...unusedFaults(tables),

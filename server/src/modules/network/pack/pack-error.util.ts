@@ -5,6 +5,12 @@ export interface Fault {
   cause: string;
 }
 
+const MAX_QUOTED_LENGTH = 60;
+
+/** A cell as a fault shows it: short, and on one line. */
+export const quoted = (cell: string) =>
+  JSON.stringify(cell.slice(0, MAX_QUOTED_LENGTH));
+
 const lineOf = ({ file, row, cause }: Fault) =>
   `${file}${row === undefined ? '' : `, row ${row}`}: ${cause}`;
 

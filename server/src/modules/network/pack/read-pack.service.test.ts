@@ -206,6 +206,21 @@ describe('a faulty pack', () => {
       'row 2: via_station_ids "atlantis" is not in stations.csv',
     ],
     [
+      'barred_routes.csv',
+      text => `${text}\x1b[0m`,
+      'row 2: via_station_ids "\\u001b[0m" is not in stations.csv',
+    ],
+    [
+      'fares.csv',
+      swap(/^main,60,.*/m, 'main,60,free'),
+      'row 13: adult_yen "free"',
+    ],
+    [
+      'discount_tickets.csv',
+      swap(/youth,,25,,,\d+,/, 'youth,,25,,,3,750,'),
+      'row 6: child_yen is above adult_yen',
+    ],
+    [
       'discount_tickets.csv',
       swap('takamatsu,tokushima', 'takamatsu,'),
       'row 13: a bundle needs both',

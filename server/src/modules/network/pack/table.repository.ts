@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import type * as z from 'zod';
+import { quoted } from './pack-error.util';
 import { readText, type PackFolder } from './pack-file.repository';
 import { ROWS } from './row.schema';
 
@@ -104,17 +105,17 @@ export function readTable<Name extends TableName>(
     const parsed = schema.safeParse(cells);
     for (const { path, message } of parsed.error?.issues ?? []) {
       const column = String(path[0]);
-      const shown = JSON.stringify(cells[column]?.slice(0, 60));
+      const cell = cells[column];
       fault(
         number,
-        `${column} ${cells[column] ? `${shown} ${message}` : 'is empty'}`,
+        `${column} ${cell ? `${quoted(cell)} ${message}` : 'is empty'}`,
       );
     }
     const stray = typed.slice(width).find(Boolean);
     if (stray) {
       fault(
         number,
-        `${JSON.stringify(stray)} is beyond the last column; a value that holds a comma needs quotation marks`,
+        `${quoted(stray)} is beyond the last column; a value that holds a comma needs quotation marks`,
       );
     }
     rows.push({ number, cells, values: parsed.data } as Row<Name>);
