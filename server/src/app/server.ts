@@ -72,7 +72,7 @@ async function assemble(
     metrics,
     dueWork,
     http,
-    mount: createMount(http, {
+    ...createMount(http, {
       userOf: sessions.userOf,
       limited: !settings.testControls,
     }),

@@ -54,10 +54,14 @@ function checkSettings(mode: Mode, settings: Settings) {
       '--test-controls lets anyone sign in as anyone, so it needs a test provider, and --host and --public-url on loopback.',
     );
   }
-  if (mode === 'real' && !(settings.smtpUrl && settings.publicUrl)) {
-    throw new Error(
-      'A real payment provider needs SMTP (--smtp-url) and --public-url.',
-    );
+  const missing = Object.entries({
+    'SMTP (--smtp-url)': settings.smtpUrl,
+    '--public-url': settings.publicUrl,
+    'RAILTICKET_KEY_SECRET, which encrypts the signing keys':
+      settings.keySecret,
+  }).flatMap(([name, value]) => (value ? [] : name));
+  if (mode === 'real' && missing.length > 0) {
+    throw new Error(`A real payment provider needs ${missing.join(' and ')}.`);
   }
 }
 

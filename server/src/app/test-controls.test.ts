@@ -1,3 +1,5 @@
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import {
   createInvite,
   getMe,
@@ -33,6 +35,23 @@ describe('the test controls', () => {
       });
     },
   );
+
+  it('do not exist behind an nginx that is told nothing but proxy_pass', async () => {
+    await server.askCode('hanako@example.com');
+    const { host, hostname, port } = new URL(server.url);
+    const socket = connect(Number(port), hostname);
+    socket.write(`GET ${MAIL} HTTP/1.0\r\nHost: ${host}\r\n\r\n`);
+    expect(await text(socket)).toMatch(/^HTTP\/1.1 404/);
+  });
+
+  it('set the clock from a time without seconds', async () => {
+    const now = '2030-04-01T08:00+09:00';
+    expect(
+      await server.guest.send('POST', '/_test/clock', { now }),
+    ).toMatchObject({
+      body: { now: expect.stringMatching(/^2030-03-31T23:0/) },
+    });
+  });
 
   it('finish due work, and what it gives rise to, before the clock answers', async () => {
     const due = server.context.clock.now() + 3_600_000;

@@ -13,11 +13,17 @@ const PROXY_HEADERS = [
   'forwarded',
   'x-forwarded-for',
   'x-forwarded-host',
+  'x-forwarded-proto',
   'x-real-ip',
+  'via',
 ];
 
 const mailQuery = z.object({ email: typedEmail });
-const clockBody = z.object({ now: z.iso.datetime({ offset: true }) });
+const clockBody = z.object({
+  now: z.iso
+    .datetime({ offset: true })
+    .or(z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })),
+});
 const faultBody = z.object({
   path: z.string().startsWith('/'),
   mode: z.enum(['slow', 'fail', 'refuse', 'dropReply']),
@@ -27,8 +33,12 @@ const faultBody = z.object({
 type Fault = z.output<typeof faultBody>;
 
 /** Loopback alone proves little: a proxy connects from there, and so does a rebound name. */
-async function admitLocalOnly({ headers, hostname }: FastifyRequest) {
-  if (!isLoopback(hostname) || PROXY_HEADERS.some(name => name in headers)) {
+async function admitLocalOnly({ headers, hostname, raw }: FastifyRequest) {
+  const isProxied =
+    PROXY_HEADERS.some(name => name in headers) ||
+    // The only trace of nginx's bare `proxy_pass`.
+    raw.httpVersion === '1.0';
+  if (isProxied || !isLoopback(hostname)) {
     throw new RefusalError('notFound');
   }
 }

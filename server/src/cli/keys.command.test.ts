@@ -99,7 +99,7 @@ it('keeps the keys of a real service encrypted, under a secret that can change',
   const keys = (action: string, env: object) =>
     runCli(['keys', action, '--database', database], { ...env });
 
-  await expect(storedKeys()).rejects.toThrow('requires RAILTICKET_KEY_SECRET');
+  await expect(storedKeys()).rejects.toThrow('needs RAILTICKET_KEY_SECRET');
   await storedKeys(secret);
   await expect(storedKeys(next)).rejects.toThrow('not the secret');
   expect(await keys('rotate', {})).toMatchObject({ code: 1 });

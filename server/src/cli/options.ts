@@ -57,8 +57,9 @@ const MIN_SECRET_LENGTH = 32;
 
 export function parseSecret(text: string) {
   if (text.length < MIN_SECRET_LENGTH) {
-    throw new InvalidArgumentError(
-      `Give ${MIN_SECRET_LENGTH} random characters or more, as from \`openssl rand -hex 32\`.`,
+    // Not an InvalidArgumentError, whose report quotes the value.
+    throw new Error(
+      `A key secret takes ${MIN_SECRET_LENGTH} random characters or more, as from \`openssl rand -hex 32\`.`,
     );
   }
   return text;

@@ -74,6 +74,7 @@ it.each([
   [['--port', '80a'], '--port'],
   [['--network', 'no-such-pack'], 'no-such-pack'],
   [['--database', 'mysql:///tickets'], 'postgres://'],
+  [['--key-secret', 'hunter2'], '32 random characters'],
 ])('says what is wrong with %j and exits 1', async (args, cause) => {
   const { code, stderr } = await runCli([
     ...['serve', '--port', '0', '--database', ':memory:'],
@@ -81,5 +82,5 @@ it.each([
   ]);
   expect(code).toBe(1);
   expect(stderr).toContain(cause);
-  expect(stderr).not.toMatch(/^\s+at /m);
+  expect(stderr).not.toMatch(/^\s+at |hunter2/m);
 });

@@ -20,6 +20,8 @@ export interface Context {
   metrics: Registry;
   dueWork: Pick<DueWork, 'register' | 'run'>;
   mount: Mount;
+  /** Counts a request against its source's rate limit. */
+  admitGuest(request: FastifyRequest): Promise<void>;
   http: FastifyInstance;
   /** Where this node reaches itself, once it listens. */
   ownUrl(): string;

@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { REFUSAL_STATUS, type RefusalCode } from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
 import type { FastifyError, FastifyReply } from 'fastify';
@@ -37,19 +38,27 @@ function codeOf(error: FastifyError): RefusalCode {
 export const toRefusal = (error: FastifyError | RefusalError) =>
   error instanceof RefusalError ? error : new RefusalError(codeOf(error));
 
-export function sendRefusal(
-  reply: FastifyReply,
-  { code, details }: RefusalError,
-) {
+const bodyOf = ({ code, details }: RefusalError) =>
+  JSON.stringify({ error: { code, message: REFUSAL_MESSAGES[code], details } });
+
+export function sendRefusal(reply: FastifyReply, refusal: RefusalError) {
+  const { code, details } = refusal;
   if (details?.retryAfterSeconds !== undefined) {
     reply.header('retry-after', details.retryAfterSeconds);
   }
   reply
     .code(REFUSAL_STATUS[code])
     .type('application/json; charset=utf-8')
-    .send(
-      JSON.stringify({
-        error: { code, message: REFUSAL_MESSAGES[code], details },
-      }),
+    .send(bodyOf(refusal));
+}
+
+/** For what never becomes a request, such as an address and headers of over 16 KB. */
+export function refuseUnreadable({ message }: Error, socket: Socket) {
+  const body = bodyOf(invalidFields([{ path: '', message }]));
+  if (socket.writable) {
+    socket.write(
+      `HTTP/1.1 400 Bad Request\r\nconnection: close\r\ncontent-type: application/json\r\ncontent-length: ${Buffer.byteLength(body)}\r\n\r\n${body}`,
     );
+  }
+  socket.destroy();
 }

@@ -65,6 +65,24 @@ describe('HTTP', () => {
     });
   });
 
+  it('refuses an address too long to read in the same shape as any request', async () => {
+    const path = `/stations?q=${'a'.repeat(20_000)}`;
+    expect(failureOf(await rawRequest(server.url, { path }))).toMatchObject({
+      status: 400,
+      code: 'invalidRequest',
+    });
+  });
+
+  it.each([
+    '/discounts?area=&days=&express=&traveller=',
+    '/tickets?cursor=&limit=&view=',
+    '/stations?q=&originId=',
+  ])('reads the blanks of %s as not given', async path => {
+    const rider = await server.signIn();
+    const { body } = await rider.send('GET', path.replace(/\?.*/, ''));
+    expect(await rider.send('GET', path)).toMatchObject({ status: 200, body });
+  });
+
   it.each([
     ['/health', 200],
     ['/me', 401],

@@ -11,7 +11,13 @@ import type { Clock } from '../clock';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
 import { isPrivate } from './address.util';
-import { invalidFields, invalidShape, sendRefusal, toRefusal } from './failure';
+import {
+  invalidFields,
+  invalidShape,
+  refuseUnreadable,
+  sendRefusal,
+  toRefusal,
+} from './failure';
 
 export const MAX_BODY_BYTES = 1_000_000;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -56,11 +62,17 @@ function acceptEmptyBodies(http: FastifyInstance) {
   );
 }
 
+/** `?area=&days=3` gives no area, as a form with a blank field means it. */
+const withoutBlanks = (query: object) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 function useZod(http: FastifyInstance) {
-  http.setValidatorCompiler<z.ZodType>(({ schema }) => {
+  http.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => {
     let compiled: z.ZodType | undefined;
     return input => {
-      const result = (compiled ??= z.compile(schema)).safeParse(input);
+      const result = (compiled ??= z.compile(schema)).safeParse(
+        httpPart === 'querystring' ? withoutBlanks(input) : input,
+      );
       return result.success
         ? { value: result.data }
         : { error: invalidShape(result.error) };
@@ -103,6 +115,7 @@ export function createHttp(settings: Settings, clock: Clock, log: Log) {
       settings.trustProxy === true ? nearestPrivateProxy : settings.trustProxy,
     return503OnClosing: false,
     frameworkErrors: fail,
+    clientErrorHandler: refuseUnreadable,
   });
   http.addHook('onRequest', (_request, reply, done) => {
     addHeaders(reply);

@@ -62,11 +62,11 @@ interface Guards {
   limited: boolean;
 }
 
-/** Gives the function that serves a call of the contract. */
+/** Gives the function that serves a call of the contract, and the guard of calls without a session. */
 export function createMount(
   http: FastifyInstance,
   { userOf, limited }: Guards,
-): Mount {
+) {
   const perMinute = (calls: number) =>
     limited ? createRateLimit(calls, 60) : noRateLimit;
   const limitAccount = perMinute(CALLS_PER_ACCOUNT_MINUTE);
@@ -96,7 +96,7 @@ export function createMount(
     return call.open ? admitGuest : admitUser;
   }
 
-  return <C extends Call>(
+  const mount: Mount = <C extends Call>(
     call: C,
     handler: (input: CallInput<C>) => unknown,
   ) => {
@@ -112,4 +112,5 @@ export function createMount(
       },
     });
   };
+  return { mount, admitGuest };
 }

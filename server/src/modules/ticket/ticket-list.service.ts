@@ -1,7 +1,7 @@
 import type { listTickets } from '@railticket/contract';
-import { RefusalError } from '@railticket/rules';
 import type * as z from 'zod';
 import type { Db } from '../../core/database/tables';
+import { invalidFields } from '../../core/http/failure';
 import { selectPage } from './ticket-list.repository';
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -13,9 +13,9 @@ function positionOf(cursor: string | undefined) {
   }
   const [, createdAt, id] = CURSOR.exec(cursor) ?? [];
   if (!id) {
-    throw new RefusalError('invalidRequest', {
-      fields: [{ path: 'cursor', message: 'Not a nextCursor of this call' }],
-    });
+    throw invalidFields([
+      { path: 'cursor', message: 'Not a nextCursor of this call' },
+    ]);
   }
   return { beforeCreatedAt: Number(createdAt), beforeId: id };
 }

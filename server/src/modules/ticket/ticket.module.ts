@@ -38,11 +38,6 @@ export async function createTicketModule(context: Context, needs: Needs) {
   const { zone } = needs.network;
   const today = () => localDate(clock.now(), zone);
 
-  if (!demo && !settings.keySecret) {
-    throw new Error(
-      'A real provider requires RAILTICKET_KEY_SECRET, which encrypts the signing keys in the database.',
-    );
-  }
   const keys = createKeyRepository(db, settings.keySecret);
   const signer = await createSigner(keys, clock.now());
   const colourKey = await keys.ensure('colour', clock.now());

@@ -104,6 +104,7 @@ export function createFeeds(
 
   return {
     sample: sources.sample,
+    hasTimetable: sources.schedule !== undefined,
     timetable,
     trains: realtimeFeed('gtfs-positions', sources.positions, matchTrains),
     forecasts: realtimeFeed(

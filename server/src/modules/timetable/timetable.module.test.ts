@@ -14,6 +14,7 @@ import {
   SMALL_FEED,
   zipFeed,
 } from '../../../test/support/gtfs-feed';
+import { editedPack } from '../../../test/support/pack-copy';
 import { serverForSuite } from '../../../test/support/server';
 import { startTestServer } from '../../../test/support/test-server';
 
@@ -170,5 +171,18 @@ describe("a railway's own feeds", () => {
     expect(await rider.call(listPositions, kozai)).toMatchObject({
       live: false,
     });
+  });
+});
+
+it('has no departures for a real pack without a feed, which is no outage', async () => {
+  const server = await startTestServer({
+    network: editedPack({
+      'network.json': text => text.replace('"sample": true', '"sample": false'),
+    }),
+  });
+  onTestFinished(server.close);
+  const rider = await server.signIn();
+  expect(await rider.refusal(listDepartures, kozaiToday)).toMatchObject({
+    status: 404,
   });
 });

@@ -28,7 +28,7 @@ export function createTimetableService(
       const timetable = await feeds.timetable();
       // Not an empty day: that would replace the timetable that a phone has saved.
       if (!timetable) {
-        throw new RefusalError('unavailable');
+        throw new RefusalError(feeds.hasTimetable ? 'unavailable' : 'notFound');
       }
       return {
         station: station.label,

@@ -1,0 +1,38 @@
+import { getPayment } from '@railticket/contract';
+import { expect, it, onTestFinished } from 'vitest';
+import { buyTicket } from '../../test/support/buy-ticket';
+import { riderAt } from '../../test/support/client';
+import { chargesAt } from '../../test/support/provider';
+import { serverForSuite } from '../../test/support/server';
+import { startTestServer } from '../../test/support/test-server';
+import { CALLS_PER_SOURCE_MINUTE } from '../core/http/rate-limit';
+
+const local = serverForSuite('sqlite');
+
+it("lets no stranger move a published demo's money, nor flood its provider", async () => {
+  const published = await startTestServer({
+    database: local.context.settings.database,
+    publicUrl: 'https://demo.example.com',
+    testControls: false,
+  });
+  onTestFinished(published.close);
+  const rider = riderAt(published.url, await local.signUp());
+  const ticket = await buyTicket(rider);
+  const payment = await rider.call(getPayment, { params: { id: ticket.id } });
+
+  const refund = `/test-provider/charges/${payment.id}/refunds/mine`;
+  expect(await rider.send('PUT', refund, { amountYen: 1410 })).toMatchObject({
+    status: 404,
+  });
+  expect(await chargesAt(`${published.url}/test-provider`, ticket)).toEqual([
+    [1410, 0],
+  ]);
+
+  const flood = await Promise.all(
+    Array.from({ length: CALLS_PER_SOURCE_MINUTE }, () =>
+      published.context.http.inject('/test-provider/ledger'),
+    ),
+  );
+  expect(flood.at(-1)!.statusCode).toBe(429);
+  expect(await buyTicket(rider)).toMatchObject({ status: 'active' });
+});
