@@ -5,10 +5,10 @@ import { evenLine, type LineSketch, type Sketch } from './sketch-pack';
 const upTo = (count: number) => [...Array(count).keys()];
 const pad = (number: number) => String(number).padStart(3, '0');
 
-export const cell = (x: number, y: number) => `g${pad(x)}-${pad(y)}`;
+const cell = (x: number, y: number) => `g${pad(x)}-${pad(y)}`;
 
 /** Every link is as long as every other, so nearly all paths tie. */
-export const grid = (size: number, table?: LineSketch['table']) =>
+const grid = (size: number, table?: LineSketch['table']) =>
   upTo(size).flatMap(i => [
     evenLine(
       upTo(size).map(x => cell(x, i)),
@@ -22,12 +22,12 @@ export const grid = (size: number, table?: LineSketch['table']) =>
     ),
   ]);
 
-export const joint = (place: number) => `j${pad(place)}`;
+const joint = (place: number) => `j${pad(place)}`;
 export const near = (place: number) => `n${pad(place)}`;
-export const far = (place: number) => `f${pad(place)}`;
+const far = (place: number) => `f${pad(place)}`;
 
 /** Loops in a row, each with a near side and a slightly longer far side. */
-export const loops = (count: number, table?: LineSketch['table']) =>
+const loops = (count: number, table?: LineSketch['table']) =>
   upTo(count).flatMap(i => [
     evenLine([joint(i), near(i), joint(i + 1)], 10, table),
     evenLine([joint(i), far(i), joint(i + 1)], 11, table),

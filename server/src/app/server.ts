@@ -23,7 +23,7 @@ import { settleDemo } from './service-mode';
 import { mountTestControls } from './test-controls';
 import { mountWebBuild } from './web-build';
 
-export interface Output {
+interface Output {
   print(line: string): void;
   /** Standard error unless given. */
   log?: DestinationStream;

@@ -77,6 +77,9 @@ export async function settleDemo(db: Db, settings: Settings, log: Log) {
         : 'This database belongs to a real service. It cannot be used with a test provider.',
     );
   }
+  if (mode === 'real' && !settings.trustProxy) {
+    log.warn("Without --trust-proxy, all riders share the proxy's limits");
+  }
   if (url) {
     await recordFact(db, providerFact(url), mode);
   }

@@ -1,5 +1,9 @@
 import { existsSync } from 'node:fs';
-import { isPostgresUrl, openDatabase } from '../core/database/database';
+import {
+  hasTable,
+  isPostgresUrl,
+  openDatabase,
+} from '../core/database/database';
 import type { Db } from '../core/database/tables';
 
 /** For commands on a server's database: a mistyped path must not make an empty one. */
@@ -14,6 +18,11 @@ export async function withServerDatabase(
   }
   const db = await openDatabase(target);
   try {
+    if (!(await hasTable(db, 'tickets'))) {
+      throw new Error(
+        'This database holds no tickets table. Give the --database that the server uses.',
+      );
+    }
     await work(db);
   } finally {
     await db.destroy();

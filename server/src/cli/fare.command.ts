@@ -23,13 +23,12 @@ import {
   type Network,
 } from '@railticket/rules/network';
 import { REFUSAL_MESSAGES } from '../core/http/refusal-message.constant';
+import { yenText } from '../core/yen.util';
 import { readPack } from '../modules/network/pack/read-pack.service';
 
 const MAX_SUGGESTIONS = 5;
 
 const title = ({ name, id }: StationLabel) => `${name} (${id})`;
-const yen = (amount: number) =>
-  `¥${String(amount).replace(/\B(?=(\d{3})+$)/g, ',')}`;
 const refusalText = ({ code }: Refusal) => `${code}: ${REFUSAL_MESSAGES[code]}`;
 
 function stationFinder(network: Network) {
@@ -57,7 +56,7 @@ function stationFinder(network: Network) {
 const ticketText = (fare: Fare | Refusal) =>
   isRefusal(fare)
     ? refusalText(fare)
-    : `${yen(fare.adultYen)}, child ${yen(childPrice(fare.adultYen))}`;
+    : `${yenText(fare.adultYen)}, child ${yenText(childPrice(fare.adultYen))}`;
 
 const row = (label: string, text: string) => `  ${label.padEnd(14)}${text}`;
 const columns = (cells: string[]) =>
@@ -72,7 +71,7 @@ function passRows(network: Network, route: AllowedRoute) {
     const prices = PURPOSES.map(purpose => {
       const cells = PASS_TERMS.map(termMonths => {
         const fare = passFare(route, { kind, purpose, termMonths });
-        return isRefusal(fare) ? fare.code : yen(fare.adultYen);
+        return isRefusal(fare) ? fare.code : yenText(fare.adultYen);
       });
       return row(`  ${purpose}`, columns(cells));
     });

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import {
   DAY_COLOURS,
   getPayment,
@@ -104,7 +104,7 @@ describeOnDatabases('the commands for staff', kind => {
   });
 });
 
-it('makes no database at a mistyped path', async () => {
+it('makes no database at a mistyped path, and names one that is not ours', async () => {
   const { target, drop } = await createDatabase('sqlite');
   onTestFinished(drop);
   expect(await runCli(['reconcile', '--database', target])).toMatchObject({
@@ -112,6 +112,12 @@ it('makes no database at a mistyped path', async () => {
     stderr: expect.stringContaining('no database at'),
   });
   expect(existsSync(target)).toBe(false);
+
+  writeFileSync(target, '');
+  expect(await runCli(['keys', '--database', target])).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('holds no tickets table'),
+  });
 });
 
 it('test-provider passes check-provider, and keeps its ledger when killed', async () => {

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { APP_RETURN_URL } from '@railticket/contract';
+import { yenText } from '../core/yen.util';
 import type { ChargeRow } from './ledger.repository';
 import { cardOfToken, tokenised } from './test-card.constant';
 
@@ -67,7 +68,7 @@ export const approvalPage = (charge: ChargeRow) => `<!doctype html>
 <header>${both('テスト決済（実際の請求なし）', 'Test payment: no money moves')}</header>
 <main>
 <h1 class="${charge.state}">${HEADINGS[charge.state]}</h1>
-<p class="amount">¥${charge.amountYen.toLocaleString('en')}</p>
+<p class="amount">${yenText(charge.amountYen)}</p>
 <p>${meansOfPayment(charge)}</p>
 ${nextStep(charge)}
 </main>

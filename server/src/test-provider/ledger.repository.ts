@@ -1,4 +1,5 @@
 import type { Kysely } from 'kysely';
+import { hasTable } from '../core/database/database';
 import { applyMigrations } from '../core/database/migrate';
 import { prepared } from '../core/database/prepared';
 import type { Db } from '../core/database/tables';
@@ -27,10 +28,7 @@ export type LedgerDb = Kysely<LedgerTables>;
 
 export const ledgerTablesOf = (db: Db) => db as unknown as LedgerDb;
 
-export const hasLedger = async (db: Db) =>
-  (await db.introspection.getTables()).some(
-    table => table.name === 'providerCharges',
-  );
+export const hasLedger = (db: Db) => hasTable(db, 'providerCharges');
 
 export const migrateLedger = (db: LedgerDb) =>
   applyMigrations(db, { '001-ledger': ledger }, 'provider');

@@ -24,7 +24,7 @@ export function findPostgres() {
   ].find(dir => existsSync(join(dir, 'initdb')));
 }
 
-export function freePort() {
+function freePort() {
   return new Promise<number>(resolve => {
     const probe = createServer().listen(0, '127.0.0.1', () => {
       const { port } = probe.address() as AddressInfo;
@@ -98,4 +98,3 @@ export async function startPostgres({ durable = true } = {}) {
     },
   };
 }
-export type Postgres = Awaited<ReturnType<typeof startPostgres>>;

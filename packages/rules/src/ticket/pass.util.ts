@@ -63,7 +63,7 @@ export const overlappingPass = <Pass extends Sectioned>(
       sameSection(pass.item, wanted.item),
   );
 
-export interface RenewalTerms {
+interface RenewalTerms {
   selection: PassSelection;
   opensOn: string;
   asksSchoolLevel: boolean;

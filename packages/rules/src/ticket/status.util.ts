@@ -30,7 +30,7 @@ export function validityOn(period: Period, today: string): Validity {
 }
 
 /** What an active ticket becomes once its last day has ended. */
-export const endedStatus = (kind: ProductKind) =>
+const endedStatus = (kind: ProductKind) =>
   kind === 'oneway' ? 'used' : 'expired';
 
 export const statusOn = (ticket: Standing, today: string): TicketStatus =>

@@ -19,5 +19,8 @@ export async function openDatabase<Schema = Tables>(
   return new Kysely<Schema>({ dialect });
 }
 
+export const hasTable = async (db: Db, name: string) =>
+  (await db.introspection.getTables()).some(table => table.name === name);
+
 export const pingDatabase = (db: Db) =>
   db.selectNoFrom(select => select.lit(1).as('up')).execute();

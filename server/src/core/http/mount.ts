@@ -24,7 +24,7 @@ declare module 'fastify' {
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
-export interface CallInput<C extends Call> {
+interface CallInput<C extends Call> {
   user: C['open'] extends true ? null : User;
   params: Parsed<C['params']>;
   query: Parsed<C['query']>;
@@ -33,7 +33,7 @@ export interface CallInput<C extends Call> {
 }
 
 /** A reply that was serialised earlier. */
-export type JsonText = string & { readonly isJsonText: true };
+type JsonText = string & { readonly isJsonText: true };
 export const jsonText = (text: string) => text as JsonText;
 
 type Answer<C extends Call> = ReplyOf<C> | JsonText;

@@ -6,7 +6,7 @@ export const CALLS_PER_ACCOUNT_MINUTE = 1200;
 export const CALLS_PER_SOURCE_MINUTE = 600;
 
 /** Counts one call against `key`, and refuses it when that is one too many. */
-export type RateLimit = (key: string) => Promise<unknown> | undefined;
+type RateLimit = (key: string) => Promise<unknown> | undefined;
 
 export const noRateLimit: RateLimit = () => undefined;
 

@@ -11,7 +11,7 @@ export const providerInfo = z.object({
   /** Where the app trades card details for a token. */
   tokenUrl: webUrl,
 });
-export type ProviderInfo = z.infer<typeof providerInfo>;
+type ProviderInfo = z.infer<typeof providerInfo>;
 
 export const chargeOrder = z.object({
   ticketId: z.string().min(1).max(200),
@@ -37,7 +37,7 @@ export type Charge = z.infer<typeof charge>;
 
 export const refundOrder = z.object({ amountYen: yen.positive() });
 
-export const ledgerRow = z.object({
+const ledgerRow = z.object({
   ticketId: z.string(),
   amountYen: yen,
   refundedYen: yen,

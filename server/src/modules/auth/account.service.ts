@@ -6,7 +6,7 @@ import { invalidFields, invalidShape } from '../../core/http/failure';
 import { deleteUser, lockUser, saveUser } from './user.repository';
 
 /** Runs in the change's transaction, under the user's row lock; a refusal undoes it. */
-export type AccountHook = (trx: Db, userId: string) => Promise<unknown>;
+type AccountHook = (trx: Db, userId: string) => Promise<unknown>;
 
 type Patch = z.output<typeof updateMe.body>;
 

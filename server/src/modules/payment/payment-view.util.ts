@@ -3,8 +3,6 @@ import { statusOn } from '@railticket/rules';
 import { toInstant } from '../../core/clock';
 import type { TicketRow } from '../../core/database/tables/money.tables';
 
-export const yenText = (yen: number) => `¥${yen.toLocaleString('en')}`;
-
 /** What goes back of a charge without an active ticket: the refund's sum, or all of a late charge. */
 export const returnableYen = (
   row: Pick<TicketRow, 'refundReturnedYen' | 'priceYen'>,

@@ -5,11 +5,12 @@ import type {
   LedgerRow,
   PaymentProvider,
 } from '../../core/provider/provider.schema';
+import { yenText } from '../../core/yen.util';
 import {
   selectMoneyPage,
   type MoneyRow,
 } from '../ticket/ticket-money.repository';
-import { returnableYen, yenText } from './payment-view.util';
+import { returnableYen } from './payment-view.util';
 
 type Amounts = Omit<LedgerRow, 'ticketId'>;
 type Ledger = Pick<PaymentProvider, 'ledger'>;

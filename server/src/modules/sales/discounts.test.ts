@@ -1,27 +1,8 @@
-import {
-  createQuote,
-  listDiscounts,
-  type Selection,
-} from '@railticket/contract';
-import { beforeAll, expect, it } from 'vitest';
-import type { Rider } from '../../../test/support/client';
-import { serverForSuite } from '../../../test/support/server';
+import { listDiscounts } from '@railticket/contract';
+import { expect, it } from 'vitest';
+import { TODAY, quotingForSuite } from '../../../test/support/quoting';
 
-const TODAY = '2031-03-20';
-const ALONE = { validFrom: TODAY, travellers: 1, childCount: 0 };
-
-const server = serverForSuite('sqlite');
-let rider: Rider;
-beforeAll(async () => {
-  await server.setClock(`${TODAY}T09:00:00+09:00`);
-  rider = await server.signUp();
-});
-
-const bodyOf = (choices: object) => ({ ...ALONE, ...choices }) as Selection;
-const quote = (choices: object, by = rider) =>
-  by.call(createQuote, { body: bodyOf(choices) });
-const refusal = (choices: object, by = rider) =>
-  by.refusal(createQuote, { body: bodyOf(choices) });
+const { server, rider, quote, refusal } = quotingForSuite();
 
 const discount = (productId: string) => ({ kind: 'discount', productId });
 

@@ -1,36 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import {
-  createQuote,
   createTicket,
   getPassOffers,
   getRouteOffers,
   listRoutes,
   payTicket,
-  type Selection,
 } from '@railticket/contract';
-import { beforeAll, describe, expect, it } from 'vitest';
-import type { Rider } from '../../../test/support/client';
-import { serverForSuite } from '../../../test/support/server';
+import { describe, expect, it } from 'vitest';
+import {
+  ALONE,
+  TODAY,
+  bodyOf,
+  quotingForSuite,
+} from '../../../test/support/quoting';
 
-const TODAY = '2031-03-20';
-const ALONE = { validFrom: TODAY, travellers: 1, childCount: 0 };
-
-const server = serverForSuite('sqlite');
-let rider: Rider;
-beforeAll(async () => {
-  await server.setClock(`${TODAY}T09:00:00+09:00`);
-  rider = await server.signUp();
-});
+const { server, rider, quote, refusal } = quotingForSuite();
 
 const routeIdOf = async (originId: string, destId: string, place = 0) =>
   (await rider.call(listRoutes, { query: { originId, destId } })).routes[place]!
     .id;
-
-const bodyOf = (choices: object) => ({ ...ALONE, ...choices }) as Selection;
-const quote = (choices: object, by = rider) =>
-  by.call(createQuote, { body: bodyOf(choices) });
-const refusal = (choices: object, by = rider) =>
-  by.refusal(createQuote, { body: bodyOf(choices) });
 
 const passOn = async (originId = 'takamatsu', destId = 'kozai') => ({
   kind: 'commuter',

@@ -27,7 +27,7 @@ function ownedOrBought(
   return part(owned(db, userId)).unionAll(part(boughtForOthers(db, userId)));
 }
 
-export interface PageQuery {
+interface PageQuery {
   userId: string;
   today: string;
   beforeCreatedAt: number;

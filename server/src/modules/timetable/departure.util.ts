@@ -6,12 +6,12 @@ import type {
 } from '@railticket/contract';
 import { localDate, localTime, startOfLocalDay } from '@railticket/rules';
 import type { NetworkStation } from '@railticket/rules/network';
-import { lowest } from './geo.util';
-import { addTo } from './group.util';
+import { HOUR_MS, toInstant } from '../../core/clock';
+import { addTo, lowest } from './collection.util';
 import { serviceDaysAround } from './gtfs/service-day.util';
 import { describeTrain, hopsBetween, type Timetable } from './timetable.index';
 
-const LONGEST_DAY_MS = 25 * 3_600_000;
+const LONGEST_DAY_MS = 25 * HOUR_MS;
 
 function commonestDestination(departures: Departure[]) {
   const byDestination = new Map<string, Departure[]>();
@@ -55,7 +55,7 @@ export function departuresOn(
             stationId: station.id,
             tripId: trip.id,
             time: localTime(at, zone).slice(0, 'HH:mm'.length),
-            departsAt: new Date(at).toISOString(),
+            departsAt: toInstant(at),
             ...describeTrain(timetable, trip, stopTime),
             directionId,
             platform: stopTime.stop.platform || undefined,

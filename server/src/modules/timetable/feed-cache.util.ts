@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-export interface FeedCacheOptions<T> {
+interface FeedCacheOptions<T> {
   read(): Promise<T>;
   now(): number;
   onFailure(error: unknown): void;

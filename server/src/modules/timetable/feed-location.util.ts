@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 
 export const MEGABYTE = 1024 * 1024;
 
-export interface ReadLimits {
+interface ReadLimits {
   maxBytes: number;
   signal: AbortSignal;
 }

@@ -1,6 +1,6 @@
 import type { NetworkStation } from '@railticket/rules/network';
-import { kmBetween, lowest } from './geo.util';
-import { addTo } from './group.util';
+import { addTo, lowest } from './collection.util';
+import { kmBetween } from './geo.util';
 import type { Stop } from './gtfs/schedule.types';
 
 /** Ids, numbers and names recur in other towns, so a match must also be this near. */

@@ -1,12 +1,12 @@
 import type { Network, NetworkStation } from '@railticket/rules/network';
-import { addTo } from './group.util';
+import { addTo } from './collection.util';
 import type { Schedule, Stop, StopTime, Trip } from './gtfs/schedule.types';
 import { forEachPaced } from './pace.util';
 import { createStopMatcher } from './stop-match.util';
 import { createTrackMap, type Hop, type TrackMap } from './track-map.util';
 
 /** A stop of a trip at which riders can board, with the stop after it. */
-export interface Boarding {
+interface Boarding {
   trip: Trip;
   stopTime: StopTime;
   next: StopTime;

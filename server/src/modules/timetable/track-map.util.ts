@@ -1,6 +1,6 @@
 import type { LineStrip } from '@railticket/contract';
 import type { NetworkLine, NetworkStation } from '@railticket/rules/network';
-import { addTo } from './group.util';
+import { addTo } from './collection.util';
 
 /** Stations on each side of a strip's own: more than a phone draws, so it can tell where the line ends. */
 const STRIP_REACH = 5;

@@ -16,7 +16,7 @@ import {
 type Ride = Pick<AllowedRoute, 'spans'>;
 
 /** One adult's price on one fare table. */
-export interface FarePart {
+interface FarePart {
   table: FareTable;
   operator: Operator;
   tenths: number;
@@ -77,7 +77,7 @@ export const expressFare = (route: Ride): Fare | Refusal =>
       )
     : { code: 'noExpressService' };
 
-export interface PassChoice {
+interface PassChoice {
   kind: PassKind;
   purpose: Purpose;
   termMonths: TermMonths;

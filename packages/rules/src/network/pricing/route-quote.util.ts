@@ -18,7 +18,7 @@ import { partyPrice, type QuoteContext } from './party.util';
 import { TICKET_NAMES, passName } from './product-name.util';
 import { dateRefusal } from './sale-date.util';
 
-export type RouteSelection = Extract<Selection, { routeId: string }>;
+type RouteSelection = Extract<Selection, { routeId: string }>;
 
 export function passLimitRefusal(
   { settings }: Network,

@@ -7,7 +7,7 @@ interface Entry {
   spoken: string[];
 }
 
-export type StationIndex = readonly Entry[];
+type StationIndex = readonly Entry[];
 
 export const indexStations = (stations: NetworkStation[]): StationIndex =>
   stations.map(station => {

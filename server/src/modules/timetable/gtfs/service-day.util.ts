@@ -1,6 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-
-const HALF_DAY_MS = 12 * 3_600_000;
+import { DAY_MS } from '../../../core/clock';
 
 /** Where a service day's times count from: noon minus 12 hours, which holds when clocks change. */
 export function serviceDayStart(date: string, timeZone: string): number {
@@ -12,7 +11,7 @@ export function serviceDayStart(date: string, timeZone: string): number {
     12,
     timeZone,
   );
-  return noon.getTime() - HALF_DAY_MS;
+  return noon.getTime() - DAY_MS / 2;
 }
 
 export interface ServiceDay {
@@ -22,7 +21,6 @@ export interface ServiceDay {
 
 /** A feed's hours stop at 99, so a trip reaches at most this many days past its own. */
 const DAYS_BACK = 4;
-const DAY_MS = 2 * HALF_DAY_MS;
 
 /** Every service day whose trips may run within a day of `instant`, in any time zone. */
 export function serviceDaysAround(

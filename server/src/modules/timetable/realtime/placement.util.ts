@@ -1,4 +1,5 @@
-import { kmBetween, lowest } from '../geo.util';
+import { lowest } from '../collection.util';
+import { kmBetween } from '../geo.util';
 import type { Point, StopTime, Trip } from '../gtfs/schedule.types';
 import { hopsBetween, type Timetable } from '../timetable.index';
 import type { Hop } from '../track-map.util';
@@ -7,7 +8,7 @@ import { stopIndex } from './run.util';
 
 const { STOPPED_AT, INCOMING_AT } = realtime.VehiclePosition.VehicleStopStatus;
 
-export interface Placement {
+interface Placement {
   hop: Hop;
   /** The stop that the train stands at, or else makes next. */
   stopTime: StopTime;

@@ -1,4 +1,4 @@
-import { lowest } from '../geo.util';
+import { lowest } from '../collection.util';
 import { parseFeedDate, parseFeedTime } from '../gtfs/feed-value.util';
 import type { Schedule, Trip } from '../gtfs/schedule.types';
 import {
@@ -17,7 +17,7 @@ export interface Run {
 export const runKey = ({ trip, origin }: Run) => `${origin} ${trip.id}`;
 
 /** How far `now` lies outside the run's scheduled span. */
-export function msOutsideRun({ trip, origin }: Run, now: number): number {
+function msOutsideRun({ trip, origin }: Run, now: number): number {
   const start = origin + (trip.stopTimes[0]?.departure ?? 0) * 1000;
   const end = origin + (trip.stopTimes.at(-1)?.arrival ?? 0) * 1000;
   return Math.max(start - now, now - end, 0);

@@ -5,7 +5,8 @@ import {
   type VehiclePosition,
 } from '@railticket/contract';
 import type { NetworkLine, NetworkStation } from '@railticket/rules/network';
-import { addTo } from '../group.util';
+import { toInstant } from '../../../core/clock';
+import { addTo } from '../collection.util';
 import { forEachPaced } from '../pace.util';
 import { describeTrain, type Timetable } from '../timetable.index';
 import { forecastRun, type StopForecast } from './forecast.util';
@@ -14,7 +15,7 @@ import { epochMs, type RealtimeFeed } from './realtime.reader';
 import { createRunFinder, runKey } from './run.util';
 
 /** The delays and cancellations of one trip updates feed. */
-export interface Forecasts {
+interface Forecasts {
   issuedAt: number;
   byRun: Map<string, StopForecast[]>;
   byStation: Map<NetworkStation, DepartureChange[]>;
@@ -28,7 +29,7 @@ interface Train {
 }
 
 /** The trains of one vehicle positions feed. */
-export interface Trains {
+interface Trains {
   issuedAt: number;
   trains: Train[];
   /** Vehicles on a trip that the timetable does not have. */
@@ -56,10 +57,9 @@ export async function matchForecasts(
     for (const { stopTime, delayMin, cancelled } of forecasts.slice(0, -1)) {
       const station = timetable.stationOf.get(stopTime.stop);
       if (station && (delayMin > 0 || cancelled)) {
-        const departsAt = new Date(run.origin + stopTime.departure * 1000);
         addTo(byStation, station, {
           tripId: run.trip.id,
-          departsAt: departsAt.toISOString(),
+          departsAt: toInstant(run.origin + stopTime.departure * 1000),
           delayMin,
           cancelled,
         });
@@ -129,7 +129,7 @@ export function trafficAt(
     .filter(train => isFresh(train.observedAt))
     .map(({ run, position, observedAt }) => ({
       ...position,
-      observedAt: new Date(observedAt).toISOString(),
+      observedAt: toInstant(observedAt),
       delayMin:
         forecasts?.byRun
           .get(run)
