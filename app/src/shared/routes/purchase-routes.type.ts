@@ -1,6 +1,7 @@
 import type {
   DiscountProduct,
   Refusal,
+  Route,
   Selection,
   StationLabel,
 } from '@railticket/contract';
@@ -14,6 +15,8 @@ export type TicketChoice = 'oneway' | 'express' | 'expressPart';
 /** What later steps chose. Earlier screens hold it too, so going back loses nothing. */
 export type Choices = {
   validFrom?: string;
+  /** The chosen route, as its station ids from either end. */
+  path?: string[];
   party?: Party;
   ticket?: TicketChoice;
   pass?: PassWishes;
@@ -24,8 +27,6 @@ export type SectionParams = Choices & {
   forPass?: boolean;
   origin?: StationLabel;
   dest?: StationLabel;
-  /** The chosen route, as its station ids from either end. */
-  path?: string[];
   /** Why an earlier ticket could not be bought again as it was. */
   refusal?: Refusal;
 };
@@ -33,7 +34,7 @@ export type SectionParams = Choices & {
 export type PurchaseRoutes = {
   BuySection: SectionParams | undefined;
   StationPicker: { end: SectionEnd; otherEndId?: string };
-  BuyProduct: Choices & { routeId: string; validFrom: string };
+  BuyProduct: Choices & { route: Route; validFrom: string };
   DiscountSearch: undefined;
   DiscountTrip: Choices & { product: DiscountProduct };
 };

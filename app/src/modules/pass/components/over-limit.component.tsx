@@ -7,11 +7,7 @@ import { Column, Row } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { formatKm, formatYen } from '../../../shared/utils/format.util';
-import {
-  isOverLimit,
-  type PassChoices,
-  type PricedProduct,
-} from '../utils/pass-choice.util';
+import { isOverLimit, type PricedProduct } from '../utils/pass-choice.util';
 
 interface WayProps {
   icon: IconName;
@@ -43,7 +39,8 @@ interface Props {
   route: Route;
   products: PricedProduct[];
   shorter?: { route: Route; products: PricedProduct[] };
-  onChoose: (change: Partial<PassChoices>) => void;
+  onChoose: (kind: PassKind) => void;
+  onSwitchRoute: (route: Route, kind: PassKind) => void;
   onBuyTickets: () => void;
 }
 
@@ -53,6 +50,7 @@ export function OverLimit({
   products,
   shorter,
   onChoose,
+  onSwitchRoute,
   onBuyTickets,
 }: Props) {
   const { t, via, list } = useWording();
@@ -91,7 +89,7 @@ export function OverLimit({
             icon="id-card-outline"
             title={t(`pass.kinds.${kind}`)}
             lines={[t('pass.sameRoute', { km }), priceOf(products, kind)]}
-            onPress={() => onChoose({ kind })}
+            onPress={() => onChoose(kind)}
           />
         ))}
         {tooLong.map(
@@ -110,7 +108,7 @@ export function OverLimit({
                     ? priceOf(shorter.products, kind)
                     : undefined,
                 ]}
-                onPress={() => onChoose({ routeId: shorterRoute.id, kind })}
+                onPress={() => onSwitchRoute(shorterRoute, kind)}
               />
             ),
         )}

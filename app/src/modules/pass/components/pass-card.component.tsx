@@ -11,8 +11,9 @@ import { useToday } from '../../../shared/hooks/clock.hook';
 import { useOnline } from '../../../shared/hooks/online.hook';
 import { space } from '../../../shared/theme/theme';
 import { Perforation } from '../../ticket/components/perforation.component';
-import { isOnSale, useRenew } from '../hooks/renew.hook';
+import { useRenew } from '../hooks/renew.hook';
 import { REMINDER_DAYS, type HeldPass } from '../utils/held-pass.util';
+import { isOnSale } from '../utils/renewal.util';
 import { PassSummary } from './pass-summary.component';
 import { RenewalNotice } from './renewal-notice.component';
 

@@ -50,7 +50,9 @@ export function PassSummary({ held }: { held: HeldPass }) {
         <Text size="label" bold ink="accent">
           {name(pass.item)}
         </Text>
-        <Text size="heading">{scope(pass.item)}</Text>
+        <Text size="heading" maxScale={1.6}>
+          {scope(pass.item)}
+        </Text>
         {route ? (
           <Text size="label" ink="muted">
             {route}

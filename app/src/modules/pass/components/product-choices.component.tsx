@@ -1,4 +1,4 @@
-import type { Route } from '@railticket/contract';
+import type { PassKind, Route } from '@railticket/contract';
 import { Badge } from '../../../shared/components/badge.component';
 import { Button } from '../../../shared/components/button.component';
 import { ChoiceCard } from '../../../shared/components/card.component';
@@ -9,14 +9,15 @@ import { useErrorText } from '../../../shared/hooks/error-text.hook';
 import { useNetwork } from '../../../shared/hooks/network.hook';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { formatKm, formatYen } from '../../../shared/utils/format.util';
-import type { PassChoices, PricedProduct } from '../utils/pass-choice.util';
+import type { PricedProduct } from '../utils/pass-choice.util';
 
 interface Props {
   products: PricedProduct[];
-  chosen: PricedProduct;
+  chosen?: PassKind;
   /** A route on which a product that is greyed here can be bought. */
   shorterRoute?: Route;
-  onChoose: (change: Partial<PassChoices>) => void;
+  onChoose: (kind: PassKind) => void;
+  onSwitchRoute: (route: Route) => void;
 }
 
 export function ProductChoices({
@@ -24,6 +25,7 @@ export function ProductChoices({
   chosen,
   shorterRoute,
   onChoose,
+  onSwitchRoute,
 }: Props) {
   const { t } = useWording();
   const errorText = useErrorText();
@@ -36,9 +38,9 @@ export function ProductChoices({
             <ChoiceCard
               key={kind}
               testID={`pass-${kind}`}
-              chosen={kind === chosen.offer.kind && !refusal}
+              chosen={kind === chosen && !refusal}
               disabled={refusal !== undefined}
-              onPress={() => onChoose({ kind })}
+              onPress={() => onChoose(kind)}
             >
               <Row wrap spread>
                 <Text bold ink={refusal ? 'muted' : 'text'}>
@@ -74,9 +76,7 @@ export function ProductChoices({
           label={t('pass.useShorter', {
             km: formatKm(shorterRoute.operatingKm),
           })}
-          onPress={() =>
-            onChoose({ routeId: shorterRoute.id, kind: undefined })
-          }
+          onPress={() => onSwitchRoute(shorterRoute)}
         />
       )}
     </Group>

@@ -95,7 +95,8 @@ export function usePurchase(
   const end = useEffectEvent((ending: Ending) => {
     if (purchase) {
       dispatch(purchaseSettled(purchase.ticketId));
-      if (ending.stage === 'paid') {
+      // A refusal shows that what was loaded before it, such as a price, no longer holds.
+      if (ending.stage === 'paid' || ending.stage === 'refused') {
         queries.invalidateQueries({
           predicate: ({ queryKey }) => queryKey[0] !== PURCHASE,
         });

@@ -13,7 +13,6 @@ import {
   type ApiError,
 } from '../../../core/api-error.util';
 import { send } from '../../../core/api.service';
-import { reportCrash } from '../../../core/crash-report.service';
 import { keepTicket } from '../../ticket/services/ticket-cache.service';
 import type { PendingPurchase } from '../store/pending-purchase.slice';
 
@@ -50,8 +49,7 @@ async function progressOfTicket(ticket: Ticket | undefined): Promise<Progress> {
   if (ticket.status === 'cancelled') {
     return { stage: 'cancelled' };
   }
-  // It is paid for whether or not the device can store it; the next sync tries again.
-  await keepTicket(ticket).catch(reportCrash);
+  await keepTicket(ticket);
   return { stage: 'paid', ticket };
 }
 

@@ -50,5 +50,3 @@ export const cardForm = z
     expiryMonth: Number(card.expiry.slice(5)),
     cvc: card.cvc,
   }));
-
-export type TypedCard = z.input<typeof cardForm>;

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { Badge } from '../../../shared/components/badge.component';
 import { Button } from '../../../shared/components/button.component';
 import { Card } from '../../../shared/components/card.component';
 import { ErrorNotice } from '../../../shared/components/notice.component';
@@ -15,15 +16,18 @@ function RepeatCard({ ticket, riderName, error, same, back }: RepeatOffer) {
   const ends = item.section;
   return (
     <Card testID="buy-again">
+      {riderName ? (
+        <Row>
+          <Badge
+            icon="person"
+            label={t('purchase.again.forRider', { name: riderName })}
+          />
+        </Row>
+      ) : null}
       <Column gap="none">
         <Text bold>{scope(item)}</Text>
         <Text size="label" ink="muted">
-          {list([
-            name(item),
-            via(ends?.via ?? []),
-            party(ticket),
-            riderName && t('purchase.again.forRider', { name: riderName }),
-          ])}
+          {list([name(item), via(ends?.via ?? []), party(ticket)])}
         </Text>
       </Column>
       <Row wrap>

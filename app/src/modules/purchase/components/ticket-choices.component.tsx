@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function TicketChoices({ options, chosen, onChoose }: Props) {
-  const { t, list, period, scope } = useWording();
+  const { t, period, scope } = useWording();
   const errorText = useErrorText();
   return (
     <Column>
@@ -42,12 +42,9 @@ export function TicketChoices({ options, chosen, onChoose }: Props) {
               )}
               <Text size="label" ink="muted">
                 {quote
-                  ? list([
-                      kind === 'express' && t('purchase.product.unreserved'),
-                      t('purchase.product.valid', {
-                        period: period(quote.validFrom, quote.validTo),
-                      }),
-                    ])
+                  ? t('purchase.product.valid', {
+                      period: period(quote.validFrom, quote.validTo),
+                    })
                   : errorText(refusal)}
               </Text>
             </Column>

@@ -1,6 +1,7 @@
 import type { Ticket } from '@railticket/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../../core/session.slice';
 import { showToast } from '../../../shared/components/toast.component';
@@ -12,6 +13,7 @@ import { choicesOf, prepareRepeat } from '../services/repeat-purchase.service';
 import { ticketsToRepeat } from '../utils/repeat-purchase.util';
 
 export function useBuyAgain() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const errorText = useErrorText();
   const online = useOnline();
@@ -28,7 +30,11 @@ export function useBuyAgain() {
       if ('checkout' in answer) {
         navigation.navigate('Payment', answer.checkout);
       } else if (wish.ticket.kind === 'discount') {
-        showToast(errorText(answer.refusal), 'warning');
+        const gone = answer.refusal.code === 'notFound';
+        showToast(
+          gone ? t('purchase.again.refused') : errorText(answer.refusal),
+          'warning',
+        );
         navigation.navigate('DiscountSearch');
       } else {
         navigation.navigate('BuySection', { ...choicesOf(wish), ...answer });

@@ -15,7 +15,7 @@ import {
 import { send } from '../../../core/api.service';
 import { useBriefPlaceholder } from '../../../shared/hooks/brief-placeholder.hook';
 import type { Party } from '../../../shared/routes/purchase-routes.type';
-import { saleRefusalOf } from '../utils/sale-refusal.util';
+import { saleRefusalOf } from '../../payment/utils/sale-refusal.util';
 
 export interface SectionRoutes {
   routes: Route[];

@@ -5,9 +5,9 @@ import { readToday } from '../../../core/clock.service';
 import type { SectionParams } from '../../../shared/routes/purchase-routes.type';
 import type { Checkout } from '../../../shared/routes/routes.type';
 import { quoteQuery } from '../../payment/repositories/quote.repository';
+import { saleRefusalOf } from '../../payment/utils/sale-refusal.util';
 import { routesQuery } from '../repositories/sale.repository';
 import { pathOf, routeAlong } from '../utils/route-path.util';
-import { saleRefusalOf } from '../utils/sale-refusal.util';
 
 export interface Repeat {
   ticket: Ticket;

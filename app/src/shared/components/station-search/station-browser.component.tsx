@@ -9,6 +9,7 @@ import { Column } from '../stack.component';
 import { Tappable } from '../tappable.component';
 import { Text } from '../text.component';
 import { linesByName, stationFinder } from './directory.util';
+import { listRow } from './list-row.style';
 import { StationList } from './station-list.component';
 import { StationRow, type StationChoice } from './station-row.component';
 import type { Directory } from './station-search.hook';
@@ -120,15 +121,10 @@ const useStyles = themedStyles(colours => ({
     paddingHorizontal: space.gutter,
   },
   line: {
+    ...listRow(colours),
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    minHeight: 60,
-    paddingVertical: space.sm,
-    paddingHorizontal: space.gutter,
-    backgroundColor: colours.card,
-    borderBottomWidth: 1,
-    borderBottomColor: colours.hairline,
   },
   open: { backgroundColor: colours.accentSoft },
   track: { alignSelf: 'stretch', width: 6, borderRadius: radius.pill },

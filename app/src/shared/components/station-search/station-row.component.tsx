@@ -2,13 +2,13 @@ import type { RefusalCode, Station } from '@railticket/contract';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../hooks/error-text.hook';
-import { space } from '../../theme/theme';
 import { themedStyles } from '../../theme/theme.hook';
 import { Icon } from '../icon.component';
 import { Row } from '../stack.component';
 import { StationSign } from '../station-sign.component';
 import { Tappable } from '../tappable.component';
 import { Text } from '../text.component';
+import { listRow } from './list-row.style';
 
 export interface StationChoice {
   onChoose: (station: Station) => void;
@@ -52,14 +52,6 @@ export const StationRow = memo(function StationRowView({
 });
 
 const useStyles = themedStyles(colours => ({
-  row: {
-    gap: 2,
-    minHeight: 60,
-    paddingVertical: space.sm,
-    paddingHorizontal: space.gutter,
-    backgroundColor: colours.card,
-    borderBottomWidth: 1,
-    borderBottomColor: colours.hairline,
-  },
+  row: { ...listRow(colours), gap: 2 },
   blocked: { backgroundColor: colours.sunken },
 }));

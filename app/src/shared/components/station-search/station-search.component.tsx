@@ -4,6 +4,7 @@ import { ScrollView, View, type TextInput } from 'react-native';
 import { MIN_TARGET, space } from '../../theme/theme';
 import { themedStyles } from '../../theme/theme.hook';
 import { IconButton } from '../button.component';
+import { Icon } from '../icon.component';
 import { Column } from '../stack.component';
 import { EmptyState, Loaded } from '../state.component';
 import { TextField } from '../text-field.component';
@@ -87,12 +88,16 @@ export function StationSearch({ originId, recent = [], ...choice }: Props) {
           onSubmitEditing={chooseBestMatch}
           style={styles.input}
         />
-        {text !== '' && (
+        {text === '' ? (
+          <View style={[styles.end, styles.lens]}>
+            <Icon name="search-outline" ink="muted" />
+          </View>
+        ) : (
           <IconButton
             icon="close-circle"
             ink="muted"
             label={t('purchase.search.clear')}
-            style={styles.clear}
+            style={styles.end}
             onPress={clear}
           />
         )}
@@ -110,5 +115,12 @@ const useStyles = themedStyles(colours => ({
     borderBottomColor: colours.hairline,
   },
   input: { paddingRight: MIN_TARGET },
-  clear: { position: 'absolute', right: space.gutter, bottom: space.md + 2 },
+  end: { position: 'absolute', right: space.gutter, bottom: space.md + 2 },
+  lens: {
+    width: MIN_TARGET,
+    height: MIN_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 }));

@@ -6,13 +6,14 @@ export const pass: Translation<typeof english> = {
   forRider: '{{name}}さんの定期券',
   kinds: { commuter: '通常の定期券', commuterPlus: '割引定期券' },
   product: '定期券の種類',
-  upTo: '{{limit}} kmまでの経路',
+  upTo: '{{limit}}\u00a0kmまでの経路',
   cheaper: '{{saving}}おトク',
   overLimit: '通常の定期券は購入できません',
   overEveryLimit: 'この経路の定期券は発売していません',
-  overLimitText: 'この経路は{{km}}です。\n通常の定期券は{{limit}} kmまでです。',
+  overLimitText:
+    'この経路は{{km}}です。\n通常の定期券は{{limit}}\u00a0kmまでです。',
   overEveryLimitText:
-    'この経路は{{km}}です。\n定期券は最長で{{limit}} kmまでです。',
+    'この経路は{{km}}です。\n定期券は最長で{{limit}}\u00a0kmまでです。',
   instead: 'こちらは購入できます',
   sameRoute: '同じ経路 {{km}}',
   shorterRoute: '短い経路 {{km}}',
@@ -21,7 +22,7 @@ export const pass: Translation<typeof english> = {
   use: '用途',
   uses: { work: '通勤', school: '通学' },
   traveller: '利用する方',
-  childHint: '小児は小学校を卒業する年の3月31日までです。',
+  childHint: '小児用は小学生までの方が対象です。',
   level: '学校の種類',
   levels: {
     university: '大学生',
@@ -39,7 +40,7 @@ export const pass: Translation<typeof english> = {
   termsNote: 'おトク額は1か月定期と、往復回数は片道運賃との比較です。',
   missing: {
     level: '学校の種類を選んでください',
-    enrolment: '在学を確認してください',
+    enrolment: '在学の確認が必要です',
   },
   passes: '定期券',
   show: '定期券を表示',

@@ -1,5 +1,3 @@
-import { ActionBar } from '../../../../shared/components/action-bar.component';
-import { Button } from '../../../../shared/components/button.component';
 import { Card } from '../../../../shared/components/card.component';
 import { DateField } from '../../../../shared/components/date-field/date-field.component';
 import { Pills } from '../../../../shared/components/pills.component';
@@ -7,7 +5,8 @@ import { Screen } from '../../../../shared/components/screen.component';
 import { Column } from '../../../../shared/components/stack.component';
 import { useWording } from '../../../../shared/hooks/wording.hook';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
-import { OnSale } from '../../../purchase/components/on-sale.component';
+import { OnSale } from '../../../payment/components/on-sale.component';
+import { StepBar } from '../../../payment/components/step-bar.component';
 import { PartyField } from '../../../purchase/components/party-field.component';
 import { PriceBreakdown } from '../../../purchase/components/price-breakdown.component';
 import { ProductFacts } from '../../components/product-facts.component';
@@ -18,9 +17,8 @@ export default function TripScreen({
   route: { params },
 }: ScreenProps<'DiscountTrip'>) {
   const { t, period } = useWording();
-  const { date, party, price, next } = useTripViewModel(params);
+  const { date, party, price, quote, next } = useTripViewModel(params);
   const { product } = params;
-  const quote = price.data;
   const adultsOnly = product.childYen === null;
 
   const valid =
@@ -28,20 +26,10 @@ export default function TripScreen({
     t('purchase.product.valid', {
       period: period(quote.validFrom, quote.validTo),
     });
-  const footer = (
-    <ActionBar
-      priceYen={quote?.priceYen}
-      note={next.online ? valid : t('common.offline')}
-    >
-      <Button
-        label={t('common.next')}
-        disabled={!next.ready}
-        onPress={next.proceed}
-      />
-    </ActionBar>
-  );
   return (
-    <Screen footer={footer}>
+    <Screen
+      footer={<StepBar priceYen={quote?.priceYen} note={valid} {...next} />}
+    >
       <Column>
         <Card>
           <ProductFacts product={product} />

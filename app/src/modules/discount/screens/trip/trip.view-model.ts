@@ -1,9 +1,9 @@
 import type { Selection } from '@railticket/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
 import type { Party } from '../../../../shared/routes/purchase-routes.type';
 import type { Routes } from '../../../../shared/routes/routes.type';
+import { stillOnSale } from '../../../payment/utils/sale-refusal.util';
 import { useKeepChoices } from '../../../purchase/hooks/keep-choices.hook';
 import { useOwnParty } from '../../../purchase/hooks/party.hook';
 import { usePrice } from '../../../purchase/repositories/sale.repository';
@@ -14,7 +14,6 @@ export function useTripViewModel(params: Routes['DiscountTrip']) {
   const { product, ownerUserId } = params;
   const navigation = useNavigation();
   const keep = useKeepChoices();
-  const online = useOnline();
   const validFrom = useSaleDate(params.validFrom).date;
   const ownParty = useOwnParty(validFrom);
   const party =
@@ -26,6 +25,7 @@ export function useTripViewModel(params: Routes['DiscountTrip']) {
     ...party,
   };
   const price = usePrice(selection);
+  const quote = stillOnSale(price);
 
   return {
     date: {
@@ -34,10 +34,10 @@ export function useTripViewModel(params: Routes['DiscountTrip']) {
     },
     party: { party, onChange: (next: Party) => keep({ party: next }) },
     price,
+    quote,
     next: {
-      online,
-      ready: online && price.data !== undefined,
-      proceed: () =>
+      ready: quote !== undefined,
+      onPress: () =>
         navigation.navigate('Recipient', { selection, ownerUserId }),
     },
   };

@@ -1,18 +1,17 @@
-import { ActionBar } from '../../../../shared/components/action-bar.component';
-import { Button } from '../../../../shared/components/button.component';
 import { DateField } from '../../../../shared/components/date-field/date-field.component';
 import {
   ErrorNotice,
   Notice,
 } from '../../../../shared/components/notice.component';
 import { Screen } from '../../../../shared/components/screen.component';
-import { Loaded } from '../../../../shared/components/state.component';
 import { useWording } from '../../../../shared/hooks/wording.hook';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
+import { OnSale } from '../../../payment/components/on-sale.component';
+import { StepBar } from '../../../payment/components/step-bar.component';
+import { RouteHeading } from '../../../purchase/components/route-heading.component';
 import { HolderChoices } from '../../components/holder-choices.component';
 import { OverLimit } from '../../components/over-limit.component';
 import { ProductChoices } from '../../components/product-choices.component';
-import { RouteCard } from '../../components/route-card.component';
 import { TermChoices } from '../../components/term-choices.component';
 import { usePassChoiceViewModel } from './pass-choice.view-model';
 
@@ -20,38 +19,22 @@ export default function PassChoiceScreen({
   route: { params },
 }: ScreenProps<'PassChoice'>) {
   const { t, list } = useWording();
-  const {
-    query,
-    choices,
-    choose,
-    products,
-    product,
-    shorter,
-    riderName,
-    checkout,
-    buyTickets,
-  } = usePassChoiceViewModel(params);
-
-  function note() {
-    if (!checkout.online) {
-      return t('common.offline');
-    }
-    return checkout.missing
-      ? t(`pass.missing.${checkout.missing}`)
-      : list([
-          product && t(`pass.kinds.${product.offer.kind}`),
-          t('common.months', { count: choices.termMonths }),
-        ]);
-  }
+  const { query, riderName, choices, choose, offer, missing, next } =
+    usePassChoiceViewModel(params);
+  const { products, product, shorter } = offer;
 
   const footer = product && (
-    <ActionBar priceYen={checkout.priceYen} note={note()}>
-      <Button
-        label={t('common.next')}
-        disabled={!checkout.ready}
-        onPress={checkout.next}
-      />
-    </ActionBar>
+    <StepBar
+      note={
+        missing
+          ? t(`pass.missing.${missing}`)
+          : list([
+              t(`pass.kinds.${product.offer.kind}`),
+              t('common.months', { count: choices.termMonths }),
+            ])
+      }
+      {...next}
+    />
   );
 
   return (
@@ -59,10 +42,10 @@ export default function PassChoiceScreen({
       {riderName ? (
         <Notice icon="person" text={t('pass.forRider', { name: riderName })} />
       ) : null}
-      <Loaded query={query}>
+      <OnSale query={query}>
         {({ route }) => (
           <>
-            <RouteCard route={route} />
+            <RouteHeading route={route} />
             {product ? (
               <>
                 <HolderChoices choices={choices} onChoose={choose} />
@@ -79,9 +62,10 @@ export default function PassChoiceScreen({
                 />
                 <ProductChoices
                   products={products}
-                  chosen={product}
+                  chosen={offer.ticked}
                   shorterRoute={shorter?.route}
-                  onChoose={choose}
+                  onChoose={kind => choose({ kind })}
+                  onSwitchRoute={offer.switchRoute}
                 />
               </>
             ) : (
@@ -89,13 +73,14 @@ export default function PassChoiceScreen({
                 route={route}
                 shorter={shorter}
                 products={products}
-                onChoose={choose}
-                onBuyTickets={buyTickets}
+                onChoose={kind => choose({ kind })}
+                onSwitchRoute={offer.switchRoute}
+                onBuyTickets={() => offer.buyTickets(route)}
               />
             )}
           </>
         )}
-      </Loaded>
+      </OnSale>
     </Screen>
   );
 }

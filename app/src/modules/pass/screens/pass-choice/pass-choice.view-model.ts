@@ -1,12 +1,13 @@
+import type { Route } from '@railticket/contract';
 import { isChildOn } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../../../core/session.slice';
-import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
 import type { Routes } from '../../../../shared/routes/routes.type';
-import { useLinks } from '../../../link/repositories/link.repository';
+import { useRiderName } from '../../../payment/hooks/rider-name.hook';
+import { stillOnSale } from '../../../payment/utils/sale-refusal.util';
 import { usePassChoices } from '../../hooks/pass-choices.hook';
 import {
   passOffersQuery,
@@ -22,9 +23,8 @@ import {
 export function usePassChoiceViewModel(params: Routes['PassChoice']) {
   const navigation = useNavigation();
   const user = useSelector(selectUser);
-  const online = useOnline();
-  const links = useLinks();
-  const { choices, choose, riderId } = usePassChoices(params);
+  const riderName = useRiderName(params.renewal?.ownerUserId);
+  const { choices, choose, switchRoute, riderId } = usePassChoices(params);
   const { routeId, termMonths, use } = choices;
   const validFrom = useSaleDate(choices.validFrom).date;
 
@@ -36,7 +36,8 @@ export function usePassChoiceViewModel(params: Routes['PassChoice']) {
 
   const wish = { validFrom, traveller };
   const query = usePassOffers(routeId, wish);
-  const products = priceProducts(query.data?.offers ?? [], purpose, termMonths);
+  const offers = stillOnSale(query)?.offers ?? [];
+  const products = priceProducts(offers, purpose, termMonths);
   const product = chosenProduct(products, choices.kind);
   const term = product?.chosenTerm;
 
@@ -50,7 +51,7 @@ export function usePassChoiceViewModel(params: Routes['PassChoice']) {
     missing = level ? 'enrolment' : 'level';
   }
 
-  function next() {
+  function proceed() {
     if (!product || !term) {
       return;
     }
@@ -71,24 +72,31 @@ export function usePassChoiceViewModel(params: Routes['PassChoice']) {
 
   return {
     query,
+    riderName,
     choices: { ...choices, traveller, level, enrolled },
     choose,
-    products,
-    product,
-    shorter: shorterRoute && {
-      route: shorterRoute,
-      products: priceProducts(shorterOffers ?? [], purpose, termMonths),
+    offer: {
+      products,
+      // Until there are prices to compare, neither product is taken for the rider.
+      ticked: term || choices.kind ? product?.offer.kind : undefined,
+      product,
+      shorter: shorterRoute && {
+        route: shorterRoute,
+        products: priceProducts(shorterOffers ?? [], purpose, termMonths),
+      },
+      switchRoute,
+      buyTickets: (route: Route) =>
+        navigation.navigate('BuyProduct', {
+          route,
+          validFrom,
+          ownerUserId: riderId(),
+        }),
     },
-    riderName: links.data?.find(
-      link => link.other.id === params.renewal?.ownerUserId,
-    )?.other.nameKanji,
-    checkout: {
-      online,
-      missing,
+    missing,
+    next: {
       priceYen: term?.priceYen,
-      ready: online && !!term && !missing && !query.isPlaceholderData,
-      next,
+      ready: !!term && !missing && !query.isPlaceholderData,
+      onPress: proceed,
     },
-    buyTickets: () => navigation.navigate('BuyProduct', { routeId, validFrom }),
   };
 }

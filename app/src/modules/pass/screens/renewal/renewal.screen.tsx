@@ -1,5 +1,4 @@
 import { RENEWAL_GRACE_DAYS } from '@railticket/rules';
-import { ActionBar } from '../../../../shared/components/action-bar.component';
 import { Button } from '../../../../shared/components/button.component';
 import { Card } from '../../../../shared/components/card.component';
 import { ItemSummary } from '../../../../shared/components/item-summary.component';
@@ -11,6 +10,7 @@ import {
 } from '../../../../shared/components/state.component';
 import { useWording } from '../../../../shared/hooks/wording.hook';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
+import { StepBar } from '../../../payment/components/step-bar.component';
 import { PassSummary } from '../../components/pass-summary.component';
 import { RenewalNotice } from '../../components/renewal-notice.component';
 import { useRenewalViewModel } from './renewal.view-model';
@@ -50,16 +50,13 @@ export default function RenewalScreen({ route }: ScreenProps<'Renewal'>) {
 
   const { renewal, own, onSale, quote } = offer;
   const footer = onSale && (
-    <ActionBar
+    <StepBar
+      ready
       priceYen={quote?.priceYen}
-      note={online ? quote && t('pass.renewal.next') : t('common.offline')}
-    >
-      <Button
-        label={t(quote ? 'pass.renewal.renew' : 'pass.renewal.chooseAgain')}
-        disabled={!online}
-        onPress={offer.renew}
-      />
-    </ActionBar>
+      note={quote && t('pass.renewal.next')}
+      label={t(quote ? 'pass.renewal.renew' : 'pass.renewal.chooseAgain')}
+      onPress={offer.renew}
+    />
   );
 
   return (

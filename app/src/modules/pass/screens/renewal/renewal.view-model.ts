@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../../../core/session.slice';
 import { useOnline } from '../../../../shared/hooks/online.hook';
-import { isOnSale, isUnchanged, useRenew } from '../../hooks/renew.hook';
+import { useRenew } from '../../hooks/renew.hook';
 import { useRenewals } from '../../repositories/pass.repository';
+import { isOnSale, isUnchanged } from '../../utils/renewal.util';
 
 export function useRenewalViewModel(ticketId: string) {
   const navigation = useNavigation();

@@ -1,32 +1,36 @@
 import type { Ticket } from '@railticket/contract';
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { hashKey, useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import uuid from 'react-native-uuid';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../../../core/session.slice';
-import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
 import type { Checkout } from '../../../../shared/routes/routes.type';
-import { useLinks } from '../../../link/repositories/link.repository';
+import type { Setback } from '../../components/setback-notice.component';
 import { usePaymentMethod } from '../../hooks/payment-method.hook';
 import { usePurchase } from '../../hooks/purchase.hook';
 import { useQuote } from '../../repositories/quote.repository';
-import type { Ending } from '../../services/purchase.service';
-
-export type Setback = Exclude<Ending, { stage: 'paid' }>;
+import type { PendingPurchase } from '../../store/pending-purchase.slice';
+import { stillOnSale } from '../../utils/sale-refusal.util';
 
 export function usePaymentViewModel(chosen: Checkout) {
   const validFrom = useSaleDate(chosen.selection.validFrom).date;
   const checkout = { ...chosen, selection: { ...chosen.selection, validFrom } };
   const navigation = useNavigation();
   const user = useSelector(selectUser);
-  const online = useOnline();
-  const links = useLinks();
   const quote = useQuote(checkout);
   const method = usePaymentMethod();
-  const [setback, setSetback] = useState<Setback>();
+  const [setbacks, setSetbacks] = useState<Setback[]>([]);
+  const addSetback = (setback: Setback) =>
+    setSetbacks(before => [...before, setback]);
+
+  /** One purchase is pending at a time, and the rider may have left it to choose another. */
+  const isEarlier = (purchase: PendingPurchase) =>
+    [chosen, checkout].every(
+      wanted => hashKey([wanted]) !== hashKey([purchase.checkout]),
+    );
 
   function showTicket(
     { id: ticketId, ownerUserId, holder }: Ticket,
@@ -54,12 +58,8 @@ export function usePaymentViewModel(chosen: Checkout) {
   const tracker = usePurchase((ending, purchase) => {
     if (ending.stage === 'paid') {
       showTicket(ending.ticket, purchase.checkout);
-      return;
-    }
-    setSetback(ending);
-    if (ending.stage === 'refused') {
-      quote.refetch();
-      method.cards.refetch();
+    } else {
+      addSetback(isEarlier(purchase) ? { stage: 'earlierEnded' } : ending);
     }
   });
 
@@ -70,7 +70,6 @@ export function usePaymentViewModel(chosen: Checkout) {
       const agreed = quote.data;
       const payment = await method.request();
       if (agreed && payment) {
-        setSetback(undefined);
         await tracker.start({
           ticketId: uuid.v4(),
           checkout,
@@ -79,29 +78,24 @@ export function usePaymentViewModel(chosen: Checkout) {
         });
       }
     },
+    onError: error => addSetback({ stage: 'refused', error }),
     onSettled: () => (preparing.current = false),
   });
 
-  const riderId = (tracker.purchase?.checkout ?? checkout).ownerUserId;
   return {
     tracker,
+    earlier: tracker.purchase !== null && isEarlier(tracker.purchase),
     method,
     order: {
-      quote,
-      riderName: links.data?.find(link => link.other.id === riderId)?.other
-        .nameKanji,
+      query: quote,
+      onSale: stillOnSale(quote),
     },
+    setbacks: { last: setbacks.at(-1), count: setbacks.length },
     pay: {
-      online,
-      setback,
-      error: prepare.error,
       ready:
-        online &&
-        quote.isSuccess &&
-        !quote.isFetching &&
-        method.cards.data !== undefined,
+        quote.isSuccess && !quote.isFetching && method.cards.data !== undefined,
       busy: prepare.isPending,
-      submit() {
+      onPress() {
         if (!preparing.current) {
           preparing.current = true;
           prepare.mutate();

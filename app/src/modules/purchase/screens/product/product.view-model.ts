@@ -1,35 +1,29 @@
 import type { PassKind } from '@railticket/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
 import type {
   Party,
   TicketChoice,
 } from '../../../../shared/routes/purchase-routes.type';
 import type { Routes } from '../../../../shared/routes/routes.type';
+import { stillOnSale } from '../../../payment/utils/sale-refusal.util';
 import { useKeepChoices } from '../../hooks/keep-choices.hook';
 import { useOwnParty } from '../../hooks/party.hook';
 import { useOffers } from '../../repositories/sale.repository';
 import { chosenOption, ticketOptions } from '../../utils/ticket-option.util';
 
 export function useProductViewModel(params: Routes['BuyProduct']) {
-  const { routeId, ownerUserId } = params;
+  const { route, ownerUserId } = params;
+  const routeId = route.id;
   const navigation = useNavigation();
   const keep = useKeepChoices();
-  const online = useOnline();
   const validFrom = useSaleDate(params.validFrom).date;
   const ownParty = useOwnParty(validFrom);
   const party = params.party ?? ownParty;
   const offers = useOffers({ routeId, validFrom, ...party });
-  const options = offers.data ? ticketOptions(offers.data) : [];
+  const onSale = stillOnSale(offers);
+  const options = onSale ? ticketOptions(onSale) : [];
   const chosen = chosenOption(options, params.ticket);
-
-  // The heading stays when a later price fails to load.
-  const [route, setRoute] = useState(offers.data?.route);
-  if (offers.data && offers.data.route.id !== route?.id) {
-    setRoute(offers.data.route);
-  }
 
   function proceed() {
     if (!chosen) {
@@ -49,7 +43,7 @@ export function useProductViewModel(params: Routes['BuyProduct']) {
   }
 
   return {
-    trip: { route, validFrom },
+    validFrom,
     party: { party, onChange: (next: Party) => keep({ party: next }) },
     offers,
     tickets: {
@@ -59,6 +53,6 @@ export function useProductViewModel(params: Routes['BuyProduct']) {
     },
     openPass: (kind: PassKind) =>
       navigation.navigate('PassChoice', { routeId, validFrom, kind }),
-    next: { online, ready: online && chosen !== undefined, proceed },
+    next: { ready: chosen !== undefined, onPress: proceed },
   };
 }

@@ -1,6 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ActionBar } from '../../../../shared/components/action-bar.component';
-import { Button } from '../../../../shared/components/button.component';
 import { Card, ListCard } from '../../../../shared/components/card.component';
 import { DateMovedNotice } from '../../../../shared/components/date-field/date-field.component';
 import { ItemSummary } from '../../../../shared/components/item-summary.component';
@@ -8,7 +6,8 @@ import { ListRow } from '../../../../shared/components/list-row.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { Loaded } from '../../../../shared/components/state.component';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
-import { OnSale } from '../../components/on-sale.component';
+import { OnSale } from '../../../payment/components/on-sale.component';
+import { StepBar } from '../../../payment/components/step-bar.component';
 import { useRecipientViewModel } from './recipient.view-model';
 import { RiderChoices } from './rider-choices.component';
 
@@ -18,21 +17,13 @@ export default function RecipientScreen({
   const { t } = useTranslation();
   const { order, riders, links, next } = useRecipientViewModel(params);
 
-  const awaited = riders.chosen
-    ? undefined
-    : t('purchase.recipient.needsRider');
-  const footer = order.price.data && (
-    <ActionBar
-      priceYen={order.price.data.priceYen}
-      note={next.online ? (awaited ?? t('common.total')) : t('common.offline')}
-    >
-      <Button
-        label={t('purchase.recipient.toPayment')}
-        disabled={!next.ready}
-        busy={next.checking}
-        onPress={next.proceed}
-      />
-    </ActionBar>
+  const footer = order.onSale && (
+    <StepBar
+      priceYen={order.onSale.priceYen}
+      note={t(riders.chosen ? 'common.total' : 'purchase.recipient.needsRider')}
+      label={t('purchase.recipient.toPayment')}
+      {...next}
+    />
   );
   return (
     <Screen footer={footer}>

@@ -3,20 +3,21 @@ import { useQueries, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../../../core/session.slice';
-import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
 import type { Checkout } from '../../../../shared/routes/routes.type';
 import { useLinks } from '../../../link/repositories/link.repository';
 import { quoteQuery } from '../../../payment/repositories/quote.repository';
+import {
+  saleRefusalOf,
+  stillOnSale,
+} from '../../../payment/utils/sale-refusal.util';
 import { useKeepChoices } from '../../hooks/keep-choices.hook';
 import { usePrice } from '../../repositories/sale.repository';
-import { saleRefusalOf } from '../../utils/sale-refusal.util';
 
 export function useRecipientViewModel(checkout: Checkout) {
   const navigation = useNavigation();
   const queries = useQueryClient();
   const keep = useKeepChoices();
-  const online = useOnline();
   const user = useSelector(selectUser);
   const links = useLinks();
   const validFrom = useSaleDate(checkout.selection.validFrom).date;
@@ -54,7 +55,11 @@ export function useRecipientViewModel(checkout: Checkout) {
     });
 
   return {
-    order: { selection, price: { ...price, refetch: retryAll } },
+    order: {
+      selection,
+      price: { ...price, refetch: retryAll },
+      onSale: stillOnSale(price),
+    },
     riders: {
       all: riders,
       chosen,
@@ -66,10 +71,9 @@ export function useRecipientViewModel(checkout: Checkout) {
     },
     links: { query: links, open: () => navigation.navigate('Links') },
     next: {
-      online,
-      ready: online && chosen !== undefined && !chosen.quote?.isError,
-      checking: online && chosen?.quote?.isPending,
-      proceed: () =>
+      ready: chosen !== undefined && !chosen.quote?.isError,
+      busy: chosen?.quote?.isPending && !chosen.quote.isPaused,
+      onPress: () =>
         navigation.navigate('Payment', { ...checkout, selection, ownerUserId }),
     },
   };

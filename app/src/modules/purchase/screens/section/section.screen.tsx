@@ -1,5 +1,3 @@
-import { ActionBar } from '../../../../shared/components/action-bar.component';
-import { Button } from '../../../../shared/components/button.component';
 import { DateField } from '../../../../shared/components/date-field/date-field.component';
 import { Notice } from '../../../../shared/components/notice.component';
 import { Screen } from '../../../../shared/components/screen.component';
@@ -12,6 +10,7 @@ import { useErrorText } from '../../../../shared/hooks/error-text.hook';
 import { useWording } from '../../../../shared/hooks/wording.hook';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
 import { formatKm } from '../../../../shared/utils/format.util';
+import { StepBar } from '../../../payment/components/step-bar.component';
 import { RouteChoices } from '../../components/route-choices.component';
 import { SectionEnds } from '../../components/section-ends.component';
 import { SectionRefusal } from '../../components/section-refusal.component';
@@ -27,9 +26,6 @@ export default function SectionScreen({
   const { chosen } = routes;
 
   function note() {
-    if (!next.online) {
-      return t('common.offline');
-    }
     if (chosen) {
       return list([
         via(chosen.via),
@@ -38,24 +34,22 @@ export default function SectionScreen({
           : t('common.adults', { count: 1 }),
       ]);
     }
-    return t(
-      routes.query.data?.routes.length
-        ? 'purchase.section.needsRoute'
-        : 'purchase.section.needsStations',
+    if (!ends.origin || !ends.dest) {
+      return t('purchase.section.needsStations');
+    }
+    const found = routes.query.data;
+    return (
+      found &&
+      t(`purchase.section.${found.refusal ? 'needsChange' : 'needsRoute'}`)
     );
   }
 
   const footer = (
-    <ActionBar
+    <StepBar
       note={note()}
       priceYen={forPass ? undefined : (chosen?.fareYen ?? undefined)}
-    >
-      <Button
-        label={t('common.next')}
-        disabled={!next.ready}
-        onPress={next.proceed}
-      />
-    </ActionBar>
+      {...next}
+    />
   );
   return (
     <Screen footer={footer}>
@@ -82,6 +76,7 @@ export default function SectionScreen({
               <RouteChoices
                 routes={found}
                 chosen={chosen}
+                passFrom={routes.passFrom}
                 onChoose={routes.choose}
               />
             )
@@ -93,7 +88,11 @@ export default function SectionScreen({
           title={t(
             forPass ? 'purchase.section.startPass' : 'purchase.section.start',
           )}
-          text={t('purchase.section.startHint')}
+          text={t(
+            forPass
+              ? 'purchase.section.startPassHint'
+              : 'purchase.section.startHint',
+          )}
         />
       )}
     </Screen>

@@ -2,7 +2,6 @@ import type { Route } from '@railticket/contract';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
 import type {
   SectionEnd,
@@ -16,7 +15,6 @@ export function useSectionViewModel(params: SectionParams) {
   const { forPass, origin, dest, path, ticket, ownerUserId } = params;
   const navigation = useNavigation();
   const queries = useQueryClient();
-  const online = useOnline();
   const validFrom = useSaleDate(params.validFrom).date;
   const ownParty = useOwnParty(validFrom);
   const { travellers, childCount } = params.party ?? ownParty;
@@ -38,15 +36,15 @@ export function useSectionViewModel(params: SectionParams) {
     navigation.dispatch(CommonActions.setParams(changed));
 
   function proceed() {
-    if (!routeId) {
+    if (!chosen) {
       return;
     }
     if (forPass) {
-      navigation.navigate('PassChoice', { routeId, validFrom });
+      navigation.navigate('PassChoice', { routeId: chosen.id, validFrom });
     } else {
       const { party } = params;
       navigation.navigate('BuyProduct', {
-        routeId,
+        route: chosen,
         validFrom,
         party,
         ticket,
@@ -59,7 +57,7 @@ export function useSectionViewModel(params: SectionParams) {
     ends: {
       origin,
       dest,
-      onSwap: () => change({ origin: dest, dest: origin }),
+      onSwap: () => change({ origin: dest, dest: origin, refusal: undefined }),
       onPick: (end: SectionEnd) =>
         navigation.navigate('StationPicker', {
           end,
@@ -72,9 +70,10 @@ export function useSectionViewModel(params: SectionParams) {
     },
     routes: {
       query,
+      passFrom: forPass ? validFrom : undefined,
       chosen,
       choose: (route: Route) => change({ path: pathOf(route) }),
     },
-    next: { online, ready: online && chosen !== undefined, proceed },
+    next: { ready: chosen !== undefined, onPress: proceed },
   };
 }

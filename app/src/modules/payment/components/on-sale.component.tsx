@@ -32,12 +32,12 @@ export function OnSale<Data>(props: ComponentProps<typeof Loaded<Data>>) {
   return (
     <EmptyState
       icon="ban-outline"
-      title={t('purchase.product.notOnSale')}
+      title={t('payment.notOnSale')}
       text={errorText(refusal)}
     >
       <Button
         look="secondary"
-        label={t('purchase.product.chooseAgain')}
+        label={t('payment.chooseAgain')}
         onPress={chooseAgain}
       />
     </EmptyState>

@@ -28,3 +28,7 @@ export function saleRefusalOf(error: unknown): Refusal | undefined {
     ? { code, details: error.details }
     : undefined;
 }
+
+/** A query's last price, unless a sale rule has refused it since. */
+export const stillOnSale = <Data>(query: { data?: Data; error: unknown }) =>
+  saleRefusalOf(query.error) ? undefined : query.data;
