@@ -1,25 +1,24 @@
 import type { Page } from '@playwright/test';
-import {
-  createTicket,
-  listRoutes,
-  listTickets,
-  payTicket,
-} from '@railticket/contract';
-import { orderBody, type Order } from '../server/test/support/buy-ticket';
+import { listRoutes, unlink } from '@railticket/contract';
+import type { Order } from '../server/test/support/buy-ticket';
 import type { Rider } from '../server/test/support/client';
-import { button } from './steps/locators';
-import { payBySavedCard } from './steps/payment.steps';
-import { goNext, press, shownById } from './steps/purchase.steps';
+import { button, press, shownById } from './steps/locators';
+import {
+  buySavingCard,
+  payButton,
+  payBySavedCard,
+  statusesOf,
+  ticketsOf,
+} from './steps/payment.steps';
+import { restartable, test } from './steps/shop.fixture';
 import { MORNING, band, shownText } from './steps/ticket.steps';
 import {
   expect,
   expectAccessible,
   expectTextFits,
   goOffline,
-  test,
   type Translate,
 } from './support';
-import { restartable } from './support/restartable';
 
 const action = (page: Page, t: Translate, name: 'same' | 'back') =>
   shownById(page, 'buy-again').getByRole('button', {
@@ -36,16 +35,11 @@ async function coastRouteId(rider: Rider, originId: string, destId: string) {
 /** 松山 → 宇和島 by the coast, its second route, for an adult and a child. */
 async function buyCoastTrip(rider: Rider, order?: Order) {
   const routeId = await coastRouteId(rider, 'matsuyama', 'uwajima');
-  const body = await orderBody(rider, {
+  await buySavingCard(rider, {
     routeId,
     travellers: 2,
     childCount: 1,
     ...order,
-  });
-  await rider.call(createTicket, { body });
-  await rider.call(payTicket, {
-    params: { id: body.id },
-    body: { method: 'card', cardToken: 'tok_ok', saveCard: true },
   });
   return routeId;
 }
@@ -75,7 +69,7 @@ test('buy again and return trip each take two taps to a paid ticket for today', 
     childCount: 1,
     priceYen: 3460,
   };
-  expect((await rider.call(listTickets)).tickets).toMatchObject([
+  expect(await ticketsOf(rider)).toMatchObject([
     { ...again, routeId: await coastRouteId(rider, 'uwajima', 'matsuyama') },
     { ...again, routeId },
     { status: 'used' },
@@ -87,9 +81,16 @@ test('buy again and return trip each take two taps to a paid ticket for today', 
   await goOffline(page);
   await expect(action(page, t, 'same')).toBeDisabled();
   await expect(action(page, t, 'back')).toBeDisabled();
+
+  // Opened offline, Home leaves out what cannot be bought, and brings it back by itself.
+  await page.reload();
+  await expect(shownText(page, t('home.buyOffline'))).toBeVisible();
+  await expect(shownById(page, 'buy-again')).toHaveCount(0);
+  await page.context().setOffline(false);
+  await expect(action(page, t, 'back')).toBeEnabled();
 });
 
-test("a linked rider's ticket is bought again for them @ja", async ({
+test("a linked rider's ticket is bought again for them, for as long as they are linked @ja", async ({
   page,
   t,
   server,
@@ -97,7 +98,7 @@ test("a linked rider's ticket is bought again for them @ja", async ({
 }) => {
   const payer = await server.signUp();
   const rider = await server.signUp({ nameKanji: '佐藤 次郎' });
-  await server.link(payer, rider);
+  const { id } = await server.link(payer, rider);
   await buyCoastTrip(payer, { ownerUserId: rider.user.id });
   await openApp(payer);
   await expect(shownById(page, 'buy-again')).toContainText(
@@ -105,16 +106,30 @@ test("a linked rider's ticket is bought again for them @ja", async ({
   );
   await action(page, t, 'back').click();
   await payBySavedCard(page, t);
-  await expect
-    .poll(async () =>
-      (await rider.call(listTickets)).tickets.map(({ status }) => status),
-    )
-    .toEqual(['active', 'active']);
+  await expect(
+    shownText(page, t('payment.sentTo', { name: '佐藤 次郎' })),
+  ).toBeVisible();
+  await expectAccessible(page);
+  await expectTextFits(page);
+  await press(page, t('payment.finish'));
+
+  await action(page, t, 'same').click();
+  await expect(payButton(page, t)).toBeEnabled();
+  await rider.call(unlink, { params: { id } });
+  await payBySavedCard(page, t);
+  await expect(button(page, t('payment.chooseAgain'))).toBeVisible();
+  await expect(shownText(page, t('errors.linkRequired'))).toHaveCount(1);
+  await expect(payButton(page, t)).toHaveCount(0);
+  await expectAccessible(page);
+  await expectTextFits(page);
+  await press(page, t('payment.chooseAgain'));
+  await expect(page.getByTestId('buy-again')).toHaveCount(0);
+  expect(await statusesOf(rider)).toEqual(['active', 'active']);
 });
 
 restartable(
   'a route that is no longer sold opens the choices, filled in @en',
-  async ({ page, t, server, service, openApp }) => {
+  async ({ page, t, server, service, openApp, shop }) => {
     const rider = await server.signUp();
     await buyCoastTrip(rider);
     await openApp(rider);
@@ -138,11 +153,11 @@ restartable(
       await expect(shownText(page, t('errors.routeNotAllowed'))).toBeVisible();
       await expect(shownById(page, 'section-origin')).toContainText(origin);
       await expect(shownById(page, 'route')).toHaveText([/96\.9\skm/]);
-      await goNext(page, t);
+      await shop.next();
       await expect(shownById(page, 'party-children')).toHaveText('1');
       await expect(button(page, t('common.next'))).toBeEnabled();
-      await press(page, t('common.back'));
-      await press(page, t('common.back'));
+      await shop.back();
+      await shop.back();
     }
   },
 );

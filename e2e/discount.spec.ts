@@ -1,19 +1,17 @@
 import type { Page } from '@playwright/test';
-import { getReceipt, listTickets } from '@railticket/contract';
-import { button } from './steps/locators';
-import { payByCard } from './steps/payment.steps';
+import { getReceipt } from '@railticket/contract';
+import { button, press, shownById } from './steps/locators';
+import { payByCard, ticketsOf } from './steps/payment.steps';
 import {
   addTravellers,
   chooseDate,
   chooseRider,
-  goNext,
   goToPayment,
-  press,
   runningPrice,
-  shownById,
 } from './steps/purchase.steps';
+import { test } from './steps/shop.fixture';
 import { MORNING, confirmRefund, face, shownText } from './steps/ticket.steps';
-import { expect, expectAccessible, expectTextFits, test } from './support';
+import { expect, expectAccessible, expectTextFits } from './support';
 
 const products = (page: Page) => shownById(page, 'discount');
 const answer = (page: Page, name: string) =>
@@ -25,13 +23,12 @@ test('acceptance 11: area, 3 days and with express list only the matching produc
   page,
   t,
   language,
-  server,
-  openApp,
+  shop,
 }) => {
   const ja = language === 'ja';
   const area = ja ? '全線' : 'Whole network';
   const threeDays = t('common.days', { count: 3 });
-  await openApp(await server.signUp());
+  await shop.open();
   await press(page, t('home.buyDiscount'));
   await expect(products(page)).toHaveCount(14);
 
@@ -85,25 +82,21 @@ for (const { name, shows, priceYen, validTo } of [
   test(`${name} is bought, shown and refunded @ja`, async ({
     page,
     t,
-    server,
-    openApp,
+    shop,
   }) => {
-    const rider = await server.signUp();
-    await openApp(rider);
+    const rider = await shop.open();
     await press(page, t('home.buyDiscount'));
     await products(page).filter({ hasText: name }).click();
     await chooseDate(page, '2030-04-02');
     await addTravellers(page, t, { children: 1 });
-    await goNext(page, t);
-    await goToPayment(page, t);
-    await payByCard(page, t);
+    await shop.checkOut();
     await expect(face(page)).toContainText(name);
     await expect(face(page)).toContainText(shows);
 
     await press(page, t('ticket.refund.title'));
     await confirmRefund(page, t);
     await expect(button(page, t('ticket.refund.finish'))).toBeVisible();
-    const { tickets } = await rider.call(listTickets);
+    const tickets = await ticketsOf(rider);
     expect(tickets).toMatchObject([
       { status: 'refunded', priceYen, validFrom: '2030-04-02', validTo },
     ]);
@@ -113,11 +106,12 @@ for (const { name, shows, priceYen, validTo } of [
   });
 }
 
-test('a product with an age limit is for one rider of that age on its first day @en', async ({
+test('a failed step keeps the answers, and an age limit is for one rider of that age on its first day @en', async ({
   page,
   t,
   server,
   openApp,
+  shop,
 }) => {
   const payer = await server.signUp();
   const turning26 = await server.signUp({
@@ -128,6 +122,13 @@ test('a product with an age limit is for one rider of that age on its first day 
   const limit = t('errors.notEligible_upTo', { maxAge: 25 });
   await openApp(payer);
   await press(page, t('home.buyDiscount'));
+  await expect(products(page)).toHaveCount(14);
+  await server.addFault({ path: '/discounts', mode: 'fail' });
+  await answer(page, 'Whole network');
+  await expect(shownText(page, t('errors.internal'))).toBeVisible();
+  await press(page, t('common.retry'));
+  await expect(products(page)).toHaveCount(6);
+
   await products(page).filter({ hasText: 'Youth Pass' }).click();
   await expect(runningPrice(page)).toHaveText('¥12,000');
   await expect(button(page, t('purchase.party.adults.more'))).toHaveCount(0);
@@ -135,37 +136,18 @@ test('a product with an age limit is for one rider of that age on its first day 
   await expectTextFits(page);
 
   await chooseDate(page, '2030-04-20');
-  await goNext(page, t);
+  await shop.next();
   await expect(page.getByRole('radio', { disabled: true })).toContainText([
     limit,
     limit,
   ]);
-  await press(page, t('common.back'));
+  await shop.back();
   await chooseDate(page, '2030-04-05');
-  await goNext(page, t);
+  await shop.next();
   await chooseRider(page, 'Alex Young');
   await goToPayment(page, t);
   await payByCard(page, t);
   await expect
-    .poll(async () => (await turning26.call(listTickets)).tickets)
+    .poll(async () => await ticketsOf(turning26))
     .toMatchObject([{ status: 'active', productId: 'all-3-youth' }]);
-});
-
-test('a failed step says so, and a retry keeps the answers @en', async ({
-  page,
-  t,
-  server,
-  openApp,
-}) => {
-  await openApp(await server.signUp());
-  await press(page, t('home.buyDiscount'));
-  await expect(products(page)).toHaveCount(14);
-  await server.guest.send('POST', '/_test/faults', {
-    path: '/discounts',
-    mode: 'fail',
-  });
-  await answer(page, 'Ehime');
-  await expect(shownText(page, t('errors.internal'))).toBeVisible();
-  await press(page, t('common.retry'));
-  await expect(products(page)).toHaveCount(2);
 });

@@ -1,14 +1,27 @@
 import { format, parseISO } from 'date-fns';
 import { termMonths } from '@railticket/contract';
+import { addDays } from '@railticket/rules';
 import { PROCESS_ZONES, readExamples } from '../packages/rules/test/examples';
-import { passCards, startPass, term } from './steps/pass.steps';
-import { press, shownById } from './steps/purchase.steps';
+import { press, shownById } from './steps/locators';
+import { passCards, term } from './steps/pass.steps';
+import { test } from './steps/shop.fixture';
 import { comeToFront } from './steps/ticket.steps';
-import { buyTicket, expect, test } from './support';
+import { buyTicket, expect } from './support';
 
 /** Still the day before in UTC and in Los Angeles. */
 const earlyOn = (date: string) => `${date}T00:30:00+09:00`;
 const yen = (amount: number) => `¥${amount.toLocaleString('en-US')}`;
+
+/** Each pass's rows stand together, in order of date. */
+const REFUNDS = readExamples<
+  | 'valid_from'
+  | 'term_months'
+  | 'price_yen'
+  | 'one_month_yen'
+  | 'refund_date'
+  | 'used_months'
+  | 'returned_yen'
+>('pass_refunds');
 
 for (const timezoneId of PROCESS_ZONES) {
   test.describe(`with the phone in ${timezoneId}`, () => {
@@ -16,17 +29,15 @@ for (const timezoneId of PROCESS_ZONES) {
 
     test('each term shows its exact end date @en', async ({
       page,
-      t,
-      language,
       server,
-      openApp,
+      shop,
     }) => {
       const rows = readExamples<'valid_from' | 'term_months' | 'valid_to'>(
         'pass_end_dates',
       ).sort((a, b) => a.valid_from.localeCompare(b.valid_from));
       await server.setClock(earlyOn(rows[0]!.valid_from));
-      await openApp(await server.signUp());
-      await startPass(page, t, language, '高松', '坂出');
+      await shop.open();
+      await shop.toPasses('高松', '坂出');
       for (const row of rows) {
         await server.setClock(earlyOn(row.valid_from));
         await comeToFront(page);
@@ -45,32 +56,25 @@ for (const timezoneId of PROCESS_ZONES) {
       server,
       openApp,
     }) => {
-      for (const row of readExamples<
-        | 'valid_from'
-        | 'term_months'
-        | 'price_yen'
-        | 'one_month_yen'
-        | 'refund_date'
-        | 'used_months'
-        | 'returned_yen'
-      >('pass_refunds')) {
-        await server.setClock(
-          earlyOn(
-            row.refund_date < row.valid_from ? row.refund_date : row.valid_from,
-          ),
-        );
-        const rider = await server.signUp();
-        await buyTicket(rider, {
-          from: '高松',
-          to: '丸亀',
-          kind: 'commuter',
-          purpose: 'work',
-          termMonths: termMonths.parse(Number(row.term_months)),
-          validFrom: row.valid_from,
-        });
+      let shown: string | undefined;
+      for (const row of REFUNDS) {
+        const pass = `${row.valid_from} ${row.term_months}`;
+        if (pass !== shown) {
+          shown = pass;
+          await server.setClock(earlyOn(addDays(row.valid_from, -1)));
+          const rider = await server.signUp();
+          await buyTicket(rider, {
+            from: '高松',
+            to: '丸亀',
+            kind: 'commuter',
+            purpose: 'work',
+            termMonths: termMonths.parse(Number(row.term_months)),
+            validFrom: row.valid_from,
+          });
+          await openApp(rider);
+          await passCards(page).getByRole('button').first().click();
+        }
         await server.setClock(earlyOn(row.refund_date));
-        await openApp(rider);
-        await passCards(page).getByRole('button').first().click();
         await press(page, t('ticket.refund.title'));
 
         const lines = shownById(page, 'refund-lines');
@@ -86,6 +90,7 @@ for (const timezoneId of PROCESS_ZONES) {
         await expect(lines).toContainText(
           t('ticket.refund.returned') + yen(Number(row.returned_yen)),
         );
+        await press(page, t('common.close'));
       }
     });
   });

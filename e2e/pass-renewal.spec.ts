@@ -1,11 +1,15 @@
-import { cp, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { listTickets, payTicket } from '@railticket/contract';
-import { SAMPLE_NETWORK_DIR } from '../server/src/core/paths';
-import { orderTicket } from '../server/test/support/buy-ticket';
+import { refundTicket } from '@railticket/contract';
+import type { Client } from '../server/test/support/client';
+import { button, press, shownById } from './steps/locators';
 import { chooseLevel, option, passCards, term } from './steps/pass.steps';
-import { payByCard, payBySavedCard } from './steps/payment.steps';
-import { goNext, press, runningPrice, shownById } from './steps/purchase.steps';
+import {
+  buySavingCard,
+  payByCard,
+  payBySavedCard,
+  ticketsOf,
+} from './steps/payment.steps';
+import { runningPrice } from './steps/purchase.steps';
+import { restartable, test } from './steps/shop.fixture';
 import {
   MORNING,
   comeToFront,
@@ -19,8 +23,6 @@ import {
   expectAccessible,
   expectTextFits,
   goOffline,
-  serveApp,
-  test,
 } from './support';
 
 const PASS = {
@@ -31,25 +33,23 @@ const PASS = {
   purpose: 'work',
 } as const;
 
+/** A rider who buys on 1 April. */
+async function riderInApril(server: Client) {
+  await server.setClock(MORNING);
+  return server.signUp();
+}
+
 test('Renew appears once the next pass is on sale, and takes two taps with a saved card', async ({
   page,
   t,
   server,
   openApp,
 }) => {
-  await server.setClock(MORNING);
-  const rider = await server.signUp();
-  const { id } = await orderTicket(rider, PASS);
-  await rider.call(payTicket, {
-    params: { id },
-    body: { method: 'card', cardToken: 'tok_ok', saveCard: true },
-  });
+  const rider = await riderInApril(server);
+  await buySavingCard(rider, PASS);
   await server.setClock(daysLater(60));
   await openApp(rider);
-  const renew = page.getByRole('button', {
-    name: t('pass.renewal.renew'),
-    exact: true,
-  });
+  const renew = button(page, t('pass.renewal.renew'));
   await expect(passCards(page)).toContainText(
     t('pass.daysLeft', { count: 30 }),
   );
@@ -65,7 +65,7 @@ test('Renew appears once the next pass is on sale, and takes two taps with a sav
   await payBySavedCard(page, t);
 
   await expect(face(page)).toContainText('2030年9月30日');
-  const { tickets } = await rider.call(listTickets, { query: {} });
+  const tickets = await ticketsOf(rider);
   expect(tickets[0]).toMatchObject({
     status: 'active',
     validFrom: '2030-07-01',
@@ -83,15 +83,11 @@ test('the days left show offline, and Renew stays for 30 days after the end @en'
   server,
   openApp,
 }) => {
-  await server.setClock(MORNING);
-  const rider = await server.signUp();
+  const rider = await riderInApril(server);
   await buyTicket(rider, { ...PASS, termMonths: 1 });
   await server.setClock(daysLater(29));
   await openApp(rider);
-  const renew = page.getByRole('button', {
-    name: t('pass.renewal.renew'),
-    exact: true,
-  });
+  const renew = button(page, t('pass.renewal.renew'));
   await expect(passCards(page)).toContainText(t('pass.lastDay'));
   await goOffline(page);
   await page.reload();
@@ -116,10 +112,10 @@ test('when the renewals cannot be loaded, Renew opens a screen that tries again 
   t,
   server,
   openApp,
+  shop,
 }) => {
-  await server.setClock(MORNING);
-  const rider = await server.signUp();
-  await buyTicket(rider, PASS);
+  const rider = await riderInApril(server);
+  const { id } = await buyTicket(rider, PASS);
   await server.setClock(daysLater(80));
   await page.route('**/renewals', route => route.abort());
   await openApp(rider);
@@ -133,8 +129,19 @@ test('when the renewals cannot be loaded, Renew opens a screen that tries again 
   await expectTextFits(page);
   await press(page, t('pass.renewal.change'));
   await term(page, 6).click();
-  await goNext(page, t);
-  await expect(page.getByText('7月1日(月)〜12月31日(火)')).toBeVisible();
+  await shop.next();
+  await expect(shownById(page, 'order')).toContainText(
+    '7月1日(月)〜12月31日(火)',
+  );
+
+  await shop.back();
+  await shop.back();
+  await rider.call(refundTicket, { params: { id } });
+  await server.setClock(daysLater(81));
+  await comeToFront(page);
+  await expect(shownText(page, t('pass.renewal.nothing'))).toBeVisible();
+  await expectAccessible(page);
+  await expectTextFits(page);
 });
 
 test('a new school year asks the level again, and a child who has left primary school needs an adult pass @ja', async ({
@@ -142,6 +149,7 @@ test('a new school year asks the level again, and a child who has left primary s
   t,
   server,
   openApp,
+  shop,
 }) => {
   await server.setClock('2030-03-01T00:00:00Z');
   const parent = await server.signUp({ birthDate: '2005-01-01' });
@@ -170,7 +178,7 @@ test('a new school year asks the level again, and a child who has left primary s
   await own.getByRole('button', renew).click();
   await expect(option(page, t('pass.uses.school'))).toBeChecked();
   await expect(chosenLevel).toHaveCount(0);
-  await press(page, t('common.back'));
+  await shop.back();
 
   await expect(childs).toContainText(
     t('pass.forRider', { name: '山田 さくら' }),
@@ -183,13 +191,13 @@ test('a new school year asks the level again, and a child who has left primary s
   await expect(option(page, t('common.adult'))).toBeChecked();
   await expect(chosenLevel).toHaveCount(0);
   await chooseLevel(page, t, 'junior');
-  await goNext(page, t);
+  await shop.next();
   await payByCard(page, t);
 
   await expect(
     shownText(page, t('payment.sentTo', { name: '山田 さくら' })),
   ).toBeVisible();
-  const { tickets } = await child.call(listTickets, { query: {} });
+  const tickets = await ticketsOf(child);
   expect(tickets[0]).toMatchObject({
     validFrom: '2030-04-01',
     childCount: 0,
@@ -197,28 +205,10 @@ test('a new school year asks the level again, and a child who has left primary s
   });
 });
 
-test('after the pack changes, Renew says what no longer holds and opens the choices @en', async ({
-  page,
-  t,
-  server: replaced,
-  openApp,
-}, testInfo) => {
-  await replaced.kill();
-  const pack = testInfo.outputPath('pack');
-  await cp(SAMPLE_NETWORK_DIR, pack, { recursive: true });
-  const serve = () =>
-    serveApp([
-      '--database',
-      testInfo.outputPath('passes.db'),
-      '--port',
-      new URL(replaced.url).port,
-      '--network',
-      pack,
-    ]);
-  let server = await serve();
-  try {
-    await server.setClock(MORNING);
-    const rider = await server.signUp();
+restartable(
+  'after the pack changes, Renew says what no longer holds and opens the choices @en',
+  async ({ page, t, server, service, openApp, shop }) => {
+    const rider = await riderInApril(server);
     await buyTicket(rider, PASS);
     await buyTicket(rider, {
       ...PASS,
@@ -226,18 +216,14 @@ test('after the pack changes, Renew says what no longer holds and opens the choi
       to: '宇和島',
       kind: 'commuterPlus',
     });
-    await server.kill();
-
-    const settings = JSON.parse(
-      await readFile(join(pack, 'network.json'), 'utf8'),
-    );
-    settings.passLimitKm.commuter = 20;
-    await writeFile(join(pack, 'network.json'), JSON.stringify(settings));
-    await writeFile(
-      join(pack, 'barred_routes.csv'),
-      'via_station_ids,note\nuchiko,closed\n',
-    );
-    server = await serve();
+    await service.stop();
+    service.editPack('network.json', text => {
+      const settings = JSON.parse(text);
+      settings.passLimitKm.commuter = 20;
+      return JSON.stringify(settings);
+    });
+    service.editPack('barred_routes.csv', rows => `${rows}uchiko,closed\n`);
+    await service.start();
     await server.setClock(daysLater(80));
     await openApp(rider);
     const renew = { name: t('pass.renewal.renew'), exact: true };
@@ -251,16 +237,14 @@ test('after the pack changes, Renew says what no longer holds and opens the choi
       .getByRole('button', { name: t('pass.kinds.commuterPlus') })
       .click();
     await expect(runningPrice(page)).toHaveText('¥42,150');
-    await press(page, t('common.back'));
+    await shop.back();
 
     const barred = passCards(page).filter({ hasText: 'Uwajima' });
     await expect(barred).toContainText(t('errors.routeNotAllowed'));
     await barred.getByRole('button', renew).click();
-    await goNext(page, t);
-    await expect(shownById(page, 'pass-route')).toContainText('103.2 km');
+    await shop.next();
+    await expect(shownById(page, 'route-heading')).toContainText('103.2 km');
     await expect(term(page, 3)).toBeChecked();
     await expect(term(page, 3)).toContainText('30 Sep 2030');
-  } finally {
-    await server.kill('SIGKILL');
-  }
-});
+  },
+);

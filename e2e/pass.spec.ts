@@ -1,50 +1,36 @@
-import { listTickets } from '@railticket/contract';
-import {
-  chooseLevel,
-  option,
-  passCards,
-  startPass,
-  term,
-} from './steps/pass.steps';
-import { payByCard, payButton } from './steps/payment.steps';
+import { button, press, shownById } from './steps/locators';
+import { chooseLevel, option, passCards, term } from './steps/pass.steps';
+import { payButton, payByCard, ticketsOf } from './steps/payment.steps';
 import {
   chooseDate,
   chooseRoute,
-  chooseSection,
-  goNext,
   goToPayment,
-  press,
   runningPrice,
-  shownById,
 } from './steps/purchase.steps';
+import { test } from './steps/shop.fixture';
 import { MORNING, face, shownText } from './steps/ticket.steps';
-import {
-  buyTicket,
-  expect,
-  expectAccessible,
-  expectTextFits,
-  test,
-} from './support';
+import { buyTicket, expect, expectAccessible, expectTextFits } from './support';
 
 test.beforeEach(({ server }) => server.setClock(MORNING));
 
 test('acceptance 4: a commuter pass over 130 km is rejected with the limit, and the discounted pass can be bought', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await server.signUp();
-  await openApp(rider);
-  await startPass(page, t, language, '高松', '伊予三芳');
+  const rider = await shop.open();
+  await press(page, t('home.buyPass'));
+  await shop.section('高松', '伊予三芳');
+  await expect(shownById(page, 'route')).toContainText(
+    t('purchase.route.overLimit.standard', { limit: 100 }),
+  );
+  await expect(shownById(page, 'route')).not.toContainText('¥');
+  await shop.next();
 
   await expect(
     shownText(page, t('pass.overLimitText', { km: '130.2 km', limit: 100 })),
   ).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: t('common.next') }),
-  ).toHaveCount(0);
+  await expect(button(page, t('common.next'))).toHaveCount(0);
   await expectAccessible(page);
   await expectTextFits(page);
 
@@ -54,12 +40,10 @@ test('acceptance 4: a commuter pass over 130 km is rejected with the limit, and 
   await expect(shownById(page, 'pass-commuter')).toBeDisabled();
   await expect(shownById(page, 'pass-commuter')).toContainText('100 km');
   await expect(shownById(page, 'pass-commuterPlus')).toBeChecked();
-  await goNext(page, t);
-  await goToPayment(page, t);
-  await payByCard(page, t);
+  await shop.checkOut();
 
   await expect(face(page)).toContainText('割引通勤定期 1か月');
-  const { tickets } = await rider.call(listTickets, { query: {} });
+  const tickets = await ticketsOf(rider);
   expect(tickets).toMatchObject([
     { kind: 'commuterPlus', status: 'active', validTo: '2030-04-30' },
   ]);
@@ -68,12 +52,10 @@ test('acceptance 4: a commuter pass over 130 km is rejected with the limit, and 
 test('the terms and products stand side by side, and going back keeps the choices @en', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  await openApp(await server.signUp());
-  await startPass(page, t, language, '高松', '坂出');
+  await shop.open();
+  await shop.toPasses('高松', '坂出');
 
   await expect(shownById(page, 'pass-commuterPlus')).toBeChecked();
   await expect(shownById(page, 'pass-commuterPlus')).toContainText(
@@ -94,10 +76,10 @@ test('the terms and products stand side by side, and going back keeps the choice
   await term(page, 6).click();
   await chooseLevel(page, t, 'high');
   await expect(runningPrice(page)).toHaveText('¥40,660');
-  await goNext(page, t);
-  await press(page, t('common.back'));
-  await press(page, t('common.back'));
-  await goNext(page, t);
+  await shop.next();
+  await shop.back();
+  await shop.back();
+  await shop.next();
   await expect(runningPrice(page)).toHaveText('¥40,660');
   await expect(term(page, 6)).toContainText('9 Oct 2030');
   await expect(page.getByRole('checkbox')).toBeChecked();
@@ -138,13 +120,11 @@ for (const { level, birthDate, price, reads, tag } of SCHOOL_PASSES) {
   test(`a school pass at ${level} level needs the level and the enrolment ${tag}`, async ({
     page,
     t,
-    language,
-    server,
-    openApp,
+    shop,
   }) => {
-    await openApp(await server.signUp({ birthDate }));
-    await startPass(page, t, language, '高松', '坂出');
-    const next = page.getByRole('button', { name: t('common.next') });
+    await shop.open({ birthDate });
+    await shop.toPasses('高松', '坂出');
+    const next = button(page, t('common.next'));
     const traveller = level === 'elementary' ? 'child' : 'adult';
     await expect(option(page, t(`common.${traveller}`))).toBeChecked();
 
@@ -154,6 +134,9 @@ for (const { level, birthDate, price, reads, tag } of SCHOOL_PASSES) {
       traveller === 'child' ? 1 : 3,
     );
     await expect(levels.getByRole('radio', { checked: true })).toHaveCount(0);
+    await expect(
+      page.getByRole('radio', { name: t('pass.kinds.commuter') }),
+    ).not.toBeChecked();
     await expect(next).toBeDisabled();
 
     await option(page, t(`pass.levels.${level}`)).click();
@@ -173,42 +156,43 @@ for (const { level, birthDate, price, reads, tag } of SCHOOL_PASSES) {
   });
 }
 
-test('over the limit by the coast, the shorter route is one tap away @ja', async ({
+test('over the limit by the coast, the shorter route is one tap away and stays chosen @ja', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  await openApp(await server.signUp());
+  await shop.open();
   await press(page, t('home.buyPass'));
-  await chooseSection(page, t, language, '松山', '宇和島');
+  await shop.section('松山', '宇和島');
   await chooseRoute(page, 1);
-  await goNext(page, t);
+  await shop.next();
   await expect(
     shownText(page, t('pass.overLimitText', { km: '103.2 km', limit: 100 })),
   ).toBeVisible();
 
   await page
-    .getByRole('button', { name: /96\.9 km.*内子経由.*¥62,510/ })
+    .getByRole('button', { name: /96\.9\skm.*内子経由.*¥62,510/ })
     .click();
-  await expect(shownById(page, 'pass-route')).toContainText('96.9 km');
+  await expect(shownById(page, 'route-heading')).toContainText('96.9 km');
   await expect(shownById(page, 'pass-commuter')).toBeChecked();
-  await goNext(page, t);
+  await shop.next();
   await goToPayment(page, t);
   await expect(runningPrice(page)).toHaveText('¥62,510');
-  await expect(shownText(page, '内子経由')).toBeVisible();
+  await expect(shownById(page, 'order')).toContainText(/内子経由.*山田 花子/);
+
+  for (let steps = 0; steps < 3; steps += 1) {
+    await shop.back();
+  }
+  await expect(shownById(page, 'route').first()).toBeChecked();
 });
 
 test('over 200 km no pass is sold, and tickets are offered @en', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  await openApp(await server.signUp());
-  await startPass(page, t, language, '高松', '宇和島');
+  await shop.open();
+  await shop.toPasses('高松', '宇和島');
   await expect(
     shownText(page, 'This route is 291.3 km. No pass covers more than 200 km.'),
   ).toBeVisible();
@@ -224,9 +208,9 @@ test('over 200 km no pass is sold, and tickets are offered @en', async ({
 test('a second pass for the same section and days is warned of before payment @ja', async ({
   page,
   t,
-  language,
   server,
   openApp,
+  shop,
 }) => {
   const rider = await server.signUp();
   await buyTicket(rider, {
@@ -238,33 +222,35 @@ test('a second pass for the same section and days is warned of before payment @j
   });
   await openApp(rider);
   await expect(passCards(page)).toHaveCount(1);
-  await startPass(page, t, language, '高松', '坂出');
-  await goNext(page, t);
+  await shop.toPasses('高松', '坂出');
+  await shop.next();
   await goToPayment(page, t);
   await expect(shownText(page, t('payment.overlapTitle'))).toBeVisible();
   await expect(page.getByText('4月1日(月)〜6月30日(日)')).toBeVisible();
   await expect(payButton(page, t)).toBeVisible();
 });
 
-test('a price that fails to load can be tried again, and none is sold offline @en', async ({
+test("a pass's price is tried again or waited for, and its start leaves a ticket's day alone @en", async ({
   page,
   t,
-  language,
   server,
-  openApp,
+  shop,
 }) => {
   await server.addFault({ path: '/pass-offers', mode: 'fail' });
-  await openApp(await server.signUp());
-  await startPass(page, t, language, '高松', '坂出');
+  await shop.open();
+  await shop.toTickets('高松', '坂出');
+  await shownById(page, 'product-commuterPlus').click();
   await press(page, t('common.retry'));
-  await expect(runningPrice(page)).toHaveText('¥14,820');
+  await chooseDate(page, '2030-04-10');
+  await expect(term(page, 1)).toContainText(/¥14,820Until\s9 May/);
 
   await page.context().setOffline(true);
-  await expect(
-    page.getByRole('button', { name: t('common.next') }),
-  ).toBeDisabled();
+  await expect(button(page, t('common.next'))).toBeDisabled();
   await option(page, t('common.child')).click();
   await expect(shownText(page, t('common.offlineWait'))).toBeVisible();
   await page.context().setOffline(false);
   await expect(runningPrice(page)).toHaveText('¥7,410');
+
+  await shop.back();
+  await expect(shownById(page, 'product-oneway')).toContainText('Mon 1 Apr');
 });

@@ -1,20 +1,21 @@
 import type { Page, Route } from '@playwright/test';
 import { decide } from '../server/test/support/provider';
-import { button } from './steps/locators';
+import { button, press } from './steps/locators';
 import {
   TEST_CARDS,
   chooseWallet,
-  expectBoughtOnce,
-  openPayment,
   payButton,
   payByCard,
   statusesOf,
   typeCard,
 } from './steps/payment.steps';
-import { expect, test } from './support';
-import { restartable } from './support/restartable';
+import { runningPrice } from './steps/purchase.steps';
+import { restartable, test } from './steps/shop.fixture';
+import { shownText } from './steps/ticket.steps';
+import { expect, expectAccessible, expectTextFits } from './support';
 
 const PAYMENT = '**/tickets/*/payment';
+const PROVIDER = '**/test-provider/**';
 
 /** Hands each POST to `onPost`, and lets every other request through. */
 const interceptPosts = (
@@ -28,26 +29,26 @@ const interceptPosts = (
       route.request().method() === 'POST' ? onPost(route) : route.continue(),
     );
 
-test("the provider's lost reply ends in one ticket and one charge @ja", async ({
+test("repeated taps and the provider's lost reply end in one ticket and one charge @ja", async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await openPayment({ page, t, language, server, openApp });
-  await payByCard(page, t, TEST_CARDS.lostReply);
-  await expectBoughtOnce(page, server, rider);
+  const rider = await shop.openPayment();
+  await typeCard(page, t, TEST_CARDS.lostReply);
+  await expect(payButton(page, t)).toBeEnabled();
+  await payButton(page, t).evaluate((pay: HTMLElement) =>
+    [1, 2, 3, 4].forEach(() => pay.click()),
+  );
+  await shop.expectBoughtOnce(rider);
 });
 
 test('after 20 silent seconds the app asks for the result, and offers no retry @en', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await openPayment({ page, t, language, server, openApp });
+  const rider = await shop.openPayment();
   let posts = 0;
   await interceptPosts(page, PAYMENT, route => {
     posts++;
@@ -58,105 +59,90 @@ test('after 20 silent seconds the app asks for the result, and offers no retry @
   await expect(page.getByTestId('ticket-face')).toBeVisible({
     timeout: 35_000,
   });
-  await expectBoughtOnce(page, server, rider);
+  await shop.expectBoughtOnce(rider);
   expect(posts).toBe(1);
 });
 
 test('a payment that never arrived is retried on the same ticket, once the server says so @en', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await openPayment({ page, t, language, server, openApp });
+  const rider = await shop.openPayment();
   await page.context().route(PAYMENT, route => route.abort());
   await payByCard(page, t);
   await expect(page.getByText(t('payment.checkingSlow'))).toBeVisible();
   await expect(button(page, t('common.retry'))).toBeHidden();
 
   await page.context().unroute(PAYMENT);
-  await button(page, t('common.retry')).click();
-  await expectBoughtOnce(page, server, rider);
+  await press(page, t('common.retry'));
+  await shop.expectBoughtOnce(rider);
 });
 
 test('closed while payment is pending, the app comes back to it and then to the ticket @ja', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await openPayment({ page, t, language, server, openApp });
+  const rider = await shop.openPayment();
   const approval = await chooseWallet(page, t);
   await page.reload();
   await expect(page.getByText(t('payment.approveTitle'))).toBeVisible();
 
-  await button(page, t('common.back')).click();
+  await shop.back();
   await expect(page.getByText(t('payment.unfinished'))).toBeVisible();
 
   await page.goto('about:blank');
   await decide(approval.url(), true);
   await page.goto('/');
-  await expectBoughtOnce(page, server, rider);
+  await shop.expectBoughtOnce(rider);
 });
 
 test('closed before the server heard anything, the app offers the same purchase again @en', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await openPayment({ page, t, language, server, openApp });
+  const rider = await shop.openPayment();
   await interceptPosts(page, '**/tickets', () => {});
   await payByCard(page, t);
   await expect(page.getByText(t('payment.processing'))).toBeVisible();
   await page.reload();
 
   await expect(page.getByText(t('payment.unsentTitle'))).toBeVisible();
+  await expectAccessible(page);
+  await expectTextFits(page);
   await page.context().unrouteAll({ behavior: 'ignoreErrors' });
-  await button(page, t('common.retry')).click();
-  await expectBoughtOnce(page, server, rider);
+  await press(page, t('common.retry'));
+  await shop.expectBoughtOnce(rider);
 });
 
-test('repeated taps buy one ticket @ja', async ({
+test('a card or a purchase that cannot be handed over says so in view, and nothing is sent @en', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await openPayment({ page, t, language, server, openApp });
-  await typeCard(page, t);
-  await payButton(page, t).evaluate((pay: HTMLElement) =>
-    [1, 2, 3, 4].forEach(() => pay.click()),
-  );
-  await expectBoughtOnce(page, server, rider);
-});
+  const rider = await shop.openPayment();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.context().route(PROVIDER, route => route.abort());
+  await payByCard(page, t);
+  await expect(shownText(page, t('errors.unreachable'))).toBeInViewport();
+  await page.context().unroute(PROVIDER);
 
-test('nothing is sent while the device cannot store the purchase @en', async ({
-  page,
-  t,
-  language,
-  server,
-  openApp,
-}) => {
-  const rider = await openPayment({ page, t, language, server, openApp });
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
       throw new DOMException('Full', 'QuotaExceededError');
     };
   });
-  await payByCard(page, t);
-  await expect(page.getByRole('alert')).toContainText(t('errors.storage'));
+  await payButton(page, t).click();
+  await expect(shownText(page, t('errors.storage'))).toBeInViewport();
   expect(await statusesOf(rider)).toEqual([]);
 });
 
 restartable(
   'a price that changed is shown and confirmed again @ja',
-  async ({ page, t, language, server, service, openApp }) => {
-    const rider = await openPayment({ page, t, language, server, openApp });
+  async ({ page, t, service, shop }) => {
+    const rider = await shop.openPayment();
     await typeCard(page, t);
     await service.stop();
     service.editPack('fares.csv', text =>
@@ -168,11 +154,14 @@ restartable(
     await expect(
       page.getByText(t('errors.priceChanged', { price: '¥1,510' })),
     ).toBeVisible();
-    await expect(
-      page.getByTestId('running-price').filter({ visible: true }),
-    ).toHaveText('¥1,510');
+    await expect(runningPrice(page)).toHaveText('¥1,510');
     expect(await statusesOf(rider)).toEqual([]);
+
+    // The steps beneath have the new price too.
+    await expect(page.getByTestId('running-price')).toHaveText(
+      Array(4).fill('¥1,510'),
+    );
     await payButton(page, t).click();
-    await expectBoughtOnce(page, server, rider, 1510);
+    await shop.expectBoughtOnce(rider, 1510);
   },
 );

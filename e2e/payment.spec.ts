@@ -1,32 +1,32 @@
-import { listCards, listTickets } from '@railticket/contract';
+import { listCards } from '@railticket/contract';
 import { decide, ledgerAt } from '../server/test/support/provider';
 import { fillProfile, signIn } from './steps/account.steps';
-import { button } from './steps/locators';
+import { button, press, shownById } from './steps/locators';
 import {
   TEST_CARDS,
   chooseWallet,
-  expectBoughtOnce,
-  openPayment,
   payButton,
   payByCard,
   payBySavedCard,
   statusesOf,
   typeCard,
 } from './steps/payment.steps';
-import { startPurchase } from './steps/purchase.steps';
-import { expect, expectAccessible, expectTextFits, test } from './support';
+import {
+  addTravellers,
+  goToPayment,
+  runningPrice,
+} from './steps/purchase.steps';
+import { test } from './steps/shop.fixture';
+import { band, shownText } from './steps/ticket.steps';
+import { expect, expectAccessible, expectTextFits } from './support';
 
 test('acceptance 5: a one-way ticket is paid by card and shown full screen', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await openPayment({ page, t, language, server, openApp });
-  await expect(
-    page.getByTestId('running-price').filter({ visible: true }),
-  ).toHaveText('¥1,410');
+  const rider = await shop.openPayment();
+  await expect(runningPrice(page)).toHaveText('¥1,410');
   await expect(page.getByLabel(t('payment.cardNumber'))).toBeVisible();
   await expectAccessible(page);
   await expectTextFits(page);
@@ -39,7 +39,7 @@ test('acceptance 5: a one-way ticket is paid by card and shown full screen', asy
   });
   await payByCard(page, t, '４２４２　４２４２ 4242-4242');
 
-  await expectBoughtOnce(page, server, rider);
+  await shop.expectBoughtOnce(rider);
   await expect(page.getByTestId('ticket-face')).toContainText('奈半利');
   await expect(page.getByRole('tab')).toHaveCount(0);
   expect(seenByOurServer.join()).toContain('cardToken');
@@ -52,11 +52,9 @@ test('acceptance 5: a one-way ticket is paid by card and shown full screen', asy
 test('acceptance 6: a decline cancels the ticket, and trying again makes a new one', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await openPayment({ page, t, language, server, openApp });
+  const rider = await shop.openPayment();
   await payByCard(page, t, TEST_CARDS.decline);
 
   await expect(page.getByRole('alert')).toContainText(
@@ -70,17 +68,17 @@ test('acceptance 6: a decline cancels the ticket, and trying again makes a new o
   await expectAccessible(page);
 
   await typeCard(page, t, TEST_CARDS.ok);
-  await button(page, t('common.retry')).click();
+  await press(page, t('common.retry'));
   await expect(page.getByTestId('ticket-face')).toBeVisible();
   expect(await statusesOf(rider)).toEqual(['active', 'cancelled']);
 });
 
-test('a visitor with a Latin name signs up and buys without typing Japanese @en', async ({
+test('a visitor with a Latin name signs up, is told what is wrong with a card, and buys without typing Japanese @en', async ({
   page,
   t,
-  language,
   server,
   openApp,
+  shop,
 }) => {
   await openApp();
   await signIn(page, t, server, 'visitor@example.com');
@@ -88,19 +86,8 @@ test('a visitor with a Latin name signs up and buys without typing Japanese @en'
     name: "Siobhán O'Neill",
     birthDate: '1988-11-02',
   });
-  await startPurchase(page, t, language, '高知', '奈半利');
-  await payByCard(page, t);
-  await expect(page.getByTestId('ticket-face')).toContainText('Nahari');
-});
+  await shop.toPayment('高知', '奈半利');
 
-test('the card form says what is wrong beside each field @en', async ({
-  page,
-  t,
-  language,
-  server,
-  openApp,
-}) => {
-  const rider = await openPayment({ page, t, language, server, openApp });
   await page.getByLabel(t('payment.cardNumber')).fill('4242 4242 4242 4241');
   await page.getByLabel(t('payment.expiry'), { exact: true }).fill('01/20');
   await payButton(page, t).click();
@@ -109,31 +96,45 @@ test('the card form says what is wrong beside each field @en', async ({
     t('fields.cardExpired'),
     t('fields.required'),
   ]);
-
   await payByCard(page, t, '4111 1111 1111 1111');
   await expect(page.getByRole('alert')).toHaveText(t('fields.cardRefused'));
-  expect(await statusesOf(rider)).toEqual([]);
+
+  await payByCard(page, t);
+  await expect(page.getByTestId('ticket-face')).toContainText('Nahari');
 });
 
-test('a saved card pays the next purchase, and can be removed @ja', async ({
+test('a saved card pays the next purchase, though not on a double tap, and can be removed @ja', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await openPayment({ page, t, language, server, openApp });
+  const rider = await shop.openPayment();
   await payByCard(page, t);
   await expect(page.getByTestId('ticket-face')).toBeVisible();
-  await button(page, t('common.close')).click();
+  await press(page, t('common.close'));
 
-  await startPurchase(page, t, language, '高松', '徳島');
+  await shop.toTickets('高松', '徳島');
+  await shop.next();
+  const toPayment = button(page, t('purchase.recipient.toPayment'));
+  await expect(toPayment).toBeEnabled();
+  await toPayment.evaluate(async (first: HTMLElement, pay) => {
+    const lastTapAt = performance.now() + 450;
+    first.click();
+    while (performance.now() < lastTapAt) {
+      [...document.querySelectorAll('button')]
+        .find(({ textContent }) => textContent.endsWith(pay))
+        ?.click();
+      await new Promise(requestAnimationFrame);
+    }
+  }, t('payment.pay'));
+  await expect(payButton(page, t)).toBeEnabled();
+  expect(await statusesOf(rider)).toEqual(['active']);
   await expect(page.getByRole('radio', { name: '4242' })).toBeChecked();
   await payBySavedCard(page, t);
   await expect(page.getByTestId('ticket-face')).toContainText('徳島');
   expect(await statusesOf(rider)).toEqual(['active', 'active']);
 
-  await button(page, t('common.close')).click();
+  await press(page, t('common.close'));
   await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
   await page.getByRole('button', { name: t('payment.cardsTitle') }).click();
   const remove = page.getByRole('button', { name: '4242' });
@@ -141,63 +142,65 @@ test('a saved card pays the next purchase, and can be removed @ja', async ({
   await expectAccessible(page);
   await expectTextFits(page);
   await remove.click();
-  await button(page, t('payment.remove')).click();
+  await press(page, t('payment.remove'));
   await expect(page.getByText(t('payment.noCards'))).toBeVisible();
   expect((await rider.call(listCards)).cards).toEqual([]);
 });
 
-test("the wallet goes out to the provider's page and comes back @ja", async ({
+test("the wallet goes out to the provider's page and comes back, after a first try was cancelled @ja", async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await openPayment({ page, t, language, server, openApp });
+  const rider = await shop.openPayment();
+  await chooseWallet(page, t);
+  await press(page, t('payment.cancel'));
+  await expect(shownText(page, t('payment.cancelledTitle'))).toBeVisible();
+
   const approval = await chooseWallet(page, t);
   await expect(page.getByText(t('payment.approveTitle'))).toBeVisible();
   await expectAccessible(page);
   await expectTextFits(page);
   await approval.getByRole('button', { name: 'Approve' }).click();
   await approval.close();
-  await expectBoughtOnce(page, server, rider);
+  await expect(band(page)).toBeVisible();
+  expect(await statusesOf(rider)).toEqual(['active', 'cancelled']);
 });
 
-test('a card that fails 3-D Secure is declined @en', async ({
+test('failed 3-D Secure is a decline, a purchase left pending comes before the next, and its late approval is returned @en', async ({
   page,
   t,
-  language,
   server,
-  openApp,
+  shop,
 }) => {
-  const rider = await openPayment({ page, t, language, server, openApp });
+  const rider = await shop.openPayment();
   const opened = page.context().waitForEvent('page');
   await payByCard(page, t, TEST_CARDS.approval);
   await (await opened).getByRole('button', { name: 'Decline' }).click();
   await expect(page.getByRole('alert')).toContainText(
     t('payment.declinedTitle'),
   );
-  expect(await statusesOf(rider)).toEqual(['cancelled']);
-});
 
-test('an approval that comes after the rider cancelled is returned @en', async ({
-  page,
-  t,
-  language,
-  server,
-  openApp,
-}) => {
-  const rider = await openPayment({ page, t, language, server, openApp });
+  await shop.back();
+  await goToPayment(page, t);
   const approval = await chooseWallet(page, t);
-  await button(page, t('payment.cancel')).click();
-  await expect(page.getByText(t('payment.cancelledTitle'))).toBeVisible();
+  await expect(shownText(page, t('payment.approveTitle'))).toBeVisible();
+  await expect(shownText(page, t('payment.earlierTitle'))).toBeHidden();
+  await shop.back();
+  await shop.back();
+  await addTravellers(page, t, { adults: 1 });
+  await shop.next();
+  await goToPayment(page, t);
+  await expect(shownText(page, t('payment.earlierTitle'))).toBeVisible();
+  await expect(shownById(page, 'order')).toContainText('¥1,410');
+  await press(page, t('payment.cancel'));
+  await expect(shownText(page, t('payment.earlierEndedTitle'))).toBeVisible();
+  await expect(shownById(page, 'order')).toContainText('¥2,820');
 
   await decide(approval.url(), true);
   await server.setClock(Date.now() + 16 * 60_000);
   expect(await ledgerAt(`${server.url}/test-provider`)).toMatchObject([
     { amountYen: 1410, refundedYen: 1410 },
   ]);
-  expect(
-    (await rider.call(listTickets, { query: { view: 'active' } })).tickets,
-  ).toEqual([]);
+  expect(await statusesOf(rider)).toEqual(['cancelled', 'cancelled']);
 });

@@ -1,21 +1,12 @@
-import { button } from './steps/locators';
-import {
-  addTravellers,
-  chooseRoute,
-  chooseSection,
-  findStation,
-  goNext,
-  press,
-  runningPrice,
-  shownById,
-} from './steps/purchase.steps';
+import { button, press, shownById } from './steps/locators';
+import { addTravellers, runningPrice } from './steps/purchase.steps';
+import { restartable, test } from './steps/shop.fixture';
 import { shownText } from './steps/ticket.steps';
-import { expect, goOffline, test } from './support';
-import { restartable } from './support/restartable';
+import { expect, goOffline } from './support';
 
 restartable(
   'with the server stopped, each step says so, retries and keeps the choices @ja',
-  async ({ page, t, language, server, service, openApp }) => {
+  async ({ page, t, service, shop }) => {
     async function withServerStopped(step: () => Promise<unknown>) {
       await service.stop();
       await step();
@@ -23,28 +14,26 @@ restartable(
       await service.start();
       await press(page, t('common.retry'));
     }
-    await openApp(await server.signUp());
-    await press(page, t('home.buyTicket'));
+    await shop.open();
+    await shop.toSection();
     await page.waitForFunction(
       () => navigator.serviceWorker.controller?.state === 'activated',
     );
 
-    await withServerStopped(() =>
-      findStation(page, t, language, 'origin', '徳島'),
-    );
+    await withServerStopped(() => shop.find('origin', '徳島'));
     await expect(page.getByRole('textbox')).toHaveValue('徳島');
     await shownById(page, 'station-tokushima').click();
 
-    const dest = await findStation(page, t, language, 'dest', '高松');
+    const dest = await shop.find('dest', '高松');
     await expect(dest).toBeVisible();
     await withServerStopped(() => dest.click());
-    await goNext(page, t);
+    await shop.next();
     await expect(runningPrice(page)).toHaveText('¥1,640');
 
     await withServerStopped(() => addTravellers(page, t, { children: 1 }));
     await expect(runningPrice(page)).toHaveText('¥2,460');
 
-    await withServerStopped(() => goNext(page, t));
+    await withServerStopped(() => shop.next());
     await expect(runningPrice(page)).toHaveText('¥2,460');
     await expect(button(page, t('purchase.recipient.toPayment'))).toBeEnabled();
     await expect(shownText(page, t('purchase.recipient.link'))).toBeVisible();
@@ -54,19 +43,20 @@ restartable(
 test('a slow search keeps its last matches for a moment, then says that it is slow @en', async ({
   page,
   t,
-  language,
   server,
-  openApp,
+  shop,
 }) => {
-  await openApp(await server.signUp());
-  await press(page, t('home.buyTicket'));
-  const earlier = await findStation(page, t, language, 'origin', '高松');
+  await shop.open();
+  await shop.toSection();
+  const earlier = await shop.find('origin', '高松');
   await expect(earlier).toBeVisible();
-  const slowSearches = async (times: number) => {
-    const fault = { path: '/stations', mode: 'slow', delayMs: 60_000, times };
-    const { status } = await server.guest.send('POST', '/_test/faults', fault);
-    expect(status).toBe(200);
-  };
+  const slowSearches = (times: number) =>
+    server.addFault({
+      path: '/stations',
+      mode: 'slow',
+      delayMs: 60_000,
+      times,
+    });
   await slowSearches(10);
 
   await page.getByRole('textbox').fill('Aki');
@@ -84,14 +74,10 @@ test('a slow search keeps its last matches for a moment, then says that it is sl
 test('offline, no earlier price stands for a new party, and the right one loads by itself @en', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  await openApp(await server.signUp());
-  await press(page, t('home.buyTicket'));
-  await chooseSection(page, t, language, '高松', '徳島');
-  await goNext(page, t);
+  await shop.open();
+  await shop.toTickets('高松', '徳島');
   await expect(shownById(page, 'product-oneway')).toBeVisible();
   await goOffline(page);
   await addTravellers(page, t, { adults: 1 });
@@ -104,12 +90,9 @@ test('offline, no earlier price stands for a new party, and the right one loads 
 
 restartable(
   'a route withdrawn during a purchase leads back to those still on sale @ja',
-  async ({ page, t, language, server, service, openApp }) => {
-    await openApp(await server.signUp());
-    await press(page, t('home.buyTicket'));
-    await chooseSection(page, t, language, '松山', '宇和島');
-    await chooseRoute(page, 1);
-    await goNext(page, t);
+  async ({ page, t, service, shop }) => {
+    await shop.open();
+    await shop.toTickets('松山', '宇和島', 1);
     await expect(shownById(page, 'product-oneway')).toBeVisible();
     await service.stop();
     service.editPack(
@@ -118,9 +101,13 @@ restartable(
     );
     await service.start();
 
-    await goNext(page, t);
-    await expect(shownText(page, t('errors.routeNotAllowed'))).toBeVisible();
-    await press(page, t('purchase.product.chooseAgain'));
+    const withdrawn = shownText(page, t('errors.routeNotAllowed'));
+    await shop.next();
+    await expect(withdrawn).toBeVisible();
+    await shop.back();
+    await shownById(page, 'product-commuterPlus').click();
+    await expect(withdrawn).toBeVisible();
+    await press(page, t('payment.chooseAgain'));
     await expect(shownById(page, 'route')).toHaveText([/96\.9\skm/]);
   },
 );

@@ -1,42 +1,30 @@
-import { listTickets } from '@railticket/contract';
-import type { Rider } from '../server/test/support/client';
-import { button } from './steps/locators';
-import { payByCard, payBySavedCard } from './steps/payment.steps';
+import { button, press, shownById } from './steps/locators';
+import { payByCard, payBySavedCard, ticketsOf } from './steps/payment.steps';
 import {
   addTravellers,
   chooseDate,
   chooseRider,
   chooseRoute,
-  chooseSection,
-  findStation,
-  goNext,
   goToPayment,
-  press,
   runningPrice,
-  shownById,
 } from './steps/purchase.steps';
+import { test } from './steps/shop.fixture';
 import { MORNING, band, face, shownText } from './steps/ticket.steps';
-import { expect, expectAccessible, expectTextFits, test } from './support';
-
-const ticketsOf = async (rider: Rider) =>
-  (await rider.call(listTickets)).tickets;
+import { expect, expectAccessible, expectTextFits } from './support';
 
 test.beforeEach(({ server }) => server.setClock(MORNING));
 
 test('a party buys a two-day ticket on the second route', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await server.signUp();
-  await openApp(rider);
-  await press(page, t('home.buyTicket'));
-  await chooseSection(page, t, language, '松山', '宇和島');
+  const rider = await shop.open();
+  await shop.toSection();
+  await shop.section('松山', '宇和島');
   await chooseDate(page, '2030-04-10');
   await chooseRoute(page, 1);
-  await goNext(page, t);
+  await shop.next();
 
   await expect(button(page, t('purchase.party.adults.fewer'))).toBeDisabled();
   await addTravellers(page, t, { adults: 1, children: 4 });
@@ -51,7 +39,7 @@ test('a party buys a two-day ticket on the second route', async ({
   await expectAccessible(page);
   await expectTextFits(page);
 
-  await goNext(page, t);
+  await shop.next();
   await expect(
     page.getByRole('radio', { name: t('purchase.recipient.myself') }),
   ).toBeChecked();
@@ -73,22 +61,15 @@ test('a party buys a two-day ticket on the second route', async ({
 test('an express ticket says that it needs a fare ticket, which is then one tap away @ja', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await server.signUp();
-  await openApp(rider);
-  await press(page, t('home.buyTicket'));
-  await chooseSection(page, t, language, '高松', '徳島');
-  await goNext(page, t);
+  const rider = await shop.open();
+  await shop.toTickets('高松', '徳島');
   await shownById(page, 'product-express').click();
   await expect(
     shownText(page, t('purchase.product.expressNeedsFare')),
   ).toBeVisible();
-  await goNext(page, t);
-  await goToPayment(page, t);
-  await payByCard(page, t);
+  await shop.checkOut();
 
   await page.getByRole('button', { name: t('ticket.display.addFare') }).click();
   await payBySavedCard(page, t);
@@ -102,21 +83,14 @@ test('an express ticket says that it needs a fare ticket, which is then one tap 
 test('where no express serves the whole section, its longest part is offered @en', async ({
   page,
   t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await server.signUp();
-  await openApp(rider);
-  await press(page, t('home.buyTicket'));
-  await chooseSection(page, t, language, '高知', '宇和島');
-  await goNext(page, t);
+  const rider = await shop.open();
+  await shop.toTickets('高知', '宇和島');
   const express = shownById(page, 'product-express');
   await expect(express).toContainText('Kōchi → Kubokawa only');
   await express.click();
-  await goNext(page, t);
-  await goToPayment(page, t);
-  await payByCard(page, t);
+  await shop.checkOut();
 
   // The fare ticket on offer is the whole journey's.
   await expect(
@@ -129,25 +103,19 @@ test('where no express serves the whole section, its longest part is offered @en
 
 test('a through ticket from a partner station shows the share of each operator @en', async ({
   page,
-  t,
-  language,
-  server,
-  openApp,
+  shop,
 }) => {
-  const rider = await server.signUp();
-  await openApp(rider);
-  await press(page, t('home.buyTicket'));
-  await chooseSection(page, t, language, '奈半利', '高知');
+  const rider = await shop.open();
+  await shop.toSection();
+  await shop.section('奈半利', '高知');
   await expect(shownById(page, 'route')).toContainText(
     /Nahari.*Gomen-Nahari Line.*Gomen.*Dosan Line.*Kōchi.*Partner line 42\.7\skm/,
   );
-  await goNext(page, t);
+  await shop.next();
   await expect(shownById(page, 'breakdown')).toContainText(
     /Partner Sample Railway · 42\.7\skm¥1,080Shikoku Sample Railway · 10\.4\skm¥330/,
   );
-  await goNext(page, t);
-  await goToPayment(page, t);
-  await payByCard(page, t);
+  await shop.checkOut();
   await expect(band(page)).toBeVisible();
   expect(await ticketsOf(rider)).toMatchObject([
     {
@@ -161,46 +129,44 @@ test('a through ticket from a partner station shows the share of each operator @
 test('going back keeps the choices, and a new section drops those that no longer hold @ja', async ({
   page,
   t,
-  language,
   server,
   openApp,
+  shop,
 }) => {
   const rider = await server.signUp();
   await server.link(rider, await server.signUp({ nameKanji: '佐藤 次郎' }));
   await openApp(rider);
-  await press(page, t('home.buyTicket'));
-  await chooseSection(page, t, language, '高松', '徳島');
-  await goNext(page, t);
+  await shop.toTickets('高松', '徳島');
   await addTravellers(page, t, { children: 2 });
   await shownById(page, 'product-express').click();
-  await goNext(page, t);
+  await shop.next();
   await chooseRider(page, '佐藤 次郎');
-  await press(page, t('common.back'));
-  await press(page, t('common.back'));
+  await shop.back();
+  await shop.back();
 
-  await (await findStation(page, t, language, 'dest', '高知')).click();
-  await goNext(page, t);
+  await shop.pick('dest', '高知');
+  await shop.next();
   await expect(shownById(page, 'product-express')).toBeChecked();
-  await press(page, t('common.back'));
+  await shop.back();
 
-  await (await findStation(page, t, language, 'dest', '香西')).click();
-  await goNext(page, t);
+  await shop.pick('dest', '香西');
+  await shop.next();
   await expect(shownById(page, 'product-express')).toBeDisabled();
   await expect(shownById(page, 'product-express')).toContainText(
     t('errors.noExpressService'),
   );
   await expect(shownById(page, 'product-oneway')).toBeChecked();
   await expect(shownById(page, 'party-children')).toHaveText('2');
-  await goNext(page, t);
+  await shop.next();
   await expect(page.getByRole('radio', { name: '佐藤 次郎' })).toBeChecked();
 });
 
 test("Recipient greys out whoever cannot hold a child's pass @en", async ({
   page,
   t,
-  language,
   server,
   openApp,
+  shop,
 }) => {
   const parent = await server.signUp();
   await server.link(
@@ -209,14 +175,12 @@ test("Recipient greys out whoever cannot hold a child's pass @en", async ({
   );
   await server.link(parent, await server.signIn());
   await openApp(parent);
-  await press(page, t('home.buyTicket'));
-  await chooseSection(page, t, language, '高松', '坂出');
-  await goNext(page, t);
+  await shop.toTickets('高松', '坂出');
   await shownById(page, 'product-commuter').click();
   await page
     .getByRole('radio', { name: t('common.child'), exact: true })
     .click();
-  await goNext(page, t);
+  await shop.next();
 
   const myself = page.getByRole('radio', {
     name: t('purchase.recipient.myself'),

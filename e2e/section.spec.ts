@@ -1,22 +1,17 @@
 import type { Page } from '@playwright/test';
-import { button } from './steps/locators';
+import { button, press, shownById } from './steps/locators';
 import {
   chooseDate,
   chooseRoute,
-  chooseSection,
-  findStation,
-  goNext,
   goToPayment,
-  press,
   runningPrice,
-  shownById,
 } from './steps/purchase.steps';
+import { test } from './steps/shop.fixture';
 import { MORNING, shownText } from './steps/ticket.steps';
 import {
   expect,
   expectAccessible,
   expectTextFits,
-  test,
   type Translate,
 } from './support';
 
@@ -25,18 +20,18 @@ const searchField = (page: Page, t: Translate) =>
 const stationRows = (page: Page) =>
   page.getByTestId(/^station-/).filter({ visible: true });
 
-test.beforeEach(async ({ page, t, server, openApp }) => {
+test.beforeEach(async ({ server, shop }) => {
   await server.setClock(MORNING);
-  await openApp(await server.signUp());
-  await press(page, t('home.buyTicket'));
+  await shop.open();
+  await shop.toSection();
 });
 
 test('acceptance 2: the boundary station is greyed out and cannot be chosen', async ({
   page,
   t,
-  language,
+  shop,
 }) => {
-  const boundary = await findStation(page, t, language, 'origin', '児島');
+  const boundary = await shop.find('origin', '児島');
   await expect(boundary).toBeDisabled();
   await expect(boundary).toContainText(t('errors.stationNotSaleable'));
   await boundary.click({ force: true });
@@ -55,13 +50,14 @@ test('acceptance 3: two partner stations get the message and no routes', async (
   page,
   t,
   language,
+  shop,
 }) => {
   const message =
     language === 'en'
       ? 'Section must include an operator station'
       : t('errors.operatorStationRequired');
-  await (await findStation(page, t, language, 'origin', '奈半利')).click();
-  const second = await findStation(page, t, language, 'dest', '安芸');
+  await shop.pick('origin', '奈半利');
+  const second = await shop.find('dest', '安芸');
   await expect(second).toContainText(message);
   await second.click();
 
@@ -71,31 +67,15 @@ test('acceptance 3: two partner stations get the message and no routes', async (
   await expectAccessible(page);
   await expectTextFits(page);
 
-  await (await findStation(page, t, language, 'dest', '高知')).click();
+  await shop.pick('dest', '高知');
   await expect(shownById(page, 'route')).toBeChecked();
   await expect(runningPrice(page)).toHaveText('¥1,410');
 });
 
-test('a blocked section is marked when the destination was chosen first @ja', async ({
+test('the search follows an IME, Enter takes the best match, and an origin is blocked by its destination @ja', async ({
   page,
   t,
-  language,
-}) => {
-  await (await findStation(page, t, language, 'dest', '奈半利')).click();
-  const junction = await findStation(page, t, language, 'origin', '後免');
-  await expect(junction).toContainText(t('errors.partnerOnlySection'));
-  await searchField(page, t).fill('なはり');
-  await expect(shownById(page, 'station-nahari')).toBeDisabled();
-  await searchField(page, t).fill('ごめん');
-  await junction.click();
-  await expect(page.getByRole('alert')).toContainText(
-    t('errors.partnerOnlySection'),
-  );
-});
-
-test('the search follows an IME without disturbing it, and Enter takes the best match @ja', async ({
-  page,
-  t,
+  shop,
 }) => {
   await shownById(page, 'section-origin').click();
   await expect(searchField(page, t)).toBeFocused();
@@ -121,11 +101,22 @@ test('the search follows an IME without disturbing it, and Enter takes the best 
   );
   await searchField(page, t).press('Enter');
   await expect(shownById(page, 'section-origin')).toContainText('高知');
+
+  await shop.pick('dest', '奈半利');
+  const junction = await shop.find('origin', '後免');
+  await expect(junction).toContainText(t('errors.partnerOnlySection'));
+  await searchField(page, t).fill('なはり');
+  await expect(shownById(page, 'station-nahari')).toBeDisabled();
+  await searchField(page, t).fill('ごめん');
+  await junction.click();
+  await expect(page.getByRole('alert')).toContainText(
+    t('errors.partnerOnlySection'),
+  );
 });
 
 test('before any typing come the lines, and the recent stations of earlier runs @en', async ({
   page,
-  t,
+  shop,
 }) => {
   await shownById(page, 'section-origin').click();
   await expect(page.getByRole('button', { name: /^Yosan Line/ })).toHaveCount(
@@ -140,7 +131,7 @@ test('before any typing come the lines, and the recent stations of earlier runs 
   );
 
   await page.reload();
-  await press(page, t('home.buyTicket'));
+  await shop.toSection();
   await shownById(page, 'section-dest').click();
   await expect(stationRows(page)).toHaveText([/Naruto/]);
   await expectAccessible(page);
@@ -150,9 +141,9 @@ test('before any typing come the lines, and the recent stations of earlier runs 
 test('of several routes none is preselected, and a swap keeps the chosen one @en', async ({
   page,
   t,
-  language,
+  shop,
 }) => {
-  await chooseSection(page, t, language, '松山', '宇和島');
+  await shop.section('松山', '宇和島');
   const routes = shownById(page, 'route');
   await expect(routes).toHaveText([
     /via Uchiko¥2,010.*96\.9\skm.*Express all the way/,
@@ -168,15 +159,18 @@ test('of several routes none is preselected, and a swap keeps the chosen one @en
   await expect(routes.nth(1)).toContainText(/Uwajima.*Matsuyama/);
   await expect(routes.nth(1)).toBeChecked();
 
-  await (await findStation(page, t, language, 'dest', '伊予市')).click();
+  await shop.pick('dest', '伊予市');
   await expect(routes).toHaveCount(2);
   await expect(
     routes.and(page.getByRole('radio', { checked: true })),
   ).toHaveCount(0);
 });
 
-test("the calendar holds the railway's days on sale, whatever the phone's zone @en", async ({
+test("the calendar holds the railway's days on sale in any zone, and midnight moves a day that it puts off sale @en", async ({
   page,
+  t,
+  server,
+  shop,
 }) => {
   await shownById(page, 'date-field').click();
   const days = page.getByTestId(/^day-/);
@@ -190,25 +184,18 @@ test("the calendar holds the railway's days on sale, whatever the phone's zone @
   await expectTextFits(page);
   await page.getByTestId('day-2030-05-01').click();
   await expect(shownById(page, 'date-field')).toContainText('Wed 1 May');
-});
 
-test('a day that midnight puts off sale moves to today, and the rider is told @en', async ({
-  page,
-  t,
-  language,
-  server,
-}) => {
   const moved = t('purchase.date.moved', {
     chosen: 'Mon 1 Apr',
     date: 'Tue 2 Apr',
   });
-  await chooseSection(page, t, language, '高松', '徳島');
+  await shop.section('高松', '徳島');
   await chooseDate(page, '2030-04-01');
-  await goNext(page, t);
+  await shop.next();
   await expect(shownById(page, 'product-oneway')).toContainText('Mon 1 Apr');
 
   await server.setClock('2030-04-01T15:00:01Z');
-  await goNext(page, t);
+  await shop.next();
   await expect(shownText(page, moved)).toBeVisible();
   await goToPayment(page, t);
   await expect(shownText(page, 'Tue 2 Apr · 1 adult')).toBeVisible();

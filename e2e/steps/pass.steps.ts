@@ -1,13 +1,7 @@
 import type { Page } from '@playwright/test';
-import type { Language } from '@railticket/contract';
 import type { Translate } from '../support';
-import {
-  chooseRoute,
-  chooseSection,
-  goNext,
-  press,
-  shownById,
-} from './purchase.steps';
+import { shownById } from './locators';
+import { startBuying } from './purchase.steps';
 
 export const passCards = (page: Page) => shownById(page, 'pass-card');
 export const term = (page: Page, months: number) =>
@@ -16,20 +10,7 @@ export const term = (page: Page, months: number) =>
 export const option = (page: Page, name: string) =>
   page.getByRole('radio', { name, exact: true });
 
-/** From Home to the choice of pass. `route` counts from the shortest. */
-export async function startPass(
-  page: Page,
-  t: Translate,
-  language: Language,
-  from: string,
-  to: string,
-  route = 0,
-) {
-  await press(page, t('home.buyPass'));
-  await chooseSection(page, t, language, from, to);
-  await chooseRoute(page, route);
-  await goNext(page, t);
-}
+export const startPass = startBuying('home.buyPass');
 
 export async function chooseLevel(
   page: Page,

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
-import type { Client, Rider } from '../../server/test/support/client';
-import { listTickets, type Language } from '@railticket/contract';
-import { ledgerAt } from '../../server/test/support/provider';
-import { expect, type Translate } from '../support';
+import { listTickets, payTicket } from '@railticket/contract';
+import { orderTicket, type Order } from '../../server/test/support/buy-ticket';
+import type { Rider } from '../../server/test/support/client';
+import type { Translate } from '../support';
 import { button } from './locators';
-import { startPurchase } from './purchase.steps';
 
 export const TEST_CARDS = {
   ok: '4242 4242 4242 4242',
@@ -49,38 +48,17 @@ export async function chooseWallet(page: Page, t: Translate) {
   return approval;
 }
 
-/** Takes a new rider to Payment for 高知 → 奈半利. */
-export async function openPayment({
-  page,
-  t,
-  language,
-  server,
-  openApp,
-}: {
-  page: Page;
-  t: Translate;
-  language: Language;
-  server: Client;
-  openApp: (rider: Rider) => Promise<Page>;
-}) {
-  const rider = await server.signUp();
-  await openApp(rider);
-  await startPurchase(page, t, language, '高知', '奈半利');
-  return rider;
+/** Buys through the API, and leaves the rider with a saved card. */
+export async function buySavingCard(rider: Rider, order: Order) {
+  const { id } = await orderTicket(rider, order);
+  await rider.call(payTicket, {
+    params: { id },
+    body: { method: 'card', cardToken: 'tok_ok', saveCard: true },
+  });
 }
+
+export const ticketsOf = async (rider: Rider) =>
+  (await rider.call(listTickets)).tickets;
 
 export const statusesOf = async (rider: Rider) =>
-  (await rider.call(listTickets)).tickets.map(ticket => ticket.status);
-
-export async function expectBoughtOnce(
-  page: Page,
-  server: Client,
-  rider: Rider,
-  amountYen = 1410,
-) {
-  await expect(page.getByTestId('ticket-band')).toBeVisible();
-  expect(await statusesOf(rider)).toEqual(['active']);
-  expect(await ledgerAt(`${server.url}/test-provider`)).toMatchObject([
-    { amountYen, refundedYen: 0 },
-  ]);
-}
+  (await ticketsOf(rider)).map(ticket => ticket.status);

@@ -70,18 +70,29 @@ export const chooseRider = (page: Page, name: string) =>
 export const goToPayment = (page: Page, t: Translate) =>
   press(page, t('purchase.recipient.toPayment'));
 
-/** From Home to Payment, for a one-way ticket on the shortest route. */
-export async function startPurchase(
-  page: Page,
-  t: Translate,
-  language: Language,
-  from: string,
-  to: string,
-) {
-  await press(page, t('home.buyTicket'));
-  await chooseSection(page, t, language, from, to);
-  await chooseRoute(page, 0);
-  await goNext(page, t);
+/** From Home, through one of its Buy buttons and Buy: section. `route` counts from the shortest. */
+export const startBuying =
+  (entry: 'home.buyTicket' | 'home.buyPass') =>
+  async (
+    page: Page,
+    t: Translate,
+    language: Language,
+    from: string,
+    to: string,
+    route = 0,
+  ) => {
+    await press(page, t(entry));
+    await chooseSection(page, t, language, from, to);
+    await chooseRoute(page, route);
+    await goNext(page, t);
+  };
+
+export const startTicket = startBuying('home.buyTicket');
+
+/** From Home to Payment, for a one-way ticket. */
+export async function startPurchase(...trip: Parameters<typeof startTicket>) {
+  const [page, t] = trip;
+  await startTicket(...trip);
   await expect(shownById(page, 'product-oneway')).toBeChecked();
   await goNext(page, t);
   await goToPayment(page, t);
