@@ -67,6 +67,27 @@ export class PathSearch {
     }
   }
 
+  /**
+   * By node: the least that the way on to the target can cost. Where bars have lengthened
+   * the best path, `distance` is far too hopeful, so a search from the other end measures it.
+   */
+  leastRest(bestCost: number): readonly number[] {
+    const { graph, distance, maxCost } = this;
+    if (bestCost === distance[graph.source]) {
+      return distance;
+    }
+    const backwards = new PathSearch(
+      { ...graph, source: graph.target, target: graph.source },
+      this.maxDetourPercent,
+    );
+    backwards.bestTrails(false, ANY_COURSE);
+    const settled = new Array<Trail[] | undefined>(distance.length);
+    backwards.sweep(false, ANY_COURSE, maxCost, settled, true);
+    return backwards.gaveUp
+      ? distance
+      : Array.from(settled, trails => trails?.[0]?.cost ?? Infinity);
+  }
+
   private limitAt(node: number) {
     return detourLimit(this.distance[node] ?? Infinity, this.maxDetourPercent);
   }
@@ -76,6 +97,7 @@ export class PathSearch {
     course: Course,
     maxCost: number,
     settled: (Trail[] | undefined)[],
+    isExhaustive = false,
   ): Trail[] {
     const { arcsFrom, source, target } = this.graph;
     const best: Trail[] = [];
@@ -108,7 +130,7 @@ export class PathSearch {
         settled[node] = [trail];
       }
       if (node === target) {
-        if (qualifies) {
+        if (qualifies && !isExhaustive) {
           return [trail];
         }
         continue;

@@ -41,7 +41,7 @@ function solve(
 }
 
 /** What is left of a solved family without its best path: one family for each place to leave it. */
-function branches(search: PathSearch, parent: Family) {
+function branches(search: PathSearch, parent: Family, rest: readonly number[]) {
   const families: Family[] = [];
   let costSoFar = 0;
   let cameFrom = -1;
@@ -51,7 +51,7 @@ function branches(search: PathSearch, parent: Family) {
     let exit: Arc | undefined;
     let cost = search.maxCost;
     for (const arc of known(search.graph.arcsFrom[taken.tail])) {
-      const bound = costSoFar + arc.cost + (search.distance[arc.head] ?? 0);
+      const bound = costSoFar + arc.cost + (rest[arc.head] ?? 0);
       if (arc.nextRank === taken.nextRank) {
         cheapestLink = Math.min(cheapestLink, arc.cost);
       } else if (
@@ -91,13 +91,15 @@ export function rankedPaths(
 ) {
   const paths: (readonly Arc[])[] = [];
   const waiting: Family[] = [];
+  let rest: readonly number[] | undefined;
   let next = solve(search, needsOperator, ANY_COURSE, search.maxCost);
   while (next && !search.gaveUp) {
     if (next.solved) {
       if (paths.push(next.arcs) === count) {
         break;
       }
-      waiting.push(...branches(search, next));
+      rest ??= search.leastRest(next.cost);
+      waiting.push(...branches(search, next, rest));
     } else {
       // With enough paths in hand, only a better one than the last of them matters.
       const last = waiting
