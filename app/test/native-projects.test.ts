@@ -4,6 +4,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { create } from '@cantoo/fontkit';
 import { APP_RETURN_URL } from '@railticket/contract';
+import { name as appName } from '../app.json';
 import { dependencies } from '../package.json';
 import { FONT_FAMILY } from '../src/shared/theme/theme';
 
@@ -83,6 +84,20 @@ it("registers the contract's return link", () => {
   expect(infoPlist).toMatch(
     new RegExp(`CFBundleURLSchemes</key>\\s*<array>\\s*<string>${scheme}<`),
   );
+});
+
+it('starts the app by its registered name, on iOS from a scene that Xcode compiles', () => {
+  const [scene] = captures(
+    infoPlist,
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)</g,
+  );
+  expect(xcodeProject).toContain(`/* ${scene}.swift in Sources */,`);
+  expect(read(`ios/RailTicket/${scene}.swift`)).toContain(
+    `withModuleName: "${appName}"`,
+  );
+  expect(
+    read('android/app/src/main/java/jp/railticket/app/MainActivity.kt'),
+  ).toContain(`getMainComponentName(): String = "${appName}"`);
 });
 
 it("bundles the font under the theme's name for it", () => {
