@@ -22,6 +22,8 @@ configure({ asyncUtilTimeout: 30_000 });
 export function withStandIn() {
   const standIn = {} as SpawnedServer;
   beforeEach(async () => {
+    // Real replies and timers update the app at any moment, which no act() can wrap.
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
     Object.assign(
       standIn,
       await spawnServer(['--test-controls', '--port', new URL(API_URL).port]),

@@ -41,10 +41,16 @@ export async function storeSession(page: Page, { token, user }: Account) {
   );
 }
 
-/** Airplane mode, once the service worker has cached the app. */
-export async function goOffline(page: Page) {
+/** Waits until the service worker has cached the app, so that it opens without the server. */
+export async function cacheApp(page: Page) {
+  await page.evaluate(() => dispatchEvent(new Event('cacheapp')));
   await page.waitForFunction(
     () => navigator.serviceWorker.controller?.state === 'activated',
   );
+}
+
+/** Airplane mode. */
+export async function goOffline(page: Page) {
+  await cacheApp(page);
   await page.context().setOffline(true);
 }

@@ -18,40 +18,44 @@ export function ActionBar({ priceYen, note, children }: Props) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Row
-      wrap
+    <Column
+      gap={priceYen === undefined ? 'sm' : 'none'}
       style={[styles.bar, { paddingBottom: Math.max(bottom, space.md) }]}
     >
-      {(priceYen !== undefined || note) && (
-        <Column gap="none" style={styles.summary} aria-live="polite">
-          {note ? (
-            <Text size="caption" ink="muted">
-              {note}
-            </Text>
-          ) : null}
-          {priceYen !== undefined && (
-            <Text size="heading" testID="running-price">
-              {formatYen(priceYen)}
-            </Text>
-          )}
+      {/* On a line of its own, so that its length never moves the button. */}
+      {note ? (
+        <Text size="caption" ink="muted" aria-live="polite">
+          {note}
+        </Text>
+      ) : null}
+      <Row wrap style={styles.line}>
+        {priceYen !== undefined && (
+          <Text
+            size="heading"
+            aria-live="polite"
+            style={styles.price}
+            testID="running-price"
+          >
+            {formatYen(priceYen)}
+          </Text>
+        )}
+        <Column gap="sm" style={styles.actions}>
+          {children}
         </Column>
-      )}
-      <Column gap="sm" style={styles.actions}>
-        {children}
-      </Column>
-    </Row>
+      </Row>
+    </Column>
   );
 }
 
 const useStyles = themedStyles(colours => ({
   bar: {
-    columnGap: space.lg,
     paddingTop: space.md,
     paddingHorizontal: space.gutter,
     backgroundColor: colours.card,
     borderTopWidth: 1,
     borderTopColor: colours.hairline,
   },
-  summary: { flexGrow: 1, flexShrink: 1 },
+  line: { columnGap: space.lg },
+  price: { flexGrow: 1, minWidth: 96 },
   actions: { flexGrow: 2, flexShrink: 1, minWidth: 140 },
 }));

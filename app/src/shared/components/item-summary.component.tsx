@@ -24,7 +24,9 @@ export function ItemSummary({
       <Text size="label" bold ink="accent">
         {wording.name(item)}
       </Text>
-      <Text size="heading">{wording.scope(item)}</Text>
+      <Text size="heading" maxScale={1.6}>
+        {wording.scope(item)}
+      </Text>
       {via ? (
         <Text size="label" ink="muted">
           {via}

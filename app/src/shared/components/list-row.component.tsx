@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  Switch,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import { space } from '../theme/theme';
 import { useColours } from '../theme/theme.hook';
 import { Icon, type IconName } from './icon.component';
@@ -14,7 +20,7 @@ interface Props {
   danger?: boolean;
   disabled?: boolean;
   onPress?: () => void;
-  /** Stands at the right end, in place of the chevron. */
+  /** A control. It stands after the label, or beneath it where large text leaves no room. */
   children?: ReactNode;
 }
 
@@ -33,15 +39,17 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} ink={stateInk} />}
       <Column grow gap="none">
-        <Text ink={stateInk}>{label}</Text>
+        <Row wrap gap="xs">
+          <Text ink={stateInk}>{label}</Text>
+          {children && <View style={styles.control}>{children}</View>}
+        </Row>
         {hint ? (
           <Text size="label" ink="muted">
             {hint}
           </Text>
         ) : null}
       </Column>
-      {children ??
-        (onPress && <Icon name="chevron-forward" size={18} ink="muted" />)}
+      {onPress && <Icon name="chevron-forward" size={18} ink="muted" />}
     </>
   );
   return onPress ? (
@@ -53,10 +61,7 @@ export function ListRow({
   );
 }
 
-interface SwitchProps extends Pick<
-  Props,
-  'label' | 'hint' | 'icon' | 'disabled'
-> {
+interface SwitchProps extends Pick<Props, 'label' | 'hint' | 'icon'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }
@@ -64,26 +69,27 @@ interface SwitchProps extends Pick<
 export function SwitchRow({ value, onChange, ...row }: SwitchProps) {
   const colours = useColours();
   return (
-    <ListRow {...row}>
-      {/* Makes the whole row the target; screen readers get the switch alone. */}
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        style={StyleSheet.absoluteFill}
-        disabled={row.disabled}
-        onPress={() => onChange(!value)}
-      />
-      <Switch
-        aria-label={row.label}
-        value={value}
-        onValueChange={onChange}
-        disabled={row.disabled}
-        trackColor={{ false: colours.outline, true: colours.main }}
-        thumbColor={colours.thumb}
-        // The browser's switch has a colour of its own for when it is on.
-        {...{ activeThumbColor: colours.thumb }}
-      />
-    </ListRow>
+    // The whole row is the target; screen readers get the switch itself.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onChange(!value)}
+    >
+      <ListRow {...row}>
+        <Switch
+          aria-label={row.label}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ false: colours.outline, true: colours.main }}
+          thumbColor={colours.thumb}
+          // The browser's switch has its own colour when on, and would pass its click to the row.
+          {...{
+            activeThumbColor: colours.thumb,
+            onClick: (click: GestureResponderEvent) => click.stopPropagation(),
+          }}
+        />
+      </ListRow>
+    </Pressable>
   );
 }
 
@@ -122,6 +128,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingHorizontal: space.lg,
   },
+  control: { marginLeft: 'auto' },
   fact: { rowGap: 0 },
   value: { flexGrow: 1, textAlign: 'right' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/announcement.hook';
 import { useErrorText } from '../hooks/error-text.hook';
 import { radius, space } from '../theme/theme';
 import { useToneGround, type Tone } from './badge.component';
@@ -33,6 +34,7 @@ export function Notice({
   icon,
   children,
 }: Props) {
+  useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <Column style={[styles.notice, { backgroundColor: useToneGround(tone) }]}>
       <Row

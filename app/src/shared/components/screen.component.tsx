@@ -1,13 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../theme/theme';
 import { themedStyles } from '../theme/theme.hook';
+import { PageScroller } from './page-scroller.component';
 import { Column, Row } from './stack.component';
 import { Text } from './text.component';
 
@@ -34,12 +30,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [top, setTop] = useState(0);
-  const [refreshing, setRefreshing] = useState(false);
 
-  const refresh = () => {
-    setRefreshing(true);
-    onRefresh?.().finally(() => setRefreshing(false));
-  };
   const heading = title && (
     <Row wrap spread style={unscrolled && styles.fixedHeading}>
       <Text size="title" role="heading">
@@ -68,23 +59,13 @@ export function Screen({
             {children}
           </Column>
         ) : (
-          <ScrollView
-            // Lets a keyboard scroll a page that holds no control.
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              !footer && { paddingBottom: space.gutter + insets.bottom },
-            ]}
-            refreshControl={
-              onRefresh && (
-                <RefreshControl refreshing={refreshing} onRefresh={refresh} />
-              )
-            }
+          <PageScroller
+            onRefresh={onRefresh}
+            bottomInset={footer ? 0 : insets.bottom}
           >
             {heading}
             {children}
-          </ScrollView>
+          </PageScroller>
         )}
         {footer}
       </KeyboardAvoidingView>
@@ -115,6 +96,5 @@ export function Group({ title, beside, children }: GroupProps) {
 
 const useStyles = themedStyles(colours => ({
   screen: { flex: 1, backgroundColor: colours.ground },
-  content: { padding: space.gutter, gap: space.gutter },
   fixedHeading: { paddingTop: space.gutter, paddingHorizontal: space.gutter },
 }));

@@ -1,7 +1,8 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   Modal,
   Pressable,
   StyleSheet,
@@ -32,6 +33,8 @@ export default function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  // An open keyboard would cover the sheet's buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent

@@ -1,8 +1,9 @@
-import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { use, useRef, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../hooks/announcement.hook';
 import { FONT_FAMILY, radius, space, typeScale } from '../theme/theme';
 import { themedStyles, useColours } from '../theme/theme.hook';
-import { Column } from './stack.component';
+import { FocusedField } from './page-scroller.component';
 import { Text } from './text.component';
 
 export interface TextFieldProps extends TextInputProps {
@@ -18,12 +19,17 @@ export function TextField({
   hint,
   error,
   style,
+  onFocus,
+  onBlur,
   ...input
 }: TextFieldProps) {
   const styles = useStyles();
+  const box = useRef<View>(null);
+  const noteFocus = use(FocusedField);
   const note = error ?? hint;
+  useAnnouncement(error);
   return (
-    <Column gap="xs">
+    <View ref={box} collapsable={false} style={styles.box}>
       <Text size="label" bold>
         {label}
       </Text>
@@ -35,6 +41,14 @@ export function TextField({
         maxFontSizeMultiplier={2}
         placeholderTextColor={useColours().muted}
         style={[styles.input, error !== undefined && styles.invalid, style]}
+        onFocus={event => {
+          noteFocus(box.current);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          noteFocus(null);
+          onBlur?.(event);
+        }}
         {...input}
       />
       {note ? (
@@ -42,15 +56,17 @@ export function TextField({
           size="label"
           ink={error ? 'danger' : 'muted'}
           role={error ? 'alert' : undefined}
+          aria-live={error ? 'assertive' : undefined}
         >
           {note}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 
 const useStyles = themedStyles(colours => ({
+  box: { gap: space.xs },
   input: {
     minHeight: 48,
     paddingVertical: space.sm,

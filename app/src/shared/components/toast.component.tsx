@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useAnnouncement } from '../hooks/announcement.hook';
 import { radius, space } from '../theme/theme';
 import { themedStyles } from '../theme/theme.hook';
 import type { Tone } from './badge.component';
@@ -11,6 +12,8 @@ export const showToast = (text: string, tone: Tone = 'success') =>
   Toast.show({ type: 'notice', text1: text, props: { tone } });
 
 function ToastBody({ text, tone }: { text: string; tone: Tone }) {
+  // A danger notice announces itself.
+  useAnnouncement(tone === 'danger' ? undefined : text);
   return (
     <View style={useStyles().toast}>
       <Notice text={text} tone={tone} />
@@ -36,6 +39,8 @@ export function ToastHost() {
 const useStyles = themedStyles(colours => ({
   toast: {
     width: '90%',
+    // It covers the header, whose Back must still answer.
+    pointerEvents: 'none',
     borderRadius: radius.inner,
     boxShadow: `0 4px 16px ${colours.shadow}`,
   },

@@ -37,7 +37,7 @@ function errorText(error: unknown, { t, date }: Wording): string {
     ...details,
     context: ageContext(details),
     km: formatKm(operatingKm),
-    limit: `${limitKm} km`,
+    limit: `${limitKm}\u00a0km`,
     price: formatYen(priceYen),
     first: firstDate && date(firstDate),
     last: lastDate && date(lastDate),
