@@ -1,5 +1,11 @@
 import type { Page } from '@playwright/test';
-import { getMyStations, setMyStations } from '@railticket/contract';
+import {
+  getMyStations,
+  listDepartures,
+  setMyStations,
+} from '@railticket/contract';
+import { openTab } from './steps/account.steps';
+import { press } from './steps/locators';
 import {
   expect,
   expectAccessible,
@@ -19,8 +25,6 @@ const TIME = /^\d\d:\d\d$/;
 /** A Tuesday, 08:03 on the railway's clock. */
 const MORNING = '2030-04-01T23:03:00Z';
 
-const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
 const cardNames = (page: Page) =>
@@ -37,19 +41,19 @@ test('acceptance 12: the sixth station is refused with "maximum 5"', async ({
 }) => {
   const rider = await server.signUp();
   await openApp(rider);
-  await page.getByRole('tab', { name: t('common.tabs.MyStation') }).click();
+  await openTab(page, t, 'MyStation');
   await expect(page.getByText(t('station.emptyTitle'))).toBeVisible();
 
   const five = Object.entries(STATIONS);
   for (const [id, names] of five) {
-    await button(page, t('station.add')).click();
+    await press(page, t('station.add'));
     await page.getByRole('textbox').fill(names[language]);
     await page.getByTestId(`station-${id}`).click();
     await expect(
       page.getByRole('group', { name: names[language] }),
     ).toBeVisible();
   }
-  await button(page, t('station.add')).click();
+  await press(page, t('station.add'));
 
   await expect(page.getByRole('alert')).toContainText(
     language === 'en' ? 'maximum 5' : '最大5駅',
@@ -77,28 +81,28 @@ test('stations are reordered and removed, and a failed save changes nothing @en'
   });
   const saved = async () => (await rider.call(getMyStations)).stationIds;
   await openApp(rider);
-  await page.getByRole('tab', { name: t('common.tabs.MyStation') }).click();
-  await button(page, t('station.edit')).click();
+  await openTab(page, t, 'MyStation');
+  await press(page, t('station.edit'));
   await expectAccessible(page);
   await expectTextFits(page);
 
-  await server.guest.send('POST', '/_test/faults', {
+  await server.addFault({
     path: '/my-stations',
     mode: 'slow',
     delayMs: 500,
   });
-  await button(page, 'Move Nahari up').click();
-  await button(page, 'Move Nahari up').click();
-  await button(page, 'Remove Marugame').click();
+  await press(page, 'Move Nahari up');
+  await press(page, 'Move Nahari up');
+  await press(page, 'Remove Marugame');
   await expect.poll(saved).toEqual(['nahari', 'takamatsu']);
 
-  await server.guest.send('POST', '/_test/faults', {
+  await server.addFault({
     path: '/my-stations',
     mode: 'fail',
   });
-  await button(page, 'Remove Nahari').click();
+  await press(page, 'Remove Nahari');
   await expect(page.getByRole('alert')).toBeVisible();
-  await button(page, t('station.done')).click();
+  await press(page, t('station.done'));
   await expect.poll(() => cardNames(page)).toEqual(['Nahari', 'Takamatsu']);
 });
 
@@ -115,14 +119,12 @@ test('a station shows its trains, and its saved timetable offline', async ({
   const name = STATIONS.marugame[language];
   const card = page.getByRole('group', { name });
   const unavailable = shown(page, t('station.liveUnavailable'));
-  const openTab = () =>
-    page.getByRole('tab', { name: t('common.tabs.MyStation') }).click();
 
   await openApp(rider);
   await expect(page.getByRole('button', { name }).getByText(TIME)).toHaveCount(
     2,
   );
-  await openTab();
+  await openTab(page, t, 'MyStation');
   await expect(card.getByText(TIME)).toHaveCount(4);
   await expect(card.getByText(t('station.sample'))).toBeVisible();
   await expect(
@@ -133,19 +135,19 @@ test('a station shows its trains, and its saved timetable offline', async ({
 
   await goOffline(page);
   await page.reload();
-  await openTab();
+  await openTab(page, t, 'MyStation');
   await expect(card.getByText(t('station.liveUnavailable'))).toBeVisible();
   await expect(card.getByText(TIME)).toHaveText(times);
   await expect(card.getByRole('img')).toHaveCount(0);
 
-  await button(page, t('station.timetableOf', { station: name })).click();
+  await press(page, t('station.timetableOf', { station: name }));
   await expect(
     page.getByRole('radio', { name: t('station.today') }),
   ).toBeChecked();
   await expect(shown(page, TIME).first()).toHaveText(/^08:/);
   await expectAccessible(page);
   await expectTextFits(page);
-  await button(page, t('station.earlier')).click();
+  await press(page, t('station.earlier'));
   await expect(shown(page, /^06:\d\d$/).first()).toBeVisible();
 
   await page.context().setOffline(false);
@@ -160,7 +162,7 @@ test('failing positions leave the timetable, with a note @en', async ({
 }) => {
   const rider = await server.signUp();
   await rider.call(setMyStations, { body: { stationIds: ['marugame'] } });
-  await server.guest.send('POST', '/_test/faults', {
+  await server.addFault({
     path: '/stations/marugame/positions',
     mode: 'fail',
     times: 10,
@@ -170,4 +172,34 @@ test('failing positions leave the timetable, with a note @en', async ({
   await expect(card.getByText(/live positions unavailable/i)).toBeVisible();
   await expect(card.getByText(t('station.sample'))).toBeVisible();
   await expect(card.getByText(TIME)).toHaveCount(2);
+});
+
+test('a late train that was due before midnight stays until it leaves @ja', async ({
+  page,
+  t,
+  server,
+  openApp,
+}) => {
+  const fivePastMidnight = Date.parse('2030-04-02T00:05:00+09:00');
+  await server.setClock(fivePastMidnight);
+  const rider = await server.signUp();
+  await rider.call(setMyStations, { body: { stationIds: ['marugame'] } });
+  const { departures } = await rider.call(listDepartures, {
+    params: { id: 'marugame' },
+    query: { date: '2030-04-01' },
+  });
+  const { tripId, departsAt, time } = departures.at(-1)!;
+  const delayMin = (fivePastMidnight - Date.parse(departsAt)) / 60_000 + 1;
+  const changes = [{ tripId, departsAt, delayMin, cancelled: false }];
+  await page.route('**/positions', route =>
+    route.fulfill({
+      json: { live: true, sample: true, positions: [], changes },
+    }),
+  );
+
+  await openApp(rider);
+  const card = page.getByRole('button', { name: '丸亀' });
+  await expect(card.getByText(TIME).first()).toHaveText(time);
+  await expect(card).toContainText(t('station.late', { minutes: delayMin }));
+  await expect(card).not.toContainText(t('station.tomorrow'));
 });

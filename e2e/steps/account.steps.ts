@@ -3,6 +3,17 @@ import type { Client } from '../../server/test/support/client';
 import { expect, type Translate } from '../support';
 import { button } from './locators';
 
+export const openTab = (
+  page: Page,
+  t: Translate,
+  tab: 'Home' | 'MyStation' | 'Settings',
+) => page.getByRole('tab', { name: t(`common.tabs.${tab}`) }).click();
+
+export async function openSetting(page: Page, t: Translate, label: string) {
+  await openTab(page, t, 'Settings');
+  await page.getByRole('button', { name: label }).click();
+}
+
 /** Answers with the code that was mailed. */
 export async function askForCode(
   page: Page,

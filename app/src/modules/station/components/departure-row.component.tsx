@@ -18,7 +18,7 @@ export function DepartureRow({ row, tomorrow, gone }: Props) {
   const { type, bound } = trainWords(row, wording);
   const ink = gone || row.cancelled ? 'muted' : 'text';
   return (
-    <Row gap="md" accessible>
+    <Row wrap gap="md" style={styles.row} accessible>
       <Text
         size="heading"
         ink={ink}
@@ -27,35 +27,35 @@ export function DepartureRow({ row, tomorrow, gone }: Props) {
       >
         {row.time}
       </Text>
-      <Row grow wrap spread gap="xs">
-        <Column gap="none" style={styles.train}>
-          <Text size="label" bold ink={ink}>
-            {bound}
-          </Text>
-          <Text size="caption" ink="muted">
-            {list([
-              type,
-              row.platform && t('station.platform', { platform: row.platform }),
-            ])}
-          </Text>
-        </Column>
-        {row.cancelled ? (
-          <Badge tone="danger" label={t('station.cancelled')} />
-        ) : row.delayMin > 0 ? (
-          <Badge
-            tone="warning"
-            label={t('station.late', { minutes: row.delayMin })}
-          />
-        ) : (
-          tomorrow && <Badge label={t('station.tomorrow')} />
-        )}
-      </Row>
+
+      <Column gap="none" style={styles.train}>
+        <Text size="label" bold ink={ink}>
+          {bound}
+        </Text>
+        <Text size="caption" ink="muted">
+          {list([
+            type,
+            row.platform && t('station.platform', { platform: row.platform }),
+          ])}
+        </Text>
+      </Column>
+      {row.cancelled ? (
+        <Badge tone="danger" label={t('station.cancelled')} />
+      ) : row.delayMin > 0 ? (
+        <Badge
+          tone="warning"
+          label={t('station.late', { minutes: row.delayMin })}
+        />
+      ) : (
+        tomorrow && <Badge label={t('station.tomorrow')} />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { rowGap: 0 },
   time: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   struck: { textDecorationLine: 'line-through' },
-  train: { flexShrink: 1 },
+  train: { flexGrow: 1, flexShrink: 1 },
 });

@@ -85,12 +85,11 @@ export function LineStrip({ strip, stationId, positions, sample }: Props) {
   const styles = useLineStripStyles();
   const colour = useColours()[strip.operator];
   const { width, fontScale } = useWindowDimensions();
-  const slots = fitStrip(
+  const { slots, maxScale } = fitStrip(
     size => layOutStrip(strip, stationId, positions, size),
     name,
-    (width - STRIP_INSETS) /
-      Math.min(fontScale, MAX_TEXT_SCALE) /
-      typeScale.caption.fontSize,
+    (width - STRIP_INSETS) / typeScale.caption.fontSize,
+    Math.min(fontScale, MAX_TEXT_SCALE),
   );
   const empty = slots.every(slot => slot.trains.length === 0);
   const stations = slots.flatMap(slot => slot.station ?? []);
@@ -141,7 +140,7 @@ export function LineStrip({ strip, stationId, positions, sample }: Props) {
                   centred
                   bold={own}
                   ink={own ? 'text' : 'muted'}
-                  maxScale={MAX_TEXT_SCALE}
+                  maxScale={Math.min(maxScale, MAX_TEXT_SCALE)}
                 >
                   {name(station)}
                 </Text>

@@ -4,7 +4,7 @@ import { Text } from '../../../shared/components/text.component';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { useColours } from '../../../shared/theme/theme.hook';
 import type { NextTrainsView } from '../hooks/station-board.hook';
-import type { BoardRow } from '../utils/board.util';
+import { byLeaving, type BoardRow } from '../utils/board.util';
 import { BoardNotes } from './board-notes.component';
 import { DepartureRow } from './departure-row.component';
 
@@ -30,7 +30,7 @@ export function NextTrains({ view: { days, live, board }, headed }: Props) {
     );
   }
   const draw = (row: BoardRow) => (
-    <DepartureRow key={row.key} row={row} tomorrow={row.date !== board.today} />
+    <DepartureRow key={row.key} row={row} tomorrow={row.date > board.today} />
   );
   return (
     <>
@@ -48,7 +48,7 @@ export function NextTrains({ view: { days, live, board }, headed }: Props) {
           ))
         : board.next
             .flatMap(({ rows }) => rows)
-            .sort((a, b) => a.leavesAt - b.leavesAt)
+            .sort(byLeaving)
             .map(draw)}
       {board.next.length === 0 && (
         <Text size="label" ink="muted">

@@ -1,7 +1,7 @@
 import { listDepartures, listPositions } from '@railticket/contract';
 import { addDays } from '@railticket/rules';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { send } from '../../../core/api.service';
@@ -20,19 +20,22 @@ const POLL_MS = 20_000;
 /** A reply counts as live until a poll after it is well overdue. */
 const REPLY_LIVE_MS = 45_000;
 
-function loadDays(id: string, today: string): Promise<SavedDays> {
-  const load = (date: string) =>
-    send(listDepartures, { params: { id }, query: { date } });
-  return Promise.all([load(today), load(addDays(today, 1))]);
-}
+const daysQuery = (id: string, firstDate: string) =>
+  queryOptions({
+    queryKey: ['station', 'days', id, firstDate],
+    queryFn(): Promise<SavedDays> {
+      const load = (date: string) =>
+        send(listDepartures, { params: { id }, query: { date } });
+      return Promise.all([load(firstDate), load(addDays(firstDate, 1))]);
+    },
+    staleTime: TIMETABLE_STALE_MS,
+  });
 
 /** Today's and tomorrow's timetables, or else the last that were saved. */
 export function useStationDays(stationId: string, today: string) {
   const saved = useSelector(selectSavedDays)[stationId];
   const { data, error, isPaused, isFetching, refetch } = useQuery({
-    queryKey: ['station', 'days', stationId, today],
-    queryFn: () => loadDays(stationId, today),
-    staleTime: TIMETABLE_STALE_MS,
+    ...daysQuery(stationId, today),
     refetchInterval: ({ state }) => state.status === 'error' && POLL_MS,
   });
   useEffect(() => {
@@ -42,6 +45,13 @@ export function useStationDays(stationId: string, today: string) {
   }, [data]);
   return { data: data ?? saved, error, isPaused, isFetching, refetch };
 }
+
+/** The timetables from an earlier date on: fetched only when `needed`, and never saved. */
+export const useEarlierDays = (
+  stationId: string,
+  date: string,
+  needed: boolean,
+) => useQuery({ ...daysQuery(stationId, date), enabled: needed }).data;
 
 /** Positions and delays, polled while the screen shows. They are never saved, and lapse when polls stop. */
 export function useStationLive(stationId: string) {

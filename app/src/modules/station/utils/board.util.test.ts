@@ -74,6 +74,13 @@ describe('the next trains', () => {
     );
   });
 
+  it('does not let a very late train hide one that leaves before it', () => {
+    expect(nextTwo('07:00', [change('08:00', { delayMin: 15 })])).toEqual([
+      '01 08:10 +0',
+      '01 08:00 +15',
+    ]);
+  });
+
   it("runs on into tomorrow, without today's delays", () => {
     expect(nextTwo('08:15', [change('08:00', { delayMin: 5 })])).toEqual([
       '01 08:20 +0',

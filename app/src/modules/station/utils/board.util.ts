@@ -54,12 +54,14 @@ export function boardRows(
 export const isToCome = (row: BoardRow, minuteMs: number) =>
   row.leavesAt >= minuteMs;
 
+export const byLeaving = (a: BoardRow, b: BoardRow) => a.leavesAt - b.leavesAt;
+
 export interface NextTrains {
   direction: Direction;
   rows: BoardRow[];
 }
 
-/** The next trains in each direction. A cancelled one is shown, but takes no other's place. */
+/** The next trains to leave in each direction. A cancelled one is shown, but takes no other's place. */
 export function nextTrains(
   rows: BoardRow[],
   directions: Direction[],
@@ -71,9 +73,11 @@ export function nextTrains(
       (one, index) => directions.findIndex(({ id }) => id === one.id) === index,
     )
     .map(direction => {
-      const coming = rows.filter(
-        row => row.directionId === direction.id && isToCome(row, minuteMs),
-      );
+      const coming = rows
+        .filter(
+          row => row.directionId === direction.id && isToCome(row, minuteMs),
+        )
+        .sort(byLeaving);
       const last = coming.filter(row => !row.cancelled)[count - 1];
       return {
         direction,

@@ -42,15 +42,30 @@ describe('the line strip', () => {
     expect(draw('d', 3, 'bc', 'ef', 'dxd', 'ce')).toBe('c-d-e');
   });
 
-  it('draws fewer stations where a name would break mid-word', () => {
-    const count = (name: string) =>
-      fitStrip(
-        size => layOutStrip(strip, 'd', [], size),
-        () => name,
-        28,
-      ).filter(slot => slot.station).length;
-    expect(
-      ['Sanuki-Shioya', '栗林公園北口', 'Ritsurinkōen'].map(count),
-    ).toEqual([5, 4, 3]);
+  const fit = (name: string, widthEms: number, textScale = 1) =>
+    fitStrip(
+      size => layOutStrip(strip, 'd', [], size),
+      () => name,
+      widthEms,
+      textScale,
+    );
+
+  it.each([
+    ['Sanuki-Shioya', 1, 5],
+    ['Sanuki-Shioya', 2, 4],
+    ['栗林公園北口', 1, 5],
+    ['Gomemmachi', 1, 4],
+    ['Ritsurinkōen', 1.3, 3],
+  ])(
+    'draws stations named %s at scale %d %d to a strip',
+    (name, scale, count) => {
+      const { slots } = fit(name, 31, scale);
+      expect(slots.filter(slot => slot.station)).toHaveLength(count);
+    },
+  );
+
+  it('lets names grow only as far as they fit, and never shrinks them', () => {
+    expect(fit('栗林公園北口', 21.6, 2).maxScale).toBeCloseTo(1.2);
+    expect(fit('栗林公園北口', 12, 2).maxScale).toBe(1);
   });
 });

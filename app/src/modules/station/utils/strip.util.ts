@@ -49,26 +49,39 @@ export function layOutStrip(
   return slots;
 }
 
-const LATIN_LETTER_EMS = 0.6;
+function letterEms(letter: string) {
+  if (/[mw]/i.test(letter)) {
+    return 0.95;
+  }
+  return letter < '\u3000' ? 0.6 : 1;
+}
 
 /** Roughly the widest part of a name that cannot wrap well. */
 const widestWordEms = (name: string) =>
   Math.max(
     ...name
       .split(/[\s-]/)
-      .map(word => word.length * (/[a-z]/i.test(word) ? LATIN_LETTER_EMS : 1)),
+      .map(word => [...word].reduce((ems, one) => ems + letterEms(one), 0)),
   );
 
-/** The longest strip, of three to five stations, whose names fit a width in ems. */
+/**
+ * The longest strip, of three to five stations, whose names fit a width in ems at
+ * the rider's text scale. `maxScale` is the scale up to which they still fit.
+ */
 export function fitStrip(
   layOut: (size: number) => StripSlot[],
   nameOf: (station: StripStation) => string,
   widthEms: number,
-): StripSlot[] {
-  const fits = (size: number) =>
-    layOut(size).every(
-      ({ station }) =>
-        !station || widestWordEms(nameOf(station)) <= widthEms / size,
+  textScale: number,
+) {
+  function fit(size: number) {
+    const slots = layOut(size);
+    const widths = slots.flatMap(({ station }) =>
+      station ? widestWordEms(nameOf(station)) : [],
     );
-  return layOut([5, 4].find(fits) ?? 3);
+    return { slots, maxScale: widthEms / widths.length / Math.max(...widths) };
+  }
+  const { slots, maxScale } =
+    [fit(5), fit(4)].find(one => one.maxScale >= textScale) ?? fit(3);
+  return { slots, maxScale: Math.max(maxScale, 1) };
 }

@@ -4,7 +4,8 @@ import type { SavedDays } from '../../store/station-cache.slice';
 import { boardRows, dayFor, isToCome } from '../../utils/board.util';
 
 export function useTimetableViewModel(stationId: string) {
-  const { today, tomorrow, minuteMs, days, live } = useStationBoard(stationId);
+  const { today, tomorrow, minuteMs, days, live, overdue } =
+    useStationBoard(stationId);
   const [chosenDate, setDate] = useState(today);
   const [chosenDirectionId, setDirectionId] = useState<string>();
   const [withEarlier, setWithEarlier] = useState(false);
@@ -14,7 +15,10 @@ export function useTimetableViewModel(stationId: string) {
     const { directions, sample, date: savedDate } = dayFor(saved, date);
     const direction =
       directions.find(({ id }) => id === chosenDirectionId) ?? directions[0];
-    const all = boardRows(saved, date, live.changes)
+    const all = [
+      ...(date === today ? overdue : []),
+      ...boardRows(saved, date, live.changes),
+    ]
       .filter(row => row.directionId === direction?.id)
       .map(row => ({ row, gone: !isToCome(row, minuteMs) }));
     const rows = withEarlier ? all : all.filter(({ gone }) => !gone);
