@@ -1,11 +1,7 @@
-import { createInvite, listLinks } from '@railticket/contract';
-import {
-  chooseLevel,
-  openSetting,
-  option,
-  passCards,
-  startPass,
-} from './steps/pass.steps';
+import { createInvite, listLinks, unlink } from '@railticket/contract';
+import { openSetting, openTab } from './steps/account.steps';
+import { button, press, shownById } from './steps/locators';
+import { chooseLevel, option, passCards, startPass } from './steps/pass.steps';
 import { payByCard } from './steps/payment.steps';
 import {
   chooseRider,
@@ -13,8 +9,6 @@ import {
   chooseSection,
   goNext,
   goToPayment,
-  press,
-  shownById,
 } from './steps/purchase.steps';
 import {
   MORNING,
@@ -44,8 +38,6 @@ test('acceptance 7: A and B link by code, A buys for B, and only B can show the 
   await openSetting(a, t, t('link.title'));
   await press(a, t('link.invite'));
   const code = await shownById(a, 'invite-code').innerText();
-  await expectAccessible(a);
-  await expectTextFits(a);
 
   await openSetting(b, t, t('link.title'));
   await b.getByLabel(t('link.code')).fill(` ${code.toLowerCase()} `);
@@ -53,9 +45,15 @@ test('acceptance 7: A and B link by code, A buys for B, and only B can show the 
   await expect(b.getByRole('dialog')).toContainText(
     `山田 花子ヤマダ ハナコ${payer.user.email}`,
   );
+  await expectAccessible(b);
+  await expectTextFits(b);
   await press(b, t('link.accept'));
   await expect(shownText(a, TARO.nameKanji)).toBeVisible();
   await expect(shownById(a, 'invite-code')).toHaveCount(0);
+  await press(a, t('link.invite'));
+  await expect(shownById(a, 'invite-code')).toBeVisible();
+  await expectAccessible(a);
+  await expectTextFits(a);
 
   await a.reload();
   await press(a, t('home.buyTicket'));
@@ -138,7 +136,7 @@ test('a parent buys a junior high pass for a linked child @ja', async ({
   await press(page, t('link.unlink'));
   await expect(shownText(page, t('link.none'))).toBeVisible();
   await press(page, t('common.back'));
-  await page.getByRole('tab', { name: t('common.tabs.Home') }).click();
+  await openTab(page, t, 'Home');
   await expect(passCards(page)).toHaveCount(0);
   await phone.reload();
   await expect(passCards(phone)).toHaveCount(1);
@@ -170,11 +168,22 @@ test('an invite can be shared, withdrawn and declined, and ends after 24 hours @
       date: 'Tue 2 Apr',
     }),
   );
+  // Withdrawn on another device first, which is no failure.
+  const [invite] = (await rider.call(listLinks)).links;
+  await page.route(`**/links/${invite!.id}`, async route => {
+    await rider.call(unlink, { params: { id: invite!.id } });
+    await route.continue();
+  });
   await press(page, t('link.withdraw'));
   await expect(ownCode).toHaveCount(0);
 
   await enter('ABC');
-  await expect(shownText(page, t('fields.codeLength'))).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveText(t('fields.codeLength'));
+  // As when a keyboard opens over the lower part of the screen.
+  await page.setViewportSize({ width: 390, height: 360 });
+  await expect(page.getByLabel(t('link.code'))).toBeInViewport({ ratio: 1 });
+  await expect(button(page, t('link.lookUp'))).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 390, height: 844 });
   await enter((await other.call(createInvite)).code);
   await press(page, t('link.decline'));
   await expect(shownText(page, t('link.declined'))).toBeVisible();

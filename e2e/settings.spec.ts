@@ -1,7 +1,9 @@
 import { getMe, getTicket } from '@railticket/contract';
-import { openSetting, openSettings, passCards } from './steps/pass.steps';
+import { openSetting, openTab } from './steps/account.steps';
+import { press, shownById } from './steps/locators';
+import { passCards } from './steps/pass.steps';
 import { TEST_CARDS, payByCard } from './steps/payment.steps';
-import { press, shownById, startPurchase } from './steps/purchase.steps';
+import { startPurchase } from './steps/purchase.steps';
 import {
   MORNING,
   band,
@@ -34,7 +36,7 @@ test('acceptance 8: with auto-display on, a restart opens on the pass, with or w
   const pass = await buyTicket(rider, PASS);
   await openApp(rider);
   await expect(passCards(page)).toHaveCount(1);
-  await openSettings(page, t);
+  await openTab(page, t, 'Settings');
   await expectAccessible(page);
   await expectTextFits(page);
 
@@ -51,32 +53,60 @@ test('acceptance 8: with auto-display on, a restart opens on the pass, with or w
   await expect(band(page)).toBeVisible();
 });
 
-test('a setting that fails to save says so, and the others outlast a restart @en', async ({
+test('settings and the profile are saved, and a failed save says so @en', async ({
   page,
   t,
   server,
   openApp,
 }) => {
+  // The read of the account at start is answered only after the setting has changed.
+  const lateRead = new Promise<() => Promise<void>>(resolve =>
+    page.route(
+      '**/me',
+      async route => {
+        const response = await route.fetch();
+        resolve(() => route.fulfill({ response }));
+      },
+      { times: 1 },
+    ),
+  );
   await openApp(await server.signUp());
-  await openSettings(page, t);
+  await openTab(page, t, 'Settings');
   const autoShow = page.getByRole('switch', { name: t('settings.autoShow') });
-  await page.context().setOffline(true);
+  const answerRead = await lateRead;
+  const saved = page.waitForEvent(
+    'requestfinished',
+    sent => sent.method() === 'PATCH',
+  );
+  await shownText(page, t('settings.autoShowHint')).click();
+  await saved;
+  await answerRead();
+
+  await page.route('**/me', route => route.abort());
   await autoShow.click();
-  await expect(shownText(page, t('errors.offline'))).toBeVisible();
-  await expect(autoShow).not.toBeChecked();
-  await page.context().setOffline(false);
+  await expect(shownText(page, t('errors.unreachable'))).toBeVisible();
+  await expect(autoShow).toBeChecked();
+  await page.unroute('**/me');
 
   await shownById(page, 'profile').click();
-  await expect(page.getByLabel(t('auth.name'), { exact: true })).toHaveValue(
-    '山田 花子',
-  );
+  const name = page.getByLabel(t('auth.name'), { exact: true });
+  await expect(name).toHaveValue('山田 花子');
+  await expect(page.getByLabel(t('auth.birthDate'))).toHaveValue('19850615');
+  await name.fill('佐藤 花子');
+  await name.press('Enter');
+  await expect(page.getByLabel(t('auth.reading'))).toBeFocused();
   await press(page, t('common.back'));
+  await expect(page.getByRole('dialog')).toContainText(t('auth.discardTitle'));
+  await press(page, t('common.cancel'));
+  await press(page, t('common.save'));
+  await expect(shownById(page, 'profile')).toContainText('佐藤 花子');
   await press(page, t('settings.cards'));
   await expect(shownText(page, t('payment.noCards'))).toBeVisible();
   await press(page, t('common.back'));
 
   await page.getByRole('switch', { name: t('settings.notifications') }).click();
   await page.getByRole('button', { name: t('settings.language') }).click();
+  await expectAccessible(page);
   await page.getByRole('radio', { name: '日本語' }).click();
   await expect(page.getByRole('heading', { name: '設定' })).toBeVisible();
   await page.reload();
@@ -116,6 +146,8 @@ test('sign-out waits for an unsent stamp, and warns of an unfinished payment @ja
   await expect(sheet).toContainText(t('settings.signOut.unfinished'));
   await signOut.click();
   await expect(sheet).toContainText(t('settings.signOut.unsent'));
+  await expectAccessible(page);
+  await expectTextFits(page);
 
   await page.unroute('**/use');
   await signOut.click();
@@ -126,7 +158,7 @@ test('sign-out waits for an unsent stamp, and warns of an unfinished payment @ja
   ).not.toBeNull();
 });
 
-test('deletion is blocked by a pass, and lists the other tickets with Refund', async ({
+test('deletion is blocked by a pass, lists the other tickets with Refund, and survives a lost reply @en', async ({
   page,
   t,
   server,
@@ -160,8 +192,19 @@ test('deletion is blocked by a pass, and lists the other tickets with Refund', a
   await expect(
     shownText(page, t('settings.deletion.losing', { count: 1 })),
   ).toBeVisible();
+  await page.route(
+    '**/me',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await press(page, t('settings.deletion.confirm'));
+  await expect(page.getByRole('dialog')).toContainText(t('errors.unreachable'));
   await press(page, t('settings.deletion.confirm'));
 
+  await expect(shownText(page, t('settings.deletion.done'))).toBeVisible();
   await expect(page.getByLabel(t('auth.email'))).toBeVisible();
   expect(await rider.refusal(getMe)).toMatchObject({ status: 401 });
   await expect

@@ -54,6 +54,8 @@ test('a wrong or expired code shows on its field @en', async ({
   await field.fill(code === '000000' ? '111111' : '000000');
   await button(page, t('auth.signIn')).click();
   await expect(page.getByRole('alert')).toHaveText(t('fields.codeInvalid'));
+  await expectAccessible(page);
+  await expectTextFits(page);
 
   await server.setClock(Date.now() + 11 * 60_000);
   await field.fill(code);

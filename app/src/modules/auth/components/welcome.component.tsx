@@ -7,7 +7,7 @@ import { radius, space } from '../../../shared/theme/theme';
 import { themedStyles } from '../../../shared/theme/theme.hook';
 
 /** The app's name over a line that runs from the operator's track onto the partner's. */
-export function Welcome() {
+export function Welcome({ brief }: { brief: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -26,7 +26,7 @@ export function Welcome() {
       <Text size="title" role="heading">
         {t('common.appName')}
       </Text>
-      <Text ink="muted">{t('auth.welcome')}</Text>
+      {!brief && <Text ink="muted">{t('auth.welcome')}</Text>}
     </Column>
   );
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { loadAccount } from '../repositories/account.repository';
+import { accountQuery } from '../repositories/account.repository';
 
 /** Picks up changes made on another device whenever the app comes to the front. */
 export function useAccountRefresh() {
-  useQuery({ queryKey: ['account'], queryFn: loadAccount });
+  useQuery(accountQuery);
 }

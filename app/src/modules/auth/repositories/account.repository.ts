@@ -8,6 +8,9 @@ import {
   type Language,
   type Profile,
 } from '@railticket/contract';
+import { queryOptions } from '@tanstack/react-query';
+import { queryClient } from '../../../config/query-client';
+import { hasCode } from '../../../core/api-error.util';
 import { send } from '../../../core/api.service';
 import { endSession, startSession } from '../../../core/session.service';
 import { userConfirmed } from '../../../core/session.slice';
@@ -24,16 +27,24 @@ export async function signIn(email: string, code: string) {
   await startSession(token, user);
 }
 
-export async function loadAccount() {
-  const user = await send(getMe);
-  dispatch(userConfirmed(user));
-  return user;
-}
+export const accountQuery = queryOptions({
+  queryKey: ['account'],
+  async queryFn({ signal }) {
+    const user = await send(getMe);
+    // A read that a change has overtaken would bring the old values back.
+    if (!signal.aborted) {
+      dispatch(userConfirmed(user));
+    }
+    return user;
+  },
+});
 
 export async function changeAccount(
   changes: Partial<Profile & { autoShowPass: boolean }>,
 ) {
-  dispatch(userConfirmed(await send(updateMe, { body: changes })));
+  const user = await send(updateMe, { body: changes });
+  await queryClient.cancelQueries({ queryKey: accountQuery.queryKey });
+  dispatch(userConfirmed(user));
 }
 
 /** Clears the device even when the server cannot be told. */
@@ -45,7 +56,15 @@ export async function leaveAccount() {
   await endSession();
 }
 
+/**
+ * For a session that has just been seen to work. If the server no longer knows
+ * it, the account went with an earlier try whose reply was lost.
+ */
 export async function deleteAccount() {
-  await send(deleteMe);
+  await send(deleteMe).catch(error => {
+    if (!hasCode(error, 'unauthenticated')) {
+      throw error;
+    }
+  });
   await endSession();
 }

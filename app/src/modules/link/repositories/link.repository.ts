@@ -9,6 +9,7 @@ import {
 } from '@railticket/contract';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { queryClient } from '../../../config/query-client';
+import { hasCode } from '../../../core/api-error.util';
 import { send } from '../../../core/api.service';
 
 export type ActiveLink = Link & Required<Pick<Link, 'other'>>;
@@ -45,5 +46,12 @@ export const findInviter = async (code: string) =>
 export const answerInvite = (code: string, accept: boolean) =>
   thenReload(send(accept ? acceptInvite : declineInvite, { body: { code } }));
 
+/** A link or invite that has already ended is the same outcome. */
 export const endLink = (id: string) =>
-  thenReload(send(unlink, { params: { id } }));
+  thenReload(
+    send(unlink, { params: { id } }).catch(error => {
+      if (!hasCode(error, 'notFound')) {
+        throw error;
+      }
+    }),
+  );

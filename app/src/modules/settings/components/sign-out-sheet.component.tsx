@@ -27,7 +27,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
         <Notice tone="warning" text={t('settings.signOut.unfinished')}>
           <Button
             look="secondary"
-            label={t('settings.signOut.checkPayment')}
+            label={t('settings.checkPayment')}
             onPress={checkPayment}
           />
         </Notice>

@@ -2,11 +2,12 @@ export const auth = {
   welcome:
     'Buy tickets and passes in seconds. Show your screen to board, signal or not.',
   email: 'Email address',
-  emailHint: 'We will mail you a code. No password needed.',
+  emailHint: 'We will email you a code. No password needed.',
   sendCode: 'Send code',
   codeSent:
     'Enter the 6-digit code that we sent to {{email}}. It lasts 10 minutes.',
   code: 'Sign-in code',
+  codeHint: 'No email? Check your spam folder.',
   signIn: 'Sign in',
   resend: 'Send a new code',
   codeResent: 'A new code is on its way',

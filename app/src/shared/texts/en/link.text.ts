@@ -17,7 +17,7 @@ export const link = {
   withdraw: 'Withdraw the code',
   enterTitle: 'Were you sent a code?',
   code: 'Invite code',
-  lookUp: 'See who is asking',
+  lookUp: 'See who sent it',
   requestTitle: 'Link with this account?',
   requestText:
     'You can each buy tickets for the other. Whoever buys pays, and sees the receipt.',

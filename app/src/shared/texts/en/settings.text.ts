@@ -1,7 +1,7 @@
 export const settings = {
   app: 'App',
   account: 'Account',
-  autoShow: 'Open on my pass',
+  autoShow: 'Pass auto-display',
   autoShowHint: 'Shows a valid pass as soon as the app opens',
   notifications: 'Notifications',
   notificationsHint: 'Before a pass ends, and when a ticket is bought for you',
@@ -12,6 +12,7 @@ export const settings = {
   language: 'Language',
   languages: { device: 'Same as the device', ja: '日本語', en: 'English' },
   cards: 'Payment methods',
+  checkPayment: 'Check the payment',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
@@ -21,22 +22,22 @@ export const settings = {
       'A ticket was used or refunded here, and that has not reached the railway yet. Sign out once you are connected.',
     unfinished:
       'A payment has no result yet. If it goes through, the ticket will be in your account; do not buy it again.',
-    checkPayment: 'Check the payment',
   },
   deletion: {
     action: 'Delete account',
     intro:
       'Deleting erases your name, date of birth, email address, saved cards, links and stations. Records of payments are kept. It cannot be undone.',
+    checking: 'Checking your tickets…',
     blocked: 'This account cannot be deleted yet',
     passes: 'Active passes',
     tickets: 'Tickets that you would lose',
-    ticketsText: 'They are not refunded for you. Refund them first.',
+    ticketsText: 'They are not refunded automatically. Refund them first.',
     refund: 'Refund',
     confirmTitle: 'Delete this account?',
-    confirmText: '{{email}} will be deleted for good.',
+    confirmText: 'The account of {{email}} will be deleted permanently.',
     losing_one: '{{count}} active ticket will be lost without a refund.',
     losing_other: '{{count}} active tickets will be lost without a refund.',
-    confirm: 'Delete for good',
+    confirm: 'Delete permanently',
     done: 'Your account has been deleted',
   },
 };

@@ -5,11 +5,11 @@ export const auth: Translation<typeof english> = {
   welcome:
     'きっぷも定期券も、その場ですぐに。電波がなくても、画面を見せるだけで乗車できます。',
   email: 'メールアドレス',
-  emailHint: '確認コードをお送りします。パスワードは不要です。',
+  emailHint: '確認コードをお送りします。\nパスワードは不要です。',
   sendCode: 'コードを送信',
-  codeSent:
-    '{{email}} に送った6桁のコードを入力してください。有効期限は10分です。',
+  codeSent: '{{email}} にお送りした6桁のコードを、10分以内に入力してください。',
   code: '確認コード',
+  codeHint: '届かない場合は迷惑メールもご確認ください',
   signIn: 'ログイン',
   resend: 'コードを再送信',
   codeResent: '新しいコードを送信しました',
@@ -25,7 +25,7 @@ export const auth: Translation<typeof english> = {
   editProfile: 'お客さま情報の変更',
   editProfileIntro: '購入済みの定期券は、購入時のお名前のままです。',
   name: '氏名',
-  nameHint: '本人確認書類と同じ表記（漢字またはローマ字）',
+  nameHint: '本人確認書類と同じ漢字またはローマ字',
   reading: 'フリガナ',
   readingHint: 'ひらがなでもカタカナでも入力できます',
   readingOptional: 'ローマ字のお名前では省略できます',

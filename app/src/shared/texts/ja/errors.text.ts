@@ -12,7 +12,8 @@ export const errors: Translation<typeof english> = {
     'ログインの有効期限が切れました。もう一度ログインしてください。',
   codeInvalid: 'コードが違うか、有効期限が切れています。',
   notFound: '見つかりませんでした。',
-  conflict: '状態が変わりました。内容を確認してお試しください。',
+  conflict:
+    'ほかの操作で内容が変わりました。ご確認のうえ、もう一度お試しください。',
   bodyTooLarge: '送信する内容が大きすぎます。',
   tooManyRequests: '回数の上限に達しました。{{minutes}}分後にお試しください。',
   internal: 'エラーが発生しました。もう一度お試しください。',
@@ -45,11 +46,11 @@ export const errors: Translation<typeof english> = {
   notRenewable: 'この定期券は継続購入できません。',
   inviteInvalid: '招待コードが違うか、使用済みまたは期限切れです。',
   tooManyStations:
-    'マイ駅は最大{{max}}駅までです。先にどれかを削除してください。',
+    'マイ駅は最大{{max}}駅です。追加するには、登録済みの駅を削除してください。',
   birthDateLocked:
     '年齢で金額が決まるきっぷが有効な間は、生年月日を変更できません。',
   activePassExists:
     '有効な定期券があります。払い戻すか、期限が過ぎてからお手続きください。',
   paymentInProgress: 'お支払いの処理中です。完了までお待ちください。',
-  refused: 'サーバーがこの操作を受け付けませんでした。',
+  refused: 'この操作は受け付けられませんでした。',
 };

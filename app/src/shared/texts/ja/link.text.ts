@@ -5,7 +5,7 @@ export const link: Translation<typeof english> = {
   title: 'アカウント連携',
   intro:
     'ご家族などと連携すると、お互いのきっぷや定期券を代理で購入できます。きっぷは利用する方のスマートフォンに届きます。',
-  linked: '連携中',
+  linked: '連携中の方',
   none: 'まだ連携していません。招待コードを送るか、受け取ったコードを入力してください。',
   unnamed: '氏名未登録',
   inviteTitle: '招待する',

@@ -14,6 +14,7 @@ export const settings: Translation<typeof english> = {
   language: '言語',
   languages: { device: '端末の設定に合わせる', ja: '日本語', en: 'English' },
   cards: 'お支払い方法',
+  checkPayment: 'お支払いを確認',
   signOut: {
     action: 'ログアウト',
     title: 'ログアウトしますか？',
@@ -23,13 +24,13 @@ export const settings: Translation<typeof english> = {
       'この端末での使用開始または払い戻しが、まだ送信されていません。接続してからログアウトしてください。',
     unfinished:
       '結果を確認できていないお支払いがあります。完了していればきっぷはアカウントに届きますので、重ねて購入しないでください。',
-    checkPayment: 'お支払いを確認',
   },
   deletion: {
     action: 'アカウントを削除',
     intro:
       '氏名、生年月日、メールアドレス、登録済みのカード、連携、マイ駅を消去します。お支払いの記録は保管されます。削除は取り消せません。',
-    blocked: 'このアカウントはまだ削除できません',
+    checking: 'お持ちのきっぷを確認しています…',
+    blocked: '今は削除できません',
     passes: '有効な定期券',
     tickets: '使えなくなるきっぷ',
     ticketsText: '自動では払い戻されません。先に払い戻してください。',

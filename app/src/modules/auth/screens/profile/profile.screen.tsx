@@ -9,7 +9,13 @@ import { useProfileViewModel } from './profile.view-model';
 
 export default function ProfileScreen() {
   const { t } = useTranslation();
-  const { editing, form, discard, switchAccount } = useProfileViewModel();
+  const { editing, form, discard, leaving } = useProfileViewModel();
+  const thenGoTo = (next: 'nameKana' | 'birthDate') =>
+    ({
+      enterKeyHint: 'next',
+      blurOnSubmit: false,
+      onSubmitEditing: () => form.setFocus(next),
+    }) as const;
   return (
     <Screen title={editing ? undefined : t('auth.profileTitle')}>
       <Text ink="muted">
@@ -22,6 +28,7 @@ export default function ProfileScreen() {
         hint={t('auth.nameHint')}
         autoComplete="name"
         autoCapitalize="words"
+        {...thenGoTo('nameKana')}
       />
       <BoundField
         control={form.control}
@@ -30,6 +37,7 @@ export default function ProfileScreen() {
         hint={t(
           form.readingOptional ? 'auth.readingOptional' : 'auth.readingHint',
         )}
+        {...thenGoTo('birthDate')}
       />
       <BoundField
         control={form.control}
@@ -49,7 +57,8 @@ export default function ProfileScreen() {
         <Button
           look="quiet"
           label={t('auth.changeEmail')}
-          onPress={switchAccount}
+          busy={leaving.busy}
+          onPress={leaving.start}
         />
       )}
       <ConfirmSheet

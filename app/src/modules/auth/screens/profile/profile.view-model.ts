@@ -24,12 +24,13 @@ export function useProfileViewModel() {
   const user = useSelector(selectUser);
   const [editing] = useState(Boolean(user?.birthDate));
   const [heldExit, setHeldExit] = useState<NavigationAction>();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(profileForm),
     defaultValues: {
       nameKanji: user?.nameKanji ?? '',
       nameKana: user?.nameKana ?? '',
-      birthDate: user?.birthDate ?? '',
+      // As the hint says, and as a number pad can type it.
+      birthDate: user?.birthDate?.replaceAll('-', '') ?? '',
     },
   });
   const name = useWatch({ control, name: 'nameKanji' });
@@ -51,6 +52,7 @@ export function useProfileViewModel() {
     editing,
     form: {
       control,
+      setFocus,
       readingOptional: name.trim() !== '' && !needsReading(name),
       busy: save.isPending,
       error: save.error ?? leave.error,
@@ -61,6 +63,6 @@ export function useProfileViewModel() {
       confirm: () => heldExit && navigation.dispatch(heldExit),
       cancel: () => setHeldExit(undefined),
     },
-    switchAccount: () => leave.mutate(),
+    leaving: { busy: leave.isPending, start: () => leave.mutate() },
   };
 }

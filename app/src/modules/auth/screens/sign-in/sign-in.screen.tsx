@@ -16,7 +16,7 @@ export default function SignInScreen() {
       {returning ? (
         <Text ink="muted">{t('auth.sameAddress')}</Text>
       ) : (
-        <Welcome />
+        <Welcome brief={Boolean(code)} />
       )}
       {code ? (
         <Column gap="lg" key="code">
@@ -25,6 +25,7 @@ export default function SignInScreen() {
             control={code.control}
             name="code"
             label={t('auth.code')}
+            hint={t('auth.codeHint')}
             inputMode="numeric"
             autoComplete="one-time-code"
             autoFocus

@@ -88,6 +88,7 @@ export function useSignInViewModel() {
         })(),
       changeEmail() {
         codeForm.reset();
+        mail.reset();
         verify.reset();
         setSentTo(undefined);
       },

@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { BoundField } from '../../../../shared/components/bound-field.component';
-import {
-  Button,
-  IconButton,
-} from '../../../../shared/components/button.component';
+import { Button } from '../../../../shared/components/button.component';
 import { Card } from '../../../../shared/components/card.component';
 import {
   ErrorNotice,
@@ -23,7 +20,7 @@ import { useLinksViewModel } from './links.view-model';
 
 export default function LinksScreen() {
   const { t } = useTranslation();
-  const { query, online, linked, invites, unlinking, entry, request } =
+  const { query, online, refresh, linked, invites, unlinking, entry, request } =
     useLinksViewModel();
   const nameOf = (person?: { nameKanji: string }) => ({
     name: person?.nameKanji || t('link.unnamed'),
@@ -38,12 +35,12 @@ export default function LinksScreen() {
         )}
         {linked.map(link => (
           <Card key={link.id}>
-            <Row>
+            <Row wrap>
               <Person {...link.other} />
-              <IconButton
-                icon="person-remove-outline"
-                ink="danger"
-                label={t('link.unlinkPerson', nameOf(link.other))}
+              <Button
+                look="quietDanger"
+                label={t('link.unlink')}
+                aria-label={t('link.unlinkPerson', nameOf(link.other))}
                 onPress={() => unlinking.ask(link)}
               />
             </Row>
@@ -78,7 +75,7 @@ export default function LinksScreen() {
           label={t('link.code')}
           autoCapitalize="characters"
           autoComplete="off"
-          returnKeyType="go"
+          enterKeyHint="go"
           onSubmitEditing={entry.submit}
         />
         <ErrorNotice error={entry.error} />
@@ -94,16 +91,14 @@ export default function LinksScreen() {
   );
 
   return (
-    <Screen onRefresh={online ? query.refetch : undefined}>
+    <Screen onRefresh={refresh}>
       <Text ink="muted">{t('link.intro')}</Text>
       <Loaded query={query}>{() => content}</Loaded>
 
       {request && (
         <Sheet open title={t('link.requestTitle')} onClose={request.close}>
           <Card>
-            <Row>
-              <Person {...request.inviter} />
-            </Row>
+            <Person {...request.inviter} />
           </Card>
           <Text>{t('link.requestText')}</Text>
           <ErrorNotice error={request.error} />

@@ -4,12 +4,10 @@ import { ActionBar } from '../../../../shared/components/action-bar.component';
 import { Button } from '../../../../shared/components/button.component';
 import { Card } from '../../../../shared/components/card.component';
 import { ItemSummary } from '../../../../shared/components/item-summary.component';
-import {
-  ErrorNotice,
-  Notice,
-} from '../../../../shared/components/notice.component';
+import { Notice } from '../../../../shared/components/notice.component';
 import { Group, Screen } from '../../../../shared/components/screen.component';
 import { ConfirmSheet } from '../../../../shared/components/sheet.component';
+import { ErrorState } from '../../../../shared/components/state.component';
 import { Text } from '../../../../shared/components/text.component';
 import { useErrorText } from '../../../../shared/hooks/error-text.hook';
 import { useDeleteAccountViewModel } from './delete-account.view-model';
@@ -17,8 +15,15 @@ import { useDeleteAccountViewModel } from './delete-account.view-model';
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const { sync, online, obstacle, holdings, deletion } =
-    useDeleteAccountViewModel();
+  const {
+    sync,
+    online,
+    waitingFor,
+    obstacle,
+    checkPayment,
+    holdings,
+    deletion,
+  } = useDeleteAccountViewModel();
   const { passes, tickets } = holdings;
 
   function drawHolding(ticket: Ticket) {
@@ -41,7 +46,7 @@ export default function DeleteAccountScreen() {
   }
 
   const footer = (
-    <ActionBar note={online ? undefined : t('common.offline')}>
+    <ActionBar note={waitingFor && t(waitingFor)}>
       <Button
         look="danger"
         label={t('settings.deletion.action')}
@@ -54,13 +59,21 @@ export default function DeleteAccountScreen() {
   return (
     <Screen footer={footer}>
       <Text>{t('settings.deletion.intro')}</Text>
-      <ErrorNotice error={sync.error} onRetry={sync.refetch} />
+      {sync.error && <ErrorState error={sync.error} onRetry={sync.refetch} />}
       {obstacle && (
         <Notice
           tone="warning"
           title={t('settings.deletion.blocked')}
           text={t(`errors.${obstacle}`)}
-        />
+        >
+          {obstacle === 'paymentInProgress' && (
+            <Button
+              look="secondary"
+              label={t('settings.checkPayment')}
+              onPress={checkPayment}
+            />
+          )}
+        </Notice>
       )}
       {passes.length > 0 && (
         <Group title={t('settings.deletion.passes')}>

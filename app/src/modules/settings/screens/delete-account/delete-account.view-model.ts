@@ -21,7 +21,7 @@ export function useDeleteAccountViewModel() {
   const today = useToday();
   const online = useOnline();
   const email = useSelector(selectUser)?.email;
-  const paying = useSelector(selectPendingPurchase) !== null;
+  const purchase = useSelector(selectPendingPurchase);
   const own = useOwnTickets();
   const [confirming, setConfirming] = useState(false);
 
@@ -45,14 +45,24 @@ export function useDeleteAccountViewModel() {
   let obstacle: 'activePassExists' | 'paymentInProgress' | undefined;
   if (passes.length > 0) {
     obstacle = 'activePassExists';
-  } else if (paying) {
+  } else if (purchase) {
     obstacle = 'paymentInProgress';
+  }
+
+  let waitingFor: 'common.offline' | 'settings.deletion.checking' | undefined;
+  if (!online) {
+    waitingFor = 'common.offline';
+  } else if (sync.isFetching) {
+    waitingFor = 'settings.deletion.checking';
   }
 
   return {
     sync,
     online,
+    waitingFor,
     obstacle,
+    checkPayment: () =>
+      purchase && navigation.navigate('Payment', purchase.checkout),
     holdings: {
       passes,
       tickets: own.filter(ticket => !isPass(ticket)),
@@ -62,7 +72,7 @@ export function useDeleteAccountViewModel() {
     },
     deletion: {
       email,
-      ready: online && !obstacle && sync.isSuccess && !sync.isFetching,
+      ready: !waitingFor && !obstacle && sync.isSuccess,
       confirming,
       busy: deletion.isPending,
       error: deletion.error,
