@@ -1,5 +1,7 @@
 import type { Page, Route } from '@playwright/test';
+import { signOut } from '@railticket/contract';
 import { decide } from '../server/test/support/provider';
+import { signIn } from './steps/account.steps';
 import { button, press } from './steps/locators';
 import {
   TEST_CARDS,
@@ -74,14 +76,24 @@ test('a payment that never arrived is retried on the same ticket, once the serve
   await expect(page.getByText(t('payment.checkingSlow'))).toBeVisible();
   await expect(button(page, t('common.retry'))).toBeHidden();
 
+  // The words stay while the next look-up is on its way.
+  await page.reload();
+  await expect(page.getByText(t('payment.checkingSlow'))).toBeVisible();
+  const lookUp = await new Promise<Route>(hold =>
+    page.route(PAYMENT, hold, { times: 1 }),
+  );
+  await expect(page.getByText(t('payment.checkingSlow'))).toBeVisible();
+  await lookUp.abort();
+
   await page.context().unroute(PAYMENT);
   await press(page, t('common.retry'));
   await shop.expectBoughtOnce(rider);
 });
 
-test('closed while payment is pending, the app comes back to it and then to the ticket @ja', async ({
+test('closed or signed out while payment is pending, the app comes back to it and then to the ticket @ja', async ({
   page,
   t,
+  server,
   shop,
 }) => {
   const rider = await shop.openPayment();
@@ -89,13 +101,18 @@ test('closed while payment is pending, the app comes back to it and then to the 
   await page.reload();
   await expect(page.getByText(t('payment.approveTitle'))).toBeVisible();
 
+  await rider.call(signOut);
+  await press(page, t('auth.signInAgain'));
+  await signIn(page, t, server, rider.user.email);
+  await expect(shownText(page, t('payment.approveTitle'))).toBeVisible();
+
   await shop.back();
   await expect(page.getByText(t('payment.unfinished'))).toBeVisible();
 
   await page.goto('about:blank');
   await decide(approval.url(), true);
   await page.goto('/');
-  await shop.expectBoughtOnce(rider);
+  await shop.expectBoughtOnce(await server.signIn(rider.user.email));
 });
 
 test('closed before the server heard anything, the app offers the same purchase again @en', async ({

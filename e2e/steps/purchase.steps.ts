@@ -10,7 +10,7 @@ export { press, shownById };
 const { stations } = loadNetwork(SAMPLE_NETWORK_DIR);
 
 /** A station of the sample network by its Japanese name, with the name that the app shows. */
-export function stationCalled(name: string, language: Language) {
+function stationCalled(name: string, language: Language) {
   const station = stations.find(each => each.name === name);
   if (!station) {
     throw new Error(`The sample network has no station ${name}`);

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { hasCode } from '../../../core/api-error.util';
+import { selectSessionExpired } from '../../../core/session.slice';
 import { Button } from '../../../shared/components/button.component';
 import {
   ErrorNotice,
@@ -16,7 +18,8 @@ import type { PurchaseTracker } from '../hooks/purchase.hook';
 /** What is known of a payment in flight. A retry is offered only once the server says it has none. */
 export function PurchaseProgress({ tracker }: { tracker: PurchaseTracker }) {
   const { t } = useTranslation();
-  const { progress, sending, error, offline } = tracker;
+  const sessionExpired = useSelector(selectSessionExpired);
+  const { progress, sending, error, unanswered, offline } = tracker;
   const cancel = (
     <Button
       look="quietDanger"
@@ -28,7 +31,7 @@ export function PurchaseProgress({ tracker }: { tracker: PurchaseTracker }) {
   if (sending) {
     return <LoadingState text={t('payment.processing')} />;
   }
-  if (hasCode(error, 'unauthenticated') && !progress) {
+  if (sessionExpired) {
     return <SessionNotice />;
   }
   if (progress?.stage === 'unsent') {
@@ -64,7 +67,7 @@ export function PurchaseProgress({ tracker }: { tracker: PurchaseTracker }) {
   return (
     <Column>
       <LoadingState text={t('payment.checking')} />
-      {(offline || error || progress?.stage === 'waiting') && (
+      {(offline || unanswered || progress?.stage === 'waiting') && (
         <Notice
           tone="warning"
           text={t(offline ? 'payment.checkingOffline' : 'payment.checkingSlow')}

@@ -114,8 +114,10 @@ export function usePurchase(
     purchase,
     progress,
     sending,
-    /** Why the last step or look-up brought no answer. */
-    error: result.error ?? step.error,
+    /** Why the last step brought no answer. */
+    error: step.error,
+    // Counted, since each new look-up clears the error of the one before.
+    unanswered: result.errorUpdateCount > 0,
     offline: result.isPaused,
     /** Rejects only when nothing was sent; any other failure is followed up here. */
     start: (next: PendingPurchase) =>

@@ -66,6 +66,7 @@ export function RouteDiagram({ route }: { route: Route }) {
           >
             <Text
               size={end ? 'body' : 'label'}
+              maxScale={1.6}
               bold={end || via}
               ink={via ? 'accent' : 'text'}
             >

@@ -6,7 +6,7 @@ import { useNetwork } from '../../hooks/network.hook';
 
 const STATIONS_STALE_MS = 600_000;
 
-export const stationsQuery = (q: string, originId?: string) => ({
+const stationsQuery = (q: string, originId?: string) => ({
   queryKey: ['stations', q, originId],
   queryFn: async () =>
     (await send(searchStations, { query: { q, originId } })).stations,
