@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { quoted } from './pack-error.util';
 import { readText, type PackFolder } from './pack-file.repository';
 import { ROWS } from './row.schema';
@@ -93,6 +93,7 @@ export function readTable<Name extends TableName>(
     column => [column, names.indexOf(column)] as const,
   );
   const width = names.map(Boolean).lastIndexOf(true) + 1;
+  const compiled = z.compile(schema);
   const rows: Row<Name>[] = [];
   data.slice(index + 1).forEach((record, offset) => {
     const typed = record.map(clean);
@@ -102,7 +103,7 @@ export function readTable<Name extends TableName>(
     const number = index + offset + 2;
     const cells: Record<string, string> = {};
     places.forEach(([column, place]) => (cells[column] = typed[place] ?? ''));
-    const parsed = schema.safeParse(cells);
+    const parsed = compiled.safeParse(cells);
     for (const { path, message } of parsed.error?.issues ?? []) {
       const column = String(path[0]);
       const cell = cells[column];
