@@ -13,6 +13,24 @@ export const findChromium = () =>
     .map(findProgram)
     .find(Boolean);
 
+// Each new context would start a renderer for the address bar's popups. The flag
+// replaces Playwright's own list, so the features after those two are from there.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'HttpsFirstBalancedModeAutoEnable',
+  'LensOverlay',
+  'MediaRouter',
+  'PaintHolding',
+  'OptimizationHints',
+  'NetworkTimeServiceQuerying',
+  'AimEnabled',
+  'PreconnectToSearch',
+];
+
 /** Playwright's launch options; the browser talks to nothing but the page. */
 export const chromiumOptions = () => ({
   executablePath: findChromium(),
@@ -23,5 +41,6 @@ export const chromiumOptions = () => ({
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
   ],
 });
