@@ -41,6 +41,20 @@ export async function storeSession(page: Page, { token, user }: Account) {
   );
 }
 
+/** Holds the service worker back until `cacheApp`, since filling its cache is a good part of a short test. */
+export const cacheOnlyOnRequest = (context: BrowserContext) =>
+  context.addInitScript(() => {
+    const workers = navigator.serviceWorker as
+      ServiceWorkerContainer | undefined;
+    if (workers) {
+      const register = workers.register.bind(workers);
+      const asked = new Promise(resolve =>
+        addEventListener('cacheapp', resolve),
+      );
+      workers.register = (...args) => asked.then(() => register(...args));
+    }
+  });
+
 /** Waits until the service worker has cached the app, so that it opens without the server. */
 export async function cacheApp(page: Page) {
   await page.evaluate(() => dispatchEvent(new Event('cacheapp')));

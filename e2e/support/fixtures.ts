@@ -11,7 +11,12 @@ import {
   type SpawnedServer,
 } from '../../server/test/support/process';
 import { BUILD_DIR } from './build.setup';
-import { storeSession, watchForFaults, type Account } from './device';
+import {
+  cacheOnlyOnRequest,
+  storeSession,
+  watchForFaults,
+  type Account,
+} from './device';
 import { textsIn, type Translate } from './texts';
 
 /** `serve` with the browser build; `args` come last, so they can override. */
@@ -25,6 +30,8 @@ interface Fixtures {
   t: Translate;
   /** Uncaught page errors and CSP violations so far. Any left at the end fail the test. */
   pageFaults: string[];
+  /** The service worker caches the app at once, as it does for a rider, and not only for `goOffline`. */
+  cachesAtOnce: boolean;
   /** Opens the app, signed in if given an account. A new device has storage of its own. */
   openApp: (
     account?: Account,
@@ -51,7 +58,8 @@ export const test = base.extend<Fixtures>({
     },
     { auto: true },
   ],
-  openApp: async ({ browser, page, pageFaults }, use) => {
+  cachesAtOnce: [false, { option: true }],
+  openApp: async ({ browser, page, pageFaults, cachesAtOnce }, use) => {
     const devices: BrowserContext[] = [];
     async function addDevice() {
       const device = await browser.newContext();
@@ -61,6 +69,9 @@ export const test = base.extend<Fixtures>({
     }
     await use(async (account, { newDevice } = {}) => {
       const target = newDevice ? await addDevice() : page;
+      if (!cachesAtOnce) {
+        await cacheOnlyOnRequest(target.context());
+      }
       if (account) {
         await storeSession(target, account);
       }

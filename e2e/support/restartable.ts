@@ -41,4 +41,6 @@ export const restartable = test.extend<{ service: Service }>({
     await running.kill('SIGKILL');
   },
   server: ({ service }, use) => use(service.server),
+  // A stopped service cannot serve the screens' code either.
+  cachesAtOnce: true,
 });
