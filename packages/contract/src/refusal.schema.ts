@@ -33,7 +33,6 @@ export const REFUSAL_STATUS = {
   ticketInUse: 422,
   notUsable: 422,
   notRefundable: 422,
-  notRenewable: 422,
   inviteInvalid: 422,
   tooManyStations: 422,
   birthDateLocked: 422,

@@ -32,7 +32,6 @@ export const REFUSAL_MESSAGES: Record<RefusalCode, string> = {
   ticketInUse: 'A ticket in use cannot be refunded',
   notUsable: 'This ticket takes no stamp now',
   notRefundable: 'Only the owner of an active ticket can refund it',
-  notRenewable: 'This pass cannot be renewed',
   inviteInvalid: 'The invite code is wrong, used, expired or your own',
   tooManyStations: 'Too many stations: maximum 5',
   birthDateLocked:

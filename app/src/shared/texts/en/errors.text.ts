@@ -41,7 +41,6 @@ export const errors = {
   ticketInUse: 'This ticket is in use and can no longer be refunded.',
   notUsable: 'This ticket cannot be stamped now.',
   notRefundable: 'This ticket cannot be refunded.',
-  notRenewable: 'This pass cannot be renewed.',
   inviteInvalid: 'That invite code is wrong, used or expired.',
   tooManyStations: 'My station is full (maximum {{max}}). Remove one first.',
   birthDateLocked:

@@ -43,7 +43,6 @@ export const errors: Translation<typeof english> = {
   ticketInUse: '使用を開始したきっぷは払い戻しできません。',
   notUsable: 'このきっぷは今は使用開始できません。',
   notRefundable: 'このきっぷは払い戻しできません。',
-  notRenewable: 'この定期券は継続購入できません。',
   inviteInvalid: '招待コードが違うか、使用済みまたは期限切れです。',
   tooManyStations:
     'マイ駅は最大{{max}}駅です。追加するには、登録済みの駅を削除してください。',
