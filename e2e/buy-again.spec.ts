@@ -13,6 +13,7 @@ import {
 import { restartable, test } from './steps/shop.fixture';
 import { MORNING, band, shownText } from './steps/ticket.steps';
 import {
+  cacheApp,
   expect,
   expectAccessible,
   expectTextFits,
@@ -134,6 +135,7 @@ restartable(
     await buyCoastTrip(rider);
     await openApp(rider);
     await expect(action(page, t, 'back')).toBeVisible();
+    await cacheApp(page);
     await service.stop();
     await action(page, t, 'back').click();
     await expect(shownById(page, 'buy-again')).toContainText(

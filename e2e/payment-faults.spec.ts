@@ -14,7 +14,7 @@ import {
 import { runningPrice } from './steps/purchase.steps';
 import { restartable, test } from './steps/shop.fixture';
 import { shownText } from './steps/ticket.steps';
-import { expect, expectAccessible, expectTextFits } from './support';
+import { cacheApp, expect, expectAccessible, expectTextFits } from './support';
 
 const PAYMENT = '**/tickets/*/payment';
 const PROVIDER = '**/test-provider/**';
@@ -161,6 +161,7 @@ restartable(
   async ({ page, t, service, shop }) => {
     const rider = await shop.openPayment();
     await typeCard(page, t);
+    await cacheApp(page);
     await service.stop();
     service.editPack('fares.csv', text =>
       text.replace('gomen-nahari,43,1080', 'gomen-nahari,43,1180'),

@@ -2,7 +2,7 @@ import { button, press, shownById } from './steps/locators';
 import { addTravellers, runningPrice } from './steps/purchase.steps';
 import { restartable, test } from './steps/shop.fixture';
 import { shownText } from './steps/ticket.steps';
-import { expect, goOffline } from './support';
+import { cacheApp, expect, goOffline } from './support';
 
 restartable(
   'with the server stopped, each step says so, retries and keeps the choices @ja',
@@ -16,9 +16,7 @@ restartable(
     }
     await shop.open();
     await shop.toSection();
-    await page.waitForFunction(
-      () => navigator.serviceWorker.controller?.state === 'activated',
-    );
+    await cacheApp(page);
 
     await withServerStopped(() => shop.find('origin', '徳島'));
     await expect(page.getByRole('textbox')).toHaveValue('徳島');
@@ -94,6 +92,7 @@ restartable(
     await shop.open();
     await shop.toTickets('松山', '宇和島', 1);
     await expect(shownById(page, 'product-oneway')).toBeVisible();
+    await cacheApp(page);
     await service.stop();
     service.editPack(
       'barred_routes.csv',

@@ -21,11 +21,3 @@ export async function chooseLevel(
   await option(page, t(`pass.levels.${level}`)).click();
   await page.getByRole('checkbox', { name: t('pass.enrolled') }).click();
 }
-
-export const openSettings = (page: Page, t: Translate) =>
-  page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
-
-export async function openSetting(page: Page, t: Translate, label: string) {
-  await openSettings(page, t);
-  await page.getByRole('button', { name: label }).click();
-}

@@ -5,8 +5,6 @@ import { loadNetwork } from '../../server/src/modules/network/pack/load-network.
 import type { Translate } from '../support';
 import { press, shownById } from './locators';
 
-export { press, shownById };
-
 const { stations } = loadNetwork(SAMPLE_NETWORK_DIR);
 
 /** A station of the sample network by its Japanese name, with the name that the app shows. */
