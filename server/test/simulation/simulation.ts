@@ -1,9 +1,7 @@
 import { createQuote } from '@railticket/contract';
 import { localDate } from '@railticket/rules';
 import { DAY_MS } from '../../src/core/clock';
-import { isPostgresUrl, openDatabase } from '../../src/core/database/database';
-import { postgresDialect } from '../../src/core/database/postgres.dialect';
-import { sqliteDialect } from '../../src/core/database/sqlite.dialect';
+import { openDialect, openDatabase } from '../../src/core/database/database';
 import { reconcile } from '../../src/modules/payment/reconcile.service';
 import {
   ledgerTablesOf,
@@ -69,9 +67,7 @@ export async function simulate({
     world,
     server,
     sabotage,
-    databases: await gatedDatabases(
-      (isPostgresUrl(database) ? postgresDialect : sqliteDialect)(database),
-    ),
+    databases: await gatedDatabases(await openDialect(database)),
     provider: faultyProvider(world, ledger),
     crashPoints: new Set(),
     errors: [],

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
 import { sql, type Kysely } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 import {
@@ -43,6 +44,17 @@ async function newDatabase(kind: DatabaseKind) {
     return db;
   };
 }
+
+it('opens a new SQLite file while another server is setting it up', async () => {
+  const { target, drop } = await createDatabase('sqlite');
+  onTestFinished(drop);
+  const other = new Sqlite(target).exec('begin immediate');
+  setTimeout(() => other.close(), 100);
+  const db = await openDatabase(target);
+  onTestFinished(() => db.destroy());
+  const { rows } = await sql`pragma journal_mode`.execute(db);
+  expect(rows).toEqual([{ journal_mode: 'wal' }]);
+});
 
 describeOnDatabases('the database', kind => {
   it('runs a prepared query with new values each time, and reads big numbers as numbers', async () => {

@@ -5,19 +5,19 @@ export const isPostgresUrl = (target: string) =>
   /^postgres(ql)?:\/\//.test(target);
 
 /** Opens a `postgres://` URL, a SQLite file or `:memory:`. Only that driver is loaded. */
-export async function openDatabase<Schema = Tables>(
-  target: string,
-): Promise<Kysely<Schema>> {
+export async function openDialect(target: string) {
   if (target.includes('://') && !isPostgresUrl(target)) {
     throw new Error(
       'A database is a SQLite file, :memory: or a postgres:// URL',
     );
   }
-  const dialect = isPostgresUrl(target)
+  return isPostgresUrl(target)
     ? (await import('./postgres.dialect')).postgresDialect(target)
     : (await import('./sqlite.dialect')).sqliteDialect(target);
-  return new Kysely<Schema>({ dialect });
 }
+
+export const openDatabase = async <Schema = Tables>(target: string) =>
+  new Kysely<Schema>({ dialect: await openDialect(target) });
 
 export const hasTable = async (db: Db, name: string) =>
   (await db.introspection.getTables()).some(table => table.name === name);
