@@ -116,6 +116,7 @@ it('stays awake and blocks captures for as long as the ticket is on screen', asy
   expect(CaptureProtection.prevent).toHaveBeenCalledWith({
     screenshot: true,
     record: true,
+    appSwitcher: true,
   });
   const [[onEvent]] = jest.mocked(CaptureProtection.addListener).mock.calls as [
     [(event: CaptureEventType) => void],
