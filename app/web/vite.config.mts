@@ -3,6 +3,7 @@ import { constants } from 'node:zlib';
 import { defineConfig } from 'vite';
 import { compression, defineAlgorithm } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
+import { compileHint } from './compile-hint.plugin.mts';
 import { fonts } from './fonts.plugin.mts';
 import { worklets } from './worklets.plugin.mts';
 
@@ -19,6 +20,8 @@ const extensions = [
 ];
 // React Native libraries publish JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
+const REACT =
+  /node_modules\/(react|react-dom|react-native-web|@react-native-vector-icons)\//;
 
 const serviceWorker = () =>
   VitePWA({
@@ -71,10 +74,18 @@ export default defineConfig(({ mode }) => {
       extensions,
       alias: {
         'react-native': 'react-native-web',
-        'react-native-linear-gradient': 'react-native-web-linear-gradient',
+        // These two stand in for files that `require` the whole of React Native.
+        'react-native-linear-gradient': 'react-native-web-linear-gradient/src',
+        './asset-registry.js': 'react-native-web/dist/modules/AssetRegistry',
       },
     },
-    plugins: [worklets(), fonts(), serviceWorker(), precompress()],
+    plugins: [
+      worklets(),
+      fonts(),
+      compileHint(),
+      serviceWorker(),
+      precompress(),
+    ],
     optimizeDeps: {
       rolldownOptions: {
         resolve: { extensions },
@@ -93,9 +104,15 @@ export default defineConfig(({ mode }) => {
       rolldownOptions: {
         moduleTypes,
         checks: { moduleLevelDirective: false, bundlerTimings: false },
-        // One start-up chunk keeps import order, which zod-config.ts relies on.
         output: {
-          codeSplitting: { groups: [{ name: 'shell', tags: ['$initial'] }] },
+          codeSplitting: {
+            groups: [
+              // Compiled alongside the shell, on a thread of its own.
+              { name: 'react', test: REACT, tags: ['$initial'] },
+              // One chunk keeps import order, which zod-config.ts relies on.
+              { name: 'shell', tags: ['$initial'] },
+            ],
+          },
         },
       },
     },

@@ -16,11 +16,14 @@ import type { Routes, RouteTable } from '../shared/routes/routes.type';
 import { loadLater } from '../shared/utils/load-later.util';
 
 const screensOf = (table: RouteTable) =>
-  Object.entries(table).map(([name, { load, title, task }]) => ({
+  Object.entries(table).map(([name, route]) => ({
     name: name as keyof Routes,
-    component: loadLater(load as () => Promise<{ default: ComponentType }>),
-    title,
-    task,
+    component:
+      'screen' in route
+        ? (route.screen as ComponentType)
+        : loadLater(route.load as () => Promise<{ default: ComponentType }>),
+    title: route.title,
+    task: route.task,
   }));
 
 /** The screens that exist at each stage of an account. Each group opens on its first. */

@@ -1,10 +1,9 @@
 import type { RouteTable } from '../../shared/routes/routes.type';
+import TicketDisplayScreen from './screens/ticket-display/ticket-display.screen';
 
 export const ticketRoutes: RouteTable = {
-  TicketDisplay: {
-    load: () => import('./screens/ticket-display/ticket-display.screen'),
-    task: true,
-  },
+  // A rider at the gate must not wait for code.
+  TicketDisplay: { screen: TicketDisplayScreen, task: true },
   TicketDetail: {
     load: () => import('./screens/ticket-detail/ticket-detail.screen'),
     title: 'ticket.detail.title',

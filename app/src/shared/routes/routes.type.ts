@@ -45,10 +45,12 @@ export type ScreenProps<Name extends keyof Routes> = StaticScreenProps<
   Routes[Name]
 >;
 
-/** A module's screens, each loaded when first opened. */
+type Source<Screen> =
+  { load: () => Promise<{ default: Screen }> } | { screen: Screen };
+
+/** A module's screens. One given by `load` stays out of the start-up code. */
 export type RouteTable = {
-  [Name in keyof Routes]?: {
-    load: () => Promise<{ default: ComponentType<ScreenProps<Name>> }>;
+  [Name in keyof Routes]?: Source<ComponentType<ScreenProps<Name>>> & {
     /** Without one, the screen has no header bar. */
     title?: ParseKeys;
     /** A task of its own: slides up, and closes with a cross. */
