@@ -61,6 +61,7 @@ function VerifiedTicket({
     ...face,
     status: 'active',
   });
+  const usable = state === 'unstamped';
   return (
     <>
       <Page>
@@ -84,9 +85,14 @@ function VerifiedTicket({
         ) : (
           <VoidTicket printed={face} state={state} />
         )}
-        {refundable && <RefundButton ticketId={face.id} />}
+        {refundable && !usable && <RefundButton ticketId={face.id} />}
       </Page>
-      <TicketActions ticketId={face.id} state={state} companion={companion} />
+      <TicketActions
+        ticketId={face.id}
+        usable={usable}
+        refundable={refundable}
+        companion={companion}
+      />
     </>
   );
 }

@@ -2,22 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionBar } from '../../../shared/components/action-bar.component';
 import { Button } from '../../../shared/components/button.component';
 import { ConfirmSheet } from '../../../shared/components/sheet.component';
+import { Row } from '../../../shared/components/stack.component';
 import { useOnline } from '../../../shared/hooks/online.hook';
 import { stamp } from '../services/ticket-outbox.service';
 import type { Companion } from '../utils/companion.util';
 import { CompanionOffer } from './companion-offer.component';
-import type { TicketState } from '../utils/ticket-state.util';
 
-/** Beneath the ticket and out of the action bar, where a thumb at the gate would hit it. */
 export function RefundButton({ ticketId }: { ticketId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Button
       look="quiet"
+      style={styles.refund}
       label={t('ticket.refund.title')}
       disabled={!useOnline()}
       onPress={() => navigation.navigate('Refund', { ticketId })}
@@ -27,19 +28,24 @@ export function RefundButton({ ticketId }: { ticketId: string }) {
 
 interface Props {
   ticketId: string;
-  state: TicketState;
+  usable: boolean;
+  refundable: boolean;
   companion: Companion | undefined;
 }
 
-/** Use, with its confirmation, and the offer of the other ticket. */
-export function TicketActions({ ticketId, state, companion }: Props) {
+/** Use with its confirmation, Refund beside it, and the offer of the other ticket. */
+export function TicketActions({
+  ticketId,
+  usable,
+  refundable,
+  companion,
+}: Props) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const stamping = useMutation({
     mutationFn: () => stamp(ticketId),
     onSuccess: () => setAsking(false),
   });
-  const usable = state === 'unstamped';
 
   return (
     <>
@@ -47,10 +53,14 @@ export function TicketActions({ ticketId, state, companion }: Props) {
         <ActionBar>
           {companion && <CompanionOffer {...companion} />}
           {usable && (
-            <Button
-              label={t('ticket.display.use')}
-              onPress={() => setAsking(true)}
-            />
+            <Row wrap>
+              {refundable && <RefundButton ticketId={ticketId} />}
+              <Button
+                label={t('ticket.display.use')}
+                style={styles.use}
+                onPress={() => setAsking(true)}
+              />
+            </Row>
           )}
         </ActionBar>
       )}
@@ -67,3 +77,8 @@ export function TicketActions({ ticketId, state, companion }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  refund: { flexGrow: 1 },
+  use: { flexGrow: 12 },
+});

@@ -2,6 +2,7 @@ import { ticket as ticketSchema, type Ticket } from '@railticket/contract';
 import {
   createSelector,
   createSlice,
+  weakMapMemoize,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
@@ -11,6 +12,11 @@ interface TicketCache {
 }
 
 const initialState: TicketCache = { tickets: {} };
+
+// A new ticket then costs one parse, and leaves the others the same objects.
+const parseEntry = weakMapMemoize(
+  (entry: unknown) => ticketSchema.safeParse(entry).data ?? [],
+);
 
 const newestFirst = (a: Ticket, b: Ticket) =>
   Date.parse(b.createdAt) - Date.parse(a.createdAt);
@@ -39,7 +45,7 @@ export const ticketCacheSlice = createSlice({
       (state: TicketCache) => state.tickets,
       tickets =>
         Object.values(tickets ?? {})
-          .flatMap(entry => ticketSchema.safeParse(entry).data ?? [])
+          .flatMap(entry => parseEntry(entry))
           .sort(newestFirst),
     ),
   },

@@ -9,6 +9,9 @@ import { useGateMode } from '../../hooks/gate-mode.hook';
 import { useOwnTickets } from '../../hooks/own-tickets.hook';
 import { useTicket } from '../../repositories/ticket.repository';
 
+/** More would slow the ticket down. Choosing the last tab brings in the next. */
+const MOST_TABS = 8;
+
 export function useTicketDisplayViewModel(opened: Routes['TicketDisplay']) {
   const navigation = useNavigation();
   const today = useToday();
@@ -25,12 +28,14 @@ export function useTicketDisplayViewModel(opened: Routes['TicketDisplay']) {
     ticket => validityOn(ticket, today) === 'valid',
   );
   const hasOthers = validToday.some(({ id }) => id !== ticketId);
+  const shownAt = validToday.findIndex(({ id }) => id === ticketId);
+  const first = Math.max(0, shownAt + 2 - MOST_TABS);
   return {
     query,
     userId,
     companion,
     switcher: {
-      tickets: hasOthers ? validToday : [],
+      tickets: hasOthers ? validToday.slice(first, first + MOST_TABS) : [],
       choose: (id: string) =>
         navigation.dispatch(
           CommonActions.setParams({ ticketId: id, justBought: false }),
