@@ -6,9 +6,10 @@ import {
   ticketFace,
 } from '@railticket/contract';
 import { payByCard, payBySavedCard } from './steps/payment.steps';
-import { press, shownById, startPurchase } from './steps/purchase.steps';
+import { test } from './steps/holder.fixture';
+import { press, shownById } from './steps/locators';
+import { startPurchase } from './steps/purchase.steps';
 import {
-  MORNING,
   band,
   cards,
   comeToFront,
@@ -20,15 +21,7 @@ import {
   showTicket,
   stampShownTicket,
 } from './steps/ticket.steps';
-import {
-  buyTicket,
-  expect,
-  expectAccessible,
-  expectTextFits,
-  test,
-} from './support';
-
-test.beforeEach(({ server }) => server.setClock(MORNING));
+import { buyTicket, expect, expectAccessible, expectTextFits } from './support';
 
 const bandPosition = (page: Page) =>
   band(page).evaluate(element => element.getBoundingClientRect().x);

@@ -1,6 +1,6 @@
-import { press } from './steps/purchase.steps';
+import { test } from './steps/holder.fixture';
+import { press } from './steps/locators';
 import {
-  MORNING,
   cards,
   comeToFront,
   daysLater,
@@ -9,15 +9,7 @@ import {
   showTicket,
   shownText,
 } from './steps/ticket.steps';
-import {
-  buyTicket,
-  expect,
-  expectAccessible,
-  expectTextFits,
-  test,
-} from './support';
-
-test.beforeEach(({ server }) => server.setClock(MORNING));
+import { buyTicket, expect, expectAccessible, expectTextFits } from './support';
 
 test('My tickets sorts tickets into Active, Upcoming and Past, and pages the past @ja', async ({
   page,

@@ -6,9 +6,9 @@ import {
   ticketFace,
 } from '@railticket/contract';
 import { signIn } from './steps/account.steps';
-import { press } from './steps/purchase.steps';
+import { test } from './steps/holder.fixture';
+import { press } from './steps/locators';
 import {
-  MORNING,
   band,
   cards,
   face,
@@ -18,12 +18,11 @@ import {
   shownText,
   stampShownTicket,
 } from './steps/ticket.steps';
-import { buyTicket, expect, goOffline, serveApp, test } from './support';
+import { buyTicket, expect, goOffline } from './support';
+import { restartable } from './support/restartable';
 
 const DAY_MS = 86_400_000;
 const API = /\/(tickets|keys|me|network|renewals|my-stations)\b/;
-
-test.beforeEach(({ server }) => server.setClock(MORNING));
 
 const editCache = (page: Page, from: string, to: string) =>
   page.evaluate(
@@ -37,13 +36,8 @@ const editCache = (page: Page, from: string, to: string) =>
 test('acceptance 10: in airplane mode the ticket shows with the offline badge, and Buy is disabled', async ({
   page,
   t,
-  server,
-  openApp,
+  holder: { ticket },
 }) => {
-  const rider = await server.signUp();
-  await buyTicket(rider);
-  await openApp(rider);
-  await expect(cards(page)).toHaveCount(1);
   await goOffline(page);
   await page.reload();
 
@@ -52,6 +46,7 @@ test('acceptance 10: in airplane mode the ticket shows with the offline badge, a
   await expect(buy).toBeDisabled();
   await openMyTickets(page, t);
   await showTicket(page, t);
+  await expect(face(page)).toContainText(ticket.number.slice(-4));
   await expect(shownText(page, t('common.offline'))).toBeVisible();
   await expect(refund).toBeDisabled();
   const clock = page.getByTestId('ticket-clock');
@@ -68,12 +63,9 @@ test('acceptance 10: in airplane mode the ticket shows with the offline badge, a
 test('a stamp made offline outlasts a restart, and is sent on reconnect @ja', async ({
   page,
   t,
-  server,
-  openApp,
+  holder: { rider, ticket },
 }) => {
-  const rider = await server.signUp();
-  const params = { id: (await buyTicket(rider)).id };
-  await openApp(rider);
+  const params = { id: ticket.id };
   await showTicket(page, t);
   await goOffline(page);
   await stampShownTicket(page, t);
@@ -161,13 +153,8 @@ test('offline, a pass knows each day’s colour, and survives a wrong clock @ja'
 test('the ticket shows when the network is connected but silent @en', async ({
   page,
   t,
-  server,
-  openApp,
+  holder: { ticket },
 }) => {
-  const rider = await server.signUp();
-  await buyTicket(rider);
-  await openApp(rider);
-  await expect(cards(page)).toHaveCount(1);
   let unanswered = 0;
   await page.context().route(
     ({ pathname }) => API.test(pathname) && !pathname.startsWith('/assets'),
@@ -177,51 +164,40 @@ test('the ticket shows when the network is connected but silent @en', async ({
   );
   await page.reload();
   await showTicket(page, t);
+  await expect(face(page)).toContainText(ticket.number.slice(-4));
   expect(unanswered).toBeGreaterThan(0);
 });
 
-test('the ticket shows while the server is down, and after both have restarted @en', async ({
-  page,
-  t,
-}, testInfo) => {
-  const database = ['--database', testInfo.outputPath('tickets.db')];
-  let server = await serveApp(database);
-  try {
-    const rider = await server.signUp();
+restartable(
+  'the ticket shows while the server is down, and after both have restarted @en',
+  async ({ page, t, service, openApp }) => {
+    const rider = await service.server.signUp();
     const { number } = await buyTicket(rider);
-    await page.goto(server.url);
-    await signIn(page, t, server, rider.user.email);
+    await openApp(rider);
     await expect(cards(page)).toHaveCount(1);
     await goOffline(page);
     await page.context().setOffline(false);
 
-    await server.kill('SIGKILL');
+    await service.stop();
     await page.reload();
     await showTicket(page, t);
     await expect(shownText(page, t('common.offline'))).toBeVisible();
 
-    server = await serveApp([...database, '--port', new URL(server.url).port]);
+    await service.start();
     const synced = page.waitForResponse(/view=active/);
     await page.reload();
     expect((await synced).ok()).toBe(true);
     await showTicket(page, t);
     await expect(face(page)).toContainText(number.slice(-4));
     await expect(shownText(page, t('common.offline'))).toBeHidden();
-  } finally {
-    await server.kill('SIGKILL');
-  }
-});
+  },
+);
 
 test('the ticket shows after the session has expired @ja', async ({
   page,
   t,
-  server,
-  openApp,
+  holder: { rider },
 }) => {
-  const rider = await server.signUp();
-  await buyTicket(rider);
-  await openApp(rider);
-  await expect(cards(page)).toHaveCount(1);
   await rider.call(signOut);
   await page.reload();
   await expect(shownText(page, t('auth.expired'))).toBeVisible();
