@@ -3,7 +3,7 @@ import { useWording } from '../hooks/wording.hook';
 import { Column } from './stack.component';
 import { Text } from './text.component';
 
-export interface Summarised {
+interface Summarised {
   item: SoldItem;
   selection: Selection;
   validFrom: string;

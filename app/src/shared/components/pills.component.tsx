@@ -11,7 +11,6 @@ interface Props<Value> {
     value: Value;
     label: string;
     count?: number;
-    disabled?: boolean;
   }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
@@ -31,20 +30,15 @@ export function Pills<Value>({
     <Row wrap role={tabs ? 'tablist' : 'radiogroup'} aria-label={label}>
       {options.map(option => {
         const chosen = option.value === value;
-        const ink = chosen ? 'onAccent' : option.disabled ? 'muted' : 'text';
+        const ink = chosen ? 'onAccent' : 'text';
         return (
           <Tappable
             key={String(option.value)}
             {...(tabs
               ? { role: 'tab', 'aria-selected': chosen }
               : { role: 'radio', 'aria-checked': chosen })}
-            disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.pill,
-              option.disabled && styles.disabled,
-              chosen && styles.chosen,
-            ]}
+            style={[styles.pill, chosen && styles.chosen]}
           >
             <Text size="label" bold ink={ink}>
               {option.label}
@@ -74,5 +68,4 @@ const useStyles = themedStyles(colours => ({
     backgroundColor: colours.card,
   },
   chosen: { backgroundColor: colours.accent, borderColor: colours.accent },
-  disabled: { backgroundColor: colours.sunken, borderColor: colours.sunken },
 }));

@@ -11,7 +11,8 @@ export function Column({ gap = 'md', grow, style, ...rest }: Props) {
   return (
     <View
       style={[
-        gap !== 'none' && { gap: space[gap] },
+        // Not `gap`: in a browser it would win over a `rowGap` in `style`, and on a phone lose.
+        gap !== 'none' && { rowGap: space[gap], columnGap: space[gap] },
         grow && styles.grow,
         style,
       ]}
