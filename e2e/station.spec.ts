@@ -43,11 +43,17 @@ test('acceptance 12: the sixth station is refused with "maximum 5"', async ({
   await openApp(rider);
   await openTab(page, t, 'MyStation');
   await expect(page.getByText(t('station.emptyTitle'))).toBeVisible();
+  await expectTextFits(page);
 
   const five = Object.entries(STATIONS);
   for (const [id, names] of five) {
     await press(page, t('station.add'));
     await page.getByRole('textbox').fill(names[language]);
+    if (id === 'kojima') {
+      await expect(page.getByTestId(`station-${id}`)).toBeVisible();
+      await expectAccessible(page);
+      await expectTextFits(page);
+    }
     await page.getByTestId(`station-${id}`).click();
     await expect(
       page.getByRole('group', { name: names[language] }),
@@ -154,14 +160,22 @@ test('a station shows its trains, and its saved timetable offline', async ({
   await expect(unavailable).toHaveCount(0);
 });
 
-test('failing positions leave the timetable, with a note @en', async ({
+test('failing positions leave the timetable, and a station without one says so @en', async ({
   page,
   t,
   server,
   openApp,
 }) => {
   const rider = await server.signUp();
-  await rider.call(setMyStations, { body: { stationIds: ['marugame'] } });
+  await rider.call(setMyStations, {
+    body: { stationIds: ['marugame', 'nahari'] },
+  });
+  await page.route('**/nahari/departures?*', route =>
+    route.fulfill({
+      status: 404,
+      json: { error: { code: 'notFound', message: '' } },
+    }),
+  );
   await server.addFault({
     path: '/stations/marugame/positions',
     mode: 'fail',
@@ -172,6 +186,10 @@ test('failing positions leave the timetable, with a note @en', async ({
   await expect(card.getByText(/live positions unavailable/i)).toBeVisible();
   await expect(card.getByText(t('station.sample'))).toBeVisible();
   await expect(card.getByText(TIME)).toHaveCount(2);
+
+  await shown(page, t('station.unpublished')).click();
+  await expect(page.getByRole('heading', { name: 'Timetable' })).toBeVisible();
+  await expect(shown(page, t('station.unpublished'))).toBeVisible();
 });
 
 test('a late train that was due before midnight stays until it leaves @ja', async ({

@@ -29,9 +29,22 @@ export function DepartureRow({ row, tomorrow, gone }: Props) {
       </Text>
 
       <Column gap="none" style={styles.train}>
-        <Text size="label" bold ink={ink}>
-          {bound}
-        </Text>
+        {/* Above the type, so that a badge that wraps is never read as the next train's. */}
+        <Row wrap spread gap="xs">
+          <Text size="label" bold ink={ink}>
+            {bound}
+          </Text>
+          {row.cancelled ? (
+            <Badge tone="danger" label={t('station.cancelled')} />
+          ) : row.delayMin > 0 ? (
+            <Badge
+              tone="warning"
+              label={t('station.late', { minutes: row.delayMin })}
+            />
+          ) : (
+            tomorrow && <Badge label={t('station.tomorrow')} />
+          )}
+        </Row>
         <Text size="caption" ink="muted">
           {list([
             type,
@@ -39,22 +52,12 @@ export function DepartureRow({ row, tomorrow, gone }: Props) {
           ])}
         </Text>
       </Column>
-      {row.cancelled ? (
-        <Badge tone="danger" label={t('station.cancelled')} />
-      ) : row.delayMin > 0 ? (
-        <Badge
-          tone="warning"
-          label={t('station.late', { minutes: row.delayMin })}
-        />
-      ) : (
-        tomorrow && <Badge label={t('station.tomorrow')} />
-      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
+  row: { rowGap: 0, paddingVertical: 2 },
   time: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   struck: { textDecorationLine: 'line-through' },
   train: { flexGrow: 1, flexShrink: 1 },

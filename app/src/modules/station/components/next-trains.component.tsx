@@ -18,6 +18,7 @@ export function NextTrains({ view: { days, live, board }, headed }: Props) {
   const { t, name, list } = useWording();
   const colours = useColours();
   if (!board) {
+    const failure = days.unpublished ? 'unpublished' : 'noTimetable';
     return days.isFetching ? (
       <ActivityIndicator
         color={colours.accent}
@@ -25,7 +26,7 @@ export function NextTrains({ view: { days, live, board }, headed }: Props) {
       />
     ) : (
       <Text size="label" ink="muted">
-        {t(days.isPaused ? 'common.offlineWait' : 'station.noTimetable')}
+        {t(days.isPaused ? 'common.offlineWait' : `station.${failure}`)}
       </Text>
     );
   }

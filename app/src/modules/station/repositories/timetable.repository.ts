@@ -4,6 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
+import { hasCode } from '../../../core/api-error.util';
 import { send } from '../../../core/api.service';
 import { readClock } from '../../../core/clock.service';
 import { dispatch } from '../../../core/store-access.service';
@@ -36,14 +37,24 @@ export function useStationDays(stationId: string, today: string) {
   const saved = useSelector(selectSavedDays)[stationId];
   const { data, error, isPaused, isFetching, refetch } = useQuery({
     ...daysQuery(stationId, today),
-    refetchInterval: ({ state }) => state.status === 'error' && POLL_MS,
+    refetchInterval: ({ state }) =>
+      state.status === 'error' && !hasCode(state.error, 'notFound') && POLL_MS,
   });
   useEffect(() => {
     if (data) {
       dispatch(daysLoaded(data));
     }
   }, [data]);
-  return { data: data ?? saved, error, isPaused, isFetching, refetch };
+  // The railway publishes none, or no longer: a saved one would only grow more wrong.
+  const unpublished = hasCode(error, 'notFound');
+  return {
+    data: unpublished ? undefined : (data ?? saved),
+    unpublished,
+    error,
+    isPaused,
+    isFetching,
+    refetch,
+  };
 }
 
 /** The timetables from an earlier date on: fetched only when `needed`, and never saved. */

@@ -26,6 +26,7 @@ export const station = {
   noMoreTrains: 'No more trains today',
   noTrains: 'No trains on this day',
   noTimetable: 'The timetable is not available right now.',
+  unpublished: 'No timetable is published for this station.',
   liveUnavailable: 'Live positions unavailable',
   savedDay: 'Saved timetable from {{date}}. Times may differ.',
   sample: 'Sample timetable',

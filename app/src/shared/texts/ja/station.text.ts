@@ -29,6 +29,7 @@ export const station: Translation<typeof english> = {
   noMoreTrains: '本日の運転は終了しました',
   noTrains: 'この日に発車する列車はありません',
   noTimetable: 'ただいま時刻表を表示できません。',
+  unpublished: 'この駅の時刻表は提供されていません。',
   liveUnavailable: '列車の走行位置を取得できません',
   savedDay: '{{date}}の時刻表を表示しています。実際と異なる場合があります。',
   sample: 'サンプル時刻表',

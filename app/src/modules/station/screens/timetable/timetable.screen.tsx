@@ -88,7 +88,11 @@ export default function TimetableScreen({ route }: ScreenProps<'Timetable'>) {
   return (
     <Screen>
       <StationSign station={station} size="heading" />
-      <Loaded query={days}>{page}</Loaded>
+      {days.unpublished ? (
+        <EmptyState icon="time-outline" title={t('station.unpublished')} />
+      ) : (
+        <Loaded query={days}>{page}</Loaded>
+      )}
     </Screen>
   );
 }
