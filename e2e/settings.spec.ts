@@ -97,6 +97,7 @@ test('settings and the profile are saved, and a failed save says so @en', async 
   await expect(page.getByLabel(t('auth.reading'))).toBeFocused();
   await press(page, t('common.back'));
   await expect(page.getByRole('dialog')).toContainText(t('auth.discardTitle'));
+  await expectTextFits(page);
   await press(page, t('common.cancel'));
   await press(page, t('common.save'));
   await expect(shownById(page, 'profile')).toContainText('佐藤 花子');
@@ -129,7 +130,10 @@ test('sign-out waits for an unsent stamp, and warns of an unfinished payment @ja
   await stampShownTicket(page, t);
   await press(page, t('common.close'));
   await startPurchase(page, t, language, '高松', '坂出');
+  const approval = page.context().waitForEvent('page');
   await payByCard(page, t, TEST_CARDS.approval);
+  // Behind another tab, the app would draw one frame a second.
+  await (await approval).close();
   await expect(shownText(page, t('payment.approveTitle'))).toBeVisible();
   await page.reload();
   await page
@@ -168,7 +172,9 @@ test('deletion is blocked by a pass, lists the other tickets with Refund, and su
   await buyTicket(rider, PASS);
   await openApp(rider);
   await expect(passCards(page)).toHaveCount(1);
-  await buyTicket(rider, { from: '高松', to: '坂出' });
+  for (let bought = 0; bought < 11; bought += 1) {
+    await buyTicket(rider, { from: '高松', to: '坂出' });
+  }
   await openSetting(page, t, t('settings.deletion.action'));
 
   const holdings = shownById(page, 'holding');
@@ -178,7 +184,9 @@ test('deletion is blocked by a pass, lists the other tickets with Refund, and su
   const start = page.getByRole('button', {
     name: t('settings.deletion.action'),
   });
-  await expect(refund).toHaveCount(2);
+  await expect(refund).toHaveCount(11);
+  await press(page, t('settings.deletion.more', { left: 1 }));
+  await expect(refund).toHaveCount(12);
   await expect(shownText(page, t('errors.activePassExists'))).toBeVisible();
   await expect(start).toBeDisabled();
   await expectAccessible(page);
@@ -187,11 +195,12 @@ test('deletion is blocked by a pass, lists the other tickets with Refund, and su
   await refund.first().click();
   await confirmRefund(page, t);
   await press(page, t('ticket.refund.finish'));
-  await expect(holdings).toHaveCount(1);
+  await expect(holdings).toHaveCount(11);
   await start.click();
   await expect(
-    shownText(page, t('settings.deletion.losing', { count: 1 })),
+    shownText(page, t('settings.deletion.losing', { count: 11 })),
   ).toBeVisible();
+  await expectTextFits(page);
   await page.route(
     '**/me',
     async route => {

@@ -1,7 +1,7 @@
-import { getMe } from '@railticket/contract';
+import { getMe, signOut } from '@railticket/contract';
+import { askForCode, fillProfile, signIn } from './steps/account.steps';
 import { button } from './steps/locators';
 import { expect, expectAccessible, expectTextFits, test } from './support';
-import { askForCode, fillProfile, signIn } from './steps/account.steps';
 
 const EMAIL = 'hanako@example.com';
 
@@ -41,14 +41,19 @@ test('acceptance 1: a newcomer signs in, fills in the profile and is offered Buy
   await expect(button(page, t('home.buyTicket'))).toBeVisible();
 });
 
-test('a wrong or expired code shows on its field @en', async ({
+test('after a session ends, a wrong or expired code shows on its field @en', async ({
   page,
   t,
   server,
   openApp,
 }) => {
-  await openApp();
-  const code = await askForCode(page, t, server, EMAIL);
+  const rider = await server.signUp();
+  await rider.call(signOut);
+  await openApp(rider);
+  await button(page, t('auth.signInAgain')).click();
+  const { email } = rider.user;
+  await expect(page.getByLabel(t('auth.email'))).toHaveValue(email);
+  const code = await askForCode(page, t, server, email);
   const field = page.getByLabel(t('auth.code'));
 
   await field.fill(code === '000000' ? '111111' : '000000');

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
-import { hasCode } from '../../../core/api-error.util';
+import { ApiError, hasCode } from '../../../core/api-error.util';
 import { useOnline } from '../../../shared/hooks/online.hook';
 import { leaveAccount } from '../../auth/repositories/account.repository';
 import { selectPendingPurchase } from '../../payment/store/pending-purchase.slice';
@@ -30,7 +30,8 @@ export function useSignOut(close: () => void) {
     online: useOnline(),
     busy: isPending,
     heldUp,
-    error: heldUp ? null : error,
+    // A failed call means only that something was waiting, and it may have gone since.
+    error: heldUp || error instanceof ApiError ? null : error,
     confirm: () => mutate(),
     signInAgain: hasCode(error, 'unauthenticated') ? signInAgain : undefined,
     checkPayment:

@@ -33,6 +33,7 @@ export const settings = {
     tickets: 'Tickets that you would lose',
     ticketsText: 'They are not refunded automatically. Refund them first.',
     refund: 'Refund',
+    more: 'Show more ({{left}} left)',
     confirmTitle: 'Delete this account?',
     confirmText: 'The account of {{email}} will be deleted permanently.',
     losing_one: '{{count}} active ticket will be lost without a refund.',

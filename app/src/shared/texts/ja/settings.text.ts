@@ -35,6 +35,7 @@ export const settings: Translation<typeof english> = {
     tickets: '使えなくなるきっぷ',
     ticketsText: '自動では払い戻されません。先に払い戻してください。',
     refund: '払い戻す',
+    more: 'さらに表示（残り{{left}}枚）',
     confirmTitle: 'アカウントを削除しますか？',
     confirmText: '{{email}} のアカウントを完全に削除します。',
     losing_other: '有効なきっぷ{{count}}枚は、払い戻しなしで使えなくなります。',

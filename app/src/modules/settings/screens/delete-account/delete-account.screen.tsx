@@ -1,49 +1,25 @@
-import type { Ticket } from '@railticket/contract';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../../../shared/components/action-bar.component';
 import { Button } from '../../../../shared/components/button.component';
-import { Card } from '../../../../shared/components/card.component';
-import { ItemSummary } from '../../../../shared/components/item-summary.component';
 import { Notice } from '../../../../shared/components/notice.component';
 import { Group, Screen } from '../../../../shared/components/screen.component';
 import { ConfirmSheet } from '../../../../shared/components/sheet.component';
 import { ErrorState } from '../../../../shared/components/state.component';
 import { Text } from '../../../../shared/components/text.component';
-import { useErrorText } from '../../../../shared/hooks/error-text.hook';
+import { HoldingList } from '../../components/holding-list.component';
 import { useDeleteAccountViewModel } from './delete-account.view-model';
 
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const {
     sync,
-    online,
     waitingFor,
     obstacle,
     checkPayment,
-    holdings,
+    passes,
+    tickets,
     deletion,
   } = useDeleteAccountViewModel();
-  const { passes, tickets } = holdings;
-
-  function drawHolding(ticket: Ticket) {
-    const refusal = holdings.refusalOf(ticket);
-    return (
-      <Card key={ticket.id} testID="holding">
-        <ItemSummary {...ticket} />
-        {refusal ? (
-          <Notice tone="muted" text={errorText(refusal)} />
-        ) : (
-          <Button
-            look="secondary"
-            label={t('settings.deletion.refund')}
-            disabled={!online}
-            onPress={() => holdings.refund(ticket)}
-          />
-        )}
-      </Card>
-    );
-  }
 
   const footer = (
     <ActionBar note={waitingFor && t(waitingFor)}>
@@ -77,7 +53,7 @@ export default function DeleteAccountScreen() {
       )}
       {passes.length > 0 && (
         <Group title={t('settings.deletion.passes')}>
-          {passes.map(drawHolding)}
+          <HoldingList tickets={passes} />
         </Group>
       )}
       {tickets.length > 0 && (
@@ -85,7 +61,7 @@ export default function DeleteAccountScreen() {
           <Text size="label" ink="muted">
             {t('settings.deletion.ticketsText')}
           </Text>
-          {tickets.map(drawHolding)}
+          <HoldingList tickets={tickets} />
         </Group>
       )}
       <ConfirmSheet

@@ -1,5 +1,4 @@
-import type { Ticket } from '@railticket/contract';
-import { isPass, refundRefusal } from '@railticket/rules';
+import { isPass } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -7,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../../../core/session.slice';
 import { showToast } from '../../../../shared/components/toast.component';
-import { useToday } from '../../../../shared/hooks/clock.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
 import { deleteAccount } from '../../../auth/repositories/account.repository';
 import { selectPendingPurchase } from '../../../payment/store/pending-purchase.slice';
@@ -18,7 +16,6 @@ import { sendWaiting } from '../../../ticket/services/ticket-outbox.service';
 export function useDeleteAccountViewModel() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
   const online = useOnline();
   const email = useSelector(selectUser)?.email;
   const purchase = useSelector(selectPendingPurchase);
@@ -58,18 +55,12 @@ export function useDeleteAccountViewModel() {
 
   return {
     sync,
-    online,
     waitingFor,
     obstacle,
     checkPayment: () =>
       purchase && navigation.navigate('Payment', purchase.checkout),
-    holdings: {
-      passes,
-      tickets: own.filter(ticket => !isPass(ticket)),
-      refusalOf: (ticket: Ticket) => refundRefusal(ticket, today),
-      refund: ({ id }: Ticket) =>
-        navigation.navigate('Refund', { ticketId: id }),
-    },
+    passes,
+    tickets: own.filter(ticket => !isPass(ticket)),
     deletion: {
       email,
       ready: !waitingFor && !obstacle && sync.isSuccess,
