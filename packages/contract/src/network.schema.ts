@@ -24,7 +24,7 @@ export const station = stationLabel.extend({
 });
 export type Station = z.infer<typeof station>;
 
-export const line = named.extend({
+const line = named.extend({
   id: z.string(),
   operator,
   stationIds: z.array(z.string()),
@@ -51,7 +51,7 @@ export const networkInfo = z.object({
 export type NetworkInfo = z.infer<typeof networkInfo>;
 
 /** A stretch of a route on one line. Adjoining lines that share a name are one leg. */
-export const routeLeg = z.object({
+const routeLeg = z.object({
   line: named,
   operator,
   from: stationLabel,

@@ -32,7 +32,7 @@ export const payment = z.object({
 });
 export type Payment = z.infer<typeof payment>;
 
-export const paymentRequest = z
+const paymentRequest = z
   .object({
     method: paymentMethod,
     cardToken: z.string().min(1).max(200).optional(),
@@ -66,7 +66,7 @@ export const getPayment = {
   reply: payment,
 } as const satisfies Call;
 
-export const savedCard = z.object({
+const savedCard = z.object({
   id: uuid,
   brand: z.string(),
   last4: z.string(),
@@ -142,7 +142,7 @@ export const refundTicket = {
   reply: refund,
 } as const satisfies Call;
 
-export const receipt = z.object({
+const receipt = z.object({
   id: uuid,
   ticketId: uuid,
   issuedAt: instant,

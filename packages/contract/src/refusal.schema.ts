@@ -45,7 +45,7 @@ export type RefusalCode = keyof typeof REFUSAL_STATUS;
 export const refusalCode = z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]);
 
 /** The facts a client needs to word a refusal; each code fills the ones it has. */
-export const refusalDetails = z
+const refusalDetails = z
   .object({
     /** stationNotSaleable */
     stationId: z.string(),

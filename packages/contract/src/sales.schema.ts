@@ -35,7 +35,7 @@ export const soldItem = named.extend({
 });
 export type SoldItem = z.infer<typeof soldItem>;
 
-export const breakdown = z.object({
+const breakdown = z.object({
   /** One adult's price, by fare table; empty for a discount ticket. */
   parts: z.array(
     z.object({ operator, operatorName: named, km: z.number(), adultYen: yen }),
@@ -62,7 +62,7 @@ export const quote = z.object({
 export type Quote = z.infer<typeof quote>;
 
 /** A price, or the reason why there is none. */
-export const offer = z.object({
+const offer = z.object({
   quote: quote.optional(),
   refusal: refusal.optional(),
 });
@@ -80,7 +80,7 @@ export const routeOffers = z.object({
 });
 export type RouteOffers = z.infer<typeof routeOffers>;
 
-export const passOption = z.object({
+const passOption = z.object({
   purpose,
   termMonths,
   priceYen: yen,
@@ -92,7 +92,7 @@ export const passOption = z.object({
 });
 export type PassOption = z.infer<typeof passOption>;
 
-export const passOffer = z.object({
+const passOffer = z.object({
   kind: passKind,
   /** Every purpose and term open to the traveller; empty when refused. */
   options: z.array(passOption),
@@ -102,7 +102,7 @@ export const passOffer = z.object({
 });
 export type PassOffer = z.infer<typeof passOffer>;
 
-export const discountProduct = named.extend({
+const discountProduct = named.extend({
   id: z.string(),
   kind: z.literal('discount'),
   /** One adult. */

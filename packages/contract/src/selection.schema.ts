@@ -4,7 +4,7 @@ import { calendarDate, packId } from './common.schema';
 export const MAX_TRAVELLERS = 6;
 export const PASS_KINDS = ['commuter', 'commuterPlus'] as const;
 export const PASS_TERMS = [1, 3, 6] as const;
-export const SCHOOL_LEVELS = ['university', 'high', 'junior'] as const;
+const SCHOOL_LEVELS = ['university', 'high', 'junior'] as const;
 export const PURPOSES = ['work', ...SCHOOL_LEVELS] as const;
 
 export const passKind = z.enum(PASS_KINDS);

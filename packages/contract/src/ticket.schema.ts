@@ -24,7 +24,7 @@ export const ticketStatus = z.enum([
 export type TicketStatus = z.infer<typeof ticketStatus>;
 
 /** `signature` is Ed25519, in hex, over the UTF-8 of `payload`: a `ticketFace` as JSON. */
-export const signedTicket = z.object({
+const signedTicket = z.object({
   keyId: z.string(),
   payload: z.string(),
   signature: z.string(),
@@ -141,7 +141,7 @@ export const listKeys = {
   }),
 } as const satisfies Call;
 
-export const renewal = z.object({
+const renewal = z.object({
   /** The pass that is ending, or has ended. */
   pass: ticket,
   /** The first day on which the next pass is on sale. */

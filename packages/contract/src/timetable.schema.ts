@@ -8,7 +8,7 @@ export const MAX_MY_STATIONS = 5;
 /** A position older than this is not live. */
 export const LIVE_MAX_AGE_MS = 120_000;
 
-export const departure = z.object({
+const departure = z.object({
   stationId: z.string(),
   tripId: z.string(),
   /** `HH:mm` on the railway's clock. A feed's 24:10 is 00:10 of the next date. */
@@ -25,7 +25,7 @@ export const departure = z.object({
 export type Departure = z.infer<typeof departure>;
 
 /** One way out of a station. */
-export const direction = z.object({
+const direction = z.object({
   id: z.string(),
   /** Null where trains leave the network. */
   line: named.nullable(),
@@ -35,7 +35,7 @@ export const direction = z.object({
 export type Direction = z.infer<typeof direction>;
 
 /** The stations around one station on one line, in line order. */
-export const lineStrip = z.object({
+const lineStrip = z.object({
   lineId: z.string(),
   operator,
   line: named,
@@ -43,7 +43,7 @@ export const lineStrip = z.object({
 });
 export type LineStrip = z.infer<typeof lineStrip>;
 
-export const stationDay = z.object({
+const stationDay = z.object({
   station: stationLabel,
   date: calendarDate,
   /** The timetable is generated, not a railway's own. */
@@ -54,7 +54,7 @@ export const stationDay = z.object({
 });
 export type StationDay = z.infer<typeof stationDay>;
 
-export const vehiclePosition = z.object({
+const vehiclePosition = z.object({
   tripId: z.string(),
   lat: z.number(),
   lon: z.number(),
@@ -75,7 +75,7 @@ export const vehiclePosition = z.object({
 export type VehiclePosition = z.infer<typeof vehiclePosition>;
 
 /** What became of the departure with this `tripId` and `departsAt`. */
-export const departureChange = z.object({
+const departureChange = z.object({
   tripId: z.string(),
   departsAt: instant,
   delayMin: z.int(),
@@ -83,7 +83,7 @@ export const departureChange = z.object({
 });
 export type DepartureChange = z.infer<typeof departureChange>;
 
-export const stationLive = z.object({
+const stationLive = z.object({
   /** False when positions are missing or stale; `positions` is then empty. */
   live: z.boolean(),
   /** The trains are simulated. */
@@ -94,7 +94,7 @@ export const stationLive = z.object({
 export type StationLive = z.infer<typeof stationLive>;
 
 const stationIds = z.object({ stationIds: z.array(packId) });
-export const myStations = stationIds.extend({
+const myStations = stationIds.extend({
   stations: z.array(stationLabel),
 });
 export type MyStations = z.infer<typeof myStations>;

@@ -7,7 +7,7 @@ import type {
 } from '@railticket/contract';
 
 export type Period = Pick<Ticket, 'validFrom' | 'validTo'>;
-export type Validity = 'upcoming' | 'valid' | 'past';
+type Validity = 'upcoming' | 'valid' | 'past';
 type Standing = Period & Pick<Ticket, 'kind' | 'status'>;
 
 /** How long a ticket may await its payment. */

@@ -6,7 +6,7 @@ import {
   refundTicket,
   stampTicket,
 } from '@railticket/contract';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, onTestFinished } from 'vitest';
 import {
   WORK_PASS,
   buyTicket,
@@ -14,8 +14,10 @@ import {
 } from '../../../test/support/buy-ticket';
 import type { Rider } from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
+import { editedPack } from '../../../test/support/pack-copy';
 import { chargesAt } from '../../../test/support/provider';
 import { serverForSuite } from '../../../test/support/server';
+import { startTestServer } from '../../../test/support/test-server';
 import { findTicket } from '../ticket/ticket.repository';
 
 const byId = ({ id }: { id: string }) => ({ params: { id } });
@@ -188,4 +190,18 @@ describeOnDatabases('use, refund and receipt', kind => {
     }
     expect(await charges(gift)).toEqual([[1410, 1190]]);
   });
+});
+
+it("puts the pack's invoice registration number on a receipt", async () => {
+  const registrationNumber = 'T1234567890123';
+  const server = await startTestServer({
+    network: editedPack({
+      'network.json': text =>
+        JSON.stringify({ ...JSON.parse(text), registrationNumber }),
+    }),
+  });
+  onTestFinished(server.close);
+  const rider = await server.signUp();
+  const receipt = await rider.call(getReceipt, byId(await buyTicket(rider)));
+  expect(receipt.issuer).toMatchObject({ registrationNumber });
 });
