@@ -54,6 +54,7 @@ export async function send<C extends Call>(
     body?: object;
   };
   const token = call.open ? null : await sessionToken();
+  const sentMs = Date.now();
   const { status, headers, data } = await exchange({
     method: call.method,
     url: call.path.replace(/:(\w+)/g, (_, name: string) =>
@@ -66,7 +67,7 @@ export async function send<C extends Call>(
 
   const serverMs = Number(headers[SERVER_TIME_HEADER]);
   if (serverMs > 0) {
-    noteServerTime(serverMs);
+    noteServerTime(serverMs, sentMs);
   }
   const ownerChanged = !call.open && token !== (await sessionToken());
   if (ownerChanged) {

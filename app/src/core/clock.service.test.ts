@@ -11,7 +11,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: DEVICE_MS });
   openStore();
   dispatch(zoneLoaded([{ since: 0, minutes: 540 }]));
-  noteServerTime(SERVER_MS);
+  noteServerTime(SERVER_MS, DEVICE_MS);
 });
 afterEach(() => jest.useRealTimers());
 
@@ -27,8 +27,14 @@ it("runs on, unverified, when the device's clock is set back", () => {
   jest.advanceTimersByTime(2000);
   expect(readClock()).toEqual({ nowMs: SERVER_MS + 2000, verified: false });
 
-  noteServerTime(SERVER_MS + 3000);
+  noteServerTime(SERVER_MS + 3000, Date.now());
   expect(readClock()).toEqual({ nowMs: SERVER_MS + 3000, verified: true });
+});
+
+it('is not set back by a reply that waited while the phone slept', () => {
+  jest.setSystemTime(DEVICE_MS + 8 * HOUR_MS);
+  noteServerTime(SERVER_MS + 100, DEVICE_MS);
+  expect(readClock().nowMs).toBe(SERVER_MS + 8 * HOUR_MS);
 });
 
 it('loses nothing to a jump forward that is put right', () => {

@@ -7,9 +7,15 @@ const TOLERATED_STEP_BACK_MS = 5000;
 
 let lastServerTimeSeenAt = performance.now();
 
-export function noteServerTime(serverMs: number) {
+/**
+ * The server read its clock somewhere between `sentMs` and now, which are hours
+ * apart if the phone slept. So the offset moves only as far as the reply proves.
+ */
+export function noteServerTime(serverMs: number, sentMs: number) {
+  const atMost = Math.min(select(selectClock).offsetMs, serverMs - sentMs);
+  const offsetMs = Math.max(atMost, serverMs - Date.now());
   lastServerTimeSeenAt = performance.now();
-  dispatch(serverTimeSeen({ serverMs, deviceMs: Date.now() }));
+  dispatch(serverTimeSeen({ serverMs, offsetMs }));
 }
 
 /** The app's time. `verified` is false when the device's clock has gone back. */

@@ -21,9 +21,9 @@ export const clockSlice = createSlice({
   reducers: {
     serverTimeSeen(
       state,
-      { payload }: PayloadAction<{ serverMs: number; deviceMs: number }>,
+      { payload }: PayloadAction<{ serverMs: number; offsetMs: number }>,
     ) {
-      state.offsetMs = payload.serverMs - payload.deviceMs;
+      state.offsetMs = payload.offsetMs;
       state.lastServerMs = payload.serverMs;
     },
     zoneLoaded(state, { payload }: PayloadAction<ZoneOffsets>) {

@@ -8,7 +8,7 @@ const faultOf = (typed: object) =>
 
 beforeAll(() => {
   openStore();
-  noteServerTime(Date.parse('2030-04-15T03:00:00Z'));
+  noteServerTime(Date.parse('2030-04-15T03:00:00Z'), Date.now());
 });
 
 it.each([
