@@ -8,9 +8,10 @@ import { Button } from '../../../shared/components/button.component';
 import { ConfirmSheet } from '../../../shared/components/sheet.component';
 import { Row } from '../../../shared/components/stack.component';
 import { useOnline } from '../../../shared/hooks/online.hook';
-import { stamp } from '../services/ticket-outbox.service';
+import { loadLater } from '../../../shared/utils/load-later.util';
 import type { Companion } from '../utils/companion.util';
-import { CompanionOffer } from './companion-offer.component';
+
+const CompanionOffer = loadLater(() => import('./companion-offer.component'));
 
 export function RefundButton({ ticketId }: { ticketId: string }) {
   const { t } = useTranslation();
@@ -43,7 +44,10 @@ export function TicketActions({
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const stamping = useMutation({
-    mutationFn: () => stamp(ticketId),
+    async mutationFn() {
+      const { stamp } = await import('../services/ticket-outbox.service');
+      await stamp(ticketId);
+    },
     onSuccess: () => setAsking(false),
   });
 

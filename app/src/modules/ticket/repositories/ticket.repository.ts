@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 import { queryClient } from '../../../config/query-client';
 import { send } from '../../../core/api.service';
 import { nextMoment, storeTicket } from '../services/ticket-cache.service';
-import { syncTickets } from '../services/ticket-sync.service';
 import { selectCachedTickets } from '../store/ticket-cache.slice';
 
 const PAST_PAGE = 20;
@@ -23,7 +22,8 @@ export const useRecentTickets = () =>
 export const useSyncQuery = ({ onlyWatch = false } = {}) =>
   useQuery({
     queryKey: ['tickets', 'sync'],
-    queryFn: syncTickets,
+    queryFn: async () =>
+      (await import('../services/ticket-sync.service')).syncTickets(),
     enabled: !onlyWatch,
     refetchOnWindowFocus: 'always',
     refetchOnReconnect: 'always',
