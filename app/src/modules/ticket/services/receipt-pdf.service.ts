@@ -1,6 +1,7 @@
 import fontkit from '@cantoo/fontkit';
 import { PDFDocument, PageSizes, grayscale } from '@cantoo/pdf-lib';
 import { readFontBytes } from '../../../core/font-file.service';
+import { printableText } from '../utils/printable-text.util';
 import type { ReceiptText } from '../utils/receipt-text.util';
 import { wrapText } from '../utils/wrap-text.util';
 
@@ -13,12 +14,14 @@ const LEADING = 1.6;
 const GAP = 14;
 const GREY = grayscale(0.35);
 
-/** An A4 receipt that embeds only the glyphs it uses. */
+/** An A4 receipt that embeds only the glyphs it uses. `whole` is false where the font lacked some. */
 export async function buildReceiptPdf(receipt: ReceiptText) {
   const pdf = await PDFDocument.create();
   pdf.registerFontkit(fontkit);
   pdf.setTitle(receipt.title);
   const font = await pdf.embedFont(await readFontBytes(), { subset: true });
+  const characters = new Set(font.getCharacterSet());
+  let whole = true;
   let page = pdf.addPage([WIDTH, HEIGHT]);
   let y = HEIGHT - 72;
 
@@ -49,8 +52,10 @@ export async function buildReceiptPdf(receipt: ReceiptText) {
   function labelled({ label, value }: { label: string; value: string }) {
     const fits = (line: string) =>
       font.widthOfTextAtSize(line, BODY) <= RIGHT - VALUE_LEFT;
+    const text = printableText(value, code => characters.has(code));
+    whole &&= text.whole;
     y -= GAP / 2;
-    for (const [index, line] of wrapText(value, fits).entries()) {
+    for (const [index, line] of wrapText(text.printed, fits).entries()) {
       nextLine(BODY);
       if (index === 0) {
         page.drawText(label, { x: LEFT, y, size: BODY, font, color: GREY });
@@ -72,10 +77,13 @@ export async function buildReceiptPdf(receipt: ReceiptText) {
     rule(index === 0 ? 1.5 : 0.5);
     lines.forEach(labelled);
   }
+  if (!whole) {
+    labelled(receipt.numbered);
+  }
   rule(1.5);
   if (receipt.demo) {
     y -= GAP;
     centred(receipt.demo, BODY);
   }
-  return pdf.save();
+  return { bytes: await pdf.save(), whole };
 }

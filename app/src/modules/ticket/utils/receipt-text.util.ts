@@ -20,6 +20,10 @@ export function receiptText(receipt: Receipt, wording: Wording) {
     }),
     refunded: receipt.refunded ? t('ticket.state.refunded') : undefined,
     demo: receipt.demo ? t('ticket.receipt.demo') : undefined,
+    numbered: {
+      label: t('ticket.receipt.note'),
+      value: t('ticket.receipt.numbered'),
+    },
     sections: [
       presentLines([
         [

@@ -142,6 +142,9 @@ export const ticket = {
     issuer: 'Issuer',
     registration: 'Registration number',
     demo: 'Demo: no money was paid',
+    note: 'Note',
+    numbered:
+      'Characters that the PDF cannot print are given by their Unicode numbers.',
     share: 'Share PDF',
     download: 'Download PDF',
   },

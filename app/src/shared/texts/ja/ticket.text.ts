@@ -145,6 +145,8 @@ export const ticket: Translation<typeof english> = {
     issuer: '発行者',
     registration: '登録番号',
     demo: 'デモ：実際のお支払いはありません',
+    note: '備考',
+    numbered: 'PDFに印字できない文字はUnicodeの番号で表記しています。',
     share: 'PDFを共有',
     download: 'PDFをダウンロード',
   },

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { shareFile } from '../../../../core/share-file.service';
+import { showToast } from '../../../../shared/components/toast.component';
 import { useWording } from '../../../../shared/hooks/wording.hook';
 import { useReceipt } from '../../repositories/receipt.repository';
 import { receiptText } from '../../utils/receipt-text.util';
@@ -12,7 +13,11 @@ export function useReceiptViewModel(ticketId: string) {
     async mutationFn(shared: NonNullable<typeof receipt>) {
       const { buildReceiptPdf } =
         await import('../../services/receipt-pdf.service');
-      const bytes = await buildReceiptPdf(receiptText(shared, wording));
+      const text = receiptText(shared, wording);
+      const { bytes, whole } = await buildReceiptPdf(text);
+      if (!whole) {
+        showToast(text.numbered.value, 'warning');
+      }
       await shareFile(
         `receipt-${shared.ticketNumber}.pdf`,
         'application/pdf',
