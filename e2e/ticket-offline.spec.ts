@@ -60,15 +60,19 @@ test('acceptance 10: in airplane mode the ticket shows with the offline badge, a
   await expect(buy).toBeEnabled();
 });
 
-test('a stamp made offline outlasts a restart, and is sent on reconnect @ja', async ({
+test('a stamp made offline shows in a second tab, outlasts a restart, and is sent on reconnect @ja', async ({
   page,
   t,
   holder: { rider, ticket },
 }) => {
   const params = { id: ticket.id };
   await showTicket(page, t);
+  const tab = await page.context().newPage();
+  await tab.goto('/');
+  await expect(cards(tab)).toHaveCount(1);
   await goOffline(page);
   await stampShownTicket(page, t);
+  await expect(cards(tab)).toContainText(t('ticket.state.stamped'));
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.reload();
   await expect(cards(page)).toContainText(t('ticket.state.stamped'));
@@ -78,6 +82,10 @@ test('a stamp made offline outlasts a restart, and is sent on reconnect @ja', as
   await expect
     .poll(async () => (await rider.call(getTicket, { params })).usedAt)
     .not.toBeNull();
+
+  // What a sign-out does first.
+  await page.evaluate(() => localStorage.removeItem('keychain:session'));
+  await expect(shownText(tab, t('auth.expired'))).toBeVisible();
 });
 
 test('an edited cached ticket is refused, hides no other, and is replaced once online @en', async ({

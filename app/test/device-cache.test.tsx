@@ -42,6 +42,38 @@ it('restores every field of every slice', async () => {
   expect(select(selectCachedTickets)).toHaveLength(4);
 });
 
+it('gives a damaged value its default, and keeps the values beside it', async () => {
+  async function restore(entries: [string, string][]) {
+    await AsyncStorage.clear();
+    await AsyncStorage.multiSet(entries);
+    const { store, persistor } = openStore();
+    await new Promise(resolve =>
+      persistor.subscribe(
+        () => persistor.getState().bootstrapped && resolve(null),
+      ),
+    );
+    await persistor.flush();
+    return store.getState() as Record<string, Record<string, unknown>>;
+  }
+  const empty = await restore([]);
+  const sound = await restore(Object.entries(written.storage));
+  for (const [key, slice] of Object.entries(written.storage)) {
+    const name = key.replace('persist:', '');
+    const texts = JSON.parse(slice) as Record<string, string>;
+    for (const field of Object.keys(texts)) {
+      for (const damage of ['{"cut', '"text"']) {
+        const state = await restore([
+          [key, JSON.stringify({ ...texts, [field]: damage })],
+        ]);
+        expect(state[name]).toEqual({
+          ...sound[name],
+          [field]: empty[name]![field],
+        });
+      }
+    }
+  }
+});
+
 it('opens on the pass with no server, with its stamp and its refund still waiting', async () => {
   launchApp();
   await screen.findByTestId('ticket-band');

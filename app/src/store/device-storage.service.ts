@@ -8,8 +8,13 @@ import { retry } from '../core/wait.util';
  */
 export function createDeviceStorage() {
   const unwritten = new Map<string, string>();
+  let mutedKey: string | undefined;
 
   async function setItem(key: string, value: string) {
+    if (key === mutedKey) {
+      unwritten.delete(key);
+      return;
+    }
     unwritten.set(key, value);
     await AsyncStorage.setItem(key, value);
     if (unwritten.get(key) === value) {
@@ -29,5 +34,15 @@ export function createDeviceStorage() {
     );
   }
 
-  return { storage, finishWrites };
+  /** For a change that came from the disk. */
+  function withoutWriting(key: string, change: () => void) {
+    mutedKey = key;
+    try {
+      change();
+    } finally {
+      mutedKey = undefined;
+    }
+  }
+
+  return { storage, finishWrites, withoutWriting };
 }

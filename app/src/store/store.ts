@@ -10,6 +10,7 @@ import { stationCacheSlice } from '../modules/station/store/station-cache.slice'
 import { ticketCacheSlice } from '../modules/ticket/store/ticket-cache.slice';
 import { ticketOutboxSlice } from '../modules/ticket/store/ticket-outbox.slice';
 import { createDeviceStorage } from './device-storage.service';
+import { followOtherTabs } from './other-tabs.service';
 import { persisted } from './persistence.service';
 
 interface StoredSlice {
@@ -35,7 +36,8 @@ const clearedWithAccount = ({ name, reducer }: StoredSlice): StoredSlice => ({
 });
 
 export function openStore() {
-  const { storage, finishWrites } = createDeviceStorage();
+  const device = createDeviceStorage();
+  const { storage, finishWrites } = device;
   const slices = [...deviceSlices, ...accountSlices.map(clearedWithAccount)];
   const store = configureStore({
     reducer: Object.fromEntries(
@@ -49,5 +51,6 @@ export function openStore() {
   });
   const persistor = persistStore(store);
   attachStore({ store, save: () => persistor.flush().then(finishWrites) });
+  followOtherTabs({ store, persistor, device });
   return { store, persistor };
 }

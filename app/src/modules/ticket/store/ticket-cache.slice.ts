@@ -29,7 +29,7 @@ export const ticketCacheSlice = createSlice({
       state,
       { payload }: PayloadAction<{ kept: Ticket[]; droppedIds: string[] }>,
     ) {
-      const stay = Object.entries(state.tickets ?? {}).filter(
+      const stay = Object.entries(state.tickets).filter(
         ([id]) => !payload.droppedIds.includes(id),
       );
       state.tickets = Object.fromEntries([
@@ -39,12 +39,12 @@ export const ticketCacheSlice = createSlice({
     },
   },
   selectors: {
-    selectCachedIds: state => Object.keys(state.tickets ?? {}),
+    selectCachedIds: state => Object.keys(state.tickets),
     /** Unverified. A damaged entry is left out, and costs the others nothing. */
     selectCachedTickets: createSelector(
       (state: TicketCache) => state.tickets,
       tickets =>
-        Object.values(tickets ?? {})
+        Object.values(tickets)
           .flatMap(entry => parseEntry(entry))
           .sort(newestFirst),
     ),

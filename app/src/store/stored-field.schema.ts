@@ -1,0 +1,77 @@
+import {
+  instant,
+  language,
+  listDepartures,
+  payTicket,
+  quote,
+  selection,
+  stationLabel,
+  uuid,
+  yen,
+  zoneOffsets,
+} from '@railticket/contract';
+import * as z from 'zod';
+
+const fits = (schema: z.ZodType) => (value: unknown) =>
+  schema.safeParse(value).success;
+
+const whole = (schema: z.ZodType) => (value: unknown) =>
+  fits(schema)(value) ? value : undefined;
+
+const each = (schema: z.ZodType) => (value: unknown) =>
+  Array.isArray(value) ? value.filter(fits(schema)) : undefined;
+
+const byId = (isSound: (entry: unknown) => boolean) => (value: unknown) =>
+  value && typeof value === 'object'
+    ? Object.fromEntries(
+        Object.entries(value).filter(([, entry]) => isSound(entry)),
+      )
+    : undefined;
+
+const outboxEntry = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('stamp'), ticketId: uuid, usedAt: instant }),
+  z.object({
+    kind: z.literal('refund'),
+    ticketId: uuid,
+    expectedReturnedYen: yen,
+  }),
+]);
+
+const purchase = z.object({
+  ticketId: uuid,
+  checkout: z.object({ selection }),
+  quote,
+  payment: payTicket.body,
+});
+
+const savedDays = z.array(listDepartures.reply).length(2);
+
+/** By slice and field: what is sound of a stored value, or undefined. */
+export const storedFields: Record<
+  string,
+  Record<string, (value: unknown) => unknown>
+> = {
+  clock: {
+    offsetMs: whole(z.number()),
+    lastServerMs: whole(z.number()),
+    zone: whole(zoneOffsets),
+  },
+  preferences: {
+    language: whole(language.nullable()),
+    notifications: whole(z.boolean()),
+  },
+  session: {
+    // Tickets need only the id, and the next refresh mends the rest.
+    user: whole(z.object({ id: uuid }).nullable()),
+    expired: whole(z.boolean()),
+  },
+  // Its slice parses each ticket when it is read.
+  ticketCache: { tickets: byId(() => true) },
+  ticketOutbox: { waiting: each(outboxEntry) },
+  pendingPurchase: { purchase: whole(purchase.nullable()) },
+  recentStations: { ids: each(z.string()) },
+  stationCache: {
+    stations: whole(z.array(stationLabel).nullable()),
+    days: byId(fits(savedDays)),
+  },
+};
