@@ -8,7 +8,7 @@ import { formatYen } from '../../../shared/utils/format.util';
 import type { Companion } from '../utils/companion.util';
 
 /** After a fare ticket its express ticket is one tap away, and the other way round. */
-export default function CompanionOffer({ quote, checkout }: Companion) {
+export function CompanionOffer({ quote, checkout }: Companion) {
   const { t, list, scope } = useWording();
   const navigation = useNavigation();
   const online = useOnline();

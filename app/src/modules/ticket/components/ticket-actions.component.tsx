@@ -8,10 +8,9 @@ import { Button } from '../../../shared/components/button.component';
 import { ConfirmSheet } from '../../../shared/components/sheet.component';
 import { Row } from '../../../shared/components/stack.component';
 import { useOnline } from '../../../shared/hooks/online.hook';
-import { loadLater } from '../../../shared/utils/load-later.util';
+import { stamp } from '../services/ticket-outbox.service';
 import type { Companion } from '../utils/companion.util';
-
-const CompanionOffer = loadLater(() => import('./companion-offer.component'));
+import { CompanionOffer } from './companion-offer.component';
 
 export function RefundButton({ ticketId }: { ticketId: string }) {
   const { t } = useTranslation();
@@ -44,10 +43,7 @@ export function TicketActions({
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const stamping = useMutation({
-    async mutationFn() {
-      const { stamp } = await import('../services/ticket-outbox.service');
-      await stamp(ticketId);
-    },
+    mutationFn: () => stamp(ticketId),
     onSuccess: () => setAsking(false),
   });
 

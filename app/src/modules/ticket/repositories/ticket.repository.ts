@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { queryClient } from '../../../config/query-client';
 import { send } from '../../../core/api.service';
 import { nextMoment, storeTicket } from '../services/ticket-cache.service';
+import { syncTickets } from '../services/ticket-sync.service';
 import { selectCachedTickets } from '../store/ticket-cache.slice';
 
 const PAST_PAGE = 20;
@@ -22,8 +23,7 @@ export const useRecentTickets = () =>
 export const useSyncQuery = ({ onlyWatch = false } = {}) =>
   useQuery({
     queryKey: ['tickets', 'sync'],
-    queryFn: async () =>
-      (await import('../services/ticket-sync.service')).syncTickets(),
+    queryFn: syncTickets,
     enabled: !onlyWatch,
     refetchOnWindowFocus: 'always',
     refetchOnReconnect: 'always',
