@@ -7,7 +7,7 @@ import {
 } from '@railticket/contract';
 import { payByCard, payBySavedCard } from './steps/payment.steps';
 import { test } from './steps/holder.fixture';
-import { press, shownById } from './steps/locators';
+import { button, press, shownById } from './steps/locators';
 import { startPurchase } from './steps/purchase.steps';
 import {
   band,
@@ -115,6 +115,34 @@ test('the band and the clock move, under Reduce Motion and after the phone wakes
   await setInFront(page, false);
   await setInFront(page, true);
   await expectBandToMove(page);
+});
+
+test('a double tap on Use stamps nothing @ja', async ({ page, t, holder }) => {
+  await showTicket(page, t);
+  // Once before, so that the sheet's code has loaded.
+  await press(page, t('ticket.display.use'));
+  await press(page, t('common.cancel'));
+  await button(page, t('ticket.display.use')).evaluate(
+    async (use: HTMLElement, label) => {
+      const lastTapAt = performance.now() + 450;
+      use.click();
+      while (performance.now() < lastTapAt) {
+        const confirm = [...document.querySelectorAll('button')].find(
+          ({ textContent }) => textContent === label,
+        );
+        const { x = 0, y = 0 } = confirm?.getBoundingClientRect() ?? {};
+        if (confirm?.contains(document.elementFromPoint(x + 20, y + 20))) {
+          confirm.click();
+        }
+        await new Promise(requestAnimationFrame);
+      }
+    },
+    t('ticket.display.useConfirm'),
+  );
+  await press(page, t('common.cancel'));
+  await expect(page.getByTestId('ticket-stamp')).toContainText('使用前');
+  const params = { id: holder.ticket.id };
+  expect((await holder.rider.call(getTicket, { params })).usedAt).toBeNull();
 });
 
 test('a pass shows its holder, and its end date in the largest type', async ({

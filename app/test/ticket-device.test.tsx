@@ -16,6 +16,7 @@ import { queryClient } from '../src/config/query-client';
 import { startSession } from '../src/core/session.service';
 import { saveStore } from '../src/core/store-access.service';
 import { wait } from '../src/core/wait.util';
+import { DOUBLE_TAP_MS } from '../src/shared/hooks/double-tap.hook';
 import { i18n } from '../src/shared/texts/i18n';
 import { launchApp, relaunchApp, withStandIn } from './harness';
 import { files } from './native/blob-util';
@@ -102,6 +103,8 @@ it('sends no stamp that it could not store', async () => {
     return real(key, value);
   });
   await press(t('ticket.display.use'));
+  await screen.findByText(t('ticket.display.useConfirm'));
+  await act(() => wait(DOUBLE_TAP_MS));
   await press(t('ticket.display.useConfirm'));
   await screen.findByText(t('errors.storage')).finally(restore);
   expect(screen.getByText('使用前')).toBeOnTheScreen();

@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useWithinDoubleTap } from '../hooks/double-tap.hook';
 import { loadLater } from '../utils/load-later.util';
 import { Button } from './button.component';
 import { ErrorNotice } from './notice.component';
@@ -15,6 +17,15 @@ interface Props extends SheetPanelProps {
 
 export function Sheet({ open, ...panel }: Props) {
   return open ? <SheetPanel {...panel} /> : null;
+}
+
+/** It slides up under the thumb that opened the sheet. */
+function ConfirmButton(button: ComponentProps<typeof Button>) {
+  return (
+    <View style={useWithinDoubleTap() && styles.untouchable}>
+      <Button {...button} />
+    </View>
+  );
 }
 
 interface ConfirmProps extends Omit<Props, 'children'> {
@@ -43,7 +54,7 @@ export function ConfirmSheet({
       <Text>{text}</Text>
       {children}
       <ErrorNotice error={error} />
-      <Button
+      <ConfirmButton
         look={danger ? 'danger' : 'primary'}
         label={confirmLabel}
         busy={busy}
@@ -58,3 +69,5 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });
