@@ -8,10 +8,14 @@ import { retry } from '../core/wait.util';
  */
 export function createDeviceStorage() {
   const unwritten = new Map<string, string>();
+  const justRead = new Map<string, string | null>();
   let mutedKey: string | undefined;
 
   async function setItem(key: string, value: string) {
-    if (key === mutedKey) {
+    // redux-persist writes each slice back as soon as it has read it.
+    const isUnchanged = justRead.get(key) === value;
+    justRead.delete(key);
+    if (key === mutedKey || isUnchanged) {
       unwritten.delete(key);
       return;
     }
@@ -23,7 +27,11 @@ export function createDeviceStorage() {
   }
 
   const storage: Storage = {
-    getItem: (key: string) => retry(() => AsyncStorage.getItem(key)),
+    async getItem(key: string) {
+      const value = await retry(() => AsyncStorage.getItem(key));
+      justRead.set(key, value);
+      return value;
+    },
     setItem,
     removeItem: (key: string) => AsyncStorage.removeItem(key),
   };

@@ -1,7 +1,6 @@
 import {
   instant,
   language,
-  listDepartures,
   payTicket,
   quote,
   selection,
@@ -21,12 +20,8 @@ const whole = (schema: z.ZodType) => (value: unknown) =>
 const each = (schema: z.ZodType) => (value: unknown) =>
   Array.isArray(value) ? value.filter(fits(schema)) : undefined;
 
-const byId = (isSound: (entry: unknown) => boolean) => (value: unknown) =>
-  value && typeof value === 'object'
-    ? Object.fromEntries(
-        Object.entries(value).filter(([, entry]) => isSound(entry)),
-      )
-    : undefined;
+/** Its slice parses an entry when it is read, which keeps that out of the start. */
+const byId = whole(z.record(z.string(), z.unknown()));
 
 const outboxEntry = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('stamp'), ticketId: uuid, usedAt: instant }),
@@ -43,8 +38,6 @@ const purchase = z.object({
   quote,
   payment: payTicket.body,
 });
-
-const savedDays = z.array(listDepartures.reply).length(2);
 
 /** By slice and field: what is sound of a stored value, or undefined. */
 export const storedFields: Record<
@@ -65,13 +58,12 @@ export const storedFields: Record<
     user: whole(z.object({ id: uuid }).nullable()),
     expired: whole(z.boolean()),
   },
-  // Its slice parses each ticket when it is read.
-  ticketCache: { tickets: byId(() => true) },
+  ticketCache: { tickets: byId },
   ticketOutbox: { waiting: each(outboxEntry) },
   pendingPurchase: { purchase: whole(purchase.nullable()) },
   recentStations: { ids: each(z.string()) },
   stationCache: {
     stations: whole(z.array(stationLabel).nullable()),
-    days: byId(fits(savedDays)),
+    days: byId,
   },
 };

@@ -34,7 +34,9 @@ const daysQuery = (id: string, firstDate: string) =>
 
 /** Today's and tomorrow's timetables, or else the last that were saved. */
 export function useStationDays(stationId: string, today: string) {
-  const saved = useSelector(selectSavedDays)[stationId];
+  const saved = useSelector((state: Parameters<typeof selectSavedDays>[0]) =>
+    selectSavedDays(state, stationId),
+  );
   const { data, error, isPaused, isFetching, refetch } = useQuery({
     ...daysQuery(stationId, today),
     refetchInterval: ({ state }) =>

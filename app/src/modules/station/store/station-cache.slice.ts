@@ -1,13 +1,24 @@
-import type { StationDay, StationLabel } from '@railticket/contract';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { listDepartures, type StationLabel } from '@railticket/contract';
+import {
+  createSlice,
+  weakMapMemoize,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import * as z from 'zod';
 
 /** A station's timetables of one day and the next. */
-export type SavedDays = [StationDay, StationDay];
+const savedDays = z.tuple([listDepartures.reply, listDepartures.reply]);
+export type SavedDays = z.output<typeof savedDays>;
+
+const parseDays = weakMapMemoize(
+  (stored: unknown) => savedDays.safeParse(stored).data,
+);
 
 interface StationCache {
   /** Null until the server has been asked. */
   stations: StationLabel[] | null;
-  days: Record<string, SavedDays>;
+  /** By station id. Storage can be damaged, so they are parsed when read. */
+  days: Record<string, unknown>;
 }
 
 const initialState: StationCache = { stations: null, days: {} };
@@ -30,7 +41,7 @@ export const stationCacheSlice = createSlice({
   },
   selectors: {
     selectMyStations: state => state.stations,
-    selectSavedDays: state => state.days,
+    selectSavedDays: (state, id: string) => parseDays(state.days[id]),
   },
 });
 

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const RING = 128;
@@ -11,9 +11,11 @@ export const GroundPattern = memo(function Rings({
 }: {
   colour: string;
 }) {
+  // The words come first: the rings are half of the face's views.
+  const rings = useDeferredValue(COLUMNS * ROWS, 0);
   return (
     <View style={styles.ground}>
-      {Array.from({ length: COLUMNS * ROWS }, (_, at) => {
+      {Array.from({ length: rings }, (_, at) => {
         const row = Math.floor(at / COLUMNS);
         const left = ((at % COLUMNS) - (row % 2) / 2) * RING;
         const top = ((row - 1) * RING) / 2;
