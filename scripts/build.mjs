@@ -1,0 +1,4 @@
+import { buildCli, buildWeb } from './builds.mjs';
+
+await buildCli();
+await buildWeb();
