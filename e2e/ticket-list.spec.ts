@@ -4,6 +4,7 @@ import {
   cards,
   comeToFront,
   daysLater,
+  face,
   openDetail,
   openMyTickets,
   showTicket,
@@ -74,4 +75,26 @@ test('a ticket bought for someone else reaches their open app, and the payer can
   ).toBeHidden();
   await press(payerPage, t('ticket.receipt.title'));
   await expect(payerPage.getByTestId('receipt')).toBeVisible();
+});
+
+test('the switcher reaches each of more tickets than it has tabs @ja', async ({
+  page,
+  t,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  const oldest = await buyTicket(rider, { from: '松山', to: '内子' });
+  await Promise.all(Array.from({ length: 9 }, () => buyTicket(rider)));
+  await openApp(rider);
+  await showTicket(page, t, '高知');
+  const tabs = page.getByLabel(t('ticket.display.switch')).getByRole('tab');
+  await expect(tabs).toHaveCount(8);
+  await expect(async () => {
+    await tabs.last().click();
+    await expect(face(page)).toContainText(oldest.number.slice(-4), {
+      timeout: 300,
+    });
+  }).toPass();
+  await expect(face(page)).toContainText('内子');
 });

@@ -1,7 +1,7 @@
 export { expect } from '@playwright/test';
-export { buyTicket, serverToday } from '../../server/test/support/buy-ticket';
+export { buyTicket } from '../../server/test/support/buy-ticket';
 export { expectAccessible } from './accessibility';
 export { cacheApp, goOffline } from './device';
-export { serveApp, test } from './fixtures';
+export { test } from './fixtures';
 export { expectTextFits, setTextScale } from './large-text';
 export type { Translate } from './texts';

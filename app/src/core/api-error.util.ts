@@ -1,7 +1,7 @@
 import type { RefusalCode, RefusalDetails } from '@railticket/contract';
 
 /** No usable answer came, so the call may or may not have done its work. */
-export type NoAnswer = 'offline' | 'timeout' | 'unreachable';
+type NoAnswer = 'offline' | 'timeout' | 'unreachable';
 
 export class ApiError extends Error {
   constructor(

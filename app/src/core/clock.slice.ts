@@ -33,10 +33,8 @@ export const clockSlice = createSlice({
   selectors: {
     selectClock: state => state,
     selectZone: state => state.zone,
-    selectLastServerMs: state => state.lastServerMs,
   },
 });
 
 export const { serverTimeSeen, zoneLoaded } = clockSlice.actions;
-export const { selectClock, selectZone, selectLastServerMs } =
-  clockSlice.selectors;
+export const { selectClock, selectZone } = clockSlice.selectors;

@@ -12,7 +12,7 @@ import { retry } from '../core/wait.util';
 import { storedFields } from './stored-field.schema';
 
 /** The format of the device cache. Raise it, and add a migration, when a slice's shape changes. */
-export const CACHE_VERSION = 1;
+const CACHE_VERSION = 1;
 
 /** By slice name, then by the version that the step leads to. */
 const migrations: Record<string, MigrationManifest> = {};

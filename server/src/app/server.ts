@@ -130,4 +130,3 @@ export async function startServer(settings: Settings, output: Output) {
     throw error;
   }
 }
-export type Server = Awaited<ReturnType<typeof startServer>>;

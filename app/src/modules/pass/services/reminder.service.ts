@@ -10,7 +10,7 @@ const ID_PREFIX = 'reminder:';
 /** 19:00, after the ride home. */
 const TIME_OF_DAY_MS = 19 * 3_600_000;
 
-export interface Reminder {
+interface Reminder {
   message: PushMessage;
   atMs: number;
 }

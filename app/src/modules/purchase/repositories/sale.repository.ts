@@ -17,7 +17,7 @@ import { useBriefPlaceholder } from '../../../shared/hooks/brief-placeholder.hoo
 import type { Party } from '../../../shared/routes/purchase-routes.type';
 import { saleRefusalOf } from '../../payment/utils/sale-refusal.util';
 
-export interface SectionRoutes {
+interface SectionRoutes {
   routes: Route[];
   /** Why there are none. */
   refusal?: Refusal;

@@ -9,7 +9,7 @@ import { saleRefusalOf } from '../../payment/utils/sale-refusal.util';
 import { routesQuery } from '../repositories/sale.repository';
 import { pathOf, routeAlong } from '../utils/route-path.util';
 
-export interface Repeat {
+interface Repeat {
   ticket: Ticket;
   /** The return trip. */
   back: boolean;

@@ -56,7 +56,7 @@ export const isToCome = (row: BoardRow, minuteMs: number) =>
 
 export const byLeaving = (a: BoardRow, b: BoardRow) => a.leavesAt - b.leavesAt;
 
-export interface NextTrains {
+interface NextTrains {
   direction: Direction;
   rows: BoardRow[];
 }

@@ -1,7 +1,7 @@
 import { addDays } from '@railticket/rules';
 import { parseISO } from 'date-fns/parseISO';
 
-export interface CalendarMonth {
+interface CalendarMonth {
   /** Its first day. */
   start: string;
   /** Sunday to Saturday; null where the day is in another month. */

@@ -5,7 +5,7 @@ import type {
   StationLabel,
 } from '@railticket/contract';
 
-export type DiagramRow =
+type DiagramRow =
   | { leg: RouteLeg }
   | {
       station: StationLabel;
