@@ -40,7 +40,16 @@ const hermesRules = {
   ],
   'no-restricted-imports': [
     'error',
-    { patterns: [{ group: ['node:*', '@date-fns/tz'], message: notInHermes }] },
+    {
+      patterns: [{ group: ['node:*', '@date-fns/tz'], message: notInHermes }],
+      paths: [
+        {
+          name: 'date-fns',
+          message:
+            'Metro would ship and run the whole library; import date-fns/NAME.',
+        },
+      ],
+    },
   ],
 };
 const intlTimeZone = {

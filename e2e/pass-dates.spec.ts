@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { termMonths } from '@railticket/contract';
 import { addDays } from '@railticket/rules';
 import { PROCESS_ZONES, readExamples } from '../packages/rules/test/examples';

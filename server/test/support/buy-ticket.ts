@@ -14,7 +14,7 @@ import {
   type PassSelection,
   type ProductKind,
 } from '@railticket/contract';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { Rider } from './client';
 
 export interface Order extends Partial<Omit<PassSelection, 'kind'>> {

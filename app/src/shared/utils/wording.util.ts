@@ -1,5 +1,6 @@
 import type { Language, Named, SoldItem } from '@railticket/contract';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 import { i18n } from '../texts/i18n';
