@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { BUILD_DIR } from './e2e/support/build.setup';
-import { chromiumOptions } from './scripts/chromium.mjs';
+import { HEADLESS_SHELL, chromiumOptions } from './scripts/chromium.mjs';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -18,7 +18,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
-    launchOptions: chromiumOptions(),
+    launchOptions: chromiumOptions([HEADLESS_SHELL]),
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     actionTimeout: 15_000,

@@ -6,6 +6,8 @@ export default defineConfig({
     globalSetup: 'server/test/support/global-setup.ts',
     // Most tests wait on a server, so the default of one spare core is wasted.
     maxWorkers: '100%',
+    // Loading the server anew for each file would take a third of the run.
+    isolate: false,
     // Tests start real servers and databases, on machines that may be busy.
     testTimeout: 30_000,
     hookTimeout: 60_000,

@@ -1,7 +1,7 @@
 // `node scripts/bundle-phone.mjs ios|android`: the JavaScript half of a release build.
 // It needs no SDK, and catches imports and syntax that only a browser accepts.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DIST } from './builds.mjs';
 import { say } from './run.mjs';
@@ -22,6 +22,8 @@ mkdirSync(join(DIST, 'phones'), { recursive: true });
 execFileSync(
   process.execPath,
   [
+    // Babel's trees outlive the default young generation.
+    '--max-semi-space-size=128',
     join(ROOT, 'node_modules/react-native/cli.js'),
     'bundle',
     `--platform=${platform}`,
@@ -41,9 +43,8 @@ if (!readFileSync(bundle, 'utf8').includes(apiUrl)) {
 }
 execFileSync(
   join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC[process.platform]),
-  ['-emit-binary', '-O', '-w', '-out', bytecode, bundle],
+  // The optimiser would take six times as long, and runs after the code has been accepted.
+  ['-emit-binary', '-O0', '-w', '-out', bytecode, bundle],
   { stdio: 'inherit' },
 );
-say(
-  `${platform}: ${(statSync(bytecode).size / 1e6).toFixed(1)} MB of Hermes bytecode`,
-);
+say(`Hermes compiled the ${platform} bundle`);

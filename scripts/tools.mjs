@@ -1,4 +1,4 @@
-import { findChromium } from './chromium.mjs';
+import { HEADLESS_SHELL, findChromium } from './chromium.mjs';
 import { installDebianPackages } from './install.mjs';
 
 /** Installs the programs that tests and benchmarks drive, and names those still missing. */
@@ -13,6 +13,10 @@ export async function provideTools() {
     postgresql: findPostgres,
   };
   const missing = () => Object.keys(finders).filter(name => !finders[name]());
-  installDebianPackages(missing());
+  installDebianPackages(
+    missing().flatMap(name =>
+      name === 'chromium' ? [name, HEADLESS_SHELL] : name,
+    ),
+  );
   return missing();
 }
