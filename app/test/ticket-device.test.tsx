@@ -148,6 +148,15 @@ it('writes the receipt to a file and shares it', async () => {
   expect(atob(files.get(path)!)).toMatch(/^%PDF-/);
 });
 
+it('replaces a damaged key with the server’s, and shows the ticket', async () => {
+  const key = entries.get(`railticket.ticket-key.${ticket.signed!.keyId}`)!;
+  const sound = key.password;
+  key.password = sound.slice(2);
+  relaunchApp();
+  await showTicket();
+  expect([...entries.values()]).toContainEqual({ ...key, password: sound });
+});
+
 it('keeps the key until its last ticket ends', async () => {
   const key = `railticket.ticket-key.${ticket.signed!.keyId}`;
   expect(entries.has(key)).toBe(true);

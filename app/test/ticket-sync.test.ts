@@ -173,6 +173,24 @@ it('sends a waiting stamp before any refund, and no refund while it cannot', asy
   expect(select(selectWaiting)).toEqual([]);
 });
 
+it('keeps an unsent stamp while someone else signs in, and sends it when its owner is back', async () => {
+  const { id } = await buyTicket(rider);
+  await syncTickets();
+  await stamp(id);
+
+  const other = await server.signUp();
+  await startSession(other.token, other.user);
+  expect(select(selectWaiting)).toEqual([]);
+  await sendWaiting();
+  await endSession();
+  expect(await onServer(id)).toMatchObject({ usedAt: null });
+
+  await startSession(rider.token, rider.user);
+  await sendWaiting();
+  expect(await onServer(id)).toMatchObject({ usedAt: expect.any(String) });
+  expect(select(selectWaiting)).toEqual([]);
+});
+
 it('finishes a refund whose reply was lost', async () => {
   const { id, priceYen } = await buyTicket(rider);
   await syncTickets();

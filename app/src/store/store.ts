@@ -18,12 +18,15 @@ interface StoredSlice {
   reducer: Reducer;
 }
 
-const deviceSlices: StoredSlice[] = [clockSlice, preferencesSlice];
+const deviceSlices: StoredSlice[] = [
+  clockSlice,
+  preferencesSlice,
+  ticketOutboxSlice,
+];
 
 const accountSlices: StoredSlice[] = [
   sessionSlice,
   ticketCacheSlice,
-  ticketOutboxSlice,
   pendingPurchaseSlice,
   recentStationsSlice,
   stationCacheSlice,

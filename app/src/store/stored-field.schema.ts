@@ -23,13 +23,10 @@ const each = (schema: z.ZodType) => (value: unknown) =>
 /** Its slice parses an entry when it is read, which keeps that out of the start. */
 const byId = whole(z.record(z.string(), z.unknown()));
 
+const ownTicket = z.object({ ticketId: uuid, ownerUserId: uuid });
 const outboxEntry = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('stamp'), ticketId: uuid, usedAt: instant }),
-  z.object({
-    kind: z.literal('refund'),
-    ticketId: uuid,
-    expectedReturnedYen: yen,
-  }),
+  ownTicket.extend({ kind: z.literal('stamp'), usedAt: instant }),
+  ownTicket.extend({ kind: z.literal('refund'), expectedReturnedYen: yen }),
 ]);
 
 const purchase = z.object({

@@ -3,6 +3,7 @@ import { queryClient } from '../../../config/query-client';
 import { ApiError, hasCode, wasRefused } from '../../../core/api-error.util';
 import { send } from '../../../core/api.service';
 import { readClock } from '../../../core/clock.service';
+import { selectUser } from '../../../core/session.slice';
 import {
   dispatch,
   dispatchDurably,
@@ -21,6 +22,11 @@ import { storeTicket } from './ticket-cache.service';
 const inTurn = oneAtATime();
 // A queue of its own, so that a stamp never waits for the network.
 const onDisk = oneAtATime();
+
+const ownTicket = (ticketId: string) => ({
+  ticketId,
+  ownerUserId: select(selectUser)!.id,
+});
 
 const record = (entry: OutboxEntry) =>
   onDisk(async () => {
@@ -90,14 +96,18 @@ export const sendWaiting = () =>
 /** Needs no network: the stamp is on disk when this resolves, and is sent later. */
 export async function stamp(ticketId: string) {
   const usedAt = new Date(readClock().nowMs).toISOString();
-  await record({ kind: 'stamp', ticketId, usedAt });
+  await record({ kind: 'stamp', ...ownTicket(ticketId), usedAt });
 }
 
 /** After an error that is no refusal, the refund stays in the outbox. */
 export const refund = (ticketId: string, expectedReturnedYen: number) =>
   inTurn(async () => {
     await deliverAll('stamp');
-    const entry = { kind: 'refund', ticketId, expectedReturnedYen } as const;
+    const entry: OutboxEntry = {
+      kind: 'refund',
+      ...ownTicket(ticketId),
+      expectedReturnedYen,
+    };
     await record(entry);
     try {
       await deliver(entry);

@@ -19,20 +19,33 @@ export const keyIdsOf = (tickets: Ticket[]) => [
 export const readKey = (keyId: string) =>
   retry(() => readSecret(entryName(keyId)), KEYCHAIN_TRIES);
 
+const listedKey = async (keyId: string) =>
+  (await send(listKeys)).keys.find(({ id }) => id === keyId)?.publicKey;
+
+const writeKey = (keyId: string, publicKey: string) =>
+  retry(() => writeSecret(entryName(keyId), publicKey), KEYCHAIN_TRIES);
+
 /** Never rewrites a key: iOS deletes before it adds, and a crash between the two would lose it. */
 export async function storeKeysOf(tickets: Ticket[]) {
   for (const keyId of keyIdsOf(tickets)) {
     if ((await readKey(keyId)) === null) {
-      const key = (await send(listKeys)).keys.find(({ id }) => id === keyId);
-      if (!key) {
+      const publicKey = await listedKey(keyId);
+      if (!publicKey) {
         throw new Error('The server signed a ticket with an unlisted key');
       }
-      await retry(
-        () => writeSecret(entryName(keyId), key.publicKey),
-        KEYCHAIN_TRIES,
-      );
+      await writeKey(keyId, publicKey);
     }
   }
+}
+
+/** Replaces a stored key that is not the server's, and says whether it did. */
+export async function mendKey(keyId: string) {
+  const publicKey = await listedKey(keyId);
+  if (!publicKey || publicKey === (await readKey(keyId))) {
+    return false;
+  }
+  await writeKey(keyId, publicKey);
+  return true;
 }
 
 export const removeKey = (keyId: string) => removeSecret(entryName(keyId));

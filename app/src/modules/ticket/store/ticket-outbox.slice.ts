@@ -1,6 +1,11 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import { selectUser } from '../../../core/session.slice';
 
-export type OutboxEntry = { ticketId: string } & (
+export type OutboxEntry = { ticketId: string; ownerUserId: string } & (
   | { kind: 'stamp'; usedAt: string }
   | { kind: 'refund'; expectedReturnedYen: number }
 );
@@ -26,9 +31,15 @@ export const ticketOutboxSlice = createSlice({
     },
   },
   selectors: {
-    selectWaiting: state => state.waiting,
+    selectAll: state => state.waiting,
   },
 });
 
 export const { entryQueued, entryRemoved } = ticketOutboxSlice.actions;
-export const { selectWaiting } = ticketOutboxSlice.selectors;
+
+/** The signed-in rider's entries. Those left by an expired session wait for its owner's return. */
+export const selectWaiting = createSelector(
+  [ticketOutboxSlice.selectors.selectAll, selectUser],
+  (entries, user) =>
+    entries.filter(({ ownerUserId }) => ownerUserId === user?.id),
+);
