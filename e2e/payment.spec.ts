@@ -73,6 +73,28 @@ test('acceptance 6: a decline cancels the ticket, and trying again makes a new o
   expect(await statusesOf(rider)).toEqual(['active', 'cancelled']);
 });
 
+test('leaving a half-typed card asks first, and leaving a declined one does not @en', async ({
+  page,
+  t,
+  shop,
+}) => {
+  await shop.openPayment();
+  const number = page.getByLabel(t('payment.cardNumber'));
+  await number.fill('4242 42');
+  await shop.back();
+  await press(page, t('common.cancel'));
+  await expect(number).toHaveValue('4242 42');
+  await shop.back();
+  await press(page, t('common.discard'));
+
+  await goToPayment(page, t);
+  await expect(number).toHaveValue('');
+  await payByCard(page, t, TEST_CARDS.decline);
+  await expect(button(page, t('common.retry'))).toBeVisible();
+  await shop.back();
+  await expect(number).toBeHidden();
+});
+
 test('a visitor with a Latin name signs up, is told what is wrong with a card, and buys without typing Japanese @en', async ({
   page,
   t,

@@ -96,7 +96,9 @@ test('settings and the profile are saved, and a failed save says so @en', async 
   await name.press('Enter');
   await expect(page.getByLabel(t('auth.reading'))).toBeFocused();
   await press(page, t('common.back'));
-  await expect(page.getByRole('dialog')).toContainText(t('auth.discardTitle'));
+  await expect(page.getByRole('dialog')).toContainText(
+    t('common.discardTitle'),
+  );
   await expectTextFits(page);
   await press(page, t('common.cancel'));
   await press(page, t('common.save'));

@@ -221,3 +221,18 @@ test('a late train that was due before midnight stays until it leaves @ja', asyn
   await expect(card).toContainText(t('station.late', { minutes: delayMin }));
   await expect(card).not.toContainText(t('station.tomorrow'));
 });
+
+test('Home says when the stations cannot be loaded, and tries again @en', async ({
+  page,
+  t,
+  server,
+  openApp,
+}) => {
+  const rider = await server.signUp();
+  await rider.call(setMyStations, { body: { stationIds: ['marugame'] } });
+  await server.addFault({ path: setMyStations.path, mode: 'fail' });
+  await openApp(rider);
+  await expect(shown(page, t('common.loadFailed'))).toBeVisible();
+  await press(page, t('common.retry'));
+  await expect(page.getByRole('button', { name: 'Marugame' })).toBeVisible();
+});

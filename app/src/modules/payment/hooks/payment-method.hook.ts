@@ -24,6 +24,7 @@ export function usePaymentMethod() {
     NEW_CARD,
     WALLET,
   ];
+  const { isDirty } = form.formState;
   const chosen = choices.find(choice => choice === picked) ?? choices[0];
 
   async function newCardRequest(): Promise<PaymentRequest | undefined> {
@@ -33,11 +34,10 @@ export function usePaymentMethod() {
       return undefined;
     }
     try {
-      return {
-        method: 'card',
-        cardToken: await tokeniseCard(cards.data.tokenUrl, card),
-        saveCard,
-      };
+      const cardToken = await tokeniseCard(cards.data.tokenUrl, card);
+      // A card that has been tried is no longer unsent text.
+      form.reset(form.getValues(), { keepValues: true, keepIsSubmitted: true });
+      return { method: 'card', cardToken, saveCard };
     } catch (error) {
       if (!hasCode(error, 'refused')) {
         throw error;
@@ -66,6 +66,7 @@ export function usePaymentMethod() {
     chosen,
     pick,
     request,
+    cardUnsent: chosen === NEW_CARD && isDirty,
     newCard: { control: form.control, saveCard, setSaveCard },
   };
 }

@@ -9,6 +9,7 @@ import { Icon } from '../../../shared/components/icon.component';
 import { ListRow } from '../../../shared/components/list-row.component';
 import { Group } from '../../../shared/components/screen.component';
 import { Row } from '../../../shared/components/stack.component';
+import { Loaded } from '../../../shared/components/state.component';
 import { StationSign } from '../../../shared/components/station-sign.component';
 import { useOnline } from '../../../shared/hooks/online.hook';
 import { useNextTrains } from '../hooks/station-board.hook';
@@ -29,28 +30,39 @@ function StationSummary({ station }: { station: StationLabel }) {
   );
 }
 
-/** Home's part: each station's next train in every direction. */
-export function MyStationCard() {
+function AddStationRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
-  const stations = useMyStations().data;
-  return stations ? (
+  return (
+    <ListCard>
+      <ListRow
+        icon="train-outline"
+        label={t('station.add')}
+        hint={t(online ? 'station.homeHint' : 'station.editOffline')}
+        disabled={!online}
+        onPress={() => navigation.navigate('AddStation')}
+      />
+    </ListCard>
+  );
+}
+
+/** Home's part: each station's next train in every direction. */
+export function MyStationCard() {
+  const { t } = useTranslation();
+  return (
     <Group title={t('common.tabs.MyStation')}>
-      {stations.map(station => (
-        <StationSummary key={station.id} station={station} />
-      ))}
-      {stations.length === 0 && (
-        <ListCard>
-          <ListRow
-            icon="train-outline"
-            label={t('station.add')}
-            hint={t(online ? 'station.homeHint' : 'station.editOffline')}
-            disabled={!online}
-            onPress={() => navigation.navigate('AddStation')}
-          />
-        </ListCard>
-      )}
+      <Loaded query={useMyStations()}>
+        {stations =>
+          stations.length === 0 ? (
+            <AddStationRow />
+          ) : (
+            stations.map(station => (
+              <StationSummary key={station.id} station={station} />
+            ))
+          )
+        }
+      </Loaded>
     </Group>
-  ) : null;
+  );
 }

@@ -31,7 +31,4 @@ export const auth = {
   birthDateHint: 'Year, month, day, like 19900401',
   start: 'Get started',
   profileSaved: 'Profile saved',
-  discardTitle: 'Discard your changes?',
-  discardText: 'They have not been saved.',
-  discard: 'Discard',
 };

@@ -33,7 +33,4 @@ export const auth: Translation<typeof english> = {
   birthDateHint: '西暦で入力してください（例：19900401）',
   start: 'はじめる',
   profileSaved: '保存しました',
-  discardTitle: '変更を破棄しますか？',
-  discardText: '入力した内容は保存されていません。',
-  discard: '破棄する',
 };

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { BoundField } from '../../../../shared/components/bound-field.component';
 import { Button } from '../../../../shared/components/button.component';
+import { DiscardGuard } from '../../../../shared/components/discard-guard.component';
 import { ErrorNotice } from '../../../../shared/components/notice.component';
 import { Screen } from '../../../../shared/components/screen.component';
-import { ConfirmSheet } from '../../../../shared/components/sheet.component';
 import { Text } from '../../../../shared/components/text.component';
 import { useProfileViewModel } from './profile.view-model';
 
 export default function ProfileScreen() {
   const { t } = useTranslation();
-  const { editing, form, discard, leaving } = useProfileViewModel();
+  const { editing, form, leaving } = useProfileViewModel();
   const thenGoTo = (next: 'nameKana' | 'birthDate') =>
     ({
       enterKeyHint: 'next',
@@ -61,15 +61,7 @@ export default function ProfileScreen() {
           onPress={leaving.start}
         />
       )}
-      <ConfirmSheet
-        open={discard.open}
-        danger
-        title={t('auth.discardTitle')}
-        text={t('auth.discardText')}
-        confirmLabel={t('auth.discard')}
-        onConfirm={discard.confirm}
-        onClose={discard.cancel}
-      />
+      <DiscardGuard active={form.unsaved} />
     </Screen>
   );
 }

@@ -1,10 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { needsReading } from '@railticket/contract';
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -23,7 +19,6 @@ export function useProfileViewModel() {
   const navigation = useNavigation();
   const user = useSelector(selectUser);
   const [editing] = useState(Boolean(user?.birthDate));
-  const [heldExit, setHeldExit] = useState<NavigationAction>();
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(profileForm),
     defaultValues: {
@@ -37,10 +32,6 @@ export function useProfileViewModel() {
   const save = useMutation({ mutationFn: changeAccount });
   const leave = useMutation({ mutationFn: leaveAccount });
 
-  usePreventRemove(
-    editing && formState.isDirty && !save.isSuccess,
-    ({ data }) => setHeldExit(data.action),
-  );
   useEffect(() => {
     if (editing && save.isSuccess) {
       showToast(t('auth.profileSaved'));
@@ -54,14 +45,10 @@ export function useProfileViewModel() {
       control,
       setFocus,
       readingOptional: name.trim() !== '' && !needsReading(name),
+      unsaved: editing && formState.isDirty && !save.isSuccess,
       busy: save.isPending,
       error: save.error ?? leave.error,
       submit: () => handleSubmit(values => save.mutate(values))(),
-    },
-    discard: {
-      open: heldExit !== undefined,
-      confirm: () => heldExit && navigation.dispatch(heldExit),
-      cancel: () => setHeldExit(undefined),
     },
     leaving: { busy: leave.isPending, start: () => leave.mutate() },
   };

@@ -1,4 +1,5 @@
 import { DateMovedNotice } from '../../../../shared/components/date-field/date-field.component';
+import { DiscardGuard } from '../../../../shared/components/discard-guard.component';
 import {
   ErrorNotice,
   Notice,
@@ -71,6 +72,7 @@ export default function PaymentScreen({
             )}
             <OrderCard quote={quote} checkout={params} />
             <MethodChoices method={method} />
+            <DiscardGuard active={method.cardUnsent} />
           </>
         )}
       </OnSale>
