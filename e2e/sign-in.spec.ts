@@ -50,6 +50,10 @@ test('after a session ends, a wrong or expired code shows on its field @en', asy
   const rider = await server.signUp();
   await rider.call(signOut);
   await openApp(rider);
+  await expect(page.getByText(t('auth.expired'))).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: t('common.tabs.MyStation') }),
+  ).toBeHidden();
   await button(page, t('auth.signInAgain')).click();
   const { email } = rider.user;
   await expect(page.getByLabel(t('auth.email'))).toHaveValue(email);

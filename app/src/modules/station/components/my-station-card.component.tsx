@@ -1,6 +1,7 @@
 import type { StationLabel } from '@railticket/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { hasCode } from '../../../core/api-error.util';
 import {
   ListCard,
   TappableCard,
@@ -50,9 +51,14 @@ function AddStationRow() {
 /** Home's part: each station's next train in every direction. */
 export function MyStationCard() {
   const { t } = useTranslation();
+  const query = useMyStations();
+  // Home already asks the rider to sign in again.
+  if (!query.data && hasCode(query.error, 'unauthenticated')) {
+    return null;
+  }
   return (
     <Group title={t('common.tabs.MyStation')}>
-      <Loaded query={useMyStations()}>
+      <Loaded query={query}>
         {stations =>
           stations.length === 0 ? (
             <AddStationRow />
