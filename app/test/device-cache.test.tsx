@@ -1,10 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { writeSecret } from '../src/core/keychain.service';
 import { select } from '../src/core/store-access.service';
 import { selectCachedTickets } from '../src/modules/ticket/store/ticket-cache.slice';
@@ -13,6 +8,7 @@ import { openStore } from '../src/store/store';
 import { storedFields } from '../src/store/stored-field.schema';
 import written from './fixtures/device-cache-1.json';
 import { launchApp } from './harness';
+import { restoredStore } from './restored-store';
 
 // What release 1.0 left on a device. Never edit the fixture: a new format gets a migration.
 beforeEach(async () => {
@@ -29,8 +25,7 @@ beforeEach(async () => {
 });
 
 it('restores every field of every slice', async () => {
-  const { store, persistor } = openStore();
-  await waitFor(() => expect(persistor.getState().bootstrapped).toBe(true));
+  const { store } = await restoredStore();
   for (const [key, slice] of Object.entries(written.storage)) {
     const { _persist, ...fields } = JSON.parse(slice) as Record<string, string>;
     for (const [field, value] of Object.entries(fields)) {
@@ -56,12 +51,7 @@ it('gives a damaged value its default, and keeps the values beside it', async ()
   async function restore(entries: [string, string][]) {
     await AsyncStorage.clear();
     await AsyncStorage.multiSet(entries);
-    const { store, persistor } = openStore();
-    await new Promise(resolve =>
-      persistor.subscribe(
-        () => persistor.getState().bootstrapped && resolve(null),
-      ),
-    );
+    const { store, persistor } = await restoredStore();
     await persistor.flush();
     return store.getState() as Record<string, Record<string, unknown>>;
   }

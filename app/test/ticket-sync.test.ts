@@ -24,8 +24,8 @@ import {
   companionOf,
   type Trip,
 } from '../src/modules/ticket/utils/companion.util';
-import { openStore } from '../src/store/store';
 import { entries, setGenericPassword } from './native/keychain';
+import { restoredStore } from './restored-store';
 
 const FEE_YEN = 220;
 let server: SpawnedServer;
@@ -41,12 +41,7 @@ beforeAll(async () => {
     new URL(API_URL).port,
   ]);
   await server.setClock('2030-04-01T08:00:00+09:00');
-  const { persistor } = openStore();
-  await new Promise(resolve =>
-    persistor.subscribe(
-      () => persistor.getState().bootstrapped && resolve(null),
-    ),
-  );
+  await restoredStore();
 });
 beforeEach(async () => {
   rider = await server.signUp();
