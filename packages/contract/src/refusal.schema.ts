@@ -38,6 +38,15 @@ export const REFUSAL_STATUS = {
   birthDateLocked: 422,
   activePassExists: 422,
   paymentInProgress: 422,
+  notOnSale: 422,
+  notValidThatDay: 422,
+  holderIsChild: 422,
+  passOverlaps: 422,
+  notDisplayPhone: 422,
+  displayMoveLimit: 422,
+  otherPhoneMayShow: 422,
+  emailTaken: 422,
+  updateRequired: 422,
   refused: 422,
 } as const;
 
@@ -60,6 +69,14 @@ const refusalDetails = z
     /** notEligible */
     minAge: z.int(),
     maxAge: z.int(),
+    /** A refused order: which selection, counted from 0 */
+    index: z.int(),
+    /** notOnSale, notValidThatDay: the condition that failed */
+    reason: z.string(),
+    /** notValidThatDay: the day. displayMoveLimit, otherPhoneMayShow: the first day that it is allowed */
+    date: z.string(),
+    /** codeInvalid: no code can be tried any more */
+    needsNewCode: z.boolean(),
     /** tooManyStations */
     max: z.int(),
     /** tooManyRequests */

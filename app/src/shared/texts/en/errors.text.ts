@@ -48,5 +48,17 @@ export const errors = {
   activePassExists:
     'You have an active pass. Refund it, or wait until it ends.',
   paymentInProgress: 'A payment is in progress. Wait until it finishes.',
+  notOnSale: 'This ticket is not on sale for that date.',
+  notValidThatDay: 'This ticket cannot be used on one of those days.',
+  holderIsChild: 'This holder is a child, and needs a child pass.',
+  passOverlaps:
+    'The holder already has a pass for this route on some of those days.',
+  notDisplayPhone: 'Only the phone that shows your tickets can do this.',
+  displayMoveLimit:
+    'Tickets can move to another phone 3 times in 30 days. Contact the railway.',
+  otherPhoneMayShow:
+    'Your previous phone may still show this ticket. Open the app on it while online, or contact the railway.',
+  emailTaken: 'Another account uses this email address.',
+  updateRequired: 'Update the app to do this. Your tickets still show.',
   refused: 'The server refused this request.',
 };

@@ -51,5 +51,17 @@ export const errors: Translation<typeof english> = {
   activePassExists:
     '有効な定期券があります。払い戻すか、期限が過ぎてからお手続きください。',
   paymentInProgress: 'お支払いの処理中です。完了までお待ちください。',
+  notOnSale: 'このきっぷは、その日付では現在発売していません。',
+  notValidThatDay: 'このきっぷを利用できない日が含まれています。',
+  holderIsChild: 'この方は小児のため、小児用の定期券をお選びください。',
+  passOverlaps: 'この経路の定期券をすでにお持ちで、期間が重なっています。',
+  notDisplayPhone: 'この操作は、きっぷを表示している端末でのみ行えます。',
+  displayMoveLimit:
+    '表示する端末の変更は30日間に3回までです。鉄道会社にお問い合わせください。',
+  otherPhoneMayShow:
+    '以前の端末にこのきっぷが表示される可能性があります。以前の端末でアプリをオンラインで開くか、鉄道会社にお問い合わせください。',
+  emailTaken: 'このメールアドレスは別のアカウントで使われています。',
+  updateRequired:
+    'この操作にはアプリの更新が必要です。きっぷは引き続き表示できます。',
   refused: 'この操作は受け付けられませんでした。',
 };
