@@ -61,6 +61,10 @@ export const storeActiveTickets = (tickets: Ticket[], moment: number) =>
 export const keepTicket = (ticket: Ticket) =>
   storeTicket(ticket).catch(() => {});
 
+/** For an order just paid. Never fails: its screen, or the next sync, fetches it again. */
+export const keepTickets = (tickets: Ticket[]) =>
+  store(tickets, nextMoment(), false).catch(() => {});
+
 /** Removes those of these keys that no ticket on disk needs any more. */
 export const releaseKeys = (keyIds: string[]) =>
   inTurn(async () => {
