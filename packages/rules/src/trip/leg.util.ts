@@ -1,0 +1,36 @@
+import type { ForTrip, Party, Trip } from '@railticket/contract';
+import { ROUTE_ID_SEPARATOR } from '../network/routing/route-id.util';
+
+export type Way = Exclude<ForTrip['leg'], 'both'>;
+
+/** One way of a trip. */
+export type Leg = Party & {
+  way: Way;
+  routeId: string;
+  day: string;
+  express: boolean;
+};
+
+/** A route's id is its two ends and a digest that is the same from either. */
+export function reversedRouteId(routeId: string) {
+  const [originId, destId, ...digest] = routeId.split(ROUTE_ID_SEPARATOR);
+  return [destId, originId, ...digest].join(ROUTE_ID_SEPARATOR);
+}
+
+export function legsOfTrip(trip: Trip): [Leg] | [Leg, Leg] {
+  const { routeId, validFrom, returnOn, express, travellers, childCount } =
+    trip;
+  const alike = { express, travellers, childCount };
+  const out: Leg = { ...alike, way: 'out', routeId, day: validFrom };
+  return returnOn === undefined
+    ? [out]
+    : [
+        out,
+        {
+          ...alike,
+          way: 'back',
+          routeId: reversedRouteId(routeId),
+          day: returnOn,
+        },
+      ];
+}
