@@ -1,7 +1,9 @@
 import type { PassSelection, SoldItem, Ticket } from '@railticket/contract';
 import { schoolYearOf } from '../calendar/age.util';
 import { addDays } from '../calendar/date.util';
-import { isPass, validityOn, type Period } from './status.util';
+import { isPass, type Period } from './status.util';
+
+export * from '../pass/index';
 
 /** How long after its last day a pass is still offered for renewal. */
 export const RENEWAL_GRACE_DAYS = 30;
@@ -9,25 +11,6 @@ export const RENEWAL_GRACE_DAYS = 30;
 type Chosen = Period & Pick<Ticket, 'selection'>;
 type Sectioned = Period & Pick<Ticket, 'item'>;
 type Held = Chosen & Sectioned & Pick<Ticket, 'status' | 'ownerUserId'>;
-type Bought = Chosen & Pick<Ticket, 'createdAt'>;
-
-const comesBefore = (a: Bought, b: Bought) =>
-  a.validFrom === b.validFrom
-    ? a.createdAt < b.createdAt
-    : a.validFrom < b.validFrom;
-
-/** Of the rider's own active tickets, the pass valid today that starts, then was bought, first. */
-export function autoDisplayPass<Own extends Bought>(
-  tickets: readonly Own[],
-  today: string,
-) {
-  return tickets
-    .filter(own => isPass(own.selection) && validityOn(own, today) === 'valid')
-    .reduce<Own | undefined>(
-      (first, pass) => (first && !comesBefore(pass, first) ? first : pass),
-      undefined,
-    );
-}
 
 /** The same two ends, in either direction and by any route. */
 export function sameSection(
