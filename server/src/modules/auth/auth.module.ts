@@ -12,6 +12,7 @@ interface Needs {
   /** Signs the mails. */
   railway: Named;
   today(): string;
+  dayOf?(time: number): string;
 }
 
 export async function createAuthModule(
