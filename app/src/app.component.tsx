@@ -1,11 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import {
   SafeAreaProvider,
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
-import { Provider, useSelector } from 'react-redux';
+import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { queryClient } from './config/query-client';
 import { watchConnectivity } from './core/connectivity.service';
@@ -19,27 +20,37 @@ import {
 } from './core/device-language.service';
 import { selectPreferences } from './core/preferences.slice';
 import { selectUser } from './core/session.slice';
+import { onChange } from './core/store-access.service';
+import { useAppSelector } from './core/store.hook';
 import { RootNavigator } from './navigation/root.navigator';
+import { TapShield } from './shared/components/tap-shield.component';
 import { ToastHost } from './shared/components/toast.component';
+import { useWording } from './shared/hooks/wording.hook';
 import { i18n } from './shared/texts/i18n';
 import { useScheme } from './shared/theme/theme.hook';
 import { openStore } from './store/store';
 
+/** Outside React, so that the first render already has the stored language. */
+function followLanguage() {
+  i18n.changeLanguage(deviceLanguage());
+  onChange(
+    state => selectPreferences(state).language,
+    language => i18n.changeLanguage(language ?? deviceLanguage()),
+  );
+}
+
 function start() {
   startCrashReports();
   watchConnectivity();
-  return openStore();
+  const opened = openStore();
+  followLanguage();
+  return opened;
 }
 
 function RestoredApp() {
-  const language = useSelector(selectPreferences).language ?? deviceLanguage();
-  const userId = useSelector(selectUser)?.id ?? null;
-  useLayoutEffect(() => {
-    if (i18n.language !== language) {
-      i18n.changeLanguage(language);
-    }
-    announceLanguage(language);
-  }, [language]);
+  const { language } = useWording();
+  const userId = useAppSelector(selectUser)?.id ?? null;
+  useEffect(() => announceLanguage(language), [language]);
   useEffect(() => {
     setCrashReportUser(userId);
   }, [userId]);
@@ -51,6 +62,7 @@ function RestoredApp() {
       />
       <RootNavigator />
       <ToastHost />
+      <TapShield />
     </SafeAreaProvider>
   );
 }
@@ -61,7 +73,10 @@ export function App() {
     <Provider store={store}>
       <QueryClientProvider client={queryClient}>
         <PersistGate persistor={persistor}>
-          <RestoredApp />
+          {/* Metro loads a module when it is first used, so `i18n` must be named here. */}
+          <I18nextProvider i18n={i18n}>
+            <RestoredApp />
+          </I18nextProvider>
         </PersistGate>
       </QueryClientProvider>
     </Provider>

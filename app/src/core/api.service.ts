@@ -1,39 +1,22 @@
 import {
+  APP_VERSION_HEADER,
+  NETWORK_VERSION_HEADER,
   SERVER_TIME_HEADER,
-  failure,
+  UPDATE_REQUIRED_HEADER,
   type Call,
   type ReplyOf,
 } from '@railticket/contract';
-import { onlineManager } from '@tanstack/react-query';
-import axios, { AxiosError, type AxiosRequestConfig } from 'axios';
 import type * as z from 'zod';
-import { API_URL } from '../config/environment';
+import { APP_VERSION } from '../config/version';
 import { ApiError } from './api-error.util';
+import { readFailure, readReply } from './api-reply.util';
+import { replyNotUnderstood, versionJudged } from './app-update.slice';
 import { noteServerTime } from './clock.service';
+import { askServer } from './connectivity.service';
+import { networkAnnounced } from './network.slice';
 import { sessionToken } from './session.service';
 import { sessionExpired } from './session.slice';
 import { dispatch } from './store-access.service';
-
-const TIMEOUT_MS = 20_000;
-
-const client = axios.create({
-  baseURL: API_URL,
-  timeout: TIMEOUT_MS,
-  transitional: { clarifyTimeoutError: true },
-  validateStatus: null,
-});
-
-/** Any HTTP exchange; throws only when no answer comes. */
-export async function exchange(request: AxiosRequestConfig) {
-  try {
-    return await client.request<unknown>(request);
-  } catch (error) {
-    if (error instanceof AxiosError && error.code === AxiosError.ETIMEDOUT) {
-      throw new ApiError('timeout');
-    }
-    throw new ApiError(onlineManager.isOnline() ? 'unreachable' : 'offline');
-  }
-}
 
 type Part<
   C extends Call,
@@ -42,12 +25,41 @@ type Part<
 type Input<C extends Call> = Part<C, 'params'> &
   Part<C, 'query'> &
   Part<C, 'body'>;
+type InputIfAny<C extends Call> = unknown extends Input<C> ? [] : [Input<C>];
 
-/** Makes one call of the contract. Fails with an `ApiError`, and never repeats by itself. */
-export async function send<C extends Call>(
+type Headers = Record<string, string | undefined>;
+
+/** Every reply, also a refusal, says these three things. */
+function noteHeaders(headers: Headers, sentMs: number) {
+  const serverMs = Number(headers[SERVER_TIME_HEADER]);
+  if (serverMs > 0) {
+    noteServerTime(serverMs, sentMs);
+  }
+  dispatch(networkAnnounced(headers[NETWORK_VERSION_HEADER] ?? null));
+  dispatch(versionJudged({ tooOld: UPDATE_REQUIRED_HEADER in headers }));
+}
+
+function understand<C extends Call>(call: C, data: unknown) {
+  if (typeof data !== 'object') {
+    // The body was cut short.
+    throw new ApiError('unreachable');
+  }
+  const { value, whole } = readReply(call.reply, data);
+  if (!whole) {
+    dispatch(replyNotUnderstood());
+  }
+  if (value === undefined) {
+    // Without a status, since the call did its work.
+    throw new ApiError('updateRequired');
+  }
+  return value as ReplyOf<C>;
+}
+
+/** `send`, for a caller that needs the reply's headers too. */
+export async function sendForHeaders<C extends Call>(
   call: C,
-  ...[input]: unknown extends Input<C> ? [] : [Input<C>]
-): Promise<ReplyOf<C>> {
+  ...[input]: InputIfAny<C>
+) {
   const { params, query, body } = (input ?? {}) as {
     params?: Record<string, string>;
     query?: object;
@@ -55,37 +67,37 @@ export async function send<C extends Call>(
   };
   const token = call.open ? null : await sessionToken();
   const sentMs = Date.now();
-  const { status, headers, data } = await exchange({
+  const response = await askServer({
     method: call.method,
     url: call.path.replace(/:(\w+)/g, (_, name: string) =>
       encodeURIComponent(params?.[name] ?? ''),
     ),
     params: query,
     data: body,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: {
+      [APP_VERSION_HEADER]: APP_VERSION,
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
   });
+  const { status, data } = response;
+  const headers = response.headers as Headers;
+  noteHeaders(headers, sentMs);
 
-  const serverMs = Number(headers[SERVER_TIME_HEADER]);
-  if (serverMs > 0) {
-    noteServerTime(serverMs, sentMs);
-  }
   const ownerChanged = !call.open && token !== (await sessionToken());
   if (ownerChanged) {
     // A reply that outlived its session must not reach the next account's cache.
     throw new ApiError('unreachable');
   }
-
-  const reply = status < 300 ? call.reply.safeParse(data) : undefined;
-  if (reply?.success) {
-    return reply.data as ReplyOf<C>;
+  if (status < 300) {
+    return { reply: understand(call, data), headers };
   }
-  const refusal = failure.safeParse(data).data?.error;
-  if (!refusal) {
-    // A proxy or a Wi-Fi sign-in page answered in the server's place.
-    throw new ApiError('unreachable');
-  }
-  if (status === 401 && !call.open) {
+  const failure = readFailure(status, data);
+  if (failure.status === 401 && !call.open) {
     dispatch(sessionExpired());
   }
-  throw new ApiError(refusal.code, refusal.details, status);
+  throw failure;
 }
+
+/** Makes one call of the contract. Fails with an `ApiError`, and never repeats by itself. */
+export const send = async <C extends Call>(call: C, ...input: InputIfAny<C>) =>
+  (await sendForHeaders(call, ...input)).reply;

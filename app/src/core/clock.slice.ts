@@ -1,5 +1,7 @@
-import type { ZoneOffsets } from '@railticket/contract';
+import { zoneOffsets, type ZoneOffsets } from '@railticket/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as z from 'zod';
+import { stored } from './stored-slice.util';
 
 interface ClockState {
   /** The server's clock minus the device's. */
@@ -15,7 +17,7 @@ const initialState: ClockState = {
   zone: [{ since: 0, minutes: -new Date().getTimezoneOffset() }],
 };
 
-export const clockSlice = createSlice({
+const slice = createSlice({
   name: 'clock',
   initialState,
   reducers: {
@@ -34,6 +36,10 @@ export const clockSlice = createSlice({
     selectClock: state => state,
     selectZone: state => state.zone,
   },
+});
+
+export const clockSlice = stored(slice, {
+  fields: { offsetMs: z.number(), lastServerMs: z.number(), zone: zoneOffsets },
 });
 
 export const { serverTimeSeen, zoneLoaded } = clockSlice.actions;

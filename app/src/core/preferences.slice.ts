@@ -1,5 +1,7 @@
-import type { Language } from '@railticket/contract';
+import { language, type Language } from '@railticket/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as z from 'zod';
+import { stored } from './stored-slice.util';
 
 interface Preferences {
   /** Null follows the device. */
@@ -9,8 +11,7 @@ interface Preferences {
 
 const initialState: Preferences = { language: null, notifications: true };
 
-/** Settings of the device, which outlast a sign-out. */
-export const preferencesSlice = createSlice({
+const slice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
@@ -23,6 +24,11 @@ export const preferencesSlice = createSlice({
     }),
   },
   selectors: { selectPreferences: state => state },
+});
+
+/** Settings of the device, which outlast a sign-out. */
+export const preferencesSlice = stored(slice, {
+  fields: { language: language.nullable(), notifications: z.boolean() },
 });
 
 export const { preferencesChanged } = preferencesSlice.actions;

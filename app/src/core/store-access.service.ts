@@ -1,7 +1,8 @@
 import type { Store, UnknownAction } from '@reduxjs/toolkit';
+import type { RootState } from './store.type';
 
 interface AttachedStore {
-  store: Store;
+  store: Store<RootState>;
   save: () => Promise<void>;
 }
 
@@ -12,11 +13,27 @@ export function attachStore(next: AttachedStore) {
   attached = next;
 }
 
-export const select = <State, Value>(selector: (state: State) => Value) =>
+export const select = <Value>(selector: (state: RootState) => Value) =>
   selector(attached.store.getState());
 
 export function dispatch(action: UnknownAction) {
   attached.store.dispatch(action);
+}
+
+/** Calls `react` whenever the selected value changes. Gives back a function that stops it. */
+export function onChange<Value>(
+  selector: (state: RootState) => Value,
+  react: (value: Value) => void,
+) {
+  const { store } = attached;
+  let last = selector(store.getState());
+  return store.subscribe(() => {
+    const value = selector(store.getState());
+    if (value !== last) {
+      last = value;
+      react(value);
+    }
+  });
 }
 
 export class StorageError extends Error {}

@@ -6,8 +6,8 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { selectUser } from '../core/session.slice';
+import { useAppSelector } from '../core/store.hook';
 import type { Routes } from '../shared/routes/routes.type';
 import { useColours, useScheme } from '../shared/theme/theme.hook';
 import { loadLater } from '../shared/utils/load-later.util';
@@ -34,7 +34,7 @@ function useNavigationTheme() {
 export function RootNavigator() {
   const { t } = useTranslation();
   const theme = useNavigationTheme();
-  const user = useSelector(selectUser);
+  const user = useAppSelector(selectUser);
   const stage = user ? (user.birthDate ? 'rider' : 'newRider') : 'signedOut';
   const [initialState] = useState(() =>
     stage === 'rider' ? openingState() : undefined,

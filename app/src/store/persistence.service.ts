@@ -1,21 +1,15 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import {
   KEY_PREFIX,
-  createMigrate,
   persistReducer,
-  type MigrationManifest,
   type PersistedState,
   type Storage,
 } from 'redux-persist';
+import * as z from 'zod';
 import { reportCrash } from '../core/crash-report.service';
-import { retry } from '../core/wait.util';
-import { storedFields } from './stored-field.schema';
+import type { SliceStorage } from '../core/stored-slice.util';
 
-/** The format of the device cache. Raise it, and add a migration, when a slice's shape changes. */
-const CACHE_VERSION = 1;
-
-/** By slice name, then by the version that the step leads to. */
-const migrations: Record<string, MigrationManifest> = {};
+const formatMark = z.object({ version: z.int().positive() });
 
 function parseIfJson(text: unknown): unknown {
   try {
@@ -25,40 +19,46 @@ function parseIfJson(text: unknown): unknown {
   }
 }
 
-/** A stored slice in today's format. A damaged value is left out, and costs the others nothing. */
-export async function readSlice(name: string, storage: Storage) {
+/** A stored slice in today's format, without its damaged fields. */
+export async function readSlice(
+  name: string,
+  { fields, migrations = [] }: SliceStorage,
+  storage: Storage,
+) {
   const texts = parseIfJson(await storage.getItem(KEY_PREFIX + name));
-  const stored = Object.fromEntries(
-    Object.entries(texts ?? {}).map(([field, text]) => [
-      field,
-      parseIfJson(text),
-    ]),
+  if (!texts) {
+    return undefined;
+  }
+  const onDisk = Object.fromEntries(
+    Object.entries(texts).map(([field, text]) => [field, parseIfJson(text)]),
   );
-  const migrate = createMigrate(migrations[name] ?? {});
-  const migrated: Record<string, unknown> | undefined = texts
-    ? await retry(() => migrate(stored as PersistedState, CACHE_VERSION))
-    : undefined;
+  const version = formatMark.safeParse(onDisk._persist).data?.version ?? 1;
+  const current = migrations
+    .slice(version - 1)
+    .reduce((older, migrate) => migrate(older), onDisk);
   return Object.fromEntries(
-    Object.entries(storedFields[name]!)
-      .map(([field, soundPart]) => [field, soundPart(migrated?.[field])])
+    Object.entries(fields)
+      .map(([field, schema]) => [field, schema?.safeParse(current[field]).data])
       .filter(([, value]) => value !== undefined),
   ) as PersistedState;
 }
 
 /** Each slice has its own key, so a write of one cannot damage another. */
-export const persisted = <State>(
+export const persisted = (
   name: string,
-  reducer: Reducer<State>,
+  reducer: Reducer,
+  kept: SliceStorage,
   storage: Storage,
-) =>
+): Reducer =>
   persistReducer(
     {
       key: name,
-      version: CACHE_VERSION,
+      version: 1 + (kept.migrations?.length ?? 0),
+      whitelist: Object.keys(kept.fields),
       storage,
       // Any other value starts empty after a slow read, and then overwrites the cache.
       timeout: 0,
-      getStoredState: () => readSlice(name, storage),
+      getStoredState: () => readSlice(name, kept, storage),
       writeFailHandler: reportCrash,
     },
     reducer,

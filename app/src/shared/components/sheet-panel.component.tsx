@@ -1,21 +1,24 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Animated,
   Keyboard,
   Modal,
   Pressable,
+  ScrollView,
   StyleSheet,
   View,
-  useWindowDimensions,
+  type GestureResponderEvent,
 } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../theme/theme';
 import { themedStyles } from '../theme/theme.hook';
 import { IconButton } from './button.component';
 import { Row } from './stack.component';
+import { TapShield } from './tap-shield.component';
 import { Text } from './text.component';
+
+const CLOSING_PULL = 80;
 
 export interface SheetPanelProps {
   title: string;
@@ -23,16 +26,38 @@ export interface SheetPanelProps {
   children: ReactNode;
 }
 
-// Inside a Modal, which holds the focus and answers Android's back button.
-export default function SheetPanel({
-  title,
-  onClose,
-  children,
-}: SheetPanelProps) {
+function usePullDown(onClose: () => void) {
+  const [pull] = useState(() => new Animated.Value(0));
+  const [startY, setStartY] = useState(0);
+  const pulled = ({ nativeEvent }: GestureResponderEvent) =>
+    Math.max(0, nativeEvent.pageY - startY);
+  const handle = {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant: ({ nativeEvent }: GestureResponderEvent) =>
+      setStartY(nativeEvent.pageY),
+    onResponderMove: (move: GestureResponderEvent) =>
+      pull.setValue(pulled(move)),
+    onResponderTerminate: () => pull.setValue(0),
+    onResponderRelease(release: GestureResponderEvent) {
+      pull.setValue(0);
+      if (pulled(release) > CLOSING_PULL) {
+        onClose();
+      }
+    },
+  };
+  return { pull, handle };
+}
+
+/**
+ * Plain layout puts the sheet on screen. A sheet that an animation must bring in
+ * can stay outside it on Android (gorhom/react-native-bottom-sheet, issue 2721).
+ * The Modal holds the focus and answers Android's back button.
+ */
+export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { pull, handle } = usePullDown(onClose);
   // An open keyboard would cover the sheet's buttons.
   useEffect(() => Keyboard.dismiss(), []);
   return (
@@ -40,67 +65,76 @@ export default function SheetPanel({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      animationType="fade"
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.scrim}>
-        <View style={styles.column}>
-          <Pressable
-            style={StyleSheet.absoluteFill}
-            onPress={onClose}
-            aria-hidden
-            tabIndex={-1}
-          />
-          <BottomSheet
-            enablePanDownToClose
-            onClose={onClose}
-            maxDynamicContentSize={height - insets.top - space.xl}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            backgroundComponent={null}
-            handleComponent={null}
-            style={styles.panel}
+      <View style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+        <Pressable
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+          aria-hidden
+          tabIndex={-1}
+        />
+        <Animated.View
+          style={[styles.panel, { transform: [{ translateY: pull }] }]}
+        >
+          <View style={styles.head} {...handle}>
+            <View style={styles.grip} />
+            <Row spread>
+              <Text size="heading" role="heading" maxScale={1.5}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                ink="muted"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </Row>
+          </View>
+          <ScrollView
+            // Lets a keyboard scroll a sheet that holds no control.
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: space.gutter + insets.bottom },
+            ]}
           >
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: space.gutter + insets.bottom },
-              ]}
-            >
-              <View style={styles.grip} />
-              <Row spread>
-                <Text size="heading" role="heading">
-                  {title}
-                </Text>
-                <IconButton
-                  icon="close"
-                  ink="muted"
-                  label={t('common.close')}
-                  onPress={onClose}
-                />
-              </Row>
-              {children}
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </View>
-      </GestureHandlerRootView>
+            {children}
+          </ScrollView>
+        </Animated.View>
+        <TapShield />
+      </View>
     </Modal>
   );
 }
 
 const useStyles = themedStyles(colours => ({
-  scrim: { flex: 1, alignItems: 'center', backgroundColor: colours.scrim },
-  column: { flex: 1, width: '100%', maxWidth: 480 },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colours.scrim,
+  },
   panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 480,
     backgroundColor: colours.ground,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     overflow: 'hidden',
   },
+  head: {
+    paddingVertical: space.sm,
+    paddingHorizontal: space.gutter,
+    gap: space.xs,
+    userSelect: 'none',
+  },
   content: {
-    paddingTop: space.sm,
+    paddingTop: space.xs,
     paddingHorizontal: space.gutter,
     gap: space.md,
   },
@@ -108,7 +142,6 @@ const useStyles = themedStyles(colours => ({
     alignSelf: 'center',
     width: 40,
     height: 4,
-    marginBottom: -space.sm,
     borderRadius: radius.pill,
     backgroundColor: colours.outline,
   },

@@ -1,15 +1,9 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useWithinDoubleTap } from '../hooks/double-tap.hook';
-import { loadLater } from '../utils/load-later.util';
 import { Button } from './button.component';
 import { ErrorNotice } from './notice.component';
-import type { SheetPanelProps } from './sheet-panel.component';
+import { SheetPanel, type SheetPanelProps } from './sheet-panel.component';
 import { Text } from './text.component';
-
-// The sheet and gesture libraries stay out of the cold start.
-const SheetPanel = loadLater(() => import('./sheet-panel.component'));
 
 interface Props extends SheetPanelProps {
   open: boolean;
@@ -17,15 +11,6 @@ interface Props extends SheetPanelProps {
 
 export function Sheet({ open, ...panel }: Props) {
   return open ? <SheetPanel {...panel} /> : null;
-}
-
-/** It slides up under the thumb that opened the sheet. */
-function ConfirmButton(button: ComponentProps<typeof Button>) {
-  return (
-    <View style={useWithinDoubleTap() && styles.untouchable}>
-      <Button {...button} />
-    </View>
-  );
 }
 
 interface ConfirmProps extends Omit<Props, 'children'> {
@@ -54,7 +39,7 @@ export function ConfirmSheet({
       <Text>{text}</Text>
       {children}
       <ErrorNotice error={error} />
-      <ConfirmButton
+      <Button
         look={danger ? 'danger' : 'primary'}
         label={confirmLabel}
         busy={busy}
@@ -69,5 +54,3 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

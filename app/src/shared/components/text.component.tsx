@@ -21,6 +21,7 @@ export function Text({
   centred,
   maxScale = 2,
   style,
+  'aria-live': live,
   ...rest
 }: Props) {
   const colours = useColours();
@@ -29,6 +30,8 @@ export function Text({
       maxFontSizeMultiplier={maxScale}
       // The browser build ignores the prop above; its large-text tests read this one.
       {...{ dataSet: { maxFontScale: maxScale } }}
+      // React Native translates `aria-live` for a View, and not for a Text.
+      accessibilityLiveRegion={live === 'off' ? 'none' : live}
       style={[
         styles.base,
         styles[size],

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { useStore } from 'react-redux';
 import { readToday } from '../../core/clock.service';
+import { useAppStore } from '../../core/store.hook';
 
 const TICK_MS = 250;
 const listeners = new Set<() => void>();
@@ -23,7 +23,7 @@ export function useClockValue<Value extends string | number | boolean>(
   read: () => Value,
 ) {
   // A reply can move the clock between two ticks.
-  useSyncExternalStore(useStore().subscribe, read);
+  useSyncExternalStore(useAppStore().subscribe, read);
   return useSyncExternalStore(subscribe, read);
 }
 

@@ -1,17 +1,34 @@
-import { getNetwork } from '@railticket/contract';
+import { NETWORK_VERSION_HEADER, getNetwork } from '@railticket/contract';
 import { useQuery } from '@tanstack/react-query';
-import { send } from '../../core/api.service';
+import { sendForHeaders } from '../../core/api.service';
 import { zoneLoaded } from '../../core/clock.slice';
+import {
+  networkLoaded,
+  selectNetwork,
+  selectNetworkIsCurrent,
+} from '../../core/network.slice';
 import { dispatch } from '../../core/store-access.service';
+import { useAppSelector } from '../../core/store.hook';
 
-const HOUR_MS = 3_600_000;
+const RETRY_MS = 10_000;
 
 async function loadNetwork() {
-  const network = await send(getNetwork);
-  dispatch(zoneLoaded(network.zone));
-  return network;
+  const { reply: info, headers } = await sendForHeaders(getNetwork);
+  const version = headers[NETWORK_VERSION_HEADER] ?? null;
+  dispatch(zoneLoaded(info.zone));
+  dispatch(networkLoaded({ info, version }));
+  return null;
 }
 
-/** The railway's lines, areas and limits. */
-export const useNetwork = () =>
-  useQuery({ queryKey: ['network'], queryFn: loadNetwork, staleTime: HOUR_MS });
+/** The railway's lines, areas and limits, from the device while they are current. */
+export function useNetwork() {
+  const data = useAppSelector(selectNetwork);
+  const { error, isPaused, isFetching, refetch } = useQuery({
+    queryKey: ['network'],
+    queryFn: loadNetwork,
+    enabled: !useAppSelector(selectNetworkIsCurrent),
+    staleTime: 0,
+    refetchInterval: RETRY_MS,
+  });
+  return { data, error, isPaused, isFetching, refetch };
+}

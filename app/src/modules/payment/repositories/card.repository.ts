@@ -7,7 +7,8 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { queryClient } from '../../../config/query-client';
 import { ApiError } from '../../../core/api-error.util';
-import { exchange, send } from '../../../core/api.service';
+import { send } from '../../../core/api.service';
+import { exchange } from '../../../core/http.service';
 
 const queryKey = ['cards'];
 

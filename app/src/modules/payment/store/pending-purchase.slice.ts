@@ -1,5 +1,14 @@
-import type { PaymentRequest, Quote } from '@railticket/contract';
+import {
+  payTicket,
+  quote,
+  selection,
+  uuid,
+  type PaymentRequest,
+  type Quote,
+} from '@railticket/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as z from 'zod';
+import { stored } from '../../../core/stored-slice.util';
 import type { Checkout } from '../../../shared/routes/routes.type';
 
 /** On disk before anything is sent, and until its result is known. */
@@ -13,7 +22,7 @@ export interface PendingPurchase {
 
 const initialState: { purchase: PendingPurchase | null } = { purchase: null };
 
-export const pendingPurchaseSlice = createSlice({
+const slice = createSlice({
   name: 'pendingPurchase',
   initialState,
   reducers: {
@@ -27,6 +36,19 @@ export const pendingPurchaseSlice = createSlice({
     },
   },
   selectors: { selectPendingPurchase: state => state.purchase },
+});
+
+export const pendingPurchaseSlice = stored(slice, {
+  fields: {
+    purchase: z
+      .object({
+        ticketId: uuid,
+        checkout: z.looseObject({ selection }),
+        quote,
+        payment: payTicket.body,
+      })
+      .nullable(),
+  },
 });
 
 export const { purchaseStarted, purchaseSettled } =

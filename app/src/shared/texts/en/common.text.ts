@@ -20,6 +20,11 @@ export const common = {
   loadFailed: 'This could not be loaded',
   offline: 'Offline',
   offlineWait: 'This needs a connection, and will load when yours is back.',
+  updateTitle: 'Update the app',
+  updateRequired:
+    'This version can no longer buy or refund. Your tickets still show.',
+  updateAdvised:
+    'This version cannot show everything that the railway sent. The tickets on this phone still show.',
   demo: 'Demo: not for travel',
   samplePrices: 'Prices are samples, not a real tariff.',
   crashed: 'This screen could not be opened',

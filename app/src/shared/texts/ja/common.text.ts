@@ -23,6 +23,11 @@ export const common: Translation<typeof english> = {
   loadFailed: '読み込めませんでした',
   offline: 'オフライン',
   offlineWait: '通信が必要です。接続が戻ると自動で読み込みます。',
+  updateTitle: 'アプリを更新してください',
+  updateRequired:
+    'このバージョンでは購入や払い戻しができません。お持ちのきっぷは引き続き表示できます。',
+  updateAdvised:
+    'このバージョンでは表示できない情報があります。この端末にあるきっぷは引き続き表示できます。',
   demo: 'デモ：乗車できません',
   samplePrices: '金額はサンプルです。実際の運賃ではありません。',
   crashed: 'この画面を開けませんでした',
