@@ -5,6 +5,7 @@ import { networkSlice } from '../core/network.slice';
 import { preferencesSlice } from '../core/preferences.slice';
 import { accountCleared, sessionSlice } from '../core/session.slice';
 import type { SliceStorage } from '../core/stored-slice.util';
+import { draftSlice } from '../modules/draft/store/draft.slice';
 import { pendingPurchaseSlice } from '../modules/payment/store/pending-purchase.slice';
 import { recentStationsSlice } from '../modules/purchase/store/recent-stations.slice';
 import { stationCacheSlice } from '../modules/station/store/station-cache.slice';
@@ -25,6 +26,7 @@ const deviceSlices = [
 const accountSlices = [
   sessionSlice,
   ticketCacheSlice,
+  draftSlice,
   pendingPurchaseSlice,
   recentStationsSlice,
   stationCacheSlice,

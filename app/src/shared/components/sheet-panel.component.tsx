@@ -8,8 +8,8 @@ import {
   ScrollView,
   StyleSheet,
   View,
-  type GestureResponderEvent,
 } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../theme/theme';
 import { themedStyles } from '../theme/theme.hook';
@@ -28,24 +28,13 @@ export interface SheetPanelProps {
 
 function usePullDown(onClose: () => void) {
   const [pull] = useState(() => new Animated.Value(0));
-  const [startY, setStartY] = useState(0);
-  const pulled = ({ nativeEvent }: GestureResponderEvent) =>
-    Math.max(0, nativeEvent.pageY - startY);
-  const handle = {
-    onStartShouldSetResponder: () => true,
-    onResponderGrant: ({ nativeEvent }: GestureResponderEvent) =>
-      setStartY(nativeEvent.pageY),
-    onResponderMove: (move: GestureResponderEvent) =>
-      pull.setValue(pulled(move)),
-    onResponderTerminate: () => pull.setValue(0),
-    onResponderRelease(release: GestureResponderEvent) {
-      pull.setValue(0);
-      if (pulled(release) > CLOSING_PULL) {
-        onClose();
-      }
-    },
-  };
-  return { pull, handle };
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(space.sm)
+    .onUpdate(({ translationY }) => pull.setValue(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => translationY > CLOSING_PULL && onClose())
+    .onFinalize(() => pull.setValue(0));
+  return { pull, pan };
 }
 
 /**
@@ -53,11 +42,11 @@ function usePullDown(onClose: () => void) {
  * can stay outside it on Android (gorhom/react-native-bottom-sheet, issue 2721).
  * The Modal holds the focus and answers Android's back button.
  */
-export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
+export default function SheetPanel({ title, onClose, children }: SheetPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { pull, handle } = usePullDown(onClose);
+  const { pull, pan } = usePullDown(onClose);
   // An open keyboard would cover the sheet's buttons.
   useEffect(() => Keyboard.dismiss(), []);
   return (
@@ -69,7 +58,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+      <GestureHandlerRootView style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
         <Pressable
           style={StyleSheet.absoluteFill}
           onPress={onClose}
@@ -79,7 +68,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
         <Animated.View
           style={[styles.panel, { transform: [{ translateY: pull }] }]}
         >
-          <View style={styles.head} {...handle}>
+          <GestureDetector gesture={pan}><View collapsable={false} style={styles.head}>
             <View style={styles.grip} />
             <Row spread>
               <Text size="heading" role="heading" maxScale={1.5}>
@@ -92,8 +81,8 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
                 onPress={onClose}
               />
             </Row>
-          </View>
-          <ScrollView
+</View></GestureDetector>
+<ScrollView
             // Lets a keyboard scroll a sheet that holds no control.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
@@ -106,8 +95,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
           </ScrollView>
         </Animated.View>
         <TapShield />
-      </View>
-    </Modal>
+</GestureHandlerRootView></Modal>
   );
 }
 
@@ -131,7 +119,6 @@ const useStyles = themedStyles(colours => ({
     paddingVertical: space.sm,
     paddingHorizontal: space.gutter,
     gap: space.xs,
-    userSelect: 'none',
   },
   content: {
     paddingTop: space.xs,

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { loadLater } from '../utils/load-later.util';
 import { Button } from './button.component';
 import { ErrorNotice } from './notice.component';
-import { SheetPanel, type SheetPanelProps } from './sheet-panel.component';
+import type { SheetPanelProps } from './sheet-panel.component';
 import { Text } from './text.component';
+
+// The gesture library stays out of the cold start.
+const SheetPanel = loadLater(() => import('./sheet-panel.component'));
 
 interface Props extends SheetPanelProps {
   open: boolean;
