@@ -9,7 +9,11 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../theme/theme';
 import { themedStyles } from '../theme/theme.hook';
@@ -42,7 +46,11 @@ function usePullDown(onClose: () => void) {
  * can stay outside it on Android (gorhom/react-native-bottom-sheet, issue 2721).
  * The Modal holds the focus and answers Android's back button.
  */
-export default function SheetPanel({ title, onClose, children }: SheetPanelProps) {
+export default function SheetPanel({
+  title,
+  onClose,
+  children,
+}: SheetPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -58,7 +66,9 @@ export default function SheetPanel({ title, onClose, children }: SheetPanelProps
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+      <GestureHandlerRootView
+        style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
+      >
         <Pressable
           style={StyleSheet.absoluteFill}
           onPress={onClose}
@@ -68,21 +78,23 @@ export default function SheetPanel({ title, onClose, children }: SheetPanelProps
         <Animated.View
           style={[styles.panel, { transform: [{ translateY: pull }] }]}
         >
-          <GestureDetector gesture={pan}><View collapsable={false} style={styles.head}>
-            <View style={styles.grip} />
-            <Row spread>
-              <Text size="heading" role="heading" maxScale={1.5}>
-                {title}
-              </Text>
-              <IconButton
-                icon="close"
-                ink="muted"
-                label={t('common.close')}
-                onPress={onClose}
-              />
-            </Row>
-</View></GestureDetector>
-<ScrollView
+          <GestureDetector gesture={pan}>
+            <View collapsable={false} style={styles.head}>
+              <View style={styles.grip} />
+              <Row spread>
+                <Text size="heading" role="heading" maxScale={1.5}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon="close"
+                  ink="muted"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </Row>
+            </View>
+          </GestureDetector>
+          <ScrollView
             // Lets a keyboard scroll a sheet that holds no control.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
@@ -95,7 +107,8 @@ export default function SheetPanel({ title, onClose, children }: SheetPanelProps
           </ScrollView>
         </Animated.View>
         <TapShield />
-</GestureHandlerRootView></Modal>
+      </GestureHandlerRootView>
+    </Modal>
   );
 }
 

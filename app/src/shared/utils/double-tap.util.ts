@@ -24,8 +24,8 @@ export const readLastTap = () => lastTap;
 export function watchLastTap(listener: () => void) {
   listeners.add(listener);
   return () => {
-listeners.delete(listener);
-};
+    listeners.delete(listener);
+  };
 }
 
 /**
