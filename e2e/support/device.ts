@@ -1,4 +1,4 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import type { BrowserContext, Locator, Page } from '@playwright/test';
 import type { User } from '@railticket/contract';
 
 export interface Account {
@@ -67,4 +67,24 @@ export async function cacheApp(page: Page) {
 export async function goOffline(page: Page) {
   await cacheApp(page);
   await page.context().setOffline(true);
+}
+
+/** Two taps on one spot, as a hasty thumb makes them: the second lands on whatever is there by then. */
+export async function doubleTap(target: Locator, pauseMs = 150) {
+  const page = target.page();
+  await target.click({ trial: true });
+  const box = (await target.boundingBox())!;
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  await page.touchscreen.tap(x, y);
+  await page.waitForTimeout(pauseMs);
+  await page.touchscreen.tap(x + 4, y + 4);
+}
+
+/**
+ * Call it before the app opens. The function that it gives back makes every call
+ * under way reach its 20 s limit at once.
+ */
+export async function fakeTimeouts(page: Page) {
+  await page.clock.install();
+  return () => page.clock.fastForward(20_000);
 }
