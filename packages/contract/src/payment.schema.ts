@@ -9,7 +9,7 @@ import {
   uuid,
   yen,
 } from './common.schema';
-import { ticketStatus } from './ticket.schema';
+import { ticketRefund, ticketStatus } from './ticket.schema';
 
 export const paymentMethod = z.enum(['card', 'qr']);
 export type PaymentMethod = z.infer<typeof paymentMethod>;
@@ -22,12 +22,13 @@ export const payment = z.object({
   ticketId: uuid,
   method: paymentMethod,
   providerRef: z.string(),
+  /** Of the whole order. */
   amountYen: yen,
   state: z.enum(['pending', 'succeeded', 'failed', 'refunded']),
   /** A cancelled ticket's payment stays pending for as long as its charge is watched. */
   ticketStatus,
   updatedAt: instant,
-  /** Set while the rider must approve on the provider's page. */
+  /** Set while the rider must approve, or enter a card, on the provider's page. */
   approvalUrl: z.string().optional(),
 });
 export type Payment = z.infer<typeof payment>;
@@ -35,24 +36,25 @@ export type Payment = z.infer<typeof payment>;
 const paymentRequest = z
   .object({
     method: paymentMethod,
+    /** With neither, the card is entered on the provider's page. */
     cardToken: z.string().min(1).max(200).optional(),
     cardId: uuid.optional(),
-    /** Keep the card behind `cardToken` once the charge succeeds. */
+    /** Keep a new card once the charge succeeds. */
     saveCard: z.boolean().optional(),
     /** Set by the phone app, which the approval page then links back to. */
     returnToApp: z.boolean().optional(),
   })
   .refine(
-    ({ method, cardToken, cardId }) =>
-      method === 'qr' || !cardToken !== !cardId,
-    'A card payment takes one of cardToken and cardId',
+    ({ method, cardToken, cardId }) => method === 'qr' || !cardToken || !cardId,
+    'A card payment takes at most one of cardToken and cardId',
   );
 export type PaymentRequest = z.infer<typeof paymentRequest>;
 
 export const payTicket = {
   method: 'POST',
   path: '/tickets/:id/payment',
-  summary: 'Pay for a ticket; a repeat answers with the standing payment',
+  summary:
+    'Pay for a ticket’s order; a repeat answers with the standing payment',
   params: byUuid,
   body: paymentRequest,
   reply: payment,
@@ -70,6 +72,8 @@ const savedCard = z.object({
   id: uuid,
   brand: z.string(),
   last4: z.string(),
+  /** Tells apart two cards that read alike. */
+  lastUsedAt: instant,
 });
 export type SavedCard = z.infer<typeof savedCard>;
 
@@ -79,15 +83,15 @@ export const listCards = {
   summary: 'List the saved cards, last used first',
   reply: z.object({
     cards: z.array(savedCard),
-    /** Where the app posts `cardDetails` for a `cardToken`; may be relative to the API. */
-    tokenUrl: z.string(),
+    /** Where the app posts `cardDetails` for a `cardToken`; absent where cards are entered on the provider's page. */
+    tokenUrl: z.string().optional(),
   }),
 } as const satisfies Call;
 
 export const removeCard = {
   method: 'DELETE',
   path: '/cards/:id',
-  summary: 'Forget a saved card',
+  summary: 'Remove a saved card, here and at the provider; safe to repeat',
   params: byUuid,
   reply: done,
 } as const satisfies Call;
@@ -108,11 +112,16 @@ export const tokenisedCard = z.object({
 });
 
 export const refundSum = z.object({
+  /** `months` is the ordinary one, `tenDays` a change of pass, `full` a disruption's, `staff` a sum that staff set. */
+  formula: z.enum(['months', 'tenDays', 'full', 'staff']),
   priceYen: yen,
   /** Both 0 on anything but a pass. */
   usedMonths: z.int(),
   oneMonthYen: yen,
+  tenDays: z.object({ usedPeriods: z.int(), periodYen: yen }).optional(),
   feeYen: yen,
+  /** What staff had returned before, which is taken off. */
+  earlierYen: yen.optional(),
   returnedYen: yen,
 });
 export type RefundSum = z.infer<typeof refundSum>;
@@ -120,6 +129,7 @@ export type RefundSum = z.infer<typeof refundSum>;
 export const refund = refundSum.extend({
   id: uuid,
   ticketId: uuid,
+  state: ticketRefund.shape.state,
   createdAt: instant,
 });
 export type Refund = z.infer<typeof refund>;
@@ -159,7 +169,11 @@ const receipt = z.object({
   validFrom: calendarDate,
   validTo: calendarDate,
   refunded: z.boolean(),
+  /** Leaves out money that is with staff. */
   returnedYen: yen.optional(),
+  refund: ticketRefund.optional(),
+  /** How the refund that ended the ticket was worked out. */
+  refundSum: refundSum.optional(),
   ticketName: z.string(),
   ticketNameEn: z.string(),
   section: z.string(),

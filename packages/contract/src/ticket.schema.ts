@@ -57,7 +57,39 @@ export const ticketFace = ticketFacts.extend({
 });
 export type TicketFace = z.infer<typeof ticketFace>;
 
+/** Money that goes back to the payer for one ticket, summed over its refunds. */
+export const ticketRefund = z.object({
+  /** `owed` until the provider confirms it; `withStaff` where the provider cannot pay it. */
+  state: z.enum(['owed', 'returned', 'withStaff']),
+  /** Of the latest refund. The last two return a charge that bought no ticket. */
+  reason: z.enum([
+    'rider',
+    'passChange',
+    'disruption',
+    'staff',
+    'lateCharge',
+    'wrongAmount',
+  ]),
+  /** All that goes back, and the part of it that the provider has confirmed. */
+  yen,
+  returnedYen: yen,
+  feeYen: yen,
+  createdAt: instant,
+});
+export type TicketRefund = z.infer<typeof ticketRefund>;
+
 export const ticket = ticketFacts.extend({
+  /** Rises with every stored change. `status` and `fullRefundUntil` also follow the day. */
+  version: z.int(),
+  /** The tickets that one charge pays for, in the order sent. */
+  order: z.object({ ticketIds: z.array(uuid), totalYen: yen }),
+  /** The pass that ends the day before this one starts. */
+  continuesTicketId: uuid.nullable(),
+  /** The pass that is refunded when this one is paid. */
+  replacesTicketId: uuid.nullable(),
+  refund: ticketRefund.optional(),
+  /** Under a disruption: the last day on which it is refunded in full. */
+  fullRefundUntil: calendarDate.optional(),
   payerUserId: uuid,
   kind: productKind,
   productId: z.string(),
@@ -74,14 +106,24 @@ export type Ticket = z.infer<typeof ticket>;
 
 export const MAX_TICKET_PAGE = 100;
 
+export const MAX_ORDER_TICKETS = 12;
+
+const priced = { id: uuid, expectedPriceYen: yen };
+
 export const createTicket = {
   method: 'POST',
   path: '/tickets',
-  summary: 'Make a ticket that awaits payment; safe to repeat with the same id',
+  summary:
+    'Order tickets that await one payment; safe to repeat with the same ids',
   body: selectionWith({
-    id: uuid,
-    expectedPriceYen: yen,
+    ...priced,
     ownerUserId: uuid.optional(),
+    /** Further tickets for the same owner. One refusal refuses all, and names its `index`. */
+    more: z
+      .array(selectionWith(priced))
+      .max(MAX_ORDER_TICKETS - 1)
+      .optional(),
+    replacesTicketId: uuid.optional(),
   }),
   reply: ticket,
 } as const satisfies Call;
@@ -94,7 +136,7 @@ export const listTickets = {
     .object({
       cursor: z.string().max(200),
       limit: z.coerce.number<number>().int().min(1).max(MAX_TICKET_PAGE),
-      /** `active`: valid now or later. `past`: used, expired or refunded. */
+      /** `active`: valid now or later. `past`: used, expired, refunded, or cancelled with a charge that goes back. */
       view: z.enum(['active', 'past']),
     })
     .partial(),
@@ -116,7 +158,7 @@ export const cancelTicket = {
   method: 'POST',
   path: '/tickets/:id/cancel',
   summary:
-    'Give up an unpaid ticket, after a last look at the provider; a paid one is left as it is',
+    'Give up a ticket’s unpaid order, after a last look at the provider; a paid one is left as it is',
   params: byUuid,
   reply: ticket,
 } as const satisfies Call;

@@ -33,5 +33,12 @@ export function refundSum(
   const { priceYen, oneMonthYen } = ticket;
   const usedMonths = isPass(ticket) ? monthsUsed(ticket.validFrom, today) : 0;
   const returnedYen = Math.max(0, priceYen - usedMonths * oneMonthYen - feeYen);
-  return { priceYen, usedMonths, oneMonthYen, feeYen, returnedYen };
+  return {
+    formula: 'months',
+    priceYen,
+    usedMonths,
+    oneMonthYen,
+    feeYen,
+    returnedYen,
+  };
 }

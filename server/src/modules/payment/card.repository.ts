@@ -6,7 +6,7 @@ type OwnCard = Pick<CardRow, 'id' | 'userId'>;
 export const selectCards = prepared((db, { userId }: { userId: string }) =>
   db
     .selectFrom('cards')
-    .select(['id', 'brand', 'last4'])
+    .select(['id', 'brand', 'last4', 'lastUsedAt'])
     .where('userId', '=', userId)
     .orderBy('lastUsedAt', 'desc'),
 );

@@ -27,6 +27,7 @@ export function paymentOf(row: TicketRow, today: string): Payment {
 
 /** For a refunded row. */
 export const refundSumOf = (row: TicketRow): RefundSum => ({
+  formula: 'months',
   priceYen: row.priceYen,
   usedMonths: row.refundUsedMonths!,
   oneMonthYen: row.oneMonthYen,
@@ -37,6 +38,7 @@ export const refundSumOf = (row: TicketRow): RefundSum => ({
 export const refundOf = (row: TicketRow): Refund => ({
   ...refundSumOf(row),
   id: row.refundId!,
+  state: row.paymentState === 'refunded' ? 'returned' : 'owed',
   ticketId: row.id,
   createdAt: toInstant(row.refundedAt!),
 });

@@ -91,7 +91,10 @@ export function createPaymentModule(
     }),
   );
   mount(listCards, async ({ user, request }) => ({
-    cards: await selectCards(db, { userId: user.id }),
+    cards: (await selectCards(db, { userId: user.id })).map(card => ({
+      ...card,
+      lastUsedAt: new Date(card.lastUsedAt).toISOString(),
+    })),
     tokenUrl: forRider(await tokenUrl(), request),
   }));
   mount(removeCard, async ({ user, params }) => {

@@ -58,6 +58,10 @@ export function createTicketView({ zone, demo, signer, colours }: Needs) {
     const mayShow = owner && holder && status === 'active';
     return {
       ...facts,
+      version: row.version,
+      order: { ticketIds: [row.id], totalYen: row.priceYen },
+      continuesTicketId: null,
+      replacesTicketId: null,
       payerUserId: row.payerUserId,
       kind: row.kind,
       productId: row.productId,
