@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import type { Call } from './call.util';
-import { named, packId, yen, zoneOffsets } from './common.schema';
+import { calendarDate, named, packId, yen, zoneOffsets } from './common.schema';
 import { refusalCode } from './refusal.schema';
+import { passKind } from './selection.schema';
 
 export const operator = z.enum(['main', 'partner']);
 export type Operator = z.infer<typeof operator>;
@@ -34,6 +35,22 @@ export type Line = z.infer<typeof line>;
 export const area = named.extend({ id: z.string() });
 export type Area = z.infer<typeof area>;
 
+/** How to reach the railway, and the addresses of its own pages. */
+const support = z
+  .object({
+    phone: z.string(),
+    email: z.string(),
+    termsUrl: z.string(),
+    privacyUrl: z.string(),
+    /** The notice under 特定商取引法. */
+    commerceUrl: z.string(),
+  })
+  .partial();
+export type Support = z.infer<typeof support>;
+
+/** Every reply carries this. It changes when the answer of `GET /network` does. */
+export const NETWORK_VERSION_HEADER = 'network-version';
+
 export const networkInfo = z.object({
   /** The prices are samples. */
   sample: z.boolean(),
@@ -41,22 +58,31 @@ export const networkInfo = z.object({
   demo: z.boolean(),
   timeZone: z.string(),
   zone: zoneOffsets,
-  operators: z.object({ main: named, partner: named }),
+  /** By company key. */
+  operators: z.object({ main: named }).catchall(named),
   advanceDays: z.int(),
+  passAdvanceDays: z.int(),
+  /** The pass products that have prices. */
+  passKinds: z.array(passKind),
   passLimitKm: z.object({ commuter: z.number(), commuterPlus: z.number() }),
   refundFeeYen: yen,
   lines: z.array(line),
   areas: z.array(area),
+  support,
+  /** The first day of the next revision of the tariff. */
+  nextRevisionOn: calendarDate.nullable(),
 });
 export type NetworkInfo = z.infer<typeof networkInfo>;
 
-/** A stretch of a route on one line. Adjoining lines that share a name are one leg. */
+/** A stretch of a route on one line. Adjoining lines of one company that share a name are one leg. */
 const routeLeg = z.object({
   line: named,
   operator,
   from: stationLabel,
   to: stationLabel,
   operatingKm: z.number(),
+  /** The route's `via` stations inside this leg, each with its distance from `from`. */
+  via: z.array(z.object({ station: stationLabel, operatingKm: z.number() })),
 });
 export type RouteLeg = z.infer<typeof routeLeg>;
 

@@ -13,6 +13,14 @@ import {
   termMonths,
 } from './selection.schema';
 
+export const DAYS_OF_USE = ['all', 'weekdays', 'holidays'] as const;
+/** `holidays` are weekends and Japan's public holidays, and `weekdays` the rest. */
+const daysOfUse = z.enum(DAYS_OF_USE);
+export type DaysOfUse = z.infer<typeof daysOfUse>;
+
+const partnerLine = named.extend({ id: z.string() });
+export type PartnerLine = z.infer<typeof partnerLine>;
+
 /** What was sold, in words. A ticket keeps it whatever the pack says later. */
 export const soldItem = named.extend({
   /** Null for unlimited rides, which name `areas` instead. */
@@ -32,14 +40,24 @@ export const soldItem = named.extend({
   coversExpress: z.boolean(),
   /** For the named owner alone: a pass, or a product with an age limit. */
   personal: z.boolean(),
+  /** The route's stations in order. */
+  stationIds: z.array(z.string()).optional(),
+  /** The route's lines; for a bundle, those of all its section's routes. */
+  lineIds: z.array(z.string()).optional(),
+  /** Unlimited rides: the partner lines on which they are valid too, within `areas`. */
+  partnerLines: z.array(partnerLine).optional(),
+  /** Set on a discount ticket that is only for weekdays, or only for holidays. */
+  daysOfUse: daysOfUse.optional(),
 });
 export type SoldItem = z.infer<typeof soldItem>;
 
 const breakdown = z.object({
-  /** One adult's price, by fare table; empty for a discount ticket. */
+  /** One adult's price, by fare table and company; empty for a discount ticket. */
   parts: z.array(
     z.object({ operator, operatorName: named, km: z.number(), adultYen: yen }),
   ),
+  /** The section has a fare of its own, in place of the distance bands. */
+  pairFare: z.boolean().optional(),
   adults: z.int(),
   adultYen: yen,
   children: z.int(),
@@ -115,7 +133,17 @@ const discountProduct = named.extend({
     traveller: z.string(),
     minAge: z.int().nullable(),
     maxAge: z.int().nullable(),
+    saleTo: calendarDate.nullable(),
+    buyDaysAhead: z.int(),
+    travelFrom: calendarDate.nullable(),
+    travelTo: calendarDate.nullable(),
+    daysOfUse,
+    /** From today on. */
+    blackout: z.array(calendarDate),
+    partnerLines: z.array(partnerLine),
   }),
+  /** The days within `advanceDays` on which it cannot start, if bought today. */
+  closedDays: z.array(z.object({ date: calendarDate, refusal })),
   /** Set on a fare-plus-express bundle. */
   section: z.object({ origin: stationLabel, dest: stationLabel }).nullable(),
 });
@@ -161,7 +189,8 @@ export const getPassOffers = {
 export const listDiscounts = {
   method: 'GET',
   path: '/discounts',
-  summary: 'List the discount tickets that meet the given conditions',
+  summary:
+    'List the discount tickets on sale today that meet the given conditions',
   query: z
     .object({
       area: packId,

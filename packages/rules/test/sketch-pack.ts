@@ -70,6 +70,7 @@ function lineOf(sketch: LineSketch, index: number): PackLine {
     name: `線${index}`,
     nameEn: `Line ${index}`,
     operator: table.startsWith('partner') ? 'partner' : 'main',
+    company: table.startsWith('partner') ? table : 'main',
     fareTable: table,
     stops: [{ to: start, tenths: 0, fareTenths: 0 }, ...links].map(
       (link, place) => ({
@@ -89,12 +90,14 @@ export function sketchPack(sketch: Sketch): Pack {
   const mainIds = idsOn(lines.filter(line => line.operator === 'main'));
   const ids = idsOn(lines);
   return {
+    firstDay: null,
     settings: {
       sample: true,
       timeZone: 'Asia/Tokyo',
       operators: {
         main: { name: '本鉄道', nameEn: 'Main Railway' },
         partner: { name: '連絡鉄道', nameEn: 'Partner Railway' },
+        partnerHills: { name: '山鉄道', nameEn: 'Hill Railway' },
       },
       registrationNumber: null,
       maxDetourPercent: 25,
@@ -103,6 +106,10 @@ export function sketchPack(sketch: Sketch): Pack {
       oneDayLimitTenths: 1000,
       refundFeeYen: 220,
       advanceDays: 30,
+      passAdvanceDays: 30,
+      passChangeRefund: 'months',
+      taxPercent: 10,
+      support: {},
       ...sketch.settings,
     },
     stations: [...ids].map(id => ({
@@ -112,12 +119,14 @@ export function sketchPack(sketch: Sketch): Pack {
       kana: '',
       numbers: [],
       operator: mainIds.has(id) ? 'main' : 'partner',
+      areaId: null,
       saleable: !sketch.unsold?.includes(id),
       lat: 0,
       lon: 0,
     })),
     lines,
     fareTables: new Map(Object.entries(FARE_TABLES)),
+    pairFares: [],
     barredRoutes: (sketch.barredRoutes ?? []).filter(bar =>
       bar.every(id => ids.has(id)),
     ),

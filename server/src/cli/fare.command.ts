@@ -7,7 +7,6 @@ import {
 } from '@railticket/contract';
 import { isRefusal } from '@railticket/rules';
 import {
-  buildNetwork,
   childPrice,
   describeRoute,
   expressFare,
@@ -24,7 +23,7 @@ import {
 } from '@railticket/rules/network';
 import { REFUSAL_MESSAGES } from '../core/http/refusal-message.constant';
 import { yenText } from '../core/yen.util';
-import { readPack } from '../modules/network/pack/read-pack.service';
+import { networkOnDay } from './network-day.util';
 
 const MAX_SUGGESTIONS = 5;
 
@@ -56,7 +55,7 @@ function stationFinder(network: Network) {
 const ticketText = (fare: Fare | Refusal) =>
   isRefusal(fare)
     ? refusalText(fare)
-    : `${yenText(fare.adultYen)}, child ${yenText(childPrice(fare.adultYen))}`;
+    : `${yenText(fare.adultYen)}, child ${yenText(childPrice(fare.adultYen))}${fare.isPairFare ? ' (pair fare)' : ''}`;
 
 const row = (label: string, text: string) => `  ${label.padEnd(14)}${text}`;
 const columns = (cells: string[]) =>
@@ -70,7 +69,7 @@ function passRows(network: Network, route: AllowedRoute) {
     }
     const prices = PURPOSES.map(purpose => {
       const cells = PASS_TERMS.map(termMonths => {
-        const fare = passFare(route, { kind, purpose, termMonths });
+        const fare = passFare(network, route, { kind, purpose, termMonths });
         return isRefusal(fare) ? fare.code : yenText(fare.adultYen);
       });
       return row(`  ${purpose}`, columns(cells));
@@ -80,8 +79,8 @@ function passRows(network: Network, route: AllowedRoute) {
   });
 }
 
-export function printFare(from: string, to: string, dir: string) {
-  const network = buildNetwork(readPack(dir));
+export function printFare(from: string, to: string, dir: string, on?: string) {
+  const network = networkOnDay(dir, on);
   const stationOf = stationFinder(network);
   const origin = stationOf(from);
   const dest = stationOf(to);
@@ -92,17 +91,15 @@ export function printFare(from: string, to: string, dir: string) {
     process.exitCode = 1;
   } else {
     among.forEach((route, place) => {
-      const { operatingKm, via, legs } = describeRoute(network, {
-        route,
-        among,
-      });
+      const choice = { route, among };
+      const { operatingKm, via, legs } = describeRoute(network, choice);
       const names = via.map(station => station.name).join(', ');
       lines.push(
         '',
         `Route ${place + 1}: ${operatingKm.toFixed(1)} km${names && ` via ${names}`}`,
         row('lines', legs.map(leg => leg.line.name).join(', ')),
-        row('oneway', ticketText(onewayFare(route))),
-        row('express', ticketText(expressFare(route))),
+        row('oneway', ticketText(onewayFare(network, choice))),
+        row('express', ticketText(expressFare(network, choice))),
         ...passRows(network, route),
       );
     });

@@ -3,7 +3,7 @@ import { PackError } from '../modules/network/pack/pack-error.util';
 import { readPack } from '../modules/network/pack/read-pack.service';
 
 function summaryOf(dir: string) {
-  const { stations, lines } = readPack(dir);
+  const { stations, lines } = readPack(dir).editions[0]!.pack;
   const counts = (isCounted: (operator: string) => boolean) => {
     const own = lines.filter(line => isCounted(line.operator));
     const tenths = own.reduce(

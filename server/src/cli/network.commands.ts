@@ -1,6 +1,11 @@
 import type { Command } from 'commander';
 import { networkOption } from './options';
 
+const ON_OPTION = [
+  '--on <date>',
+  'price a purchase on this day (default: today)',
+] as const;
+
 export function addNetworkCommands(program: Command) {
   program
     .command('network')
@@ -17,7 +22,8 @@ export function addNetworkCommands(program: Command) {
       'Print the allowed routes and prices between two stations, by id, name or reading',
     )
     .addOption(networkOption())
-    .action(async (from, to, { network }) =>
-      (await import('./fare.command')).printFare(from, to, network),
+    .option(...ON_OPTION)
+    .action(async (from, to, { network, on }) =>
+      (await import('./fare.command')).printFare(from, to, network, on),
     );
 }

@@ -2,6 +2,7 @@ import { addDays as shiftDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { isWeekend as fallsOnWeekend } from 'date-fns/isWeekend';
 
 // A date is 'YYYY-MM-DD', so dates compare as strings.
 
@@ -11,6 +12,12 @@ const toText = (date: Date) => formatISO(date, { representation: 'date' });
 
 export const addDays = (date: string, days: number) =>
   days === 0 ? date : toText(shiftDays(toDate(date), days));
+
+/** `count` days in a row. */
+export const daysFrom = (first: string, count: number) =>
+  Array.from({ length: count }, (_, day) => addDays(first, day));
+
+export const isWeekend = (date: string) => fallsOnWeekend(toDate(date));
 
 /** Negative when `to` is the earlier one. */
 export const daysBetween = (from: string, to: string) =>

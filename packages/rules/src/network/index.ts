@@ -1,14 +1,19 @@
-export { buildNetwork } from './build-network.util';
+export { buildEditions, buildNetwork } from './build-network.util';
+export { comingRise, editionOn, nextRevisionOn } from './edition.util';
 export type {
   AllowedRoute,
   LineStop,
   Network,
+  NetworkDiscount,
   NetworkLine,
   NetworkStation,
+  Span,
 } from './network.type';
 export type * from './pack.type';
+export { calendarRefusal } from './pricing/discount-calendar.util';
 export {
-  findDiscounts,
+  discountsOnSale,
+  meetsConditions,
   type DiscountConditions,
 } from './pricing/discount.util';
 export {
@@ -16,16 +21,19 @@ export {
   expressFare,
   onewayFare,
   passFare,
+  ticketFare,
   type Fare,
 } from './pricing/fare.util';
+export { routeOffers, type Trip } from './pricing/offers.util';
+export { passOffers, type PassWish } from './pricing/pass-offers.util';
 export {
-  passOffers,
-  routeOffers,
-  type PassWish,
-  type Trip,
-} from './pricing/offers.util';
-export { oneMonthYenOf, quoteSelection } from './pricing/quote.util';
+  oneMonthYenOf,
+  quoteSelection,
+  termsOfSale,
+} from './pricing/quote.util';
 export { passLimitRefusal } from './pricing/route-quote.util';
+export { scaleShares, sharesOf, type Share } from './pricing/shares.util';
+export { ridesFreelyOn } from './pricing/unlimited.util';
 export { describeRoute, describeRoutes } from './routing/describe-route.util';
 export { ROUTE_ID_SEPARATOR } from './routing/route-id.util';
 export {
@@ -36,6 +44,7 @@ export {
   type RouteChoice,
 } from './routing/section.util';
 export { toKm } from './routing/span.util';
+export { spokenKey, writtenKey } from './search/search-key.util';
 export {
   indexStations,
   matchStations,

@@ -5,3 +5,6 @@ export function known<Value>(value: Value | undefined): Value {
   }
   return value;
 }
+
+export const byId = <Item extends { id: string }>(items: Item[]) =>
+  new Map(items.map(item => [item.id, item]));

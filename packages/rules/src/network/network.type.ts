@@ -1,11 +1,18 @@
-import type { Area, StationLabel } from '@railticket/contract';
+import type {
+  Area,
+  PartnerLine,
+  PassKind,
+  StationLabel,
+} from '@railticket/contract';
 import type {
   FareTable,
   PackDiscount,
   PackLine,
   PackStation,
   PackStop,
+  PairFare,
   Settings,
+  TicketKind,
 } from './pack.type';
 
 export interface NetworkStation extends PackStation {
@@ -25,8 +32,7 @@ export interface LineStop extends Omit<PackStop, 'stationId'> {
   linkHashSum: number;
 }
 
-export interface NetworkLine extends Omit<PackLine, 'stops' | 'fareTable'> {
-  fareTable: FareTable;
+export interface NetworkLine extends Omit<PackLine, 'stops'> {
   stops: LineStop[];
 }
 
@@ -64,19 +70,34 @@ export interface NetworkDiscount extends Omit<
 > {
   areas: Area[];
   section: { origin: NetworkStation; dest: NetworkStation } | null;
+  /** The partner track that unlimited rides include, link by link. */
+  partnerLinks: Span[];
+  partnerLines: PartnerLine[];
 }
 
-export interface Network {
-  settings: Settings;
+export interface Track {
   stations: NetworkStation[];
   stationById: Map<string, NetworkStation>;
   lines: NetworkLine[];
-  areas: Area[];
-  discountById: Map<string, NetworkDiscount>;
   /** Only the stations where a path has a choice or meets a bar: for one section. */
   junctionGraph: Graph;
   /** Every station: for all the sections of one origin at once. */
   stationGraph: Graph;
+}
+
+/** By one end's id, then the other's; every fare is in it both ways. */
+export type PairFareIndex = Map<string, Map<string, PairFare>>;
+
+/** The track and the tariff in force from `firstDay` until the next revision. */
+export interface Network extends Track {
+  firstDay: string | null;
+  settings: Settings;
+  areas: Area[];
+  fareTables: Map<string, FareTable>;
+  pairFares: Record<TicketKind, PairFareIndex>;
+  /** The pass products that have prices. */
+  passKinds: PassKind[];
+  discountById: Map<string, NetworkDiscount>;
 }
 
 export interface AllowedRoute {

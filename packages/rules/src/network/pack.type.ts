@@ -1,9 +1,11 @@
 import type {
   Area,
+  DaysOfUse,
   Named,
   Operator,
   PassKind,
   Purpose,
+  Support,
   TermMonths,
 } from '@railticket/contract';
 
@@ -12,7 +14,8 @@ import type {
 export interface Settings {
   sample: boolean;
   timeZone: string;
-  operators: Record<Operator, Named>;
+  /** By company key. */
+  operators: { main: Named } & Record<string, Named>;
   /** The issuer's invoice registration number, for receipts. */
   registrationNumber: string | null;
   maxDetourPercent: number;
@@ -21,6 +24,10 @@ export interface Settings {
   oneDayLimitTenths: number;
   refundFeeYen: number;
   advanceDays: number;
+  passAdvanceDays: number;
+  passChangeRefund: 'months' | 'tenDays';
+  taxPercent: number;
+  support: Support;
 }
 
 export interface PackStation extends Named {
@@ -28,6 +35,7 @@ export interface PackStation extends Named {
   kana: string;
   numbers: string[];
   operator: Operator;
+  areaId: string | null;
   saleable: boolean;
   lat: number;
   lon: number;
@@ -43,6 +51,8 @@ export interface PackStop {
 export interface PackLine extends Named {
   id: string;
   operator: Operator;
+  /** A key of `operators`. */
+  company: string;
   fareTable: string;
   /** In order, with km that rise. */
   stops: PackStop[];
@@ -63,6 +73,28 @@ export interface FareTable {
   commuterPlus: Band<Record<PassColumn, number>>[];
 }
 
+export type TicketKind = 'oneway' | 'express';
+
+export interface PairFare {
+  originId: string;
+  destId: string;
+  kind: TicketKind;
+  adultYen: number;
+  partnerYen: number;
+}
+
+/** When a discount product can be bought and used. Periods include both ends. */
+export interface DiscountCalendar {
+  saleFrom: string | null;
+  saleTo: string | null;
+  buyDaysAhead: number;
+  travelFrom: string | null;
+  travelTo: string | null;
+  daysOfUse: DaysOfUse;
+  /** Earliest first. */
+  blackout: string[];
+}
+
 export interface PackDiscount extends Named {
   id: string;
   areaIds: string[];
@@ -74,13 +106,20 @@ export interface PackDiscount extends Named {
   section: { originId: string; destId: string } | null;
   adultYen: number;
   childYen: number | null;
+  /** The partners' share of `adultYen`. With one, unlimited rides include partner lines. */
+  partnerYen: number | null;
+  calendar: DiscountCalendar;
 }
 
+/** The pack as it stands from one day until its next revision. */
 export interface Pack {
+  /** Null before the first revision. */
+  firstDay: string | null;
   settings: Settings;
   stations: PackStation[];
   lines: PackLine[];
   fareTables: Map<string, FareTable>;
+  pairFares: PairFare[];
   /** The station ids of each routing that is not sold. */
   barredRoutes: string[][];
   areas: Area[];

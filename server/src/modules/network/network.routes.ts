@@ -1,23 +1,55 @@
-import { getNetwork, listRoutes, searchStations } from '@railticket/contract';
+import {
+  NETWORK_VERSION_HEADER,
+  getNetwork,
+  listRoutes,
+  searchStations,
+} from '@railticket/contract';
+import type { Network } from '@railticket/rules/network';
 import type { Context } from '../../core/context';
+import { sha256 } from '../../core/hash.util';
 import { jsonText } from '../../core/http/mount';
-import type { NetworkService } from './network.service';
+import { createNetworkService } from './network.service';
+import type { LoadedNetwork } from './pack/load-network.service';
+
+const VERSION_LENGTH = 12;
 
 export function mountNetworkRoutes(
-  { mount, demo }: Context,
-  service: NetworkService,
+  { mount, http, clock, demo }: Context,
+  network: LoadedNetwork,
 ) {
-  // Every app start asks for these two, and they never change.
-  const info = jsonText(JSON.stringify(service.info(demo)));
-  const allStations = jsonText(
-    JSON.stringify({ stations: service.search('') }),
-  );
+  function prepare(edition: Network) {
+    const service = createNetworkService(edition, network);
+    const info = jsonText(JSON.stringify(service.info(demo)));
+    return {
+      edition,
+      service,
+      info,
+      version: sha256(info).slice(0, VERSION_LENGTH),
+      allStations: jsonText(JSON.stringify({ stations: service.search('') })),
+    };
+  }
 
-  mount(getNetwork, () => info);
+  let prepared = prepare(network.at(clock.now()));
+  function current() {
+    const edition = network.at(clock.now());
+    if (edition !== prepared.edition) {
+      prepared = prepare(edition);
+    }
+    return prepared;
+  }
+
+  http.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(NETWORK_VERSION_HEADER, current().version);
+    done();
+  });
+
+  mount(getNetwork, () => current().info);
   mount(searchStations, ({ query: { q = '', originId } }) =>
-    q || originId ? { stations: service.search(q, originId) } : allStations,
+    q || originId
+      ? { stations: current().service.search(q, originId) }
+      : current().allStations,
   );
   mount(listRoutes, ({ query }) => ({
-    routes: service.routes(query.originId, query.destId),
+    routes: current().service.routes(query.originId, query.destId),
   }));
 }

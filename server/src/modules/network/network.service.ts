@@ -6,13 +6,19 @@ import {
   findRoutes,
   indexStations,
   matchStations,
+  nextRevisionOn,
   stationRefusal,
   toKm,
+  type Network,
   type NetworkStation,
 } from '@railticket/rules/network';
 import type { LoadedNetwork } from './pack/load-network.service';
 
-export function createNetworkService(network: LoadedNetwork) {
+/** Answers for one edition of a pack. */
+export function createNetworkService(
+  network: Network,
+  { zone, editions }: LoadedNetwork,
+) {
   const index = indexStations(network.stations);
 
   function stationOf(stationId: string) {
@@ -25,7 +31,7 @@ export function createNetworkService(network: LoadedNetwork) {
 
   return {
     info(demo: boolean): NetworkInfo {
-      const { settings, zone, lines, areas } = network;
+      const { settings, lines, areas, passKinds, firstDay } = network;
       return {
         sample: settings.sample,
         demo,
@@ -33,6 +39,8 @@ export function createNetworkService(network: LoadedNetwork) {
         zone,
         operators: settings.operators,
         advanceDays: settings.advanceDays,
+        passAdvanceDays: settings.passAdvanceDays,
+        passKinds,
         passLimitKm: {
           commuter: toKm(settings.passLimitTenths.commuter),
           commuterPlus: toKm(settings.passLimitTenths.commuterPlus),
@@ -46,6 +54,8 @@ export function createNetworkService(network: LoadedNetwork) {
           stationIds: stops.map(stop => stop.station.id),
         })),
         areas,
+        support: settings.support,
+        nextRevisionOn: nextRevisionOn(editions, firstDay ?? ''),
       };
     },
 
@@ -77,4 +87,3 @@ export function createNetworkService(network: LoadedNetwork) {
     },
   };
 }
-export type NetworkService = ReturnType<typeof createNetworkService>;

@@ -14,7 +14,7 @@ import { SAMPLE_NETWORK_DIR } from '../../core/paths';
 import { readPack } from './pack/read-pack.service';
 
 const SECTIONS = 150;
-const sample = readPack(SAMPLE_NETWORK_DIR);
+const sample = readPack(SAMPLE_NETWORK_DIR).editions[0]!.pack;
 
 it.each([
   ['as it is', {}],

@@ -1,13 +1,22 @@
 import { isRefusal } from '@railticket/rules';
-import { findRouteById, type RouteChoice } from '@railticket/rules/network';
+import {
+  findRouteById,
+  type Network,
+  type RouteChoice,
+} from '@railticket/rules/network';
 import { LRUCache } from 'lru-cache';
 
 const MAX_ROUTES = 5000;
 
-/** `findRouteById` for one network. Refusals are not kept, so made-up ids push nothing out. */
+/** `findRouteById`, remembered for each edition. Refusals are not kept, so made-up ids push nothing out. */
 export function createRouteCache(): typeof findRouteById {
-  const found = new LRUCache<string, RouteChoice>({ max: MAX_ROUTES });
+  const caches = new Map<Network, LRUCache<string, RouteChoice>>();
   return (network, routeId) => {
+    let found = caches.get(network);
+    if (!found) {
+      found = new LRUCache({ max: MAX_ROUTES });
+      caches.set(network, found);
+    }
     const kept = found.get(routeId);
     if (kept) {
       return kept;

@@ -1,4 +1,9 @@
-import type { Quote, Selection, User } from '@railticket/contract';
+import type {
+  DiscountProduct,
+  Quote,
+  Selection,
+  User,
+} from '@railticket/contract';
 import {
   RefusalError,
   isPass,
@@ -7,12 +12,16 @@ import {
   overlappingPass,
 } from '@railticket/rules';
 import {
+  comingRise,
   describeRoute,
-  findDiscounts,
+  discountsOnSale,
+  meetsConditions,
   oneMonthYenOf,
   passOffers,
   quoteSelection,
   routeOffers,
+  sharesOf,
+  termsOfSale,
   type DiscountConditions,
   type PassWish,
   type Trip,
@@ -45,17 +54,23 @@ export function createSalesService(
   { network, accounts, links, activePassesOf }: SalesNeeds,
 ) {
   const findRoute = createRouteCache();
-  const today = () => localDate(clock.now(), network.zone);
 
-  const price = (selection: Selection, holderBirthDate?: string) =>
+  /** Read once for each request, so that one which straddles midnight sees one tariff. */
+  function tariffNow() {
+    const today = localDate(clock.now(), network.zone);
+    return { today, tariff: network.on(today) };
+  }
+
+  const price = (
+    selection: Selection,
+    holderBirthDate?: string,
+    { today, tariff } = tariffNow(),
+  ) =>
     orRefuse(
-      quoteSelection(
-        network,
-        selection,
-        { today: today(), holderBirthDate },
-        findRoute,
-      ),
+      quoteSelection(tariff, selection, { today, holderBirthDate }, findRoute),
     );
+
+  let onSale: { today: string; products: DiscountProduct[] } | undefined;
 
   async function holderFor(buyer: User, ownerUserId: string) {
     if (ownerUserId === buyer.id) {
@@ -72,7 +87,7 @@ export function createSalesService(
   }
 
   async function withOverlap(quote: Quote, holderId: string): Promise<Quote> {
-    const held = await activePassesOf(db, holderId, today());
+    const held = await activePassesOf(db, holderId, tariffNow().today);
     const pass = overlappingPass(held, quote);
     return {
       ...quote,
@@ -84,6 +99,10 @@ export function createSalesService(
   }
 
   return {
+    tariffNow,
+    findRoute,
+    holderFor,
+
     /** For nobody in particular: no age is checked and no table is read. */
     quote: (selection: Selection) => price(selection),
 
@@ -98,32 +117,47 @@ export function createSalesService(
       buyer: User,
       selection: Selection,
       ownerUserId = buyer.id,
+      now = tariffNow(),
     ) {
       profileOf(buyer);
       const holder = await holderFor(buyer, ownerUserId);
-      const quote = price(selection, holder.birthDate);
+      const quote = price(selection, holder.birthDate, now);
+      const { tariff } = now;
       return {
         quote,
-        oneMonthYen: oneMonthYenOf(network, selection, findRoute),
+        oneMonthYen: oneMonthYenOf(tariff, selection, findRoute),
         holder,
+        shares: sharesOf(tariff, selection, quote.priceYen, findRoute),
+        terms: termsOfSale(tariff),
       };
     },
 
+    /** The day from which the same purchase costs more, if that is soon. */
+    comingRise: (selection: Selection) =>
+      comingRise(network.editions, selection, tariffNow().today, findRoute),
+
     routeOffers(routeId: string, trip: Trip) {
-      const choice = orRefuse(findRoute(network, routeId));
-      return routeOffers(network, choice, trip, today());
+      const { today, tariff } = tariffNow();
+      const choice = orRefuse(findRoute(tariff, routeId));
+      return routeOffers(tariff, choice, trip, today);
     },
 
     passOffers(routeId: string, wish: PassWish) {
-      const choice = orRefuse(findRoute(network, routeId));
+      const { today, tariff } = tariffNow();
+      const choice = orRefuse(findRoute(tariff, routeId));
       return {
-        route: describeRoute(network, choice),
-        offers: passOffers(network, choice, wish, today()),
+        route: describeRoute(tariff, choice),
+        offers: passOffers(tariff, choice, wish, today),
       };
     },
 
-    discounts: (conditions: DiscountConditions) =>
-      findDiscounts(network, conditions),
+    discounts(conditions: DiscountConditions) {
+      const { today, tariff } = tariffNow();
+      if (onSale?.today !== today) {
+        onSale = { today, products: discountsOnSale(tariff, today) };
+      }
+      return onSale.products.filter(one => meetsConditions(one, conditions));
+    },
   };
 }
 export type Sales = ReturnType<typeof createSalesService>;

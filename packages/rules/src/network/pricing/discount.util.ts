@@ -5,10 +5,12 @@ import type {
   Selection,
 } from '@railticket/contract';
 import { ageOn } from '../../calendar/age.util';
-import { addDays } from '../../calendar/date.util';
+import { addDays, daysFrom } from '../../calendar/date.util';
 import { isRefusal } from '../../refusal.util';
 import type { Network, NetworkDiscount } from '../network.type';
 import { findRoutes } from '../routing/section.util';
+import { lineIdsOf } from '../routing/span.util';
+import { calendarRefusal, closedDays } from './discount-calendar.util';
 import { partyPrice, type QuoteContext } from './party.util';
 import { dateRefusal } from './sale-date.util';
 
@@ -20,11 +22,9 @@ const hasAgeLimit = ({ minAge, maxAge }: NetworkDiscount) =>
 const endsOf = ({ section }: NetworkDiscount) =>
   section && { origin: section.origin.label, dest: section.dest.label };
 
-/** A bundle obeys the section rules like any ticket. */
-function bundleRefusal(network: Network, { section }: NetworkDiscount) {
-  const routes = section && findRoutes(network, section.origin, section.dest);
-  return routes && isRefusal(routes) ? routes : undefined;
-}
+/** A bundle obeys the section rules like any ticket. Unlimited rides have no route. */
+export const bundleRoutes = (network: Network, { section }: NetworkDiscount) =>
+  section ? findRoutes(network, section.origin, section.dest) : [];
 
 function partyRefusal(
   product: NetworkDiscount,
@@ -58,14 +58,18 @@ export function quoteDiscount(
     return { code: 'notFound' };
   }
   const { validFrom } = selection;
+  const routes = bundleRoutes(network, product);
+  if (isRefusal(routes)) {
+    return routes;
+  }
   const refusal =
-    bundleRefusal(network, product) ??
-    dateRefusal(network, validFrom, today) ??
+    dateRefusal(network.settings.advanceDays, validFrom, today) ??
+    calendarRefusal(product, validFrom, today) ??
     partyRefusal(product, selection, holderBirthDate);
   if (refusal) {
     return refusal;
   }
-  const { adultYen, childYen } = product;
+  const { adultYen, childYen, partnerLines, calendar } = product;
   const ends = endsOf(product);
   return {
     ...partyPrice(selection, { parts: [], adultYen, childYen }),
@@ -80,6 +84,11 @@ export function quoteDiscount(
       coversFare: true,
       coversExpress: product.express,
       personal: hasAgeLimit(product),
+      lineIds: ends
+        ? lineIdsOf(routes.flatMap(route => route.spans))
+        : undefined,
+      partnerLines: partnerLines.length > 0 ? partnerLines : undefined,
+      daysOfUse: calendar.daysOfUse === 'all' ? undefined : calendar.daysOfUse,
     },
   };
 }
@@ -91,35 +100,59 @@ export interface DiscountConditions {
   traveller?: string;
 }
 
-/** The products on sale that meet every condition given, in the pack's order. */
-export function findDiscounts(
-  network: Network,
-  { area, days, express, traveller }: DiscountConditions,
-): DiscountProduct[] {
-  return [...network.discountById.values()]
-    .filter(
-      product =>
-        product.areas.some(({ id }) => id === (area ?? id)) &&
-        product.days === (days ?? product.days) &&
-        product.express === (express ?? product.express) &&
-        product.traveller === (traveller ?? product.traveller) &&
-        !bundleRefusal(network, product),
-    )
-    .map(product => ({
-      id: product.id,
-      kind: 'discount',
-      name: product.name,
-      nameEn: product.nameEn,
-      priceYen: product.adultYen,
-      childYen: product.childYen,
-      validDays: product.days,
-      conditions: {
-        areas: product.areas.map(({ id }) => id),
-        express: product.express,
-        traveller: product.traveller,
-        minAge: product.minAge,
-        maxAge: product.maxAge,
-      },
-      section: endsOf(product),
-    }));
+function describeDiscount(
+  product: NetworkDiscount,
+  today: string,
+): Omit<DiscountProduct, 'closedDays'> {
+  const { saleTo, buyDaysAhead, travelFrom, travelTo, daysOfUse, blackout } =
+    product.calendar;
+  return {
+    id: product.id,
+    kind: 'discount',
+    name: product.name,
+    nameEn: product.nameEn,
+    priceYen: product.adultYen,
+    childYen: product.childYen,
+    validDays: product.days,
+    conditions: {
+      areas: product.areas.map(({ id }) => id),
+      express: product.express,
+      traveller: product.traveller,
+      minAge: product.minAge,
+      maxAge: product.maxAge,
+      saleTo,
+      buyDaysAhead,
+      travelFrom,
+      travelTo,
+      daysOfUse,
+      blackout: blackout.filter(date => date >= today),
+      partnerLines: product.partnerLines,
+    },
+    section: endsOf(product),
+  };
 }
+
+/** The products that can be bought today for some day, in the pack's order. */
+export function discountsOnSale(
+  network: Network,
+  today: string,
+): DiscountProduct[] {
+  const firstDays = daysFrom(today, network.settings.advanceDays + 1);
+  return [...network.discountById.values()].flatMap(product => {
+    const closed = closedDays(product, firstDays, today);
+    return closed.length === firstDays.length ||
+      isRefusal(bundleRoutes(network, product))
+      ? []
+      : { ...describeDiscount(product, today), closedDays: closed };
+  });
+}
+
+/** Whether a product meets every condition that is given. */
+export const meetsConditions = (
+  { conditions, validDays }: DiscountProduct,
+  { area, days, express, traveller }: DiscountConditions,
+) =>
+  (area === undefined || conditions.areas.includes(area)) &&
+  validDays === (days ?? validDays) &&
+  conditions.express === (express ?? conditions.express) &&
+  conditions.traveller === (traveller ?? conditions.traveller);

@@ -1,31 +1,32 @@
 import type {
-  Operator,
   PassKind,
   Purpose,
   Refusal,
   TermMonths,
 } from '@railticket/contract';
-import type { AllowedRoute, Span } from '../network.type';
-import type { Band, FareTable } from '../pack.type';
+import { isRefusal } from '../../refusal.util';
+import { known } from '../lookup.util';
+import type { AllowedRoute, Network, Span } from '../network.type';
+import type { Band, FareTable, TicketKind } from '../pack.type';
+import type { RouteChoice } from '../routing/section.util';
 import {
   fareTenths,
   hasExpressService,
   operatingTenths,
 } from '../routing/span.util';
+import {
+  companiesOn,
+  divideByDistance,
+  divideStated,
+  type CompanyPart,
+} from './company.util';
 
-type Ride = Pick<AllowedRoute, 'spans'>;
-
-/** One adult's price on one fare table. */
-interface FarePart {
-  table: FareTable;
-  operator: Operator;
-  tenths: number;
-  yen: number;
-}
-
+/** One adult's price. */
 export interface Fare {
-  parts: FarePart[];
+  /** By fare table and company. */
+  parts: CompanyPart[];
   adultYen: number;
+  isPairFare?: true;
 }
 
 /** Half of one adult's whole price, rounded down to ¥10. */
@@ -35,47 +36,87 @@ const priceAt = <Price>(bands: Band<Price>[], tenths: number) =>
   bands.find(band => tenths <= band.upToTenths)?.price;
 
 /** Totals the distance for each fare table, looks each total up, and adds the prices. */
-function fareOf(
-  route: Ride,
+function bandFare(
+  { fareTables }: Network,
+  spans: readonly Span[],
   measure: (span: Span) => number,
   lookUp: (table: FareTable, tenths: number) => number | undefined,
 ): Fare | Refusal {
-  const parts: FarePart[] = [];
-  for (const span of route.spans) {
-    const { fareTable: table, operator } = span.from.line;
-    const part = parts.find(counted => counted.table === table);
-    if (part) {
-      part.tenths += measure(span);
-    } else {
-      parts.push({ table, operator, tenths: measure(span), yen: 0 });
-    }
-  }
-  let adultYen = 0;
-  for (const part of parts) {
-    const yen = lookUp(part.table, part.tenths);
+  const fare: Fare = { parts: [], adultYen: 0 };
+  for (let left = spans; left[0];) {
+    const { fareTable } = left[0].from.line;
+    const isOnTable = (span: Span) => span.from.line.fareTable === fareTable;
+    const parts = companiesOn(left.filter(isOnTable), measure);
+    const tenths = parts.reduce((sum, part) => sum + part.tenths, 0);
+    const yen = lookUp(known(fareTables.get(fareTable)), tenths);
     if (yen === undefined) {
       return { code: 'noPrice' };
     }
-    part.yen = yen;
-    adultYen += yen;
+    divideByDistance(parts, yen);
+    fare.parts.push(...parts);
+    fare.adultYen += yen;
+    left = left.filter(span => !isOnTable(span));
   }
-  return { parts, adultYen };
+  return fare;
 }
 
-export const onewayFare = (route: Ride) =>
-  fareOf(route, fareTenths, (table, tenths) => priceAt(table.oneway, tenths));
+const MEASURES = { oneway: fareTenths, express: operatingTenths };
 
-const expressServes = ({ spans }: Ride) =>
+const ticketBandFare = (
+  network: Network,
+  spans: readonly Span[],
+  kind: TicketKind,
+) =>
+  bandFare(network, spans, MEASURES[kind], (table, tenths) =>
+    priceAt(table[kind], tenths),
+  );
+
+const pairFareOver = (
+  { pairFares }: Network,
+  spans: readonly Span[],
+  kind: TicketKind,
+) =>
+  pairFares[kind]
+    .get(known(spans[0]).from.station.id)
+    ?.get(known(spans.at(-1)).to.station.id);
+
+const expressServes = (spans: readonly Span[]) =>
   spans[0]?.from.express === 'stop' &&
   spans.at(-1)?.to.express === 'stop' &&
   spans.every(hasExpressService);
 
-export const expressFare = (route: Ride): Fare | Refusal =>
-  expressServes(route)
-    ? fareOf(route, operatingTenths, (table, tenths) =>
-        priceAt(table.express, tenths),
-      )
-    : { code: 'noExpressService' };
+/** A pair fare holds on the section's first route; any other is priced by distance. */
+export function ticketFare(
+  network: Network,
+  { route, among }: RouteChoice,
+  kind: TicketKind,
+): Fare | Refusal {
+  const { spans } = route;
+  if (kind === 'express' && !expressServes(spans)) {
+    return { code: 'noExpressService' };
+  }
+  const pair = route === among[0] && pairFareOver(network, spans, kind);
+  if (!pair) {
+    return ticketBandFare(network, spans, kind);
+  }
+  const companies = companiesOn(spans, MEASURES[kind]);
+  return {
+    parts: divideStated(companies, pair, network.settings),
+    adultYen: pair.adultYen,
+    isPairFare: true,
+  };
+}
+
+export const onewayFare = (network: Network, choice: RouteChoice) =>
+  ticketFare(network, choice, 'oneway');
+
+export const expressFare = (network: Network, choice: RouteChoice) =>
+  ticketFare(network, choice, 'express');
+
+/** A quick test of a ride between express stops, before its section's routes are searched. */
+export const mayHaveExpressCharge = (network: Network, spans: Span[]) =>
+  pairFareOver(network, spans, 'express') !== undefined ||
+  !isRefusal(ticketBandFare(network, spans, 'express'));
 
 interface PassChoice {
   kind: PassKind;
@@ -84,11 +125,13 @@ interface PassChoice {
 }
 
 export const passFare = (
-  route: Ride,
+  network: Network,
+  { spans }: AllowedRoute,
   { kind, purpose, termMonths }: PassChoice,
 ) =>
-  fareOf(
-    route,
+  bandFare(
+    network,
+    spans,
     fareTenths,
     (table, tenths) =>
       priceAt(table[kind], tenths)?.[`${purpose}_${termMonths}`],

@@ -8,11 +8,18 @@ export interface QuoteContext {
 
 export function partyPrice(
   { travellers, childCount }: Pick<Selection, 'travellers' | 'childCount'>,
-  each: Pick<Breakdown, 'parts' | 'adultYen' | 'childYen'>,
+  each: Pick<Breakdown, 'parts' | 'pairFare' | 'adultYen' | 'childYen'>,
 ) {
-  const { parts, adultYen, childYen } = each;
+  const { parts, pairFare, adultYen, childYen } = each;
   const adults = travellers - childCount;
-  const breakdown = { parts, adults, adultYen, children: childCount, childYen };
+  const breakdown = {
+    parts,
+    pairFare,
+    adults,
+    adultYen,
+    children: childCount,
+    childYen,
+  };
   return {
     priceYen: adults * adultYen + childCount * (childYen ?? 0),
     breakdown,

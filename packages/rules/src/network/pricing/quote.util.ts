@@ -37,3 +37,14 @@ export function oneMonthYenOf(
   return orRefuse(quoteSelection(network, oneMonth, context, findRoute))
     .priceYen;
 }
+
+/** What a ticket keeps of the settings in force when it was sold. */
+export const termsOfSale = ({ settings }: Network) => ({
+  refundFeeYen: settings.refundFeeYen,
+  taxPercent: settings.taxPercent,
+  issuer: {
+    ...settings.operators.main,
+    registrationNumber: settings.registrationNumber,
+  },
+  passChangeRefund: settings.passChangeRefund,
+});

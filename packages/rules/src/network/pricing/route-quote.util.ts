@@ -1,30 +1,29 @@
-import type {
-  PassKind,
-  PassSelection,
-  Quote,
-  Refusal,
-  Selection,
-} from '@railticket/contract';
-import { isChildOn } from '../../calendar/age.util';
+import type { PassKind, Quote, Refusal, Selection } from '@railticket/contract';
 import { addDays, passEndDate } from '../../calendar/date.util';
+import { passHolderRefusal } from '../../pass/holder.util';
 import { isRefusal } from '../../refusal.util';
 import { isPass } from '../../ticket/status.util';
+import { known } from '../lookup.util';
 import type { AllowedRoute, Network } from '../network.type';
 import type { RouteChoice } from '../routing/section.util';
-import { toKm } from '../routing/span.util';
+import { lineIdsOf, stationIdsOf, toKm } from '../routing/span.util';
 import { viaOf } from '../routing/via.util';
-import { childPrice, expressFare, onewayFare, passFare } from './fare.util';
+import { childPrice, passFare, ticketFare } from './fare.util';
 import { partyPrice, type QuoteContext } from './party.util';
 import { TICKET_NAMES, passName } from './product-name.util';
 import { dateRefusal } from './sale-date.util';
 
 type RouteSelection = Extract<Selection, { routeId: string }>;
 
+/** A product without prices has no limit to tell of. */
 export function passLimitRefusal(
-  { settings }: Network,
+  { settings, passKinds }: Network,
   route: AllowedRoute,
   kind: PassKind,
 ): Refusal | undefined {
+  if (!passKinds.includes(kind)) {
+    return { code: 'noPrice' };
+  }
   const limit = settings.passLimitTenths[kind];
   return route.kmTenths > limit
     ? {
@@ -34,33 +33,13 @@ export function passLimitRefusal(
     : undefined;
 }
 
-export function passHolderRefusal(
-  pass: Pick<
-    PassSelection,
-    'travellers' | 'childCount' | 'purpose' | 'validFrom'
-  >,
-  holderBirthDate?: string,
-): Refusal | undefined {
-  if (pass.travellers !== 1) {
-    return { code: 'passIsPersonal' };
-  }
-  if (pass.childCount === 0) {
-    return undefined;
-  }
-  if (pass.purpose === 'high' || pass.purpose === 'university') {
-    return { code: 'schoolLevelMismatch' };
-  }
-  return holderBirthDate && !isChildOn(holderBirthDate, pass.validFrom)
-    ? { code: 'holderNotChild' }
-    : undefined;
-}
-
 function termsOf(
   network: Network,
-  route: AllowedRoute,
+  choice: RouteChoice,
   selection: RouteSelection,
   holderBirthDate?: string,
 ) {
+  const { route } = choice;
   if (isPass(selection)) {
     const { kind, purpose, termMonths, validFrom } = selection;
     return {
@@ -70,7 +49,7 @@ function termsOf(
       fare:
         passLimitRefusal(network, route, kind) ??
         passHolderRefusal(selection, holderBirthDate) ??
-        passFare(route, selection),
+        passFare(network, route, selection),
     };
   }
   const { kind, validFrom } = selection;
@@ -80,7 +59,7 @@ function termsOf(
     productId: kind,
     named: TICKET_NAMES[kind],
     validTo: addDays(validFrom, lastsTwoDays ? 1 : 0),
-    fare: kind === 'oneway' ? onewayFare(route) : expressFare(route),
+    fare: ticketFare(network, choice, kind),
   };
 }
 
@@ -92,22 +71,28 @@ export function quoteOnRoute(
 ): Quote | Refusal {
   const { route } = choice;
   const { validFrom, kind } = selection;
-  const offSale = dateRefusal(network, validFrom, today);
+  const { advanceDays, passAdvanceDays, operators } = network.settings;
+  const offSale = dateRefusal(
+    isPass(kind) ? passAdvanceDays : advanceDays,
+    validFrom,
+    today,
+  );
   if (offSale) {
     return offSale;
   }
-  const terms = termsOf(network, route, selection, holderBirthDate);
+  const terms = termsOf(network, choice, selection, holderBirthDate);
   const { fare, named } = terms;
   if (isRefusal(fare)) {
     return fare;
   }
   const { priceYen, breakdown } = partyPrice(selection, {
-    parts: fare.parts.map(({ operator, tenths, yen }) => ({
-      operator,
-      operatorName: network.settings.operators[operator],
+    parts: fare.parts.map(({ company, tenths, yen }) => ({
+      operator: company === 'main' ? 'main' : 'partner',
+      operatorName: known(operators[company]),
       km: toKm(tenths),
       adultYen: yen,
     })),
+    pairFare: fare.isPairFare,
     adultYen: fare.adultYen,
     childYen: childPrice(fare.adultYen),
   });
@@ -130,6 +115,8 @@ export function quoteOnRoute(
       coversFare: kind !== 'express',
       coversExpress: kind === 'express',
       personal: isPass(kind),
+      stationIds: stationIdsOf(route),
+      lineIds: lineIdsOf(route.spans),
     },
     breakdown,
   };

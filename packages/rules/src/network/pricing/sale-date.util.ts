@@ -1,16 +1,15 @@
 import type { Refusal } from '@railticket/contract';
 import { saleWindow } from '../../calendar/date.util';
-import type { Network } from '../network.type';
 
 export function dateRefusal(
-  { settings }: Network,
+  advanceDays: number,
   validFrom: string,
   today: string,
 ): Refusal | undefined {
   if (validFrom === today) {
     return undefined;
   }
-  const onSale = saleWindow(today, settings.advanceDays);
+  const onSale = saleWindow(today, advanceDays);
   return validFrom < onSale.firstDate || validFrom > onSale.lastDate
     ? { code: 'dateOutOfRange', details: onSale }
     : undefined;

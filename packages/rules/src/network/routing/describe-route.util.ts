@@ -1,10 +1,18 @@
 import type { Route, RouteLeg } from '@railticket/contract';
 import { isRefusal } from '../../refusal.util';
-import type { AllowedRoute, Network, Span } from '../network.type';
+import { known } from '../lookup.util';
+import type {
+  AllowedRoute,
+  LineStop,
+  Network,
+  NetworkStation,
+  Span,
+} from '../network.type';
 import { expressFare, onewayFare } from '../pricing/fare.util';
 import { longestExpressPart } from './express-part.util';
 import type { RouteChoice } from './section.util';
 import {
+  linksOf,
   operatingTenths,
   stationsBetween,
   toKm,
@@ -12,42 +20,58 @@ import {
 } from './span.util';
 import { viaOf } from './via.util';
 
-function legsOf(spans: readonly Span[]): RouteLeg[] {
-  const legs: (Span & { tenths: number })[] = [];
-  for (const span of spans) {
-    const { name, operator } = span.from.line;
-    const last = legs.at(-1);
-    if (last?.from.line.name === name && last.from.line.operator === operator) {
-      last.to = span.to;
-      last.tenths += operatingTenths(span);
-    } else {
-      legs.push({
-        from: span.from,
-        to: span.to,
-        tenths: operatingTenths(span),
+const ridesOn = ({ line: last }: LineStop, { line }: LineStop) =>
+  last.name === line.name && last.company === line.company;
+
+function legOf(spans: Span[], via: NetworkStation[]): RouteLeg {
+  const { from } = known(spans[0]);
+  const { to } = known(spans.at(-1));
+  const passed: RouteLeg['via'] = [];
+  let tenths = 0;
+  for (const link of via.length > 0 ? linksOf(spans).slice(0, -1) : []) {
+    tenths += operatingTenths(link);
+    if (via.includes(link.to.station)) {
+      passed.push({
+        station: link.to.station.label,
+        operatingKm: toKm(tenths),
       });
     }
   }
-  return legs.map(({ from, to, tenths }) => ({
+  return {
     line: { name: from.line.name, nameEn: from.line.nameEn },
     operator: from.line.operator,
     from: from.station.label,
     to: to.station.label,
-    operatingKm: toKm(tenths),
-  }));
+    operatingKm: toKm(totalTenths(spans)),
+    via: passed,
+  };
 }
 
-function expressReach(network: Network, route: AllowedRoute) {
-  if (!isRefusal(expressFare(route))) {
+function legsOf(spans: readonly Span[], via: NetworkStation[]) {
+  const legs: Span[][] = [];
+  for (const span of spans) {
+    const leg = legs.at(-1);
+    if (leg && ridesOn(known(leg[0]).from, span.from)) {
+      leg.push(span);
+    } else {
+      legs.push([span]);
+    }
+  }
+  return legs.map(leg => legOf(leg, via));
+}
+
+function expressReach(network: Network, choice: RouteChoice) {
+  if (!isRefusal(expressFare(network, choice))) {
     return 'whole';
   }
-  return longestExpressPart(network, route) ? 'part' : 'none';
+  return longestExpressPart(network, choice.route) ? 'part' : 'none';
 }
 
 export function describeRoute(network: Network, choice: RouteChoice): Route {
   const { route } = choice;
   const { origin, dest, spans } = route;
-  const fare = onewayFare(route);
+  const via = viaOf(choice);
+  const fare = onewayFare(network, choice);
   return {
     id: route.id,
     originId: origin.id,
@@ -57,12 +81,12 @@ export function describeRoute(network: Network, choice: RouteChoice): Route {
     allowed: true,
     origin: origin.label,
     dest: dest.label,
-    via: viaOf(choice).map(station => station.label),
-    legs: legsOf(spans),
+    via: via.map(station => station.label),
+    legs: legsOf(spans, via),
     partnerKm: toKm(
       totalTenths(spans.filter(span => span.from.line.operator === 'partner')),
     ),
-    express: expressReach(network, route),
+    express: expressReach(network, choice),
     fareYen: isRefusal(fare) ? null : fare.adultYen,
   };
 }

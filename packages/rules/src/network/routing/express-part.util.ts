@@ -2,7 +2,7 @@ import TinyQueue from 'tinyqueue';
 import { isRefusal } from '../../refusal.util';
 import { known } from '../lookup.util';
 import type { AllowedRoute, Network, Span } from '../network.type';
-import { expressFare } from '../pricing/fare.util';
+import { expressFare, mayHaveExpressCharge } from '../pricing/fare.util';
 import { routeIdOf } from './route-id.util';
 import { findRouteById, type RouteChoice } from './section.util';
 import { hasExpressService, linksOf, operatingTenths } from './span.util';
@@ -26,7 +26,7 @@ const lengthOf = ({ boardings, tenths }: Part) =>
   tenths - known(boardings[0]).tenths;
 
 /** For each express stop, the longest ride to it that has an express charge. */
-function pricedParts(links: Span[]) {
+function pricedParts(network: Network, links: Span[]) {
   const parts: Part[] = [];
   let boardings: Boarding[] = [];
   let tenths = 0;
@@ -41,14 +41,15 @@ function pricedParts(links: Span[]) {
     tenths += operatingTenths(link);
     if (link.to.express === 'stop') {
       const end = index + 1;
-      while (
-        boardings[0] &&
-        isRefusal(expressFare({ spans: links.slice(boardings[0].link, end) }))
-      ) {
-        boardings.shift();
+      const first = boardings.findIndex(boarding =>
+        mayHaveExpressCharge(network, links.slice(boarding.link, end)),
+      );
+      if (first >= 0) {
+        parts.push({ boardings: boardings.slice(first), end, tenths });
       }
-      if (boardings[0]) {
-        parts.push({ boardings: boardings.slice(), end, tenths });
+      // A ride beyond the last band only gets longer, but a pair fare may still price it.
+      if (network.pairFares.express.size === 0) {
+        boardings = first >= 0 ? boardings.slice(first) : [];
       }
     }
   });
@@ -62,7 +63,7 @@ export function longestExpressPart(
 ): RouteChoice | undefined {
   const links = linksOf(route.spans);
   const parts = new TinyQueue(
-    pricedParts(links),
+    pricedParts(network, links),
     (a, b) => lengthOf(b) - lengthOf(a) || a.end - b.end,
   );
   for (let tried = 0; tried < MAX_PARTS_TRIED; tried += 1) {
@@ -75,7 +76,7 @@ export function longestExpressPart(
     const { to } = known(ride.at(-1));
     const id = routeIdOf(from.station, to.station, ride);
     const choice = findRouteById(network, id);
-    if (!isRefusal(choice) && !isRefusal(expressFare(choice.route))) {
+    if (!isRefusal(choice) && !isRefusal(expressFare(network, choice))) {
       return choice;
     }
     if (part.boardings.length > 0) {

@@ -48,14 +48,14 @@ function arcOf(from: LineStop, to: LineStop, tail: number, head: number): Arc {
   };
 }
 
-interface Track {
+interface Layout {
   stations: NetworkStation[];
   lines: NetworkLine[];
   bars: NetworkStation[][];
 }
 
 export function buildGraph(
-  { stations, lines, bars }: Track,
+  { stations, lines, bars }: Layout,
   isNode: (station: NetworkStation) => boolean,
 ): Graph {
   const nodes = stations.filter(isNode);

@@ -108,12 +108,18 @@ const viaIds = (route: AllowedRoute) =>
 const yenOf = (fare: Fare | Refusal) =>
   isRefusal(fare) ? fare.code : fare.adultYen;
 
-const pricesOf = (route: AllowedRoute) =>
-  [
-    onewayFare(route),
-    expressFare(route),
-    passFare(route, { kind: 'commuter', purpose: 'high', termMonths: 3 }),
-  ].map(yenOf);
+const pricesOf = (network: Network, among: AllowedRoute[]) =>
+  among.map(route =>
+    [
+      onewayFare(network, { route, among }),
+      expressFare(network, { route, among }),
+      passFare(network, route, {
+        kind: 'commuter',
+        purpose: 'high',
+        termMonths: 3,
+      }),
+    ].map(yenOf),
+  );
 
 describe('on generated networks', { timeout: 90_000 }, () => {
   it('finds the routes, prices and refusals of a brute-force search', () => {
@@ -127,6 +133,7 @@ describe('on generated networks', { timeout: 90_000 }, () => {
         return;
       }
       const routes = orRefuse(found);
+      const prices = pricesOf(network, routes);
       expect(routes.map(viaIds)).toEqual(
         expected.map(([way]) => stationsOf(way!).slice(1, -1)),
       );
@@ -140,7 +147,7 @@ describe('on generated networks', { timeout: 90_000 }, () => {
               ridden[i] === `${line.id} ${from.kmTenths} ${to.kmTenths}`,
           ),
         )!;
-        expect([route.kmTenths, ...pricesOf(route)]).toEqual([
+        expect([route.kmTenths, ...prices[place]!]).toEqual([
           lengthOf(way, 'kmTenths'),
           brutePrice(pack, way, 'oneway'),
           brutePrice(pack, way, 'express'),
@@ -167,7 +174,7 @@ describe('on generated networks', { timeout: 90_000 }, () => {
       expect(back.map(route => viaIds(route).reverse())).toEqual(
         out.map(viaIds),
       );
-      expect(back.map(pricesOf)).toEqual(out.map(pricesOf));
+      expect(pricesOf(network, back)).toEqual(pricesOf(network, out));
       expect(landmarks(back)).toEqual(landmarks(out));
       expect(
         out.map(({ id }) => viaIds(orRefuse(findRouteById(network, id)).route)),

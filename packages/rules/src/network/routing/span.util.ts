@@ -1,5 +1,5 @@
 import { known } from '../lookup.util';
-import type { LineStop, Span } from '../network.type';
+import type { AllowedRoute, LineStop, Span } from '../network.type';
 
 export const toKm = (tenths: number) => tenths / 10;
 
@@ -39,3 +39,13 @@ export const stationsBetween = (spans: readonly Span[]) =>
   linksOf(spans)
     .slice(1)
     .map(link => link.from.station);
+
+export const lineIdsOf = (spans: readonly Span[]) => [
+  ...new Set(spans.map(span => span.from.line.id)),
+];
+
+/** Every station of a route, with its ends. */
+export const stationIdsOf = ({ origin, spans }: AllowedRoute) => [
+  origin.id,
+  ...linksOf(spans).map(link => link.to.station.id),
+];

@@ -3,7 +3,7 @@ import * as z from 'zod';
 // A cell arrives as trimmed text. Each message goes on from the column's name and the cell.
 
 /** Reads a cell with `read`, which gives undefined for what it cannot accept. */
-const cell = <Value>(
+export const cell = <Value>(
   message: string,
   read: (text: string) => Value | undefined,
 ) =>
@@ -55,16 +55,20 @@ export const tenths = cell(
   text => tenthsOf(numberIn(plain(text).replace(/ ?km$/, ''))),
 );
 
-export const yen = cell(
-  `is not whole yen from 1 to ${MAX_YEN}, written like 1640 or 1,640`,
-  text => {
-    const amount = plain(text).replace(/^[¥\\] ?| ?円$/g, '');
-    // 2.000 is two yen in one country and two thousand in another.
-    return /\.\d{3}$/.test(amount)
-      ? undefined
-      : wholeWithin(numberIn(amount), 1, MAX_YEN);
-  },
-);
+const yenFrom = (min: number) =>
+  cell(
+    `is not whole yen from ${min} to ${MAX_YEN}, written like 1640 or 1,640`,
+    text => {
+      const amount = plain(text).replace(/^[¥\\] ?| ?円$/g, '');
+      // 2.000 is two yen in one country and two thousand in another.
+      return /\.\d{3}$/.test(amount)
+        ? undefined
+        : wholeWithin(numberIn(amount), min, MAX_YEN);
+    },
+  );
+
+export const yen = yenFrom(1);
+export const shareYen = yenFrom(0);
 
 export const wholeNumber = (min: number, max: number) =>
   cell(`is not a whole number from ${min} to ${max}`, text =>
@@ -81,18 +85,14 @@ export const oneOf = <const Word extends string>(...words: Word[]) =>
     words.find(word => word.toLowerCase() === plain(text)),
   );
 
-const TRUTH = new Map([
-  ['true', true],
-  ['yes', true],
-  ['1', true],
-  ['false', false],
-  ['no', false],
-  ['0', false],
-]);
+// Japanese keyboards offer several circles and crosses that look alike.
+const YES = ['true', 'yes', '1', '○', '◯', '〇'];
+const NO = ['false', 'no', '0', '×', '✕', '✖', '☓'];
 
-export const flag = cell('is not true or false', text =>
-  TRUTH.get(plain(text)),
-);
+export const flag = cell('is not true or false, or ○ or ×', text => {
+  const word = plain(text);
+  return YES.includes(word) || (NO.includes(word) ? false : undefined);
+});
 
 const MAX_TEXT_LENGTH = 200;
 

@@ -1,61 +1,14 @@
-import { ROUTE_ID_SEPARATOR, toKm } from '@railticket/rules/network';
-import { quoted, type Fault } from './pack-error.util';
-import type { Row, Table, TableName, Tables, Values } from './table.repository';
+import {
+  ROUTE_ID_SEPARATOR,
+  toKm,
+  type Settings,
+} from '@railticket/rules/network';
+import { discountFaults, pairFareFaults } from './check-products.util';
+import { quoted, type Finding } from './pack-error.util';
+import { check, danglers, repeats } from './table-check.util';
+import type { Table, Tables, Values } from './table.repository';
 
-// The faults that only show between rows and files. An unreadable table is not
-// checked against: its own fault would otherwise come back as hundreds of others.
-
-type Column<Name extends TableName> = keyof Values<Name> & string;
-type Cause = string | false | null | undefined;
-
-const check = <Name extends TableName>(
-  { file, rows = [] }: Table<Name>,
-  causesOf: (row: Row<Name>) => Cause[],
-): Fault[] =>
-  rows.flatMap(row =>
-    causesOf(row).flatMap(cause =>
-      cause ? [{ file, row: row.number, cause }] : [],
-    ),
-  );
-
-function repeats<Name extends TableName>(
-  table: Table<Name>,
-  ...columns: Column<Name>[]
-) {
-  const firstRows = new Map<string, number>();
-  return check(table, ({ number, cells, values }) => {
-    // A row with a fault has only its cells, which are in km.
-    const key = columns
-      .map(column => values?.[column] ?? cells[column])
-      .map(value => (typeof value === 'number' ? toKm(value) : value))
-      .join('\n');
-    const first = firstRows.get(key);
-    firstRows.set(key, first ?? number);
-    const what = () => columns.map(name => `${name} ${quoted(cells[name])}`);
-    return [
-      key &&
-        first !== undefined &&
-        `${what().join(', ')} is also in row ${first}`,
-    ];
-  });
-}
-
-function danglers<From extends TableName, To extends TableName>(
-  [table, column]: [Table<From>, Column<From>],
-  [other, otherColumn]: [Table<To>, Column<To>],
-  { isList = false } = {},
-) {
-  const ids = new Set(other.rows?.map(({ cells }) => cells[otherColumn]));
-  return check(table, ({ cells }) =>
-    (isList ? cells[column].split(/\s+/) : [cells[column]]).map(
-      id =>
-        id &&
-        other.rows &&
-        !ids.has(id) &&
-        `${column} ${quoted(id)} is not in ${other.file}`,
-    ),
-  );
-}
+// The faults that only show between rows and files.
 
 /** A table that no line uses may be kept; one with a single band is a mistyped name. */
 function strayBands<Name extends 'fares' | 'express_charges' | 'pass_fares'>(
@@ -86,13 +39,17 @@ function stopFaults({ line_stops, lines, stations }: Tables) {
     const { line_id, station_id } = stop;
     const last = lastStops.get(line_id);
     lastStops.set(line_id, stop);
-    const backwards = (column: 'km' | 'fare_km') =>
-      last &&
-      stop[column] < last[column] &&
-      `${column} runs backwards, from ${toKm(last[column])} to ${toKm(stop[column])}`;
+    const backwards = (column: 'km' | 'fare_km') => {
+      const to = stop[column] ?? stop.km;
+      const from = last ? (last[column] ?? last.km) : to;
+      return (
+        to < from &&
+        `${column} runs backwards, from ${toKm(from)} to ${toKm(to)}`
+      );
+    };
     return [
       backwards('km'),
-      backwards('fare_km'),
+      (stop.fare_km ?? last?.fare_km ?? null) !== null && backwards('fare_km'),
       stop.km === last?.km &&
         `km ${toKm(stop.km)} is the same as at the stop before`,
       station_id === last?.station_id &&
@@ -125,19 +82,43 @@ function unusedFaults({ line_stops, lines, stations }: Tables) {
   ];
 }
 
-const discountFaults = ({ discount_tickets }: Tables) =>
-  check(discount_tickets, ({ cells: { origin_id, dest_id }, values }) => [
-    !origin_id !== !dest_id && 'a bundle needs both origin_id and dest_id',
-    origin_id && origin_id === dest_id && 'origin_id and dest_id are the same',
-    (values?.min_age ?? 0) > (values?.max_age ?? Infinity) &&
-      'min_age is above max_age',
-    // Also what 3,750 without quotation marks before an empty child_yen reads as.
-    values &&
-      (values.child_yen ?? 0) > values.adult_yen &&
-      'child_yen is above adult_yen',
-  ]);
+function companyFaults({ lines }: Tables, { operators }: Settings) {
+  return check(lines, ({ values }) => {
+    if (!values) {
+      return [];
+    }
+    const { operator } = values;
+    const company = values.company ?? operator;
+    const keys = Object.keys(operators);
+    if (!keys.includes(company)) {
+      return [
+        `company ${quoted(company)} is not among the operators of network.json: ${keys.join(', ')}`,
+      ];
+    }
+    return [
+      (company === 'main') !== (operator === 'main') &&
+        `company ${quoted(company)} does not go with operator ${quoted(operator)}`,
+    ];
+  });
+}
 
-export function checkTables(tables: Tables): Fault[] {
+/** A line needs distance bands, unless each of its stations has pair fares. */
+function unpricedLines({ lines, line_stops, fares, pair_fares }: Tables) {
+  const paired = new Set(
+    pair_fares.rows?.flatMap(({ cells }) => [cells.origin_id, cells.dest_id]),
+  );
+  const unpaired = new Set(
+    line_stops.rows
+      ?.filter(({ cells }) => !paired.has(cells.station_id))
+      .map(({ cells }) => cells.line_id),
+  );
+  const rows = lines.rows?.filter(
+    ({ cells }) => paired.size === 0 || unpaired.has(cells.id),
+  );
+  return danglers([{ ...lines, rows }, 'fare_table'], [fares, 'fare_table']);
+}
+
+export function checkTables(tables: Tables, settings?: Settings): Finding[] {
   const { stations, lines, line_stops, fares, areas } = tables;
   const { express_charges, pass_fares, barred_routes } = tables;
   const discounts = tables.discount_tickets;
@@ -154,7 +135,8 @@ export function checkTables(tables: Tables): Fault[] {
     ...repeats(express_charges, 'fare_table', 'up_to_km'),
     ...repeats(pass_fares, 'kind', 'fare_table', 'up_to_km'),
     ...danglers([stations, 'area'], [areas, 'id']),
-    ...danglers([lines, 'fare_table'], [fares, 'fare_table']),
+    ...unpricedLines(tables),
+    ...(settings ? companyFaults(tables, settings) : []),
     ...danglers([line_stops, 'line_id'], [lines, 'id']),
     ...danglers([line_stops, 'station_id'], [stations, 'id']),
     ...strayBands(fares, lines),
@@ -173,5 +155,6 @@ export function checkTables(tables: Tables): Fault[] {
     ...stopFaults(tables),
     ...unusedFaults(tables),
     ...discountFaults(tables),
+    ...pairFareFaults(tables),
   ];
 }

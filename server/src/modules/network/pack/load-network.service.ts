@@ -1,11 +1,23 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import { tzScan } from '@date-fns/tz/tzScan';
 import type { ZoneOffsets } from '@railticket/contract';
-import { buildNetwork, type Network } from '@railticket/rules/network';
-import { readPack } from './read-pack.service';
+import { startOfLocalDay } from '@railticket/rules';
+import {
+  buildEditions,
+  editionOn,
+  type Network,
+} from '@railticket/rules/network';
+import { readPack, type ReadPack } from './read-pack.service';
 
+/** A pack with all its revisions. Its own fields are those of the first edition. */
 export interface LoadedNetwork extends Network {
   zone: ZoneOffsets;
+  /** Oldest first. */
+  editions: Network[];
+  /** The track, tariff and settings in force on a day. */
+  on(date: string): Network;
+  /** The same at an instant, in epoch milliseconds. */
+  at(time: number): Network;
 }
 
 const ZONE_YEARS = {
@@ -21,7 +33,20 @@ const offsetsOf = (timeZone: string): ZoneOffsets => [
   })),
 ];
 
-export function loadNetwork(dir: string): LoadedNetwork {
-  const network = buildNetwork(readPack(dir));
-  return { ...network, zone: offsetsOf(network.settings.timeZone) };
+export function networkOf(read: ReadPack): LoadedNetwork {
+  const editions = buildEditions(read.editions.map(({ pack }) => pack));
+  const first = editions[0]!;
+  const zone = offsetsOf(first.settings.timeZone);
+  const starts = editions.map(({ firstDay }) =>
+    firstDay === null ? -Infinity : startOfLocalDay(firstDay, zone),
+  );
+  return {
+    ...first,
+    zone,
+    editions,
+    on: date => editionOn(editions, date),
+    at: time => editions[starts.findLastIndex(start => start <= time)]!,
+  };
 }
+
+export const loadNetwork = (dir: string) => networkOf(readPack(dir));

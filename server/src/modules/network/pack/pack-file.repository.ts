@@ -1,12 +1,17 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Encoding from 'encoding-japanese';
-import type { Fault } from './pack-error.util';
+import type { Finding } from './pack-error.util';
 
 export interface PackFolder {
   dir: string;
-  faults: Fault[];
+  /** What refuses the pack. */
+  faults: Finding[];
+  /** The columns, settings and files that are not read. */
+  ignored: Finding[];
 }
+
+const MAX_MEGABYTES = 100;
 
 const DECODER_LABELS: Record<string, string> = {
   UTF8: 'utf-8',
@@ -17,6 +22,10 @@ const DECODER_LABELS: Record<string, string> = {
 /** Undefined, with a fault, when the file cannot be read. */
 export function readText({ dir, faults }: PackFolder, file: string) {
   try {
+    if (statSync(join(dir, file)).size > MAX_MEGABYTES * 1e6) {
+      faults.push({ file, cause: `the file is over ${MAX_MEGABYTES} MB` });
+      return undefined;
+    }
     const bytes = readFileSync(join(dir, file));
     const encoding = Encoding.detect(bytes, ['UTF8', 'UTF16', 'SJIS']);
     const label = DECODER_LABELS[encoding || 'UTF8'];

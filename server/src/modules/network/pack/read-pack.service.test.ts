@@ -10,10 +10,11 @@ import { readPack } from './read-pack.service';
 const TABLES = readdirSync(SAMPLE_NETWORK_DIR).filter(file =>
   file.endsWith('.csv'),
 );
-const sample = readPack(SAMPLE_NETWORK_DIR);
+const packIn = (dir: string) => readPack(dir).editions[0]!.pack;
+const sample = packIn(SAMPLE_NETWORK_DIR);
 
 const readEdited = (edit: Edit) =>
-  readPack(editedPack(Object.fromEntries(TABLES.map(file => [file, edit]))));
+  packIn(editedPack(Object.fromEntries(TABLES.map(file => [file, edit]))));
 
 const swap = (from: string | RegExp, to: string) => (text: string) =>
   text.replace(from, to);
@@ -78,14 +79,14 @@ describe('tables as a spreadsheet saves them', () => {
       const [header, ...rows] = text.split('\n');
       return [header, ...rows.reverse()].join('\n');
     };
-    expect(readPack(editedPack({ 'fares.csv': reverse }))).toEqual(sample);
+    expect(packIn(editedPack({ 'fares.csv': reverse }))).toEqual(sample);
   });
 });
 
 describe('a faulty pack', () => {
   const faultsOf = (edits: Record<string, Edit>) => {
     try {
-      readPack(editedPack(edits));
+      packIn(editedPack(edits));
     } catch (error) {
       return (error as Error).message.split('\n').slice(1);
     }
@@ -271,7 +272,7 @@ describe('a faulty pack', () => {
 it('reads the invoice registration number as people write it', () => {
   const edit = swap('{', '{"registrationNumber": "ｔ1-2345-6789-0123",');
   expect(
-    readPack(editedPack({ 'network.json': edit })).settings.registrationNumber,
+    packIn(editedPack({ 'network.json': edit })).settings.registrationNumber,
   ).toBe('T1234567890123');
 });
 

@@ -1,135 +1,75 @@
-import { existsSync } from 'node:fs';
-import type {
-  Band,
-  FareTable,
-  Pack,
-  PackStop,
-  Settings,
-} from '@railticket/rules/network';
+import type { Settings } from '@railticket/rules/network';
 import { checkTables } from './check-tables.util';
-import { PackError } from './pack-error.util';
-import type { PackFolder } from './pack-file.repository';
-import { ROWS } from './row.schema';
-import { readSettings } from './settings.repository';
 import {
-  readTable,
-  type Table,
-  type TableName,
-  type Tables,
-  type Values,
-} from './table.repository';
+  MAX_FAULTS,
+  PackError,
+  createNewsFilter,
+  type Finding,
+} from './pack-error.util';
+import type { PackFolder } from './pack-file.repository';
+import { readLayers, type Layer } from './pack-layout.repository';
+import { editionOf, type Edition } from './pack-of-tables.util';
+import { OPTIONAL_TABLES, ROWS } from './row.schema';
+import { SETTINGS_FILE, readSettings } from './settings.repository';
+import { readTable, type TableName, type Tables } from './table.repository';
 
-const valuesOf = <Name extends TableName>({ rows = [] }: Table<Name>) =>
-  rows.flatMap(({ values }): Values<Name>[] => (values ? [values] : []));
-
-const namesOf = ({ id, name, name_en }: Values<'areas'>) => ({
-  id,
-  name,
-  nameEn: name_en ?? name,
-});
-
-function bandsOf<Row extends { fare_table: string; up_to_km: number }, Price>(
-  rows: Row[],
-  table: string,
-  priceOf: (row: Row) => Price,
-): Band<Price>[] {
-  return rows
-    .filter(row => row.fare_table === table)
-    .map(row => ({ upToTenths: row.up_to_km, price: priceOf(row) }))
-    .sort((a, b) => a.upToTenths - b.upToTenths);
+export interface ReadPack {
+  /** The pack as it first stands, then after each revision. */
+  editions: Edition[];
+  ignored: Finding[];
 }
 
-function fareTablesOf(tables: Tables) {
-  const fares = valuesOf(tables.fares);
-  const charges = valuesOf(tables.express_charges);
-  const passes = valuesOf(tables.pass_fares);
-  const passBands = (table: string, kind: string) =>
-    bandsOf(
-      passes.filter(row => row.kind === kind),
-      table,
-      row => row,
-    );
-  const names = new Set(fares.map(row => row.fare_table));
-  return new Map(
-    [...names].map((table): [string, FareTable] => [
-      table,
-      {
-        oneway: bandsOf(fares, table, row => row.adult_yen),
-        express: bandsOf(charges, table, row => row.adult_yen),
-        commuter: passBands(table, 'commuter'),
-        commuterPlus: passBands(table, 'commuterPlus'),
-      },
-    ]),
-  );
-}
-
-function linesOf(tables: Tables) {
-  const lines = valuesOf(tables.lines).map(row => ({
-    ...namesOf(row),
-    operator: row.operator,
-    fareTable: row.fare_table,
-    stops: [] as PackStop[],
-  }));
-  const lineById = new Map(lines.map(line => [line.id, line]));
-  for (const row of valuesOf(tables.line_stops)) {
-    lineById.get(row.line_id)?.stops.push({
-      stationId: row.station_id,
-      kmTenths: row.km,
-      fareKmTenths: row.fare_km,
-      express: row.express,
-    });
-  }
-  return lines;
-}
-
-const packOf = (settings: Settings, tables: Tables): Pack => ({
-  settings,
-  stations: valuesOf(tables.stations).map(row => ({
-    id: row.id,
-    name: row.name,
-    nameEn: namesOf(row).nameEn,
-    kana: row.kana ?? '',
-    numbers: row.number,
-    operator: row.operator,
-    saleable: row.saleable,
-    lat: row.lat,
-    lon: row.lon,
-  })),
-  lines: linesOf(tables),
-  fareTables: fareTablesOf(tables),
-  barredRoutes: valuesOf(tables.barred_routes).map(row => row.via_station_ids),
-  areas: valuesOf(tables.areas).map(namesOf),
-  discounts: valuesOf(tables.discount_tickets).map(row => ({
-    ...namesOf(row),
-    areaIds: row.area,
-    days: row.days,
-    express: row.express,
-    traveller: row.traveller,
-    minAge: row.min_age,
-    maxAge: row.max_age,
-    section:
-      row.origin_id && row.dest_id
-        ? { originId: row.origin_id, destId: row.dest_id }
-        : null,
-    adultYen: row.adult_yen,
-    childYen: row.child_yen,
-  })),
-});
-
-/** Reads and checks a pack. Throws a `PackError` with every fault that it has. */
-export function readPack(dir: string): Pack {
-  if (!existsSync(dir)) {
-    throw new Error(`There is no network pack at ${dir}`);
-  }
-  const folder: PackFolder = { dir, faults: [] };
-  const settings = readSettings(folder);
+function tablesOf(folder: PackFolder, layer: Layer, before?: Tables) {
+  const tableOf = (name: TableName) => {
+    const file = `${layer.path}${name}.csv`;
+    if (layer.files.includes(`${name}.csv`)) {
+      return readTable(folder, name, file);
+    }
+    if (before) {
+      return before[name];
+    }
+    return OPTIONAL_TABLES.includes(name)
+      ? { file, rows: [] }
+      : readTable(folder, name, file);
+  };
   const names = Object.keys(ROWS) as TableName[];
-  const tables = Object.fromEntries(
-    names.map(name => [name, readTable(folder, name)]),
-  ) as Tables;
-  const faults = [...folder.faults, ...checkTables(tables)];
-  if (!settings || faults.length > 0) {
-    throw new PackError(dir, faults);
+  return Object.fromEntries(names.map(name => [name, tableOf(name)])) as Tables;
+}
+
+function settingsOf(folder: PackFolder, layer: Layer, before?: Settings) {
+  if (layer.firstDay && !layer.files.includes(SETTINGS_FILE)) {
+    return before;
   }
-  return packOf(settings, tables);
+  const file = layer.path + SETTINGS_FILE;
+  const settings = readSettings(folder, file);
+  if (before && settings && settings.timeZone !== before.timeZone) {
+    folder.faults.push({ file, cause: 'a revision cannot change timeZone' });
+  }
+  return settings;
+}
+
+/** Reads and checks a pack with its revisions. Throws a `PackError` that lists its faults. */
+export function readPack(dir: string): ReadPack {
+  const folder: PackFolder = { dir, faults: [], ignored: [] };
+  const newOf = createNewsFilter();
+  const editions: Edition[] = [];
+  let settings: Settings | undefined;
+  let tables: Tables | undefined;
+  for (const layer of readLayers(folder)) {
+    settings = settingsOf(folder, layer, settings);
+    tables = tablesOf(folder, layer, tables);
+    folder.faults.push(...newOf(checkTables(tables, settings), layer.path));
+    if (folder.faults.length > MAX_FAULTS) {
+      break;
+    }
+    if (settings && folder.faults.length === 0) {
+      const { firstDay, path } = layer;
+      const source = { firstDay, path, settings, tables };
+      editions.push(editionOf(source, editions.at(-1)));
+    }
+  }
+  if (folder.faults.length > 0) {
+    throw new PackError(dir, folder.faults);
+  }
+  return { editions, ignored: folder.ignored };
 }

@@ -1,4 +1,9 @@
-import { PASS_KINDS, PASS_TERMS, PURPOSES } from '@railticket/contract';
+import {
+  DAYS_OF_USE,
+  PASS_KINDS,
+  PASS_TERMS,
+  PURPOSES,
+} from '@railticket/contract';
 import type { PassColumn } from '@railticket/rules/network';
 import * as z from 'zod';
 import {
@@ -7,6 +12,7 @@ import {
   keyword,
   oneOf,
   orEmpty,
+  shareYen,
   someWords,
   tenths,
   text,
@@ -14,6 +20,7 @@ import {
   words,
   yen,
 } from './cell.schema';
+import { date, dates } from './date-cell.schema';
 
 const MAX_AGE = 150;
 const MAX_DAYS = 366;
@@ -28,7 +35,22 @@ const passPrices = Object.fromEntries(
   ),
 ) as Record<PassColumn, typeof yen>;
 
-/** Each table by the name of its file, with the columns that it must have. */
+const discountExtras = {
+  sale_from: orEmpty(date),
+  sale_to: orEmpty(date),
+  buy_days_ahead: orEmpty(wholeNumber(0, MAX_DAYS)),
+  travel_from: orEmpty(date),
+  travel_to: orEmpty(date),
+  days_of_use: orEmpty(oneOf(...DAYS_OF_USE)),
+  blackout: orEmpty(dates),
+  partner_yen: orEmpty(shareYen),
+};
+
+/** A table may leave these out, which is the same as leaving them empty. */
+export const OPTIONAL_COLUMNS = ['company', ...Object.keys(discountExtras)];
+export const OPTIONAL_TABLES = ['pair_fares'];
+
+/** Each table by the name of its file, with its columns. */
 export const ROWS = {
   stations: z.object({
     ...names,
@@ -40,17 +62,29 @@ export const ROWS = {
     lon: degrees(180),
     saleable: flag,
   }),
-  lines: z.object({ ...names, operator, fare_table: text }),
+  lines: z.object({
+    ...names,
+    operator,
+    company: orEmpty(text),
+    fare_table: text,
+  }),
   line_stops: z.object({
     line_id: text,
     station_id: text,
     km: tenths,
-    fare_km: tenths,
+    fare_km: orEmpty(tenths),
     express: orEmpty(oneOf('stop', 'pass')),
   }),
   fares: z.object({ ...band, adult_yen: yen }),
   express_charges: z.object({ ...band, adult_yen: yen }),
   pass_fares: z.object({ kind: oneOf(...PASS_KINDS), ...band, ...passPrices }),
+  pair_fares: z.object({
+    origin_id: text,
+    dest_id: text,
+    kind: oneOf('oneway', 'express'),
+    adult_yen: yen,
+    partner_yen: orEmpty(shareYen),
+  }),
   barred_routes: z.object({ via_station_ids: someWords }),
   areas: z.object(names),
   discount_tickets: z.object({
@@ -65,5 +99,6 @@ export const ROWS = {
     dest_id: orEmpty(text),
     adult_yen: yen,
     child_yen: orEmpty(yen),
+    ...discountExtras,
   }),
 };

@@ -1,49 +1,10 @@
 import type { Settings } from '@railticket/rules/network';
 import * as z from 'zod';
-import { tenthsOf } from './cell.schema';
+import { ignoredName } from './ignored-name.util';
 import { readText, type PackFolder } from './pack-file.repository';
+import { settingsFile } from './settings.schema';
 
-const FILE = 'network.json';
-const MAX_ROUTES = 50;
-const MAX_ADVANCE_DAYS = 366;
-
-const limitTenths = z
-  .number()
-  .transform(tenthsOf)
-  .pipe(z.number('must be a distance in km with at most one decimal'));
-
-const operatorNames = z.object({
-  name: z.string().trim().min(1),
-  nameEn: z.string().trim().min(1),
-});
-
-function isTimeZone(timeZone: string) {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone }));
-  } catch {
-    return false;
-  }
-}
-
-const settingsFile = z.object({
-  sample: z.boolean().default(false),
-  timeZone: z.string().refine(isTimeZone, 'must be a zone such as Asia/Tokyo'),
-  operators: z.object({ main: operatorNames, partner: operatorNames }),
-  registrationNumber: z
-    .string()
-    .normalize('NFKC')
-    .toUpperCase()
-    .overwrite(typed => typed.replace(/[\s-]/g, ''))
-    .regex(/^T\d{13}$/, 'must be T and 13 digits')
-    .nullable()
-    .default(null),
-  maxDetourPercent: z.number().nonnegative(),
-  maxRoutes: z.int().min(1).max(MAX_ROUTES),
-  passLimitKm: z.object({ commuter: limitTenths, commuterPlus: limitTenths }),
-  oneDayLimitKm: limitTenths,
-  refundFeeYen: z.int().nonnegative(),
-  advanceDays: z.int().min(0).max(MAX_ADVANCE_DAYS),
-});
+export const SETTINGS_FILE = 'network.json';
 
 const rowAt = (text: string, position: number) =>
   position < 0 ? undefined : text.slice(0, position).split('\n').length;
@@ -54,13 +15,37 @@ const positionOf = (text: string, path: PropertyKey[]) =>
     0,
   );
 
-export function readSettings(folder: PackFolder): Settings | undefined {
-  const text = readText(folder, FILE);
+/** The keys of a value that its schema has read and left out, with those that it knows there. */
+function unknownKeys(
+  schema: z.core.$ZodType,
+  value: unknown,
+  path: string[] = [],
+): { path: string[]; known: string[] }[] {
+  const inner = schema instanceof z.ZodPrefault ? schema.unwrap() : schema;
+  if (!(inner instanceof z.ZodObject)) {
+    return [];
+  }
+  const known = Object.keys(inner.shape);
+  return Object.entries(value ?? {}).flatMap(([key, child]) => {
+    const childSchema = known.includes(key)
+      ? inner.shape[key]
+      : inner.def.catchall;
+    return childSchema
+      ? unknownKeys(childSchema, child, [...path, key])
+      : { path: [...path, key], known };
+  });
+}
+
+export function readSettings(
+  folder: PackFolder,
+  file: string,
+): Settings | undefined {
+  const text = readText(folder, file);
   if (text === undefined) {
     return undefined;
   }
   const fault = (position: number, cause: string) =>
-    folder.faults.push({ file: FILE, row: rowAt(text, position), cause });
+    folder.faults.push({ file, row: rowAt(text, position), cause });
 
   let json: unknown;
   try {
@@ -81,9 +66,18 @@ export function readSettings(folder: PackFolder): Settings | undefined {
     }
     return undefined;
   }
+  for (const { path, known } of unknownKeys(settingsFile, json)) {
+    const siblings = known.map(key => [...path.slice(0, -1), key].join('.'));
+    folder.ignored.push({
+      file,
+      row: rowAt(text, positionOf(text, path)),
+      cause: ignoredName('setting', path.join('.'), siblings),
+    });
+  }
   const { passLimitKm, oneDayLimitKm, ...rest } = data;
   return {
     ...rest,
+    passAdvanceDays: data.passAdvanceDays ?? data.advanceDays,
     passLimitTenths: passLimitKm,
     oneDayLimitTenths: oneDayLimitKm,
   };

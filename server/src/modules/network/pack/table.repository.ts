@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 import * as z from 'zod';
-import { quoted } from './pack-error.util';
+import { ignoredName } from './ignored-name.util';
+import { MAX_FAULTS, quoted } from './pack-error.util';
 import { readText, type PackFolder } from './pack-file.repository';
-import { ROWS } from './row.schema';
+import { OPTIONAL_COLUMNS, ROWS } from './row.schema';
 
 export type TableName = keyof typeof ROWS;
 export type Values<Name extends TableName> = z.output<(typeof ROWS)[Name]>;
@@ -15,8 +16,9 @@ export interface Row<Name extends TableName> {
   values: Values<Name> | undefined;
 }
 
-/** `rows` is undefined when the file or its header is at fault. */
+/** `rows` is undefined when the file could not be read to its end. */
 export interface Table<Name extends TableName> {
+  /** From the pack's folder. */
   file: string;
   rows: Row<Name>[] | undefined;
 }
@@ -25,6 +27,8 @@ export type Tables = { [Name in TableName]: Table<Name> };
 
 const DELIMITERS = [',', ';', '\t'];
 const ROWS_SEARCHED_FOR_HEADER = 50;
+const LENGTH_SEARCHED_FOR_HEADER = 1 << 18;
+const MAX_ROWS = 200_000;
 
 const clean = (cell: string) => cell.replace(/[\u200b\ufeff]/g, '').trim();
 
@@ -39,7 +43,8 @@ function findHeader(text: string, columns: string[]) {
   let best = { delimiter: ',', index: 0, names: [] as string[], score: 0 };
   for (const delimiter of DELIMITERS) {
     const preview = ROWS_SEARCHED_FOR_HEADER;
-    const { data } = Papa.parse<string[]>(text, { delimiter, preview });
+    const start = text.slice(0, LENGTH_SEARCHED_FOR_HEADER);
+    const { data } = Papa.parse<string[]>(start, { delimiter, preview });
     for (const [index, cells] of data.entries()) {
       const names = cells.map(columnName);
       const score = columns.filter(column => names.includes(column)).length;
@@ -52,7 +57,9 @@ function findHeader(text: string, columns: string[]) {
 }
 
 function headerFaults(names: string[], columns: string[]) {
-  const missing = columns.filter(column => !names.includes(column));
+  const missing = columns.filter(
+    column => !names.includes(column) && !OPTIONAL_COLUMNS.includes(column),
+  );
   const twice = columns.filter(
     column => names.indexOf(column) !== names.lastIndexOf(column),
   );
@@ -62,11 +69,37 @@ function headerFaults(names: string[], columns: string[]) {
   ];
 }
 
+/** Gives the function that reads one record under a header, with its faults. */
+function rowReader<Name extends TableName>(name: Name, names: string[]) {
+  const compiled = z.compile(ROWS[name]);
+  const places = Object.keys(ROWS[name].shape).map(
+    column => [column, names.indexOf(column)] as const,
+  );
+  const width = names.map(Boolean).lastIndexOf(true) + 1;
+  return (typed: string[], number: number) => {
+    const cells: Record<string, string> = {};
+    places.forEach(([column, place]) => (cells[column] = typed[place] ?? ''));
+    const { data: values, error } = compiled.safeParse(cells);
+    const causes = (error?.issues ?? []).map(({ path, message }) => {
+      const column = String(path[0]);
+      const cell = cells[column];
+      return `${column} ${cell ? `${quoted(cell)} ${message}` : 'is empty'}`;
+    });
+    const stray = typed.slice(width).find(Boolean);
+    if (stray) {
+      causes.push(
+        `${quoted(stray)} is beyond the last column; a value that holds a comma needs quotation marks`,
+      );
+    }
+    return { row: { number, cells, values } as Row<Name>, causes };
+  };
+}
+
 export function readTable<Name extends TableName>(
   folder: PackFolder,
   name: Name,
+  file: string,
 ): Table<Name> {
-  const file = `${name}.csv`;
   const fault = (row: number, cause: string) =>
     folder.faults.push({ file, row, cause });
   // Papa Parse takes one kind of line end, and an edited file may mix them.
@@ -75,51 +108,46 @@ export function readTable<Name extends TableName>(
     return { file, rows: undefined };
   }
 
-  const schema = ROWS[name];
-  const columns = Object.keys(schema.shape);
+  const columns = Object.keys(ROWS[name].shape);
   const { delimiter, index, names } = findHeader(text, columns);
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
-  const [misquoted] = errors;
   const faults = headerFaults(names, columns);
-  if (misquoted || faults.length > 0) {
+  if (faults.length > 0) {
     faults.forEach(cause => fault(index + 1, cause));
-    if (misquoted) {
-      fault((misquoted.row ?? 0) + 1, 'a quotation mark is not closed');
-    }
     return { file, rows: undefined };
   }
+  for (const unknown of names.filter(one => one && !columns.includes(one))) {
+    const cause = ignoredName('column', unknown, columns);
+    folder.ignored.push({ file, row: index + 1, cause });
+  }
 
-  const places = columns.map(
-    column => [column, names.indexOf(column)] as const,
-  );
-  const width = names.map(Boolean).lastIndexOf(true) + 1;
-  const compiled = z.compile(schema);
+  const read = rowReader(name, names);
   const rows: Row<Name>[] = [];
-  data.slice(index + 1).forEach((record, offset) => {
-    const typed = record.map(clean);
-    if (!typed.some(Boolean)) {
-      return;
-    }
-    const number = index + offset + 2;
-    const cells: Record<string, string> = {};
-    places.forEach(([column, place]) => (cells[column] = typed[place] ?? ''));
-    const parsed = compiled.safeParse(cells);
-    for (const { path, message } of parsed.error?.issues ?? []) {
-      const column = String(path[0]);
-      const cell = cells[column];
-      fault(
-        number,
-        `${column} ${cell ? `${quoted(cell)} ${message}` : 'is empty'}`,
-      );
-    }
-    const stray = typed.slice(width).find(Boolean);
-    if (stray) {
-      fault(
-        number,
-        `${quoted(stray)} is beyond the last column; a value that holds a comma needs quotation marks`,
-      );
-    }
-    rows.push({ number, cells, values: parsed.data } as Row<Name>);
+  let number = 0;
+  let isWhole = true;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    // Otherwise the whole text is split into lines before the first step.
+    fastMode: false,
+    step({ data, errors }, parser) {
+      number += 1;
+      const typed = data.map(clean);
+      if (errors.length > 0) {
+        fault(number, 'a quotation mark is not closed');
+      } else if (number > index + 1 && typed.some(Boolean)) {
+        const { row, causes } = read(typed, number);
+        causes.forEach(cause => fault(number, cause));
+        if (rows.push(row) > MAX_ROWS) {
+          fault(number, `the table has more than ${MAX_ROWS} rows`);
+        }
+      }
+      const isFull =
+        rows.length > MAX_ROWS || folder.faults.length > MAX_FAULTS;
+      if (errors.length > 0 || isFull) {
+        isWhole = false;
+        parser.abort();
+      }
+    },
   });
-  return { file, rows };
+  return { file, rows: isWhole ? rows : undefined };
 }
