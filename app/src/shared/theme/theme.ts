@@ -69,6 +69,13 @@ export const dayColours: Record<
   pink: { deep: '#ff8fbf', bright: '#ffd3e6', ink: '#1c1c1e' },
 };
 
+/** The band on a day whose colour the phone was not given. It is none of the day's colours. */
+export const noDayColour = {
+  deep: '#3a3a3c',
+  bright: '#aeaeb4',
+  ink: '#ffffff',
+};
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 28 };
 export const radius = { control: 8, inner: 12, card: 16, sheet: 24, pill: 999 };
 export const MIN_TARGET = 44;
