@@ -7,13 +7,23 @@ const ON_OPTION = [
 ] as const;
 
 export function addNetworkCommands(program: Command) {
-  program
+  const packs = program
     .command('network')
-    .description('Work with a network pack')
+    .description('Work with a network pack');
+
+  packs
     .command('check <dir>')
-    .description('Print the counts of a pack, or every fault that it has')
+    .description('Print the faults of a pack, or its counts and doubts')
     .action(async dir =>
       (await import('./network-check.command')).checkNetwork(dir),
+    );
+
+  packs
+    .command('fares <dir>')
+    .description("Print every section's prices as CSV")
+    .option(...ON_OPTION)
+    .action(async (dir, { on }) =>
+      (await import('./network-fares.command')).printFares(dir, on),
     );
 
   program

@@ -12,6 +12,7 @@ export type {
 export type * from './pack.type';
 export { calendarRefusal } from './pricing/discount-calendar.util';
 export {
+  bundleRoutes,
   discountsOnSale,
   meetsConditions,
   type DiscountConditions,
@@ -43,7 +44,8 @@ export {
   stationRefusal,
   type RouteChoice,
 } from './routing/section.util';
-export { toKm } from './routing/span.util';
+export { stationsBetween, toKm } from './routing/span.util';
+export { viaOf } from './routing/via.util';
 export { spokenKey, writtenKey } from './search/search-key.util';
 export {
   indexStations,

@@ -6,12 +6,10 @@ import {
 } from '@railticket/contract';
 import type { Network } from '@railticket/rules/network';
 import type { Context } from '../../core/context';
-import { sha256 } from '../../core/hash.util';
 import { jsonText } from '../../core/http/mount';
 import { createNetworkService } from './network.service';
 import type { LoadedNetwork } from './pack/load-network.service';
-
-const VERSION_LENGTH = 12;
+import { digestOf } from './pack/pack-digest.util';
 
 export function mountNetworkRoutes(
   { mount, http, clock, demo }: Context,
@@ -24,7 +22,7 @@ export function mountNetworkRoutes(
       edition,
       service,
       info,
-      version: sha256(info).slice(0, VERSION_LENGTH),
+      version: digestOf(info),
       allStations: jsonText(JSON.stringify({ stations: service.search('') })),
     };
   }

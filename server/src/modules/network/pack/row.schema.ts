@@ -29,10 +29,16 @@ const operator = oneOf('main', 'partner');
 const names = { id: text, name: text, name_en: orEmpty(text) };
 const band = { fare_table: text, up_to_km: tenths };
 
+export const PASS_COLUMNS = PURPOSES.flatMap(purpose =>
+  PASS_TERMS.map(termMonths => ({
+    name: `${purpose}_${termMonths}`,
+    purpose,
+    termMonths,
+  })),
+);
+
 const passPrices = Object.fromEntries(
-  PURPOSES.flatMap(purpose =>
-    PASS_TERMS.map(term => [`${purpose}_${term}`, yen]),
-  ),
+  PASS_COLUMNS.map(({ name }) => [name, yen]),
 ) as Record<PassColumn, typeof yen>;
 
 const discountExtras = {
@@ -47,7 +53,11 @@ const discountExtras = {
 };
 
 /** A table may leave these out, which is the same as leaving them empty. */
-export const OPTIONAL_COLUMNS = ['company', ...Object.keys(discountExtras)];
+export const OPTIONAL_COLUMNS = [
+  'company',
+  'note',
+  ...Object.keys(discountExtras),
+];
 export const OPTIONAL_TABLES = ['pair_fares'];
 
 /** Each table by the name of its file, with its columns. */
@@ -85,7 +95,7 @@ export const ROWS = {
     adult_yen: yen,
     partner_yen: orEmpty(shareYen),
   }),
-  barred_routes: z.object({ via_station_ids: someWords }),
+  barred_routes: z.object({ via_station_ids: someWords, note: z.string() }),
   areas: z.object(names),
   discount_tickets: z.object({
     ...names,
