@@ -5,6 +5,7 @@ import {
   signedOutRoutes,
 } from '../modules/auth/auth.routes';
 import { discountRoutes } from '../modules/discount/discount.routes';
+import { homeRoutes } from '../modules/home/home.routes';
 import { linkRoutes } from '../modules/link/link.routes';
 import { passRoutes } from '../modules/pass/pass.routes';
 import { paymentRoutes } from '../modules/payment/payment.routes';
@@ -31,6 +32,7 @@ export const screenGroups = {
   rider: screensOf({
     Tabs: { load: () => import('./tabs.navigator') },
     ...ticketRoutes,
+    ...homeRoutes,
     ...purchaseRoutes,
     ...paymentRoutes,
     ...passRoutes,

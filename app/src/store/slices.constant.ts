@@ -11,6 +11,7 @@ import { recentStationsSlice } from '../modules/purchase/store/recent-stations.s
 import { stationCacheSlice } from '../modules/station/store/station-cache.slice';
 import { ticketCacheSlice } from '../modules/ticket/store/ticket-cache.slice';
 import { ticketOutboxSlice } from '../modules/ticket/store/ticket-outbox.slice';
+import { ticketRefusalSlice } from '../modules/ticket/store/ticket-refusal.slice';
 import { storedFields } from './stored-field.schema';
 
 /** These outlast a sign-out. */
@@ -26,6 +27,7 @@ const deviceSlices = [
 const accountSlices = [
   sessionSlice,
   ticketCacheSlice,
+  ticketRefusalSlice,
   draftSlice,
   pendingPurchaseSlice,
   recentStationsSlice,
