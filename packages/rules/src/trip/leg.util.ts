@@ -1,6 +1,8 @@
 import type { ForTrip, Party, Trip } from '@railticket/contract';
 import { ROUTE_ID_SEPARATOR } from '../network/routing/route-id.util';
 
+export { endsOfRouteId } from '../network/routing/route-id.util';
+
 export type Way = Exclude<ForTrip['leg'], 'both'>;
 
 /** One way of a trip. */

@@ -1,10 +1,11 @@
-import type {
-  ForTrip,
-  Named,
-  Ticket,
-  Trip,
-  TripOption,
-  TripOptions,
+import {
+  UNCOVERED_OPTION,
+  type ForTrip,
+  type Named,
+  type Ticket,
+  type Trip,
+  type TripOption,
+  type TripOptions,
 } from '@railticket/contract';
 import { isPass } from '../ticket/status.util';
 import { legsOfTrip, type Leg } from './leg.util';
@@ -164,7 +165,7 @@ export function missingOfLeg(
 ) {
   const stamped = tickets.filter(({ usedAt }) => usedAt !== null);
   const lacking: TripOption | undefined =
-    options.find(({ key }) => key === 'uncovered') ??
+    options.find(({ key }) => key === UNCOVERED_OPTION) ??
     options.find(({ plain }) => plain);
   for (const [kind, covers] of [
     ['oneway', 'coversFare'],
