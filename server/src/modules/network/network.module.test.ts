@@ -49,6 +49,23 @@ describe('station search', () => {
     ['西が方', 'nishigaho'],
     ['多の郷', 'onogo'],
     ['襟野野', 'erinono'],
+    ['川の江', 'kawanoe'],
+    ['川ノ江', 'kawanoe'],
+    ['川江', 'kawanoe'],
+    ['卯の町', 'unomachi'],
+    ['鳥之木', 'torinoki'],
+    ['西方', 'nishigaho'],
+    ['伊豫西條', 'iyo-saijo'],
+    ['伊予さいじょう', 'iyo-saijo'],
+    ['JR高松', 'takamatsu'],
+    ['ＪＲ　高松駅', 'takamatsu'],
+    ['jrたかま', 'takamatsu'],
+    ['JR Kochi Station', 'kochi'],
+    ['JR旭', 'asahi'],
+    ['JR四国 高松', 'takamatsu'],
+    ['徳島線の穴吹駅', 'anabuki'],
+    ['高松（香川県）', 'takamatsu'],
+    ['Yosan Line Matsuyama', 'matsuyama'],
     ['おれんじ', 'orange-town'],
     ['general hospital', 'aki-general-hospital'],
   ])('finds %s first as %s', async (query, id) => {
@@ -63,11 +80,11 @@ describe('station search', () => {
     }
   });
 
-  it('lists all for a blank query, and none for punctuation', async () => {
-    const counts = ['', '　', '%', '.*', '・', '-', "'"].map(
+  it('lists all for a blank query, and none for punctuation or a stranger', async () => {
+    const counts = ['', '　', '%', '.*', '・', '-', "'", '東京'].map(
       async q => (await search(q)).length,
     );
-    expect(await Promise.all(counts)).toEqual([299, 299, 0, 0, 0, 0, 0]);
+    expect(await Promise.all(counts)).toEqual([299, 299, 0, 0, 0, 0, 0, 0]);
   });
 
   it('says why a station cannot be chosen', async () => {
@@ -102,6 +119,23 @@ describe('routes', () => {
       [['内子'], 'whole'],
       [['伊予長浜'], 'part'],
       [['高知'], 'part'],
+    ]);
+  });
+
+  it('have a via name also where the other route passes all of their stations', async () => {
+    const told = (await routes('niiya', 'nahari')).map(({ via }) =>
+      via.map(station => station.name),
+    );
+    expect(told).toEqual([['伊予大洲'], ['内子']]);
+  });
+
+  it('say how far into its leg a via station lies', async () => {
+    const [, coast] = await routes('matsuyama', 'uwajima');
+    expect(coast?.legs).toMatchObject([
+      {
+        operatingKm: 103.2,
+        via: [{ station: { name: '伊予長浜' }, operatingKm: 38.7 }],
+      },
     ]);
   });
 

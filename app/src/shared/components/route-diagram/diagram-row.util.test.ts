@@ -1,28 +1,31 @@
-import type { Operator, Route, StationLabel } from '@railticket/contract';
+import type { Route, StationLabel } from '@railticket/contract';
 import { diagramRows } from './diagram-row.util';
 
 const station = (id: string) => ({ id }) as StationLabel;
-const leg = (from: string, to: string, operator: Operator) => ({
-  from: station(from),
-  to: station(to),
-  operator,
-});
+const line = { name: '線', nameEn: 'Line' };
 
-it('draws each via station once, where it lies, and changes colour at the junction', () => {
+it('puts each distance between the two stations that it joins, and changes colour at the junction', () => {
   const route = {
-    originId: 'a',
-    destId: 'f',
-    viaStationIds: ['b', 'c', 'd', 'e'],
     origin: station('a'),
     via: [station('c'), station('e')],
-    legs: [leg('a', 'c', 'main'), leg('c', 'f', 'partner')],
+    legs: [
+      { line, operator: 'main', to: station('c'), operatingKm: 5, via: [] },
+      {
+        line,
+        operator: 'partner',
+        to: station('f'),
+        operatingKm: 103.2,
+        via: [{ station: station('e'), operatingKm: 38.7 }],
+      },
+    ],
   } as Route;
   expect(diagramRows(route)).toEqual([
     { station: station('a'), via: false, after: 'main' },
-    { leg: route.legs[0] },
+    { leg: { line, operator: 'main', operatingKm: 5 } },
     { station: station('c'), via: true, before: 'main', after: 'partner' },
-    { leg: route.legs[1] },
+    { leg: { line, operator: 'partner', operatingKm: 38.7 } },
     { station: station('e'), via: true, before: 'partner', after: 'partner' },
+    { leg: { line, operator: 'partner', operatingKm: 64.5 } },
     { station: station('f'), via: false, before: 'partner' },
   ]);
 });

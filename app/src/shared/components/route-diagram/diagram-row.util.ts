@@ -6,7 +6,7 @@ import type {
 } from '@railticket/contract';
 
 type DiagramRow =
-  | { leg: RouteLeg }
+  | { leg: Pick<RouteLeg, 'line' | 'operator' | 'operatingKm'> }
   | {
       station: StationLabel;
       /** It tells this route from the others of its section. */
@@ -16,34 +16,27 @@ type DiagramRow =
       after?: Operator;
     };
 
-/** A route from top to bottom: its ends, junctions and via stations, with the lines between. */
+/** A route from top to bottom: its ends, junctions and via stations, with the distance between each two. */
 export function diagramRows(route: Route) {
-  const order = [route.originId, ...route.viaStationIds, route.destId];
-  const placeOf = ({ id }: StationLabel) => order.indexOf(id);
   const rows: DiagramRow[] = [
     { station: route.origin, via: false, after: route.legs[0]?.operator },
   ];
-  route.legs.forEach((leg, index) => {
-    const { operator, from, to } = leg;
-    const passed = route.via.filter(
-      station =>
-        placeOf(station) > placeOf(from) && placeOf(station) < placeOf(to),
-    );
-    rows.push(
-      { leg },
-      ...passed.map(station => ({
-        station,
-        via: true,
-        before: operator,
-        after: operator,
-      })),
-      {
-        station: to,
-        via: route.via.some(({ id }) => id === to.id),
-        before: operator,
-        after: route.legs[index + 1]?.operator,
-      },
-    );
+  route.legs.forEach(({ line, operator, to, operatingKm, via }, index) => {
+    let tenthsSoFar = 0;
+    for (const stop of [...via, { station: to, operatingKm }]) {
+      const { station } = stop;
+      const tenths = Math.round(stop.operatingKm * 10);
+      rows.push(
+        { leg: { line, operator, operatingKm: (tenths - tenthsSoFar) / 10 } },
+        {
+          station,
+          via: route.via.some(({ id }) => id === station.id),
+          before: operator,
+          after: station === to ? route.legs[index + 1]?.operator : operator,
+        },
+      );
+      tenthsSoFar = tenths;
+    }
   });
   return rows;
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { MIN_TARGET, space } from '../../theme/theme';
@@ -32,14 +32,26 @@ export function StationSearch({ originId, recent = [], ...choice }: Props) {
   const matches = useStationMatches(typed, originId);
   const directory = useDirectory(originId);
 
-  const chooseBestMatch = () => {
-    const best = matches.isPlaceholderData ? undefined : matches.data?.[0];
-    if (typed && best && (choice.unrestricted || !best.blocked)) {
-      choice.onChoose(best);
+  // The search key may come before the matches do, and then waits for them.
+  const [submitted, setSubmitted] = useState(false);
+  const { onChoose, unrestricted } = choice;
+  const arrived = matches.isPlaceholderData ? undefined : matches.data;
+  useEffect(() => {
+    if (submitted && arrived) {
+      setSubmitted(false);
+      const [best] = arrived;
+      if (best && (unrestricted || !best.blocked)) {
+        onChoose(best);
+      }
     }
+  }, [submitted, arrived, unrestricted, onChoose]);
+
+  const type = (next: string) => {
+    setSubmitted(false);
+    setText(next);
   };
   const clear = () => {
-    setText('');
+    type('');
     input.current?.focus();
   };
 
@@ -84,8 +96,8 @@ export function StationSearch({ originId, recent = [], ...choice }: Props) {
           enterKeyHint="search"
           maxLength={MAX_QUERY_LENGTH}
           value={text}
-          onChangeText={setText}
-          onSubmitEditing={chooseBestMatch}
+          onChangeText={type}
+          onSubmitEditing={() => setSubmitted(typed !== '')}
           style={styles.input}
         />
         {text === '' ? (

@@ -176,6 +176,9 @@ describe('on generated networks', { timeout: 90_000 }, () => {
       );
       expect(pricesOf(network, back)).toEqual(pricesOf(network, out));
       expect(landmarks(back)).toEqual(landmarks(out));
+      expect(landmarks(out).map(ids => ids.length > 0)).toEqual(
+        out.map(route => out.length > 1 && viaIds(route).length > 0),
+      );
       expect(
         out.map(({ id }) => viaIds(orRefuse(findRouteById(network, id)).route)),
       ).toEqual(out.map(viaIds));

@@ -1,6 +1,6 @@
-import type { NetworkStation } from '../network.type';
+import type { AllowedRoute, NetworkStation } from '../network.type';
 import type { RouteChoice } from './section.util';
-import { stationsBetween } from './span.util';
+import { linksOf, stationsBetween } from './span.util';
 
 /** Riders know express stops best, then the stations where lines meet. */
 const fame = ({ isExpressStop, stops, numbers }: NetworkStation) =>
@@ -23,6 +23,19 @@ function landmarkOf(stretch: NetworkStation[]) {
   });
 }
 
+/** The stations at which a route takes a link that one of the others does not. */
+function shortcutEnds({ route, among }: RouteChoice) {
+  const keysOf = ({ spans }: AllowedRoute) =>
+    linksOf(spans).map(({ from, to }) =>
+      [from.station.rank, to.station.rank].sort().join(),
+    );
+  const all = among.map(other => new Set(keysOf(other)));
+  const isOwn = keysOf(route).map(key => all.some(keys => !keys.has(key)));
+  return stationsBetween(route.spans).filter(
+    (_, place) => isOwn[place] || isOwn[place + 1],
+  );
+}
+
 function landmarksOf({ route, among }: RouteChoice) {
   if (among.length === 1) {
     return [];
@@ -36,6 +49,10 @@ function landmarksOf({ route, among }: RouteChoice) {
     })
     .filter(difference => difference.length > 0)
     .sort((a, b) => a.length - b.length);
+  // The others pass all of its stations too, by a longer way.
+  if (differences.length === 0 && stations.length > 0) {
+    differences.push(shortcutEnds({ route, among }));
+  }
   const via: NetworkStation[] = [];
   for (const difference of differences) {
     if (!via.some(station => difference.includes(station))) {

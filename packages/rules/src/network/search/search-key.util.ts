@@ -1,16 +1,11 @@
 import { toHiragana, toRomaji } from 'wanakana';
 
-const KANJI_VARIANTS: Record<string, string> = {
-  髙: '高',
-  﨑: '崎',
-  嵜: '崎',
-  濱: '浜',
-  邊: '辺',
-  邉: '辺',
-  澤: '沢',
-  德: '徳',
-  嶋: '島',
-};
+/** Old and variant forms, each before the usual one; and the kanji that are read の. */
+const KANJI_VARIANTS = new Map(
+  '髙高 﨑崎 嵜崎 濱浜 邊辺 邉辺 澤沢 德徳 嶋島 嶌島 豫予 條条 國国 廣広 櫻桜 瀧滝 龍竜 舘館 峯峰 冨富 惠恵 眞真 榮栄 龜亀 淺浅 萬万 藏蔵 讚讃 關関 驛駅 之の 乃の'
+    .split(' ')
+    .map(pair => [...pair] as [string, string]),
+);
 
 /** Width, case, script of kana, accents, punctuation and variant kanji no longer differ. */
 export function writtenKey(text: string) {
@@ -22,11 +17,15 @@ export function writtenKey(text: string) {
     .replace(/[^\p{L}\p{N}]/gu, '')
     .replace(/[ァ-ー]+/g, kana => toHiragana(kana, { passRomaji: true }));
   return plain
-    .replace(/\p{Script=Han}/gu, kanji => KANJI_VARIANTS[kanji] ?? kanji)
+    .replace(/\p{Script=Han}/gu, kanji => KANJI_VARIANTS.get(kanji) ?? kanji)
     .replace(/(?<=\p{Script=Han})[ヶヵゖゕが]/gu, 'け')
     .replace(/[ヶゖ]/g, 'け')
     .replace(/(.)々/gu, '$1$1');
 }
+
+/** A written key without the joining kana that some spell and some do not: 三ノ宮 is 三宮. */
+export const bareKey = (key: string) =>
+  key.replace(/(?<=\p{Script=Han})[のけつっ](?=\p{Script=Han})/gu, '');
 
 /** Hepburn, Kunrei and keyboard spellings, each brought to one. */
 const SPELLINGS: [RegExp, string][] = [
