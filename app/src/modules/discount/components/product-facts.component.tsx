@@ -1,11 +1,13 @@
 import type { DiscountProduct } from '@railticket/contract';
 import { Badge } from '../../../shared/components/badge.component';
+import { IconLine } from '../../../shared/components/icon-line.component';
 import { Column, Row } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
 import { useErrorText } from '../../../shared/hooks/error-text.hook';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { formatYen } from '../../../shared/utils/format.util';
 import { useAnswerLabel } from '../hooks/answer-label.hook';
+import { useConditionLines } from '../hooks/condition-lines.hook';
 import { hasAgeLimit } from '../utils/wizard.util';
 
 /** The inside of a product's card: what it covers, for whom, and at what price. */
@@ -14,6 +16,9 @@ export function ProductFacts({ product }: { product: DiscountProduct }) {
   const errorText = useErrorText();
   const label = useAnswerLabel();
   const { conditions, childYen } = product;
+  const lines = useConditionLines()(product);
+  const reach =
+    conditions.partnerLines.length > 0 ? 'unlimited' : 'operatorOnly';
   const ages = {
     minAge: conditions.minAge ?? undefined,
     maxAge: conditions.maxAge ?? undefined,
@@ -31,7 +36,7 @@ export function ProductFacts({ product }: { product: DiscountProduct }) {
                   true,
                 ),
               })
-            : t('discount.unlimited', {
+            : t(`discount.${reach}`, {
                 areas: conditions.areas
                   .map(id => label('area', id))
                   .join(t('common.nameSeparator')),
@@ -45,6 +50,9 @@ export function ProductFacts({ product }: { product: DiscountProduct }) {
           label={label('express', conditions.express)}
         />
       </Row>
+      {lines.map(({ icon, text }) => (
+        <IconLine key={text} icon={icon} text={text} />
+      ))}
       {hasAgeLimit(product) && (
         <Text size="label" ink="warning">
           {errorText({ code: 'notEligible', details: ages })}

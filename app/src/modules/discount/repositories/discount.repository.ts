@@ -1,12 +1,14 @@
 import { listDiscounts } from '@railticket/contract';
 import { queryOptions } from '@tanstack/react-query';
-import type * as z from 'zod';
 import { send } from '../../../core/api.service';
 
-export type Conditions = z.output<typeof listDiscounts.query>;
+const discountKeys = {
+  onSale: (today: string) => ['discounts', today] as const,
+};
 
-export const discountsQuery = (query: Conditions) =>
+/** What is on sale, and for which days, changes at midnight. */
+export const discountsQuery = (today: string) =>
   queryOptions({
-    queryKey: ['discounts', query],
-    queryFn: async () => (await send(listDiscounts, { query })).products,
+    queryKey: discountKeys.onSale(today),
+    queryFn: async () => (await send(listDiscounts, { query: {} })).products,
   });

@@ -1,9 +1,8 @@
-import type { DiscountProduct } from '@railticket/contract';
-import type { Conditions } from '../repositories/discount.repository';
+import type { DiscountProduct, Party } from '@railticket/contract';
 
 export const STEPS = ['area', 'days', 'express', 'traveller'] as const;
 export type Step = (typeof STEPS)[number];
-export type Answer = NonNullable<Conditions[Step]>;
+export type Answer = string | number | boolean;
 
 const ANSWERS_OF: Record<Step, (product: DiscountProduct) => Answer[]> = {
   area: ({ conditions }) => conditions.areas,
@@ -17,8 +16,12 @@ export interface Answered {
   answer: Answer;
 }
 
-export const conditionsOf = (answered: Answered[]): Conditions =>
-  Object.fromEntries(answered.map(({ step, answer }) => [step, answer]));
+export const matching = (products: DiscountProduct[], answered: Answered[]) =>
+  products.filter(product =>
+    answered.every(({ step, answer }) =>
+      ANSWERS_OF[step](product).includes(answer),
+    ),
+  );
 
 /** The answers that some product has, with how many have each, so none is a dead end. */
 export function optionsOf(step: Step, products: DiscountProduct[]) {
@@ -34,3 +37,15 @@ export function optionsOf(step: Step, products: DiscountProduct[]) {
 
 export const hasAgeLimit = ({ conditions }: DiscountProduct) =>
   conditions.minAge !== null || conditions.maxAge !== null;
+
+/** A party that was chosen for another product, as far as this one takes it. */
+export function partyFor(product: DiscountProduct, party: Party): Party {
+  const children = product.childYen === null ? 0 : party.childCount;
+  const adults = party.travellers - party.childCount;
+  const travellers = hasAgeLimit(product) ? 1 : Math.max(adults + children, 1);
+  return {
+    travellers,
+    childCount:
+      hasAgeLimit(product) && adults > 0 ? 0 : Math.min(children, travellers),
+  };
+}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useWording } from '../../hooks/wording.hook';
 import { radius } from '../../theme/theme';
 import { themedStyles } from '../../theme/theme.hook';
+import { IconLine } from '../icon-line.component';
 import { Column, Row } from '../stack.component';
 import { Tappable } from '../tappable.component';
 import { Text, type Ink } from '../text.component';
@@ -13,29 +14,45 @@ const WEEKEND_INKS: Record<number, Ink> = { 0: 'danger', 6: 'accent' };
 // So that seven targets of 44 pt fit a 320 pt phone.
 const INTO_GUTTER = 14;
 
+/** Days on sale that cannot be chosen all the same. */
+export interface ClosedDays {
+  /** Why, by date. */
+  reasons: Map<string, string>;
+  /** The same in a few lines, to show above the calendar. */
+  legend: string[];
+}
+
 interface Props {
   firstDate: string;
   lastDate: string;
+  closed?: ClosedDays;
   value: string;
   onChange: (date: string) => void;
 }
 
-export function Calendar({ firstDate, lastDate, value, onChange }: Props) {
-  const { t, date } = useWording();
+export function Calendar({
+  firstDate,
+  lastDate,
+  closed,
+  value,
+  onChange,
+}: Props) {
+  const { t, date, list } = useWording();
   const styles = useStyles();
 
   function drawDay(day: string | null, weekday: number) {
     if (!day) {
       return <View key={weekday} style={styles.cell} />;
     }
-    const onSale = day >= firstDate && day <= lastDate;
+    const reason = closed?.reasons.get(day);
+    const onSale = day >= firstDate && day <= lastDate && !reason;
     const chosen = day === value;
     const ink = onSale ? WEEKEND_INKS[weekday] : 'muted';
     return (
       <Tappable
         key={weekday}
         role="radio"
-        aria-label={date(day)}
+        aria-label={list([date(day), reason])}
         aria-checked={chosen}
         testID={`day-${day}`}
         disabled={!onSale}
@@ -53,6 +70,7 @@ export function Calendar({ firstDate, lastDate, value, onChange }: Props) {
           bold={onSale}
           maxScale={1.5}
           ink={chosen ? 'onAccent' : ink}
+          style={reason ? styles.struck : undefined}
         >
           {Number(day.slice(-2))}
         </Text>
@@ -62,9 +80,14 @@ export function Calendar({ firstDate, lastDate, value, onChange }: Props) {
 
   return (
     <Column gap="lg" style={styles.calendar}>
-      <Text size="label" ink="muted" style={styles.words}>
-        {t('purchase.date.onSale', { last: date(lastDate) })}
-      </Text>
+      <Column gap="xs" style={styles.words}>
+        <Text size="label" ink="muted">
+          {t('purchase.date.onSale', { last: date(lastDate) })}
+        </Text>
+        {closed?.legend.map(line => (
+          <IconLine key={line} icon="ban-outline" text={line} />
+        ))}
+      </Column>
       {calendarMonths(firstDate, lastDate).map(({ start, weeks }) => (
         <Column key={start} gap="xs">
           <Text bold role="heading" aria-level={2} style={styles.words}>
@@ -108,6 +131,7 @@ const useStyles = themedStyles(colours => ({
     borderColor: colours.ground,
   },
   onSale: { backgroundColor: colours.card },
+  struck: { textDecorationLine: 'line-through' },
   today: { borderColor: colours.accent },
   chosen: { backgroundColor: colours.accent },
 }));

@@ -14,7 +14,7 @@ import { Sheet } from '../sheet.component';
 import { Column, Row } from '../stack.component';
 import { Loaded } from '../state.component';
 import { Text } from '../text.component';
-import { Calendar } from './calendar.component';
+import { Calendar, type ClosedDays } from './calendar.component';
 
 const NEAR_DAYS = ['today', 'tomorrow'] as const;
 
@@ -37,10 +37,11 @@ interface Props {
   label: string;
   /** What the rider chose, if anything. The day that counts is `useSaleDate(value).date`. */
   value: string | undefined;
+  closed?: ClosedDays;
   onChange: (date: string) => void;
 }
 
-export function DateField({ label, value, onChange }: Props) {
+export function DateField({ label, value, closed, onChange }: Props) {
   const wording = useWording();
   const network = useNetwork();
   const today = useToday();
@@ -74,6 +75,7 @@ export function DateField({ label, value, onChange }: Props) {
           {({ advanceDays }) => (
             <Calendar
               {...saleWindow(today, advanceDays)}
+              closed={closed}
               value={date}
               onChange={day => {
                 setOpen(false);

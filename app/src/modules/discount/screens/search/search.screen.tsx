@@ -1,4 +1,3 @@
-import type { DiscountProduct } from '@railticket/contract';
 import { useTranslation } from 'react-i18next';
 import { TappableCard } from '../../../../shared/components/card.component';
 import { Icon } from '../../../../shared/components/icon.component';
@@ -19,7 +18,8 @@ import { useSearchViewModel } from './search.view-model';
 export default function SearchScreen() {
   const { t } = useTranslation();
   const label = useAnswerLabel();
-  const { network, matches, earlier, question, open } = useSearchViewModel();
+  const { network, onSale, matches, earlier, question, open } =
+    useSearchViewModel();
 
   const asked = question && (
     <Group
@@ -42,8 +42,8 @@ export default function SearchScreen() {
     </Group>
   );
 
-  const drawMatches = (products: DiscountProduct[]) =>
-    products.length === 0 ? (
+  const drawMatches = () =>
+    matches.length === 0 ? (
       <EmptyState
         icon="pricetags-outline"
         title={t('discount.none')}
@@ -52,8 +52,8 @@ export default function SearchScreen() {
     ) : (
       <>
         {asked}
-        <Group title={t('discount.found', { count: products.length })}>
-          {products.map(product => (
+        <Group title={t('discount.found', { count: matches.length })}>
+          {matches.map(product => (
             <TappableCard
               key={product.id}
               testID="discount"
@@ -75,7 +75,7 @@ export default function SearchScreen() {
     <Screen>
       <AnswerChips {...earlier} />
       <Loaded query={network}>
-        {() => <Loaded query={matches}>{drawMatches}</Loaded>}
+        {() => <Loaded query={onSale}>{drawMatches}</Loaded>}
       </Loaded>
     </Screen>
   );

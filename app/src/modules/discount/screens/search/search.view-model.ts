@@ -1,26 +1,43 @@
 import type { DiscountProduct } from '@railticket/contract';
-import { useNavigation } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useToday } from '../../../../shared/hooks/clock.hook';
 import { useNetwork } from '../../../../shared/hooks/network.hook';
+import { changeDraft, useDraft } from '../../../draft/hooks/draft.hook';
 import { discountsQuery } from '../../repositories/discount.repository';
 import {
   STEPS,
-  conditionsOf,
+  matching,
   optionsOf,
-  type Answered,
   type Answer,
+  type Answered,
 } from '../../utils/wizard.util';
+
+const BACK_ACTIONS = ['GO_BACK', 'POP'];
 
 export function useSearchViewModel() {
   const navigation = useNavigation();
-  const network = useNetwork();
+  const { validFrom } = useDraft();
+  const onSale = useQuery(discountsQuery(useToday()));
   const [answered, setAnswered] = useState<Answered[]>([]);
-  const matches = useQuery(discountsQuery(conditionsOf(answered)));
+  const matches = matching(onSale.data ?? [], answered);
   const step = STEPS[answered.length];
 
+  // Back undoes the last answer. Any other way out, such as a paid order, goes ahead.
+  usePreventRemove(useIsFocused() && answered.length > 0, ({ data }) =>
+    BACK_ACTIONS.includes(data.action.type)
+      ? setAnswered(answered.slice(0, -1))
+      : navigation.dispatch(data.action),
+  );
+
   return {
-    network,
+    network: useNetwork(),
+    onSale,
     matches,
     earlier: {
       answered,
@@ -30,11 +47,17 @@ export function useSearchViewModel() {
     question: step && {
       step,
       number: answered.length + 1,
-      options: optionsOf(step, matches.data ?? []),
+      options: optionsOf(step, matches),
       onAnswer: (answer: Answer) =>
         setAnswered([...answered, { step, answer }]),
     },
-    open: (product: DiscountProduct) =>
-      navigation.navigate('DiscountTrip', { product }),
+    open({ id, closedDays }: DiscountProduct) {
+      const isClosed = closedDays.some(({ date }) => date === validFrom);
+      changeDraft({
+        productId: id,
+        validFrom: isClosed ? undefined : validFrom,
+      });
+      navigation.navigate('DiscountTrip');
+    },
   };
 }

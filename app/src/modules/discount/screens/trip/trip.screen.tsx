@@ -1,24 +1,25 @@
+import type { DiscountProduct } from '@railticket/contract';
 import { Card } from '../../../../shared/components/card.component';
 import { DateField } from '../../../../shared/components/date-field/date-field.component';
 import { Pills } from '../../../../shared/components/pills.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { Column } from '../../../../shared/components/stack.component';
+import {
+  EmptyState,
+  Loaded,
+} from '../../../../shared/components/state.component';
 import { useWording } from '../../../../shared/hooks/wording.hook';
-import type { ScreenProps } from '../../../../shared/routes/routes.type';
 import { OnSale } from '../../../payment/components/on-sale.component';
 import { StepBar } from '../../../payment/components/step-bar.component';
 import { PartyField } from '../../../purchase/components/party-field.component';
 import { PriceBreakdown } from '../../../purchase/components/price-breakdown.component';
 import { ProductFacts } from '../../components/product-facts.component';
 import { hasAgeLimit } from '../../utils/wizard.util';
-import { useTripViewModel } from './trip.view-model';
+import { useChosenProduct, useTripViewModel } from './trip.view-model';
 
-export default function TripScreen({
-  route: { params },
-}: ScreenProps<'DiscountTrip'>) {
+function TripChoices({ product }: { product: DiscountProduct }) {
   const { t, period } = useWording();
-  const { date, party, price, quote, next } = useTripViewModel(params);
-  const { product } = params;
+  const { date, party, price, quote, next } = useTripViewModel(product);
   const adultsOnly = product.childYen === null;
 
   const valid =
@@ -58,6 +59,26 @@ export default function TripScreen({
       <OnSale query={price}>
         {loaded => <PriceBreakdown quote={loaded} />}
       </OnSale>
+    </Screen>
+  );
+}
+
+export default function TripScreen() {
+  const { t } = useWording();
+  const product = useChosenProduct();
+  return product.data ? (
+    <TripChoices product={product.data} />
+  ) : (
+    <Screen>
+      <Loaded query={product}>
+        {() => (
+          <EmptyState
+            icon="pricetags-outline"
+            title={t('discount.gone')}
+            text={t('discount.goneHint')}
+          />
+        )}
+      </Loaded>
     </Screen>
   );
 }

@@ -1,23 +1,37 @@
-import type { Selection } from '@railticket/contract';
-import { useNavigation } from '@react-navigation/native';
+import type { DiscountProduct, Party, Selection } from '@railticket/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useToday } from '../../../../shared/hooks/clock.hook';
 import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
-import type { Party } from '../../../../shared/routes/purchase-routes.type';
-import type { Routes } from '../../../../shared/routes/routes.type';
+import {
+  changeDraft,
+  useDraft,
+  useDraftSteps,
+} from '../../../draft/hooks/draft.hook';
 import { stillOnSale } from '../../../payment/utils/sale-refusal.util';
-import { useKeepChoices } from '../../../purchase/hooks/keep-choices.hook';
 import { useOwnParty } from '../../../purchase/hooks/party.hook';
 import { usePrice } from '../../../purchase/repositories/sale.repository';
+import { useClosedDays } from '../../hooks/closed-days.hook';
+import { discountsQuery } from '../../repositories/discount.repository';
+import { firstOpenDay } from '../../utils/period.util';
+import { partyFor } from '../../utils/wizard.util';
 
-const ONE_ADULT: Party = { travellers: 1, childCount: 0 };
+/** The chosen product as it is on sale today, which may be not at all after midnight. */
+export function useChosenProduct() {
+  const { productId } = useDraft();
+  return useQuery({
+    ...discountsQuery(useToday()),
+    select: products => products.find(({ id }) => id === productId) ?? null,
+  });
+}
 
-export function useTripViewModel(params: Routes['DiscountTrip']) {
-  const { product, ownerUserId } = params;
-  const navigation = useNavigation();
-  const keep = useKeepChoices();
-  const validFrom = useSaleDate(params.validFrom).date;
+export function useTripViewModel(product: DiscountProduct) {
+  const draft = useDraft();
+  const { checkOut } = useDraftSteps();
+  const today = useToday();
+  const day = draft.validFrom ?? firstOpenDay(product, today);
+  const validFrom = useSaleDate(day).date;
   const ownParty = useOwnParty(validFrom);
-  const party =
-    params.party ?? (product.childYen === null ? ONE_ADULT : ownParty);
+  const party = partyFor(product, draft.party ?? ownParty);
   const selection: Selection = {
     kind: 'discount',
     productId: product.id,
@@ -29,16 +43,20 @@ export function useTripViewModel(params: Routes['DiscountTrip']) {
 
   return {
     date: {
-      value: params.validFrom,
-      onChange: (day: string) => keep({ validFrom: day }),
+      value: day,
+      closed: useClosedDays(product),
+      onChange: (next: string) => changeDraft({ validFrom: next }),
     },
-    party: { party, onChange: (next: Party) => keep({ party: next }) },
+    party: { party, onChange: (next: Party) => changeDraft({ party: next }) },
     price,
     quote,
     next: {
       ready: quote !== undefined,
       onPress: () =>
-        navigation.navigate('Recipient', { selection, ownerUserId }),
+        checkOut('Recipient', {
+          selections: [selection],
+          ownerUserId: draft.ownerUserId,
+        }),
     },
   };
 }
