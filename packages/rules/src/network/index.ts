@@ -52,3 +52,5 @@ export {
   matchStations,
   stationsCalled,
 } from './search/station-search.util';
+export type { HeldTicket } from '../trip/options/cover.util';
+export { tripOptions } from '../trip/options/trip-options.util';
