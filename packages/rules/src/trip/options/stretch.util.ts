@@ -29,7 +29,8 @@ export function without(
   taken: readonly Stretch[],
 ) {
   const left: Stretch[] = [];
-  for (let { from, to } of stretches) {
+  for (const { from: start, to } of stretches) {
+    let from = start;
     for (const cut of taken) {
       if (cut.from < to && cut.to > from) {
         if (cut.from > from) {
