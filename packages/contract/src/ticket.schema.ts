@@ -5,6 +5,7 @@ import {
   byUuid,
   calendarDate,
   instant,
+  named,
   uuid,
   yen,
   zoneOffsets,
@@ -52,8 +53,11 @@ export const ticketFace = ticketFacts.extend({
   /** When the server last vouched for the ticket. */
   confirmedAt: instant,
   zone: zoneOffsets,
-  /** An index into `DAY_COLOURS` for each day from `validFrom` to `validTo`. */
+  /** An index into `DAY_COLOURS` for each day from `coloursFrom`, or else from `validFrom`. */
   colours: z.array(z.int()),
+  coloursFrom: calendarDate.optional(),
+  /** The railway that sold it. */
+  issuer: named.optional(),
 });
 export type TicketFace = z.infer<typeof ticketFace>;
 
