@@ -1,4 +1,4 @@
-import type { Refusal } from '@railticket/contract';
+import type { Refusal, Trip } from '@railticket/contract';
 import { isRefusal } from '../../refusal.util';
 import { known } from '../../network/lookup.util';
 import type { Network, NetworkStation, Span } from '../../network/network.type';
@@ -9,8 +9,8 @@ import type {
   RouteChoice,
 } from '../../network/routing/section.util';
 import { routeIdOf } from '../../network/routing/route-id.util';
-import { linksOf } from '../../network/routing/span.util';
-import type { Leg } from '../leg.util';
+import { linksOf, reversed } from '../../network/routing/span.util';
+import { legsOfTrip, type Leg } from '../leg.util';
 import type { Stretch } from './stretch.util';
 
 export const PLAIN_KINDS = ['oneway', 'express'] as const;
@@ -49,34 +49,42 @@ function expressRide(network: Network, choice: RouteChoice) {
     : choice;
 }
 
-export function courseOf(
+function laidOut(leg: Leg, links: Span[]) {
+  const stations = [
+    known(links[0]).from.station,
+    ...links.map(({ to }) => to.station),
+  ];
+  const placeOf = new Map<string, number>();
+  stations.forEach(({ id }, place) => placeOf.set(id, place));
+  return { leg, links, stations, placeOf };
+}
+
+/** The way out, then the way back over the same track and by the same express. */
+export function coursesOf(
   { network, findRoute }: Track,
-  leg: Leg,
-  withFare: boolean,
-): Course | Refusal {
-  const choice = findRoute(network, leg.routeId);
+  trip: Trip,
+): Course[] | Refusal {
+  const choice = findRoute(network, trip.routeId);
   if (isRefusal(choice)) {
     return choice;
   }
-  const ride = leg.express ? expressRide(network, choice) : undefined;
+  const ride = trip.express ? expressRide(network, choice) : undefined;
   if (ride && isRefusal(ride)) {
     return ride;
   }
   const links = linksOf(choice.route.spans);
-  const stations = [choice.route.origin, ...links.map(({ to }) => to.station)];
-  const placeOf = new Map(stations.map(({ id }, place) => [id, place]));
-  const stretchOf = ({ route }: RouteChoice) => ({
-    from: known(placeOf.get(route.origin.id)),
-    to: known(placeOf.get(route.dest.id)),
-  });
-  return {
-    leg,
-    links,
-    stations,
-    placeOf,
-    needs: {
-      oneway: withFare ? [stretchOf(choice)] : [],
+  return legsOfTrip(trip).map(leg => {
+    const course = laidOut(leg, leg.way === 'out' ? links : reversed(links));
+    const stretchOf = ({ route }: RouteChoice) => {
+      const ends = [route.origin, route.dest].map(({ id }) =>
+        known(course.placeOf.get(id)),
+      );
+      return { from: Math.min(...ends), to: Math.max(...ends) };
+    };
+    const needs = {
+      oneway: trip.fare === false ? [] : [stretchOf(choice)],
       express: ride ? [stretchOf(ride)] : [],
-    },
-  };
+    };
+    return { ...course, needs };
+  });
 }

@@ -8,7 +8,7 @@ import { isRefusal } from '../../refusal.util';
 import { isPass, validityOn } from '../../ticket/status.util';
 import type { Leg } from '../leg.util';
 import type { Course, Cover, Track } from './course.util';
-import { countOf, type Holding } from './gap.util';
+import { countOf, type Holding } from './needs.util';
 import {
   linkCount,
   stretchesWhere,

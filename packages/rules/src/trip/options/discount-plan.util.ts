@@ -1,17 +1,15 @@
-import type { Party, Quote, Selection } from '@railticket/contract';
+import type { Party, Quote } from '@railticket/contract';
 import { addDays } from '../../calendar/date.util';
 import { known } from '../../network/lookup.util';
 import type { Network, NetworkDiscount } from '../../network/network.type';
 import { isRefusal } from '../../refusal.util';
-import type { Cover } from './course.util';
-import { discountCover } from './cover.util';
-import { remainderOf, sizeOf } from './gap.util';
-import { seatsYen } from './plain-tickets.util';
+import type { Gap } from './leg-gaps.util';
 import {
   cheapest,
   joined,
   partyOf,
   plainPlan,
+  type DiscountSelection,
   type OpenLeg,
   type Plan,
   type Seller,
@@ -20,27 +18,27 @@ import {
 export interface Shop {
   network: Network;
   today: string;
+  /** From the day out to the day back. */
+  daysAway: number;
   sell: Seller;
 }
 
-type CoveredLeg = OpenLeg & { cover: Cover };
-
 /** The product from the latest day on which it is sold and lasts for every leg. A weekend pass for Sunday starts on Saturday. */
 function saleOf(
-  { today, sell }: Shop,
+  { today, daysAway, sell }: Shop,
   product: NetworkDiscount,
-  legs: CoveredLeg[],
+  legs: OpenLeg[],
   party: Party,
 ) {
-  const lastDay = known(legs.at(-1)).course.leg.day;
-  const earliest = addDays(lastDay, 1 - product.days);
-  for (
-    let validFrom = known(legs[0]).course.leg.day;
-    validFrom >= earliest && validFrom >= today;
-    validFrom = addDays(validFrom, -1)
-  ) {
+  const firstDay = known(legs[0]).book.course.leg.day;
+  const spareDays = product.days - 1 - (legs.length > 1 ? daysAway : 0);
+  for (let early = 0; early <= spareDays; early += 1) {
+    const validFrom = addDays(firstDay, -early);
+    if (validFrom < today) {
+      break;
+    }
     const productId = product.id;
-    const selection: Selection = {
+    const selection: DiscountSelection = {
       kind: 'discount',
       productId,
       validFrom,
@@ -54,50 +52,60 @@ function saleOf(
   return undefined;
 }
 
-/** Each traveller that the product does something for, with their gaps before and after. */
-function helpedBy(legs: CoveredLeg[]) {
-  return known(legs[0]).gaps.flatMap(({ child }, traveller) => {
-    const before = legs.map(({ gaps }) => known(gaps[traveller]).needs);
-    const after = legs.map(({ cover }, leg) =>
-      remainderOf(known(before[leg]), cover),
-    );
-    const helped = after.some(
-      (needs, leg) => sizeOf(needs) < sizeOf(known(before[leg])),
-    );
-    return helped ? [{ traveller, child, before, after }] : [];
-  });
+/** A traveller for whom a product does something. */
+interface Helped {
+  traveller: number;
+  child: boolean;
+  /** Equal for travellers who lack the same. */
+  lacks: string;
+  /** The plain tickets that it spares them. */
+  sparedYen: number;
 }
-type Helped = ReturnType<typeof helpedBy>;
+
+function helpedBy(product: NetworkDiscount, legs: OpenLeg[]) {
+  const helped: Helped[] = [];
+  known(legs[0]).gaps.forEach(({ child }, traveller) => {
+    const one = { traveller, child, lacks: '', sparedYen: 0 };
+    let changes = false;
+    for (const { book, gaps } of legs) {
+      const before = known(gaps[traveller]);
+      const after = book.after(before, product);
+      changes ||= after !== before;
+      one.lacks += `${before.lacks};`;
+      one.sparedYen += before.yen - after.yen;
+    }
+    if (changes) {
+      helped.push(one);
+    }
+  });
+  return helped;
+}
+
+const priceFor = ({ breakdown }: Quote, { child }: Pick<Gap, 'child'>) =>
+  child ? (breakdown.childYen ?? 0) : breakdown.adultYen;
 
 /**
  * Travellers who lack the same go together, so a party is never split to save money.
  * Those whose own tickets make the product a loss go without, unless it is one for all.
  */
-function takersOf(legs: CoveredLeg[], helped: Helped, { breakdown }: Quote) {
-  const savings = new Map<string, number>();
-  const keyed = helped.map(one => {
-    const { child, before, after } = one;
-    const plainYen = (lacks: Cover[]) =>
-      seatsYen(
-        lacks.flatMap((needs, leg) => known(legs[leg]).fill({ child, needs })),
-      );
-    const ownYen = child ? (breakdown.childYen ?? 0) : breakdown.adultYen;
-    const key = JSON.stringify(before);
-    const saving = plainYen(before) - plainYen(after) - ownYen;
-    savings.set(key, (savings.get(key) ?? 0) + saving);
-    return { ...one, key, ownYen };
-  });
-  const gaining = keyed.filter(({ key }) => known(savings.get(key)) > 0);
-  return gaining.length > 0 ? gaining : keyed;
+function takersOf(helped: Helped[], quote: Quote) {
+  const gains = ({ lacks }: Helped) =>
+    helped.reduce(
+      (sum, one) =>
+        one.lacks === lacks ? sum + one.sparedYen - priceFor(quote, one) : sum,
+      0,
+    ) > 0;
+  const gaining = helped.filter(gains);
+  return gaining.length > 0 ? gaining : helped;
 }
 
 /** One ticket of a product for these legs, with plain tickets for what it leaves. */
 function planWith(
   shop: Shop,
   product: NetworkDiscount,
-  legs: CoveredLeg[],
+  legs: OpenLeg[],
 ): Plan | undefined {
-  const helped = helpedBy(legs);
+  const helped = helpedBy(product, legs);
   const sale =
     helped.length > 0 && saleOf(shop, product, legs, partyOf(helped));
   // A ticket with an age limit is for its owner alone, whom a party does not tell apart.
@@ -105,21 +113,22 @@ function planWith(
   if (!sale || (sale.quote.item.personal && several)) {
     return undefined;
   }
-  const takers = takersOf(legs, helped, sale.quote);
-  const rest = legs.map((open, leg) =>
+  const takers = takersOf(helped, sale.quote);
+  const rest = legs.map(({ book, gaps }) =>
     plainPlan({
-      ...open,
-      gaps: open.gaps.map((gap, traveller) => {
-        const taker = takers.find(one => one.traveller === traveller);
-        return { ...gap, needs: taker?.after[leg] ?? gap.needs };
-      }),
+      book,
+      gaps: gaps.map((gap, index) =>
+        takers.some(({ traveller }) => traveller === index)
+          ? book.after(gap, product)
+          : gap,
+      ),
     }),
   );
   const selection = { ...sale.selection, ...partyOf(takers) };
   return joined([
     {
-      yen: takers.reduce((sum, { ownYen }) => sum + ownYen, 0),
-      discounts: [{ selection, courses: legs.map(({ course }) => course) }],
+      yen: takers.reduce((sum, one) => sum + priceFor(sale.quote, one), 0),
+      discounts: [{ selection, courses: legs.map(({ book }) => book.course) }],
       plain: [],
     },
     ...rest,
@@ -132,13 +141,7 @@ export function discountPlans(shop: Shop, legs: OpenLeg[]): Plan[] {
   const best = [...plain];
   const plans: Plan[] = [];
   for (const product of shop.network.discountById.values()) {
-    const { section, areas, partnerLines, express } = product;
-    const reach = { section, areas, partnerLines, coversExpress: express };
-    const covered = legs.map(leg => ({
-      ...leg,
-      cover: discountCover(shop.network, leg.course, reach),
-    }));
-    const each = covered.map(leg => planWith(shop, product, [leg]));
+    const each = legs.map(leg => planWith(shop, product, [leg]));
     const paying = plain.map((own, leg) => cheapest([own, each[leg] ?? own]));
     paying.forEach((plan, leg) => {
       best[leg] = cheapest([known(best[leg]), plan]);
@@ -147,7 +150,7 @@ export function discountPlans(shop: Shop, legs: OpenLeg[]): Plan[] {
       !product.section &&
       legs.length > 1 &&
       each.every(plan => plan !== undefined) &&
-      planWith(shop, product, covered);
+      planWith(shop, product, legs);
     if (forBoth) {
       plans.push(forBoth);
     } else if (paying.some((plan, leg) => plan !== plain[leg])) {

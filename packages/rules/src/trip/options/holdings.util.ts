@@ -2,7 +2,9 @@ import type { HeldCover } from '@railticket/contract';
 import { known } from '../../network/lookup.util';
 import type { Course, Track } from './course.util';
 import { holdingOf, isBundle, type HeldTicket } from './cover.util';
-import { countOf, remainderOf, sizeOf, type Holding } from './gap.util';
+import { countOf, remainderOf, sizeOf, type Holding } from './needs.util';
+import type { LegGaps } from './leg-gaps.util';
+import type { OpenLeg } from './plan.util';
 
 /** Held bundles that fit either leg double the ways to share them out. */
 const MAX_SHARINGS = 32;
@@ -33,43 +35,55 @@ function useOf(
     : undefined;
 }
 
-/** Equal for two sets of bundles that do the same. */
-const signatureOf = (uses: Use[]) =>
-  uses
-    .map(({ cover, party, personal }) =>
-      JSON.stringify([cover, party.travellers, party.childCount, personal]),
-    )
-    .sort()
-    .join();
+/** One way to use the held tickets, and what it leaves to buy; both by leg. */
+interface Sharing {
+  uses: Use[][];
+  legs: OpenLeg[];
+}
 
-/** The ways to use the held tickets, each as a list for every leg. There are several since a bundle is for one leg. */
+/** A bundle is for one leg, so there is a sharing for each choice that leaves something different. */
 export function sharingsOf(
   track: Track,
-  courses: Course[],
+  books: LegGaps[],
   held: readonly HeldTicket[],
   birthDate?: string,
-): Use[][][] {
-  const fixed: Use[][] = courses.map(() => []);
-  let sharings: Use[][][] = [courses.map(() => [])];
+): Sharing[] {
+  const fixed: Use[][] = books.map(() => []);
+  const forEitherLeg: Use[][] = [];
   for (const ticket of held) {
-    const uses = courses.map(course => useOf(track, course, ticket, birthDate));
+    const uses = books.map(({ course }) =>
+      useOf(track, course, ticket, birthDate),
+    );
     if (isBundle(ticket) && uses[0] && uses[1]) {
-      const grown = sharings.flatMap(legs =>
-        uses.map((use, taker) =>
-          legs.map((own, leg) => (leg === taker ? [...own, known(use)] : own)),
-        ),
-      );
-      const distinct = new Map(
-        grown.map(legs => [signatureOf(known(legs[0])), legs]),
-      );
-      sharings = [...distinct.values()].slice(0, MAX_SHARINGS);
+      forEitherLeg.push([uses[0], uses[1]]);
     } else {
       uses.forEach((use, leg) => use && known(fixed[leg]).push(use));
     }
   }
-  return sharings.map(legs =>
-    legs.map((own, leg) => [...known(fixed[leg]), ...own]),
-  );
+  const sharingOf = (uses: Use[][]): Sharing => ({
+    uses,
+    legs: books.map((book, leg) => ({
+      book,
+      gaps: book.leftBy(known(uses[leg])),
+    })),
+  });
+  let sharings = [sharingOf(fixed)];
+  for (const choices of forEitherLeg) {
+    const distinct = new Map<string, Sharing>();
+    for (const { uses } of sharings) {
+      choices.forEach((use, taker) => {
+        const next = sharingOf(
+          uses.map((own, leg) => (leg === taker ? [...own, use] : own)),
+        );
+        const key = next.legs
+          .map(({ gaps }) => gaps.map(gap => gap.lacks))
+          .join();
+        distinct.set(key, distinct.get(key) ?? next);
+      });
+    }
+    sharings = [...distinct.values()].slice(0, MAX_SHARINGS);
+  }
+  return sharings;
 }
 
 export function describeUse(

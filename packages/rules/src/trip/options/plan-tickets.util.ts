@@ -1,8 +1,8 @@
 import type { ForTrip, Selection } from '@railticket/contract';
-import { known } from '../../network/lookup.util';
-import { PLAIN_KINDS, type Course } from './course.util';
-import type { Seat } from './plain-tickets.util';
-import { partyOf, type Plan } from './plan.util';
+import { PLAIN_KINDS } from './course.util';
+import type { Gap } from './leg-gaps.util';
+import type { Single } from './single-ticket.util';
+import { partyOf, type OpenLeg, type Plan } from './plan.util';
 
 /** A ticket to buy, and the leg that it is for. */
 export interface Wanted {
@@ -11,41 +11,52 @@ export interface Wanted {
 }
 
 /** Travellers who need the same ticket share one. Fares come first, then expresses, each along the way. */
-function plainTickets({ leg }: Course, seats: Seat[]): Wanted[] {
-  return PLAIN_KINDS.flatMap(kind => {
-    const own = seats
-      .filter(seat => seat.kind === kind)
-      .sort((a, b) => a.single.from - b.single.from);
-    return [...new Set(own.map(({ single }) => single.routeId))].map(
-      routeId => ({
-        leg: leg.way,
-        selection: {
-          kind,
-          routeId,
-          validFrom: leg.day,
-          ...partyOf(own.filter(({ single }) => single.routeId === routeId)),
-        },
-      }),
+function plainTickets({ book, gaps }: OpenLeg) {
+  const { way, day } = book.course.leg;
+  const wanted: Wanted[] = [];
+  for (const kind of PLAIN_KINDS) {
+    const shared = new Map<string, { single: Single; riders: Gap[] }>();
+    for (const gap of gaps) {
+      for (const single of gap.singles[kind]) {
+        const riders = shared.get(single.routeId)?.riders ?? [];
+        shared.set(single.routeId, { single, riders: [...riders, gap] });
+      }
+    }
+    const along = [...shared.values()].sort(
+      (a, b) => a.single.from - b.single.from,
     );
-  });
+    for (const {
+      single: { routeId },
+      riders,
+    } of along) {
+      const { travellers, childCount } = partyOf(riders);
+      wanted.push({
+        leg: way,
+        selection: { kind, routeId, validFrom: day, travellers, childCount },
+      });
+    }
+  }
+  return wanted;
 }
 
 /** A plan as the tickets of an order, leg by leg. */
-export const ticketsOf = ({ discounts, plain }: Plan): Wanted[] =>
-  plain.flatMap(({ course, seats }) => [
-    ...discounts
-      .filter(({ courses }) => known(courses[0]) === course)
-      .map(({ selection, courses }) => ({
-        leg: courses.length > 1 ? ('both' as const) : course.leg.way,
-        selection,
-      })),
-    ...plainTickets(course, seats),
-  ]);
-
-/** Names a plan by its discount products; undefined without any. */
-export function keyOf({ discounts }: Plan) {
-  const ids = discounts.flatMap(({ selection }) =>
-    selection.kind === 'discount' ? [selection.productId] : [],
-  );
-  return ids.length > 0 ? `discount:${[...new Set(ids)].join('+')}` : undefined;
+export function ticketsOf({ discounts, plain }: Plan) {
+  const wanted: Wanted[] = [];
+  for (const open of plain) {
+    const { course } = open.book;
+    for (const { selection, courses } of discounts) {
+      if (courses[0] === course) {
+        wanted.push({
+          leg: courses.length > 1 ? 'both' : course.leg.way,
+          selection,
+        });
+      }
+    }
+    wanted.push(...plainTickets(open));
+  }
+  return wanted;
 }
+
+/** Names a plan by its discount products. */
+export const keyOf = ({ discounts }: Plan) =>
+  `discount:${[...new Set(discounts.map(({ selection }) => selection.productId))].join('+')}`;

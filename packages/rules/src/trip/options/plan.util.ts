@@ -1,23 +1,24 @@
 import type { Party, Quote, Refusal, Selection } from '@railticket/contract';
 import type { Course } from './course.util';
-import type { Gap } from './gap.util';
-import { seatsYen, type GapFiller, type Seat } from './plain-tickets.util';
+import type { Gap, LegGaps } from './leg-gaps.util';
+
+export type DiscountSelection = Extract<Selection, { kind: 'discount' }>;
 
 /** Applies every sale rule, for the trip's rider. */
 export type Seller = (selection: Selection) => Quote | Refusal;
 
 /** A leg, with what the held tickets leave each traveller to buy. */
 export interface OpenLeg {
-  course: Course;
+  book: LegGaps;
   gaps: Gap[];
-  fill: GapFiller;
 }
 
 /** What to buy for some legs of a trip. */
 export interface Plan {
   yen: number;
-  discounts: { selection: Selection; courses: Course[] }[];
-  plain: { course: Course; seats: Seat[] }[];
+  discounts: { selection: DiscountSelection; courses: Course[] }[];
+  /** What is left for plain tickets. */
+  plain: OpenLeg[];
 }
 
 export const partyOf = (travellers: readonly { child: boolean }[]): Party => ({
@@ -25,16 +26,18 @@ export const partyOf = (travellers: readonly { child: boolean }[]): Party => ({
   childCount: travellers.filter(({ child }) => child).length,
 });
 
-export const joined = (plans: readonly Plan[]): Plan => ({
-  yen: plans.reduce((sum, { yen }) => sum + yen, 0),
-  discounts: plans.flatMap(({ discounts }) => discounts),
-  plain: plans.flatMap(({ plain }) => plain),
-});
+export const joined = (plans: readonly Plan[]) =>
+  plans.reduce((all, plan) => ({
+    yen: all.yen + plan.yen,
+    discounts: all.discounts.concat(plan.discounts),
+    plain: all.plain.concat(plan.plain),
+  }));
 
-export function plainPlan({ course, gaps, fill }: OpenLeg): Plan {
-  const seats = gaps.flatMap(fill);
-  return { yen: seatsYen(seats), discounts: [], plain: [{ course, seats }] };
-}
+export const plainPlan = (leg: OpenLeg): Plan => ({
+  yen: leg.gaps.reduce((sum, { yen }) => sum + yen, 0),
+  discounts: [],
+  plain: [leg],
+});
 
 export const cheapest = <Some extends { yen: number }>(plans: Some[]) =>
   plans.reduce((best, plan) => (plan.yen < best.yen ? plan : best));

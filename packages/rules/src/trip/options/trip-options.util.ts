@@ -10,25 +10,23 @@ import {
   type TripOptions,
 } from '@railticket/contract';
 import { isChildOn } from '../../calendar/age.util';
-import { saleWindow } from '../../calendar/date.util';
+import { daysBetween, saleWindow } from '../../calendar/date.util';
 import { known } from '../../network/lookup.util';
 import type { Network } from '../../network/network.type';
 import { quoteSelection } from '../../network/pricing/quote.util';
 import { findRouteById } from '../../network/routing/section.util';
 import { isRefusal, orRefuse } from '../../refusal.util';
-import { legsOfTrip } from '../leg.util';
 import {
   PLAIN_KINDS,
-  courseOf,
+  coursesOf,
   routeIdOver,
   type Course,
   type Track,
 } from './course.util';
 import type { HeldTicket } from './cover.util';
 import { discountPlans } from './discount-plan.util';
-import { gapsOf } from './gap.util';
 import { describeUse, sharingsOf } from './holdings.util';
-import { createGapFiller } from './plain-tickets.util';
+import { LegGaps } from './leg-gaps.util';
 import { cheapest, joined, plainPlan, type Seller } from './plan.util';
 import { keyOf, ticketsOf, type Wanted } from './plan-tickets.util';
 
@@ -122,13 +120,9 @@ export function tripOptions(
   const { today, birthDate, held } = context;
   const track = { network, findRoute };
   const sell = createSeller(track, context);
-  const courses: Course[] = [];
-  for (const leg of legsOfTrip(trip)) {
-    const course = courseOf(track, leg, trip.fare !== false);
-    if (isRefusal(course)) {
-      return course;
-    }
-    courses.push(course);
+  const courses = coursesOf(track, trip);
+  if (isRefusal(courses)) {
+    return courses;
   }
   const whole = courses.flatMap(wholeTickets);
   const refusal =
@@ -138,28 +132,32 @@ export function tripOptions(
     return refusal;
   }
 
-  const fillers = courses.map(course => createGapFiller(track, course));
-  const sharings = sharingsOf(track, courses, held, birthDate).map(uses => {
-    const legs = courses.map((course, leg) => ({
-      course,
-      gaps: gapsOf(course, known(uses[leg])),
-      fill: known(fillers[leg]),
-    }));
-    return { uses, legs, ...joined(legs.map(plainPlan)) };
-  });
+  const books = courses.map(course => new LegGaps(track, course));
+  const sharings = sharingsOf(track, books, held, birthDate).map(sharing => ({
+    ...sharing,
+    ...joined(sharing.legs.map(plainPlan)),
+  }));
   const uncovered = cheapest(sharings);
-  const plans = sharings
-    .flatMap(({ legs }) =>
-      trip.fare === false ? [] : discountPlans({ network, today, sell }, legs),
-    )
+  const daysAway = daysBetween(trip.validFrom, trip.returnOn ?? trip.validFrom);
+  const shop = { network, today, daysAway, sell };
+  const plans = (trip.fare === false || uncovered.yen === 0 ? [] : sharings)
+    .flatMap(({ legs }) => discountPlans(shop, legs))
     .sort((a, b) => a.yen - b.yen);
 
   const byKey = new Map([[PLAIN_OPTION, whole]]);
-  for (const plan of [uncovered, ...plans]) {
-    const key = keyOf(plan) ?? UNCOVERED_OPTION;
-    const tickets = byKey.has(key) ? whole : ticketsOf(plan);
-    if (tickets.length <= MAX_ORDER_TICKETS && !sameTickets(tickets, whole)) {
+  function offer(key: string, tickets: Wanted[]) {
+    if (tickets.length <= MAX_ORDER_TICKETS) {
       byKey.set(key, tickets);
+    }
+  }
+  const rest = ticketsOf(uncovered);
+  if (!sameTickets(rest, whole)) {
+    offer(UNCOVERED_OPTION, rest);
+  }
+  for (const plan of plans) {
+    const key = keyOf(plan);
+    if (!byKey.has(key)) {
+      offer(key, ticketsOf(plan));
     }
   }
   const optionOf = createOptionMaker(trip, known(courses[0]), sell);

@@ -86,7 +86,11 @@ export function bruteLegs(world: World, trip: Trip, path: string[]) {
     .reverse();
   const legs = [legOf(world, out, trip.validFrom, trip.express)];
   if (trip.returnOn) {
-    legs.push(legOf(world, back, trip.returnOn, trip.express));
+    const { needed } = legs[0]!;
+    legs.push({
+      ...legOf(world, back, trip.returnOn, trip.express),
+      needed: { ...needed, express: [...needed.express].reverse() },
+    });
   }
   const served = !trip.express || legs[0]!.needed.express.includes(true);
   return served && priceOf(world, out, 'oneway') ? legs : undefined;

@@ -10,12 +10,6 @@ export interface Holding {
   personal: boolean;
 }
 
-/** One traveller, with what they still need on one leg. */
-export interface Gap {
-  child: boolean;
-  needs: Cover;
-}
-
 export const sizeOf = (cover: Cover) =>
   linkCount(cover.oneway) + linkCount(cover.express);
 
@@ -51,22 +45,26 @@ function coveredCounts(
 }
 
 /**
- * Every traveller, adults first. Tickets name no traveller, so they are handed out
- * in turn, and the gaps fall on as few people as they can.
+ * What each adult, or each child, still needs. Tickets name no traveller, so they are
+ * handed out in turn, and the gaps fall on as few people as they can.
  */
-export function gapsOf(course: Course, holdings: readonly Holding[]): Gap[] {
-  return [false, true].flatMap(child => {
-    const length = countOf(course.leg, child);
-    const [fares, expresses] = PLAIN_KINDS.map(kind => {
-      const counts = coveredCounts(course, holdings, kind, child);
-      return (turn: number) =>
-        course.needs[kind].flatMap(needed =>
-          stretchesWhere(needed, link => counts[link]! <= turn),
-        );
-    });
-    return Array.from({ length }, (_, turn) => ({
-      child,
-      needs: { oneway: fares!(turn), express: expresses!(turn) },
-    }));
+export function needsOf(
+  course: Course,
+  holdings: readonly Holding[],
+  child: boolean,
+) {
+  const travellers = countOf(course.leg, child);
+  if (travellers === 0) {
+    return [];
+  }
+  const [fares, expresses] = PLAIN_KINDS.map(kind => {
+    const [needed] = course.needs[kind];
+    const counts = needed && coveredCounts(course, holdings, kind, child);
+    return (turn: number) =>
+      counts ? stretchesWhere(needed, link => counts[link]! <= turn) : [];
   });
+  return Array.from({ length: travellers }, (_, turn): Cover => ({
+    oneway: fares!(turn),
+    express: expresses!(turn),
+  }));
 }

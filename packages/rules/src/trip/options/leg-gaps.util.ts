@@ -1,0 +1,102 @@
+import type { NetworkDiscount } from '../../network/network.type';
+import type { Course, Cover, PlainKind, Track } from './course.util';
+import { discountCover } from './cover.util';
+import { needsOf, remainderOf, sizeOf, type Holding } from './needs.util';
+import { ticketsFor, yenFor } from './plain-tickets.util';
+import { SingleTickets, type Single } from './single-ticket.util';
+import type { Stretch } from './stretch.util';
+
+/** What one traveller still needs on a leg, and the plain tickets for it. */
+export interface Gap {
+  child: boolean;
+  needs: Cover;
+  /** Equal for equal needs. */
+  lacks: string;
+  singles: Record<PlainKind, Single[]>;
+  yen: number;
+  /** What each product has been found to leave of it. */
+  remainders: Map<NetworkDiscount, Gap>;
+}
+
+const keyOf = (stretches: readonly Stretch[]) =>
+  stretches.reduce((key, { from, to }) => `${key}${from}-${to} `, '');
+
+/** The gaps on one leg. Travellers and options mostly share them, so each is priced once. */
+export class LegGaps {
+  private readonly gaps = new Map<string, Gap>();
+  private readonly covers = new Map<NetworkDiscount, Cover>();
+  private readonly finders: Partial<Record<PlainKind, SingleTickets>> = {};
+
+  /** The plain tickets for the whole leg must be on sale. */
+  constructor(
+    private readonly track: Track,
+    readonly course: Course,
+  ) {}
+
+  /** Every traveller's gap, adults first. */
+  leftBy(holdings: readonly Holding[]) {
+    const gapsOf = (child: boolean) =>
+      needsOf(this.course, holdings, child).map(needs =>
+        this.gapOf(needs, child),
+      );
+    return gapsOf(false).concat(gapsOf(true));
+  }
+
+  /** What a product leaves of a gap: the gap itself, where it covers none of it. */
+  after(gap: Gap, product: NetworkDiscount) {
+    let left = gap.remainders.get(product);
+    if (!left) {
+      const needs = remainderOf(gap.needs, this.coverOf(product));
+      left =
+        sizeOf(needs) < sizeOf(gap.needs) ? this.gapOf(needs, gap.child) : gap;
+      gap.remainders.set(product, left);
+    }
+    return left;
+  }
+
+  private coverOf(product: NetworkDiscount) {
+    let cover = this.covers.get(product);
+    if (!cover) {
+      const { section, areas, partnerLines, express: coversExpress } = product;
+      const reach = { section, areas, partnerLines, coversExpress };
+      cover = discountCover(this.track.network, this.course, reach);
+      this.covers.set(product, cover);
+    }
+    return cover;
+  }
+
+  private gapOf(needs: Cover, child: boolean) {
+    const lacks = `${keyOf(needs.oneway)}/${keyOf(needs.express)}`;
+    const key = child ? `child ${lacks}` : lacks;
+    let gap = this.gaps.get(key);
+    if (!gap) {
+      const oneway = this.singlesFor('oneway', needs.oneway, child);
+      const express = this.singlesFor('express', needs.express, child);
+      const yen = oneway
+        .concat(express)
+        .reduce((sum, { adultYen }) => sum + yenFor(adultYen, child), 0);
+      gap = {
+        child,
+        needs,
+        lacks,
+        singles: { oneway, express },
+        yen,
+        remainders: new Map(),
+      };
+      this.gaps.set(key, gap);
+    }
+    return gap;
+  }
+
+  private singlesFor(
+    kind: PlainKind,
+    stretches: readonly Stretch[],
+    child: boolean,
+  ) {
+    if (stretches.length === 0) {
+      return [];
+    }
+    this.finders[kind] ??= new SingleTickets(this.track, this.course, kind);
+    return ticketsFor(this.finders[kind], stretches, child);
+  }
+}
