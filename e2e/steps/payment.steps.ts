@@ -48,6 +48,14 @@ export async function chooseWallet(page: Page, t: Translate) {
   return approval;
 }
 
+/** On the test provider's own card page. */
+export async function payOnCardPage(cardPage: Page, number = TEST_CARDS.ok) {
+  await cardPage.getByLabel('Card number').fill(number);
+  await cardPage.getByRole('button', { name: 'Pay' }).click();
+  await cardPage.waitForLoadState();
+  await cardPage.close();
+}
+
 /** Buys through the API, and leaves the rider with a saved card. */
 export async function buySavingCard(rider: Rider, order: Order) {
   const { id } = await orderTicket(rider, order);

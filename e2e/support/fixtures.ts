@@ -26,6 +26,8 @@ export const serveApp = (args: string[] = []) =>
 interface Fixtures {
   /** A stand-in server for this test alone, so its clock and faults reach no other. */
   server: SpawnedServer;
+  /** Further arguments for that server, set with `test.use`. */
+  serveOptions: { args: string[] };
   language: Language;
   t: Translate;
   /** Uncaught page errors and CSP violations so far. Any left at the end fail the test. */
@@ -41,8 +43,9 @@ interface Fixtures {
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from this pattern. */
 export const test = base.extend<Fixtures>({
-  server: async ({}, use) => {
-    const server = await serveApp();
+  serveOptions: [{ args: [] }, { option: true }],
+  server: async ({ serveOptions }, use) => {
+    const server = await serveApp(serveOptions.args);
     await use(server);
     await server.kill('SIGKILL');
   },

@@ -1,4 +1,5 @@
 import {
+  NETWORK_VERSION_HEADER,
   SERVER_TIME_HEADER,
   type Call,
   type ReplyOf,
@@ -8,7 +9,6 @@ import { APP_VERSION } from '../config/version';
 import { ApiError } from './api-error.util';
 import {
   APP_VERSION_HEADER,
-  NETWORK_VERSION_HEADER,
   UPDATE_REQUIRED_HEADER,
 } from './api-header.constant';
 import { readFailure, readReply } from './api-reply.util';

@@ -4,7 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState } from 'react';
+import { Fragment, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectUser } from '../core/session.slice';
 import { useAppSelector } from '../core/store.hook';
@@ -20,6 +20,9 @@ import { screenGroups } from './screen-groups.constant';
 const PASS_FIRST_MS = 1000;
 
 const Stack = createNativeStackNavigator<Routes>();
+const PurchaseFollower = loadLater(
+  () => import('../modules/payment/components/purchase-follower.component'),
+);
 const BackgroundWork = loadLater(() => import('./background-work.component'));
 
 function useNavigationTheme() {
@@ -70,7 +73,12 @@ export function RootNavigator() {
           />
         ))}
       </Stack.Navigator>
-      {ready && stage === 'rider' && <BackgroundWork key={user?.id} />}
+      {ready && stage === 'rider' && (
+        <Fragment key={user?.id}>
+          <BackgroundWork />
+          <PurchaseFollower />
+        </Fragment>
+      )}
     </NavigationContainer>
   );
 }

@@ -5,9 +5,9 @@ export const paymentRoutes: RouteTable = {
     load: () => import('./screens/payment/payment.screen'),
     title: 'payment.title',
   },
-  Sent: {
-    load: () => import('./screens/sent/sent.screen'),
-    title: 'payment.sentTitle',
+  Bought: {
+    load: () => import('./screens/bought/bought.screen'),
+    title: 'payment.boughtTitle',
     task: true,
   },
   Cards: {

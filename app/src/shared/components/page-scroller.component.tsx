@@ -1,11 +1,5 @@
 import { createContext, useRef, useState, type ReactNode } from 'react';
-import {
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../theme/theme';
 
 /** Enough for the button that usually follows a field. */
@@ -20,14 +14,16 @@ interface Props {
   children: ReactNode;
 }
 
-/** A screen's scrolling part. When the keyboard shortens it, the focused field stays in view. */
+/** A screen's scrolling part. The focused field stays in view when the keyboard opens, and when its error appears. */
 export function PageScroller({ onRefresh, bottomInset, children }: Props) {
   const scroller = useRef<ScrollView>(null);
   const page = useRef<View>(null);
   const field = useRef<View>(null);
   const scrolled = useRef(0);
+  const viewHeight = useRef(0);
   const [noteFocus] = useState(() => (box: View | null) => {
     field.current = box;
+    revealField();
   });
   const [refreshing, setRefreshing] = useState(false);
 
@@ -36,12 +32,12 @@ export function PageScroller({ onRefresh, bottomInset, children }: Props) {
     onRefresh?.().finally(() => setRefreshing(false));
   }
 
-  function revealField({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (page.current) {
+  function revealField() {
+    if (page.current && viewHeight.current > 0) {
       field.current?.measureLayout(page.current, (_x, top, _width, height) => {
         const y = Math.min(
           top,
-          top + height + ROOM_UNDER_FIELD - layout.height,
+          top + height + ROOM_UNDER_FIELD - viewHeight.current,
         );
         if (y > scrolled.current) {
           scroller.current?.scrollTo({ y });
@@ -56,7 +52,10 @@ export function PageScroller({ onRefresh, bottomInset, children }: Props) {
       // Lets a keyboard scroll a page that holds no control.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealField}
+      onLayout={({ nativeEvent }) => {
+        viewHeight.current = nativeEvent.layout.height;
+        revealField();
+      }}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {
         scrolled.current = nativeEvent.contentOffset.y;
@@ -69,6 +68,7 @@ export function PageScroller({ onRefresh, bottomInset, children }: Props) {
     >
       <View
         ref={page}
+        onLayout={revealField}
         // Android would otherwise drop a view that only lays out, and could not measure from it.
         collapsable={false}
         style={[styles.page, { paddingBottom: space.gutter + bottomInset }]}

@@ -6,42 +6,65 @@ import { radius, space } from '../theme/theme';
 import { themedStyles } from '../theme/theme.hook';
 import type { Tone } from './badge.component';
 import { Notice } from './notice.component';
+import { Tappable } from './tappable.component';
 
 /** For a passing remark. An error that needs an answer belongs in a `Notice`. */
-export const showToast = (text: string, tone: Tone = 'success') =>
-  Toast.show({ type: 'notice', text1: text, props: { tone } });
+export const showToast = (
+  text: string,
+  tone: Tone = 'success',
+  onPress?: () => void,
+) =>
+  Toast.show({
+    type: 'notice',
+    text1: text,
+    props: { tone, onPress },
+    // Long enough to read it and reach it.
+    visibilityTime: onPress ? 8000 : 3000,
+  });
 
-function ToastBody({ text, tone }: { text: string; tone: Tone }) {
+interface Props {
+  text: string;
+  tone: Tone;
+  onPress?: () => void;
+}
+
+function ToastBody({ text, tone, onPress }: Props) {
+  const styles = useStyles();
   // A danger notice announces itself.
   useAnnouncement(tone === 'danger' ? undefined : text);
-  return (
-    <View style={useStyles().toast}>
-      <Notice text={text} tone={tone} />
-    </View>
+  const notice = <Notice text={text} tone={tone} />;
+  return onPress ? (
+    <Tappable
+      style={styles.toast}
+      onPress={() => {
+        Toast.hide();
+        onPress();
+      }}
+    >
+      {notice}
+    </Tappable>
+  ) : (
+    <View style={[styles.toast, styles.untouchable]}>{notice}</View>
   );
 }
 
 const config: ToastConfig = {
   notice: ({ text1 = '', props, isVisible }) =>
-    isVisible && <ToastBody text={text1} tone={props.tone} />,
+    isVisible && <ToastBody text={text1} {...props} />,
 };
 
 export function ToastHost() {
   return (
-    <Toast
-      config={config}
-      topOffset={useSafeAreaInsets().top + space.md}
-      visibilityTime={3000}
-    />
+    <Toast config={config} topOffset={useSafeAreaInsets().top + space.md} />
   );
 }
 
 const useStyles = themedStyles(colours => ({
   toast: {
     width: '90%',
-    // It covers the header, whose Back must still answer.
-    pointerEvents: 'none',
     borderRadius: radius.inner,
     boxShadow: `0 4px 16px ${colours.shadow}`,
   },
+  // It covers the header, whose Back must still answer.
+  untouchable: { pointerEvents: 'none' },
 }));

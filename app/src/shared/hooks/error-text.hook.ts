@@ -35,7 +35,8 @@ function errorText(error: unknown, { t, date }: Wording): string {
   } = details;
   return t(`errors.${error.code}`, {
     ...details,
-    context: ageContext(details),
+    context: details.reason ?? ageContext(details),
+    day: details.date && date(details.date),
     km: formatKm(operatingKm),
     limit: `${limitKm}\u00a0km`,
     price: formatYen(priceYen),

@@ -1,6 +1,5 @@
-import { getNetwork } from '@railticket/contract';
+import { NETWORK_VERSION_HEADER, getNetwork } from '@railticket/contract';
 import { useQuery } from '@tanstack/react-query';
-import { NETWORK_VERSION_HEADER } from '../../core/api-header.constant';
 import { sendForHeaders } from '../../core/api.service';
 import { zoneLoaded } from '../../core/clock.slice';
 import {

@@ -6,9 +6,10 @@ import { useNetwork } from './network.hook';
  * The day on sale nearest to the one chosen; today without a choice. The days on
  * sale move at midnight, and `moved` says that the choice fell outside them.
  */
-export function useSaleDate(chosen?: string) {
+export function useSaleDate(chosen?: string, forPass = false) {
   const today = useToday();
-  const advanceDays = useNetwork().data?.advanceDays;
+  const advanceDays =
+    useNetwork().data?.[forPass ? 'passAdvanceDays' : 'advanceDays'];
   let date = chosen && chosen > today ? chosen : today;
   if (advanceDays !== undefined) {
     const { lastDate } = saleWindow(today, advanceDays);

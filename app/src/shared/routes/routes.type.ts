@@ -36,8 +36,11 @@ export type Routes = PurchaseRoutes &
     EditProfile: undefined;
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
     Recipient: Checkout;
-    Payment: Checkout;
-    Sent: { ticketId: string; riderName: string };
+    /** Pays for the draft's order, or with `ticketId` goes on with a purchase under way. */
+    Payment:
+      | (Partial<Checkout> & { ticketId?: string; selections?: unknown })
+      | undefined;
+    Bought: undefined;
     Cards: undefined;
   };
 

@@ -2,58 +2,70 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BoundField } from '../../../shared/components/bound-field.component';
 import { ListCard } from '../../../shared/components/card.component';
-import { SwitchRow } from '../../../shared/components/list-row.component';
+import {
+  ListRow,
+  SwitchRow,
+} from '../../../shared/components/list-row.component';
 import { Column, Row } from '../../../shared/components/stack.component';
-import { useNetwork } from '../../../shared/hooks/network.hook';
 import { space } from '../../../shared/theme/theme';
 import type { PaymentMethodChoice } from '../hooks/payment-method.hook';
 
 export function CardFields({
+  onProviderPage,
+  demo,
   control,
   saveCard,
   setSaveCard,
 }: PaymentMethodChoice['newCard']) {
   const { t } = useTranslation();
-  const demo = useNetwork().data?.demo;
   return (
     <ListCard>
-      <Column style={styles.fields}>
-        <BoundField
-          control={control}
-          name="number"
-          label={t('payment.cardNumber')}
-          hint={demo ? t('payment.testCard') : undefined}
-          inputMode="numeric"
-          autoComplete="cc-number"
-        />
-        <Row wrap gap="md" style={styles.pair}>
-          <View style={styles.half}>
-            <BoundField
-              control={control}
-              name="expiry"
-              label={t('payment.expiry')}
-              placeholder={t('payment.expiryPlaceholder')}
-              inputMode="numeric"
-              autoComplete="cc-exp"
-            />
-          </View>
-          <View style={styles.half}>
-            <BoundField
-              control={control}
-              name="cvc"
-              label={t('payment.cvc')}
-              inputMode="numeric"
-              autoComplete="cc-csc"
-              secureTextEntry
-            />
-          </View>
-        </Row>
-      </Column>
+      {/* First, so that nobody can fill in a card without having seen it. */}
       <SwitchRow
         label={t('payment.saveCard')}
         value={saveCard}
         onChange={setSaveCard}
       />
+      {onProviderPage ? (
+        <ListRow
+          icon="shield-checkmark-outline"
+          label={t('payment.cardPage')}
+          hint={t('payment.cardPageHint')}
+        />
+      ) : (
+        <Column style={styles.fields}>
+          <BoundField
+            control={control}
+            name="number"
+            label={t('payment.cardNumber')}
+            hint={demo ? t('payment.testCard') : undefined}
+            inputMode="numeric"
+            autoComplete="cc-number"
+          />
+          <Row wrap gap="md" style={styles.pair}>
+            <View style={styles.half}>
+              <BoundField
+                control={control}
+                name="expiry"
+                label={t('payment.expiry')}
+                placeholder={t('payment.expiryPlaceholder')}
+                inputMode="numeric"
+                autoComplete="cc-exp"
+              />
+            </View>
+            <View style={styles.half}>
+              <BoundField
+                control={control}
+                name="cvc"
+                label={t('payment.cvc')}
+                inputMode="numeric"
+                autoComplete="cc-csc"
+                secureTextEntry
+              />
+            </View>
+          </Row>
+        </Column>
+      )}
     </ListCard>
   );
 }

@@ -1,35 +1,84 @@
-import type { Quote } from '@railticket/contract';
-import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { selectUser } from '../../../core/session.slice';
+import type { Quote, Selection } from '@railticket/contract';
 import { Card, Divider } from '../../../shared/components/card.component';
 import { ItemSummary } from '../../../shared/components/item-summary.component';
 import { Fact } from '../../../shared/components/list-row.component';
-import type { Checkout } from '../../../shared/routes/routes.type';
+import { Column, Row } from '../../../shared/components/stack.component';
+import { Text } from '../../../shared/components/text.component';
+import { useTicketConditions } from '../../../shared/components/ticket-conditions.hook';
+import { useWording } from '../../../shared/hooks/wording.hook';
 import { formatYen } from '../../../shared/utils/format.util';
-import { useRiderName } from '../hooks/rider-name.hook';
+import { groupLines, totalOf, type OrderLine } from '../utils/order.util';
 
-interface Props {
-  quote: Quote;
-  checkout: Checkout;
+/** Tickets for one section, day and party, under one heading. */
+function LineGroup({ lines }: { lines: OrderLine[] }) {
+  const wording = useWording();
+  const { quote, selection } = lines[0]!;
+  return (
+    <Column gap="xs">
+      <Text bold>{wording.scope(quote.item)}</Text>
+      <Text size="label" ink="muted">
+        {wording.list([
+          wording.via(quote.item.section?.via ?? []),
+          wording.date(quote.validFrom),
+          wording.party(selection),
+        ])}
+      </Text>
+      {lines.map(({ quote: { item, priceYen, validFrom, validTo } }, index) => (
+        <Row key={index} wrap spread>
+          <Text size="label">
+            {wording.list([
+              wording.name(item),
+              validTo > validFrom &&
+                wording.t('payment.until', {
+                  date: wording.date(validTo, 'short'),
+                }),
+            ])}
+          </Text>
+          <Text size="label">{formatYen(priceYen)}</Text>
+        </Row>
+      ))}
+    </Column>
+  );
 }
 
-export function OrderCard({ quote, checkout }: Props) {
-  const { t } = useTranslation();
-  const { selection, ownerUserId } = checkout;
-  const linkedName = useRiderName(ownerUserId);
-  const ownName = useSelector(selectUser)?.nameKanji;
-  // A pass keeps the name that it is bought with, so the payer sees their own too.
-  const riderName = ownerUserId ? linkedName : quote.item.personal && ownName;
+interface Props {
+  selections: Selection[];
+  quotes: Quote[];
+  riderName?: string;
+}
+
+export function OrderCard({ selections, quotes, riderName }: Props) {
+  const { t } = useWording();
+  const conditionsOf = useTicketConditions();
+  const conditions = new Set(quotes.flatMap(({ item }) => conditionsOf(item)));
+  const lines = quotes.map((quote, index) => ({
+    quote,
+    selection: selections[index]!,
+  }));
   return (
     <Card testID="order">
-      <ItemSummary {...quote} selection={selection} />
+      {lines.length === 1 ? (
+        <ItemSummary {...quotes[0]!} selection={selections[0]!} />
+      ) : (
+        groupLines(lines).map((group, index) => (
+          <LineGroup key={index} lines={group} />
+        ))
+      )}
+      {[...conditions].map(condition => (
+        <Text key={condition} size="label" ink="warning">
+          {condition}
+        </Text>
+      ))}
       <Divider />
       {riderName ? <Fact label={t('payment.rider')} value={riderName} /> : null}
       <Fact
         strong
-        label={t('common.total')}
-        value={formatYen(quote.priceYen)}
+        label={
+          lines.length > 1
+            ? t('payment.totalOf', { count: lines.length })
+            : t('common.total')
+        }
+        value={formatYen(totalOf(quotes))}
       />
     </Card>
   );

@@ -1,45 +1,71 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useAppSelector } from '../../../core/store.hook';
 import { Button } from '../../../shared/components/button.component';
 import { Notice } from '../../../shared/components/notice.component';
-import { showToast } from '../../../shared/components/toast.component';
-import { useWording } from '../../../shared/hooks/wording.hook';
-import { usePurchase } from '../hooks/purchase.hook';
+import { useOrderName } from '../hooks/order-name.hook';
+import { useShowPaidOrder } from '../hooks/paid-order.hook';
+import {
+  outcomeTold,
+  selectPendingPurchase,
+  selectUntoldOutcome,
+} from '../store/pending-purchase.slice';
+import { EndingNotice } from './ending-notice.component';
 
-/** Keeps following a purchase whose screen the rider has left. */
+/** For Home: a purchase whose screen the rider has left, and then how it ended, until they close it. */
 export function PendingPurchaseNotice() {
-  const { t, scope } = useWording();
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const [unbought, setUnbought] = useState<string>();
-  const { purchase } = usePurchase((ending, { quote }) => {
-    if (ending.stage === 'paid') {
-      showToast(t('payment.done'));
-    }
-    setUnbought(ending.stage === 'paid' ? undefined : scope(quote.item));
-  });
+  const dispatch = useAppDispatch();
+  const nameOf = useOrderName();
+  const showPaid = useShowPaidOrder();
+  const purchase = useAppSelector(selectPendingPurchase);
+  const outcome = useAppSelector(selectUntoldOutcome);
 
   if (purchase) {
+    const [ticketId] = purchase.ticketIds;
     return (
       <Notice
         tone="warning"
         icon="hourglass-outline"
-        title={t('payment.unfinished')}
-        text={scope(purchase.quote.item)}
+        title={t(
+          purchase.closing ? 'payment.cancelWaitsTitle' : 'payment.unfinished',
+        )}
+        text={nameOf(purchase)}
       >
         <Button
           label={t('payment.resume')}
-          onPress={() => navigation.navigate('Payment', purchase.checkout)}
+          onPress={() => navigation.navigate('Payment', { ticketId })}
         />
       </Notice>
     );
   }
-  return unbought ? (
-    <Notice tone="danger" title={t('payment.notBought')} text={unbought}>
+  if (!outcome) {
+    return null;
+  }
+  const close = (
+    <Button
+      look="quiet"
+      label={t('common.close')}
+      onPress={() => dispatch(outcomeTold())}
+    />
+  );
+  return outcome.ending.reason === 'paid' ? (
+    <Notice
+      tone="success"
+      title={t('payment.done')}
+      text={nameOf(outcome.purchase)}
+    >
       <Button
         look="secondary"
-        label={t('common.close')}
-        onPress={() => setUnbought(undefined)}
+        label={t('payment.viewPurchase')}
+        onPress={() => showPaid(outcome.purchase)}
       />
+      {close}
     </Notice>
-  ) : null;
+  ) : (
+    <EndingNotice ending={outcome.ending} orderName={nameOf(outcome.purchase)}>
+      {close}
+    </EndingNotice>
+  );
 }

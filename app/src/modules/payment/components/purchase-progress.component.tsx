@@ -1,79 +1,106 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { hasCode } from '../../../core/api-error.util';
-import { selectSessionExpired } from '../../../core/session.slice';
 import { Button } from '../../../shared/components/button.component';
-import {
-  ErrorNotice,
-  Notice,
-} from '../../../shared/components/notice.component';
+import { Card } from '../../../shared/components/card.component';
+import { Notice } from '../../../shared/components/notice.component';
 import { Column } from '../../../shared/components/stack.component';
 import {
   EmptyState,
   LoadingState,
 } from '../../../shared/components/state.component';
-import { SessionNotice } from '../../auth/components/session-notice.component';
-import type { PurchaseTracker } from '../hooks/purchase.hook';
+import type { Progress } from '../store/pending-purchase.slice';
+
+export interface ProgressProps extends Progress {
+  online: boolean;
+  /** The provider's page asks for a card, and not for an approval. */
+  entersCard: boolean;
+  onRetry: () => void;
+  onApprove: () => void;
+  onCancel: () => void;
+}
 
 /** What is known of a payment in flight. A retry is offered only once the server says it has none. */
-export function PurchaseProgress({ tracker }: { tracker: PurchaseTracker }) {
+export function PurchaseProgress(props: ProgressProps) {
   const { t } = useTranslation();
-  const sessionExpired = useSelector(selectSessionExpired);
-  const { progress, sending, error, unanswered, offline } = tracker;
+  const { stage, trouble, online, entersCard } = props;
+  const silent = !online || trouble !== undefined;
   const cancel = (
     <Button
       look="quietDanger"
       label={t('payment.cancel')}
-      onPress={tracker.cancel}
+      onPress={props.onCancel}
+    />
+  );
+  const silence = silent && (
+    <Notice
+      tone="warning"
+      text={t(online ? 'payment.checkingSlow' : 'payment.checkingOffline')}
     />
   );
 
-  if (sending) {
-    return <LoadingState text={t('payment.processing')} />;
-  }
-  if (sessionExpired) {
-    return <SessionNotice />;
-  }
-  if (progress?.stage === 'unsent') {
-    return (
-      <Column>
+  switch (stage) {
+    case 'sending':
+      return <LoadingState text={t('payment.processing')} />;
+    case 'cancelling':
+      return silent ? (
         <Notice
           tone="warning"
-          title={t('payment.unsentTitle')}
-          text={t('payment.unsent')}
+          icon="hourglass-outline"
+          title={t('payment.cancelWaitsTitle')}
+          text={t('payment.cancelWaits')}
         />
-        {hasCode(error, 'tooManyRequests') && <ErrorNotice error={error} />}
-        <Button label={t('common.retry')} onPress={tracker.retry} />
-        {cancel}
-      </Column>
-    );
+      ) : (
+        <LoadingState text={t('payment.cancelling')} />
+      );
+    case 'unsent':
+      return (
+        <Column>
+          <Notice
+            tone="warning"
+            title={t('payment.unsentTitle')}
+            text={t('payment.unsent')}
+          />
+          <Button
+            label={t('common.retry')}
+            disabled={!online}
+            onPress={props.onRetry}
+          />
+          {cancel}
+        </Column>
+      );
+    case 'approving': {
+      const words = entersCard ? 'enterCard' : 'approve';
+      return (
+        <Column>
+          <Card>
+            <EmptyState
+              icon="shield-checkmark-outline"
+              title={t(`payment.${words}Title`)}
+              text={t(`payment.${words}`)}
+            >
+              <Button
+                icon="open-outline"
+                label={t(
+                  entersCard ? 'payment.openCardPage' : 'payment.openApproval',
+                )}
+                onPress={props.onApprove}
+              />
+              {cancel}
+            </EmptyState>
+          </Card>
+          {silence}
+        </Column>
+      );
+    }
+    default:
+      return (
+        <Column>
+          <LoadingState text={t('payment.checking')} />
+          {silence}
+          {stage === 'waiting' && !silent && (
+            <Notice text={t('payment.providerSlow')} />
+          )}
+          {(silent || stage === 'waiting') && cancel}
+        </Column>
+      );
   }
-  if (progress?.stage === 'waiting' && progress.approvalUrl) {
-    return (
-      <EmptyState
-        icon="shield-checkmark-outline"
-        title={t('payment.approveTitle')}
-        text={t('payment.approve')}
-      >
-        <Button
-          icon="open-outline"
-          label={t('payment.openApproval')}
-          onPress={tracker.approve}
-        />
-        {cancel}
-      </EmptyState>
-    );
-  }
-  return (
-    <Column>
-      <LoadingState text={t('payment.checking')} />
-      {(offline || unanswered || progress?.stage === 'waiting') && (
-        <Notice
-          tone="warning"
-          text={t(offline ? 'payment.checkingOffline' : 'payment.checkingSlow')}
-        />
-      )}
-      {progress?.stage === 'waiting' && cancel}
-    </Column>
-  );
 }

@@ -1,5 +1,11 @@
-import { useLinks } from '../../link/repositories/link.repository';
+import { useQuery } from '@tanstack/react-query';
+import { linksQuery } from '../../link/repositories/link.repository';
 
 /** The name on a linked account. */
-export const useRiderName = (userId?: string) =>
-  useLinks().data?.find(({ other }) => other.id === userId)?.other.nameKanji;
+export function useRiderName(userId?: string) {
+  const { data } = useQuery({ ...linksQuery, enabled: userId !== undefined });
+  return (
+    data?.find(({ other }) => userId && other?.id === userId)?.other
+      ?.nameKanji ?? undefined
+  );
+}

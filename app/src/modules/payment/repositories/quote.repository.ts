@@ -1,20 +1,46 @@
-import { createQuote } from '@railticket/contract';
+import { createQuote, type Selection } from '@railticket/contract';
 import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryClient } from '../../../config/query-client';
 import { send } from '../../../core/api.service';
 import { selectUser } from '../../../core/session.slice';
 import { select } from '../../../core/store-access.service';
-import type { Checkout } from '../../../shared/routes/routes.type';
+import type { Checkout } from '../../draft/store/draft.slice';
+import type { Purchase } from '../store/purchase.schema';
+import { paymentKeys } from './payment-keys.constant';
+
+interface QuoteRequest extends Omit<Checkout, 'selections'> {
+  selection: Selection;
+}
+
+// A price must not change under the rider's thumb; the server says when it has.
+const STEADY = { refetchOnWindowFocus: false, refetchOnReconnect: false };
 
 /** Always names the owner, so that the server checks their age and their other passes. */
-export const quoteQuery = ({
+export function quoteQuery({
   selection,
   ownerUserId = select(selectUser)?.id,
-}: Checkout) =>
-  queryOptions({
-    queryKey: ['quote', selection, ownerUserId],
-    queryFn: () => send(createQuote, { body: { ...selection, ownerUserId } }),
-    // A price must not change under the rider's thumb; the server says when it has.
-    refetchOnWindowFocus: false,
+  replacesTicketId,
+}: QuoteRequest) {
+  const body = { ...selection, ownerUserId, replacesTicketId };
+  return queryOptions({
+    queryKey: paymentKeys.quote(body),
+    queryFn: () => send(createQuote, { body }),
+    ...STEADY,
   });
+}
 
-export const useQuote = (checkout: Checkout) => useQuery(quoteQuery(checkout));
+/** A quote for each ticket of an order, or none. */
+export const useOrderQuotes = (checkout: Checkout, enabled: boolean) =>
+  useQuery({
+    queryKey: paymentKeys.orderQuotes(checkout),
+    queryFn: () =>
+      Promise.all(
+        checkout.selections.map(selection =>
+          queryClient.fetchQuery(quoteQuery({ ...checkout, selection })),
+        ),
+      ) as Promise<Purchase['quotes']>,
+    // Each quote has been tried again already.
+    retry: false,
+    enabled,
+    ...STEADY,
+  });

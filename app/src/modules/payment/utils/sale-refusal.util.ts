@@ -19,6 +19,12 @@ const SALE_RULES = [
   'schoolLevelMismatch',
   'profileRequired',
   'linkRequired',
+  'dateOutOfRange',
+  'notOnSale',
+  'notValidThatDay',
+  'holderIsChild',
+  'passOverlaps',
+  'notRefundable',
 ] as const;
 
 /** The error as a refusal, where only another choice helps and trying again does not. */

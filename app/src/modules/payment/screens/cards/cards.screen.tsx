@@ -9,16 +9,15 @@ import {
   Loaded,
 } from '../../../../shared/components/state.component';
 import { Text } from '../../../../shared/components/text.component';
-import { cardName } from '../../utils/card-name.util';
 import { useCardsViewModel } from './cards.view-model';
 
 export default function CardsScreen() {
   const { t } = useTranslation();
-  const { cards, removal } = useCardsViewModel();
+  const { query, saved, removal } = useCardsViewModel();
   return (
-    <Screen onRefresh={cards.refetch}>
-      <Loaded query={cards}>
-        {({ cards: saved }) =>
+    <Screen onRefresh={query.refetch}>
+      <Loaded query={query}>
+        {() =>
           saved.length === 0 ? (
             <EmptyState
               icon="card-outline"
@@ -29,11 +28,16 @@ export default function CardsScreen() {
             <>
               <ListCard>
                 {saved.map(card => (
-                  <ListRow key={card.id} icon="card" label={cardName(card)}>
+                  <ListRow
+                    key={card.id}
+                    icon="card"
+                    label={card.name}
+                    hint={card.hint}
+                  >
                     <IconButton
                       icon="trash-outline"
                       ink="danger"
-                      label={t('payment.removeNamed', { card: cardName(card) })}
+                      label={t('payment.removeNamed', { card: card.name })}
                       onPress={() => removal.ask(card)}
                     />
                   </ListRow>
@@ -50,7 +54,7 @@ export default function CardsScreen() {
         <ConfirmSheet
           open
           danger
-          title={t('payment.removeNamed', { card: cardName(removal.card) })}
+          title={t('payment.removeNamed', { card: removal.card.name })}
           text={t('payment.removeText')}
           confirmLabel={t('payment.remove')}
           busy={removal.busy}

@@ -1,21 +1,23 @@
-import type { SavedCard } from '@railticket/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useNamedCards, type NamedCard } from '../../hooks/named-cards.hook';
 import { forgetCard, useCards } from '../../repositories/card.repository';
 
 export function useCardsViewModel() {
-  const [card, setCard] = useState<SavedCard>();
+  const [card, setCard] = useState<NamedCard>();
   const forget = useMutation({
     mutationFn: forgetCard,
     onSuccess: () => setCard(undefined),
   });
+  const query = useCards();
   return {
-    cards: useCards(),
+    query,
+    saved: useNamedCards(query.data?.cards),
     removal: {
       card,
       busy: forget.isPending,
       error: forget.error,
-      ask(next?: SavedCard) {
+      ask(next?: NamedCard) {
         forget.reset();
         setCard(next);
       },

@@ -1,81 +1,136 @@
+import { useTranslation } from 'react-i18next';
 import { DateMovedNotice } from '../../../../shared/components/date-field/date-field.component';
 import { DiscardGuard } from '../../../../shared/components/discard-guard.component';
 import {
   ErrorNotice,
   Notice,
 } from '../../../../shared/components/notice.component';
+import { RailwayPages } from '../../../../shared/components/railway-pages.component';
 import { Screen } from '../../../../shared/components/screen.component';
+import { UpdateNotice } from '../../../../shared/components/update-notice.component';
+import { useErrorText } from '../../../../shared/hooks/error-text.hook';
 import { useWording } from '../../../../shared/hooks/wording.hook';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
+import { SessionNotice } from '../../../auth/components/session-notice.component';
+import type { Checkout } from '../../../draft/store/draft.slice';
+import { EarlierNotice } from '../../components/earlier-notice.component';
+import { EndingNotice } from '../../components/ending-notice.component';
 import { MethodChoices } from '../../components/method-choices.component';
 import { OnSale } from '../../components/on-sale.component';
 import { OrderCard } from '../../components/order-card.component';
-import { PayBar } from '../../components/pay-bar.component';
 import { PurchaseProgress } from '../../components/purchase-progress.component';
-import { SetbackNotice } from '../../components/setback-notice.component';
-import { usePaymentViewModel } from './payment.view-model';
+import { StepBar } from '../../components/step-bar.component';
+import {
+  useCheckoutToPay,
+  usePaymentViewModel,
+  type PaymentViewModel,
+} from './payment.view-model';
 
-export default function PaymentScreen({
-  route: { params },
-}: ScreenProps<'Payment'>) {
-  const { t, period } = useWording();
-  const { tracker, earlier, method, order, setbacks, pay } =
-    usePaymentViewModel(params);
-
-  if (tracker.purchase) {
-    return (
-      <Screen key="progress">
-        {earlier && (
-          <Notice
-            tone="warning"
-            icon="hourglass-outline"
-            title={t('payment.earlierTitle')}
-            text={t('payment.earlier')}
-          />
-        )}
-        <OrderCard {...tracker.purchase} />
-        <PurchaseProgress tracker={tracker} />
-      </Screen>
-    );
+function PayBar({ pay, notes }: PaymentViewModel) {
+  const { t, list } = useWording();
+  if (!pay) {
+    return null;
   }
-
-  const { query, onSale } = order;
-  const { last } = setbacks;
-  const explainedBelow = last?.stage === 'refused' && !onSale;
-  const footer = onSale && (
-    <PayBar
-      priceYen={onSale.priceYen}
-      label={t(last?.stage === 'declined' ? 'common.retry' : 'payment.pay')}
-      {...pay}
+  const { savesCard, opensCardPage, ...step } = pay;
+  const again = notes.ending?.reason === 'declined';
+  return (
+    <StepBar
+      icon="lock-closed"
+      label={t(
+        opensCardPage
+          ? 'payment.toCardPage'
+          : again
+            ? 'common.retry'
+            : 'payment.pay',
+      )}
+      note={list([
+        t('payment.taxIncluded'),
+        savesCard && t('payment.willSave'),
+      ])}
+      {...step}
     />
   );
+}
+
+function PaymentForm(model: PaymentViewModel) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const { notes, order, method, riderName, pay } = model;
+  const { query, selections } = order;
+  const explainedBelow = notes.ending?.reason === 'refused' && !pay;
   return (
-    // Each setback opens the form anew, scrolled to its notice.
-    <Screen key={setbacks.count} footer={footer}>
-      {last && !explainedBelow && <SetbackNotice setback={last} />}
-      <DateMovedNotice chosen={params.selection.validFrom} />
+    <Screen key={notes.key} footer={<PayBar {...model} />}>
+      <UpdateNotice />
+      {notes.earlier && <EarlierNotice {...notes.earlier} />}
+      {notes.ending && !explainedBelow && (
+        <EndingNotice ending={notes.ending} />
+      )}
+      {notes.error ? (
+        <Notice
+          tone="danger"
+          title={t('payment.notBought')}
+          text={errorText(notes.error)}
+        />
+      ) : null}
+      <DateMovedNotice chosen={notes.movedFrom} />
       <OnSale query={query}>
-        {quote => (
+        {quotes => (
           <>
             <ErrorNotice error={query.error} onRetry={query.refetch} />
-            {quote.overlappingPass && (
-              <Notice
-                tone="warning"
-                title={t('payment.overlapTitle')}
-                text={t('payment.overlap', {
-                  period: period(
-                    quote.overlappingPass.validFrom,
-                    quote.overlappingPass.validTo,
-                  ),
-                })}
-              />
-            )}
-            <OrderCard quote={quote} checkout={params} />
+            <OrderCard
+              selections={selections}
+              quotes={quotes}
+              riderName={riderName}
+            />
             <MethodChoices method={method} />
+            <RailwayPages compact />
             <DiscardGuard active={method.cardUnsent} />
           </>
         )}
       </OnSale>
     </Screen>
   );
+}
+
+function Payment(props: { checkout: Checkout; resumedId?: string }) {
+  const { t } = useTranslation();
+  const model = usePaymentViewModel(props.checkout, props.resumedId);
+  if (!model.underWay) {
+    return <PaymentForm {...model} />;
+  }
+  const { purchase, isEarlier, progress } = model.underWay;
+  return (
+    <Screen>
+      {isEarlier && (
+        <Notice
+          tone="warning"
+          icon="hourglass-outline"
+          title={t('payment.earlierTitle')}
+          text={t('payment.earlier')}
+        />
+      )}
+      {model.sessionExpired ? (
+        <SessionNotice />
+      ) : (
+        <PurchaseProgress {...progress} />
+      )}
+      <OrderCard
+        selections={purchase.checkout.selections}
+        quotes={purchase.quotes}
+        riderName={model.riderName}
+      />
+    </Screen>
+  );
+}
+
+export default function PaymentScreen({
+  route: { params },
+}: ScreenProps<'Payment'>) {
+  const subject = useCheckoutToPay(
+    params?.ticketId,
+    params?.selection && !params.selections
+      ? { selections: [params.selection], ownerUserId: params.ownerUserId }
+      : undefined,
+  );
+  return subject ? <Payment {...subject} /> : null;
 }

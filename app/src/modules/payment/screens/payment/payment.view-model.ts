@@ -1,106 +1,147 @@
-import type { Ticket } from '@railticket/contract';
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { hashKey, useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
-import { Platform } from 'react-native';
-import uuid from 'react-native-uuid';
-import { useSelector } from 'react-redux';
-import { selectUser } from '../../../../core/session.slice';
-import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
-import type { Checkout } from '../../../../shared/routes/routes.type';
-import type { Setback } from '../../components/setback-notice.component';
-import { usePaymentMethod } from '../../hooks/payment-method.hook';
-import { usePurchase } from '../../hooks/purchase.hook';
-import { useQuote } from '../../repositories/quote.repository';
-import type { PendingPurchase } from '../../store/pending-purchase.slice';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { Linking, Platform } from 'react-native';
+import { reportCrash } from '../../../../core/crash-report.service';
+import {
+  selectSessionExpired,
+  selectUser,
+} from '../../../../core/session.slice';
+import { select } from '../../../../core/store-access.service';
+import { useAppSelector } from '../../../../core/store.hook';
+import { useToday } from '../../../../shared/hooks/clock.hook';
+import { useOnline } from '../../../../shared/hooks/online.hook';
+import {
+  selectCheckout,
+  type Checkout,
+} from '../../../draft/store/draft.slice';
+import { useFollowedPurchase } from '../../hooks/followed-purchase.hook';
+import { NEW_CARD, usePaymentMethod } from '../../hooks/payment-method.hook';
+import { useRiderName } from '../../hooks/rider-name.hook';
+import { useOrderQuotes } from '../../repositories/quote.repository';
+import * as machine from '../../services/purchase-machine.service';
+import {
+  selectOutcome,
+  selectPendingPurchase,
+  selectProgress,
+} from '../../store/pending-purchase.slice';
+import type { Purchase } from '../../store/purchase.schema';
+import { checkoutOn, totalOf } from '../../utils/order.util';
 import { stillOnSale } from '../../utils/sale-refusal.util';
 
-export function usePaymentViewModel(chosen: Checkout) {
-  const validFrom = useSaleDate(chosen.selection.validFrom).date;
-  const checkout = { ...chosen, selection: { ...chosen.selection, validFrom } };
-  const navigation = useNavigation();
-  const user = useSelector(selectUser);
-  const quote = useQuote(checkout);
-  const method = usePaymentMethod();
-  const [setbacks, setSetbacks] = useState<Setback[]>([]);
-  const addSetback = (setback: Setback) =>
-    setSetbacks(before => [...before, setback]);
-
-  /** One purchase is pending at a time, and the rider may have left it to choose another. */
-  const isEarlier = (purchase: PendingPurchase) =>
-    [chosen, checkout].every(
-      wanted => hashKey([wanted]) !== hashKey([purchase.checkout]),
-    );
-
-  function showTicket(
-    { id: ticketId, ownerUserId, holder }: Ticket,
-    { journeyRouteId }: Checkout,
-  ) {
-    const last =
-      ownerUserId === user?.id
-        ? {
-            name: 'TicketDisplay',
-            params: { ticketId, justBought: true, journeyRouteId },
-          }
-        : {
-            name: 'Sent',
-            params: { ticketId, riderName: holder?.nameKanji ?? '' },
-          };
-    // The steps of the purchase go, so that Back cannot lead to paying again.
-    navigation.dispatch(({ routes: [tabs] }) =>
-      CommonActions.reset({
-        index: 1,
-        routes: [{ name: 'Tabs', key: tabs?.key }, last],
-      }),
-    );
+function openProviderPage() {
+  const { approvalUrl } = select(selectProgress);
+  if (approvalUrl) {
+    Linking.openURL(approvalUrl).catch(reportCrash);
   }
+}
 
-  const tracker = usePurchase((ending, purchase) => {
-    if (ending.stage === 'paid') {
-      showTicket(ending.ticket, purchase.checkout);
-    } else {
-      addSetback(isEarlier(purchase) ? { stage: 'earlierEnded' } : ending);
-    }
-  });
+const entersCard = ({ payment }: Purchase) =>
+  payment.method === 'card' && !payment.cardToken && !payment.cardId;
 
-  // Set at once, where state would let a second tap in before the next render.
-  const preparing = useRef(false);
-  const prepare = useMutation({
-    async mutationFn() {
-      const agreed = quote.data;
-      const payment = await method.request();
-      if (agreed && payment) {
-        await tracker.start({
-          ticketId: uuid.v4(),
-          checkout,
-          quote: agreed,
-          payment: { ...payment, returnToApp: Platform.OS !== 'web' },
-        });
-      }
-    },
-    onError: error => addSetback({ stage: 'refused', error }),
-    onSettled: () => (preparing.current = false),
-  });
+export function usePaymentViewModel(chosen: Checkout, resumedId?: string) {
+  const navigation = useNavigation();
+  const checkout = checkoutOn(useToday(), chosen);
+  const { pending, own, earlier } = useFollowedPurchase(checkout, resumedId);
+  const paid = own?.ending.reason === 'paid';
+  const progress = useAppSelector(selectProgress);
+  // While an order is under way its pass would overlap itself.
+  const query = useOrderQuotes(checkout, !pending && !paid);
+  const quotes = stillOnSale(query);
+  const method = usePaymentMethod();
+  const [failure, setFailure] = useState<{ error: unknown; count: number }>();
+
+  // A rider who turns back before the card has its token buys nothing.
+  useEffect(
+    () => navigation.addListener('beforeRemove', machine.abandon),
+    [navigation],
+  );
+
+  const shown = pending?.purchase ?? (paid ? own.purchase : undefined);
+  const { ownerUserId } = shown?.checkout ?? checkout;
+  const user = useAppSelector(selectUser);
+  const linkedName = useRiderName(
+    ownerUserId === user?.id ? undefined : ownerUserId,
+  );
+  // A pass keeps the name that it is bought with, so the payer sees their own too.
+  const personal = (shown?.quotes ?? quotes)?.some(({ item }) => item.personal);
+  const isOwnRide = (ownerUserId ?? user?.id) === user?.id;
+
+  const openIfInFront = () => navigation.isFocused() && openProviderPage();
+  const newCard = method.chosen === NEW_CARD ? method.newCard : undefined;
+  const online = useOnline();
 
   return {
-    tracker,
-    earlier: tracker.purchase !== null && isEarlier(tracker.purchase),
-    method,
-    order: {
-      query: quote,
-      onSale: stillOnSale(quote),
+    riderName: isOwnRide
+      ? (personal && user?.nameKanji) || undefined
+      : linkedName,
+    sessionExpired: useAppSelector(selectSessionExpired),
+    underWay: shown && {
+      purchase: shown,
+      isEarlier: pending?.isEarlier ?? false,
+      progress: {
+        ...progress,
+        online,
+        entersCard: entersCard(shown),
+        onRetry: () => machine.retry().then(openIfInFront),
+        onApprove: openProviderPage,
+        onCancel: machine.cancel,
+      },
     },
-    setbacks: { last: setbacks.at(-1), count: setbacks.length },
-    pay: {
+    notes: {
+      /** Each setback opens the form anew, scrolled to its notice. */
+      key: `${own?.purchase.ticketIds[0]} ${failure?.count}`,
+      error: failure?.error,
+      ending:
+        failure?.error || own?.ending.reason === 'paid'
+          ? undefined
+          : own?.ending,
+      earlier,
+      movedFrom:
+        chosen.selections[0].validFrom === checkout.selections[0].validFrom
+          ? undefined
+          : chosen.selections[0].validFrom,
+    },
+    order: { query, selections: checkout.selections },
+    method,
+    pay: quotes && {
+      priceYen: totalOf(quotes),
+      savesCard: newCard?.saveCard ?? false,
+      opensCardPage: newCard?.onProviderPage ?? false,
       ready:
-        quote.isSuccess && !quote.isFetching && method.cards.data !== undefined,
-      busy: prepare.isPending,
+        query.isSuccess &&
+        !query.isFetching &&
+        method.chosen !== undefined &&
+        !quotes.some(quote => quote.overlappingPass),
+      busy: progress.stage === 'preparing',
       onPress() {
-        if (!preparing.current) {
-          preparing.current = true;
-          prepare.mutate();
-        }
+        setFailure(last => last && { ...last, error: undefined });
+        machine
+          .pay({ checkout, quotes }, async () => {
+            const request = await method.request();
+            return (
+              request && { ...request, returnToApp: Platform.OS !== 'web' }
+            );
+          })
+          .then(openIfInFront, error =>
+            setFailure(last => ({ error, count: (last?.count ?? 0) + 1 })),
+          );
       },
     },
   };
+}
+
+export type PaymentViewModel = ReturnType<typeof usePaymentViewModel>;
+
+/** What a Payment screen is about: the purchase that it resumes, or else the draft's order. */
+export function useCheckoutToPay(resumedId?: string, older?: Checkout) {
+  // Read once, since paying empties the draft while this screen is still closing.
+  const [subject] = useState(() => {
+    const drafted = older ?? select(selectCheckout);
+    const last =
+      select(selectPendingPurchase) ?? select(selectOutcome)?.purchase;
+    return last && (resumedId || !drafted)
+      ? { checkout: last.checkout, resumedId: last.ticketIds[0] }
+      : drafted && { checkout: drafted };
+  });
+  return subject;
 }

@@ -1,0 +1,15 @@
+import { useWording } from '../../../shared/hooks/wording.hook';
+import { formatYen } from '../../../shared/utils/format.util';
+import type { Purchase } from '../store/purchase.schema';
+import { totalOf } from '../utils/order.util';
+
+/** An order in one line. */
+export function useOrderName() {
+  const { t, list, scope } = useWording();
+  return ({ quotes }: Purchase) =>
+    list([
+      scope(quotes[0].item),
+      quotes.length > 1 && t('payment.tickets', { count: quotes.length }),
+      formatYen(totalOf(quotes)),
+    ]);
+}

@@ -1,0 +1,62 @@
+import {
+  selection as selectionSchema,
+  type Quote,
+  type Selection,
+} from '@railticket/contract';
+import { hashKey } from '@tanstack/react-query';
+import type { Checkout } from '../../draft/store/draft.slice';
+
+export const totalOf = (quotes: Quote[]) =>
+  quotes.reduce((sum, { priceYen }) => sum + priceYen, 0);
+
+/**
+ * The order as it can be sent today. A lone ticket or pass whose day has passed
+ * starts today. A trip stays as it is, since its return and its cover depend on the day.
+ */
+export function checkoutOn(today: string, chosen: Checkout): Checkout {
+  const { selections, ownerUserId, replacesTicketId } = chosen;
+  return {
+    selections: selections.map(each => {
+      const selection = selectionSchema.parse(each);
+      const moves =
+        selections.length === 1 &&
+        selection.validFrom < today &&
+        !selection.forTrip;
+      return moves ? { ...selection, validFrom: today } : selection;
+    }) as Checkout['selections'],
+    ownerUserId,
+    replacesTicketId,
+  };
+}
+
+export const isSameOrder = (a: Checkout, b: Checkout) =>
+  hashKey([a]) === hashKey([b]);
+
+export interface OrderLine {
+  selection: Selection;
+  quote: Quote;
+}
+
+/** Neighbours with the same section, day and party, such as a fare and its express. */
+export function groupLines(lines: OrderLine[]) {
+  const keyOf = ({ selection, quote: { item, validFrom } }: OrderLine) =>
+    hashKey([
+      item.section?.origin.id,
+      item.section?.dest.id,
+      item.section?.via,
+      item.areas,
+      validFrom,
+      selection.travellers,
+      selection.childCount,
+    ]);
+  const groups: OrderLine[][] = [];
+  for (const line of lines) {
+    const last = groups.at(-1);
+    if (last && keyOf(last[0]!) === keyOf(line)) {
+      last.push(line);
+    } else {
+      groups.push([line]);
+    }
+  }
+  return groups;
+}
