@@ -19,9 +19,15 @@ import { Calendar, type ClosedDays } from './calendar.component';
 const NEAR_DAYS = ['today', 'tomorrow'] as const;
 
 /** Says so when the chosen day has gone off sale, and which day took its place. */
-export function DateMovedNotice({ chosen }: { chosen?: string }) {
+export function DateMovedNotice({
+  chosen,
+  forPass,
+}: {
+  chosen?: string;
+  forPass?: boolean;
+}) {
   const wording = useWording();
-  const { date, moved } = useSaleDate(chosen);
+  const { date, moved } = useSaleDate(chosen, forPass);
   return moved && chosen ? (
     <Notice
       tone="warning"
@@ -37,15 +43,17 @@ interface Props {
   label: string;
   /** What the rider chose, if anything. The day that counts is `useSaleDate(value).date`. */
   value: string | undefined;
+  /** Passes go on sale their own number of days ahead. */
+  forPass?: boolean;
   closed?: ClosedDays;
   onChange: (date: string) => void;
 }
 
-export function DateField({ label, value, closed, onChange }: Props) {
+export function DateField({ label, value, forPass, closed, onChange }: Props) {
   const wording = useWording();
   const network = useNetwork();
   const today = useToday();
-  const { date } = useSaleDate(value);
+  const { date } = useSaleDate(value, forPass);
   const [open, setOpen] = useState(false);
   const near = NEAR_DAYS[daysBetween(today, date)];
   return (
@@ -69,12 +77,12 @@ export function DateField({ label, value, closed, onChange }: Props) {
         </Column>
         <Icon name="chevron-down" size={18} ink="muted" />
       </TappableCard>
-      <DateMovedNotice chosen={value} />
+      <DateMovedNotice chosen={value} forPass={forPass} />
       <Sheet open={open} title={label} onClose={() => setOpen(false)}>
         <Loaded query={network}>
-          {({ advanceDays }) => (
+          {({ advanceDays, passAdvanceDays }) => (
             <Calendar
-              {...saleWindow(today, advanceDays)}
+              {...saleWindow(today, forPass ? passAdvanceDays : advanceDays)}
               closed={closed}
               value={date}
               onChange={day => {
