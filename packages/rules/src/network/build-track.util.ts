@@ -1,5 +1,5 @@
 import { byId, known } from './lookup.util';
-import type { NetworkLine, NetworkStation, Track } from './network.type';
+import type { Graph, NetworkLine, NetworkStation, Track } from './network.type';
 import type { Pack, PackLine, PackStation } from './pack.type';
 import { buildGraph, isJunction } from './routing/graph.util';
 import { linkHash } from './routing/route-id.util';
@@ -9,17 +9,26 @@ type StationOf = (id: string) => NetworkStation;
 function buildStations(rows: PackStation[]): NetworkStation[] {
   const ids = rows.map(row => row.id).sort();
   const rankOf = new Map(ids.map((id, rank) => [id, rank]));
-  return rows.map(({ areaId, saleable, lat, lon, ...label }) => ({
-    ...label,
-    areaId,
-    saleable,
-    lat,
-    lon,
-    rank: known(rankOf.get(label.id)),
-    label,
-    stops: [],
-    isExpressStop: false,
-  }));
+  // Field by field: copies made by spreading take twice the memory and time.
+  return rows.map(row => {
+    const { id, name, nameEn, kana, numbers, operator } = row;
+    return {
+      id,
+      name,
+      nameEn,
+      kana,
+      numbers,
+      operator,
+      areaId: row.areaId,
+      saleable: row.saleable,
+      lat: row.lat,
+      lon: row.lon,
+      rank: known(rankOf.get(id)),
+      label: { id, name, nameEn, kana, numbers, operator },
+      stops: [],
+      isExpressStop: false,
+    };
+  });
 }
 
 function buildLine(row: PackLine, stationOf: StationOf) {
@@ -55,6 +64,7 @@ export function buildTrack(pack: Pack): Track {
   const lines = pack.lines.map(row => buildLine(row, stationOf));
   const bars = pack.barredRoutes.map(ids => ids.map(stationOf));
   const barred = new Set(bars.flat());
+  let stationGraph: Graph | undefined;
   const layout = { stations, lines, bars };
   return {
     stations,
@@ -64,6 +74,6 @@ export function buildTrack(pack: Pack): Track {
       layout,
       station => isJunction(station) || barred.has(station),
     ),
-    stationGraph: buildGraph(layout, () => true),
+    stationGraph: () => (stationGraph ??= buildGraph(layout, () => true)),
   };
 }

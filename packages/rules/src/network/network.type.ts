@@ -81,8 +81,8 @@ export interface Track {
   lines: NetworkLine[];
   /** Only the stations where a path has a choice or meets a bar: for one section. */
   junctionGraph: Graph;
-  /** Every station: for all the sections of one origin at once. */
-  stationGraph: Graph;
+  /** Every station: for all the sections of one origin at once. Built on first use. */
+  stationGraph(): Graph;
 }
 
 /** By one end's id, then the other's; every fare is in it both ways. */

@@ -8,21 +8,23 @@ export interface CompanyPart {
   yen: number;
 }
 
-/** In the order in which the ride meets them, with no yen yet. */
-export function companiesOn(
-  spans: readonly Span[],
-  measure: (span: Span) => number,
-) {
-  const parts: CompanyPart[] = [];
-  for (const span of spans) {
-    const { company } = span.from.line;
-    const part = parts.find(counted => counted.company === company);
-    if (part) {
-      part.tenths += measure(span);
-    } else {
-      parts.push({ company, tenths: measure(span), yen: 0 });
-    }
+type Measure = (span: Span) => number;
+
+/** Adds a span's distance to its company's part. */
+export function countSpan(parts: CompanyPart[], span: Span, measure: Measure) {
+  const { company } = span.from.line;
+  const part = parts.find(counted => counted.company === company);
+  if (part) {
+    part.tenths += measure(span);
+  } else {
+    parts.push({ company, tenths: measure(span), yen: 0 });
   }
+}
+
+/** In the order in which the ride meets them, with no yen yet. */
+export function companiesOn(spans: readonly Span[], measure: Measure) {
+  const parts: CompanyPart[] = [];
+  spans.forEach(span => countSpan(parts, span, measure));
   return parts;
 }
 
@@ -38,14 +40,15 @@ const byClaim = (a: CompanyPart, b: CompanyPart) =>
 export function divideByDistance(parts: CompanyPart[], yen: number) {
   const total = parts.reduce((sum, part) => sum + part.tenths, 0);
   let left = yen;
-  [...parts]
-    .sort(byClaim)
-    .reverse()
-    .forEach((part, place) => {
-      const isLast = place === parts.length - 1;
-      part.yen = isLast ? left : Math.floor((yen * part.tenths) / (total || 1));
-      left -= part.yen;
-    });
+  let first: CompanyPart | undefined;
+  for (const part of parts) {
+    part.yen = Math.floor((yen * part.tenths) / (total || 1));
+    left -= part.yen;
+    first = first && byClaim(first, part) < 0 ? first : part;
+  }
+  if (first) {
+    first.yen += left;
+  }
 }
 
 /** Divides a price that states the partners' share, which several partners split by distance. */

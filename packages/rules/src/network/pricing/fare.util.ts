@@ -16,6 +16,7 @@ import {
 } from '../routing/span.util';
 import {
   companiesOn,
+  countSpan,
   divideByDistance,
   divideStated,
   type CompanyPart,
@@ -42,20 +43,26 @@ function bandFare(
   measure: (span: Span) => number,
   lookUp: (table: FareTable, tenths: number) => number | undefined,
 ): Fare | Refusal {
+  const rides: { table: string; tenths: number; parts: CompanyPart[] }[] = [];
+  for (const span of spans) {
+    const table = span.from.line.fareTable;
+    let ride = rides.find(counted => counted.table === table);
+    if (!ride) {
+      ride = { table, tenths: 0, parts: [] };
+      rides.push(ride);
+    }
+    ride.tenths += measure(span);
+    countSpan(ride.parts, span, measure);
+  }
   const fare: Fare = { parts: [], adultYen: 0 };
-  for (let left = spans; left[0];) {
-    const { fareTable } = left[0].from.line;
-    const isOnTable = (span: Span) => span.from.line.fareTable === fareTable;
-    const parts = companiesOn(left.filter(isOnTable), measure);
-    const tenths = parts.reduce((sum, part) => sum + part.tenths, 0);
-    const yen = lookUp(known(fareTables.get(fareTable)), tenths);
+  for (const { table, tenths, parts } of rides) {
+    const yen = lookUp(known(fareTables.get(table)), tenths);
     if (yen === undefined) {
       return { code: 'noPrice' };
     }
     divideByDistance(parts, yen);
     fare.parts.push(...parts);
     fare.adultYen += yen;
-    left = left.filter(span => !isOnTable(span));
   }
   return fare;
 }

@@ -88,13 +88,14 @@ export function findRouteById(
 
 /** What `findRoutes` would refuse from one origin, for every station at the price of one search. */
 export function blockedFrom(
-  { stationGraph, settings }: Network,
+  network: Network,
   origin: NetworkStation,
 ): (dest: NetworkStation) => RefusalCode | undefined {
+  const stationGraph = network.stationGraph();
   const nodeOf = ({ rank }: NetworkStation) => known(stationGraph.nodeOf[rank]);
   const search = new PathSearch(
     { ...stationGraph, source: nodeOf(origin), target: EVERY_NODE },
-    settings.maxDetourPercent,
+    network.settings.maxDetourPercent,
   );
   const reached = (needsOperator: boolean) =>
     new Set(

@@ -22,7 +22,8 @@ export function dateIn(typed: string) {
   ).data;
 }
 
-const FORMS = 'written year first, like 2030-04-01, 2030/4/1 or 2030年4月1日';
+const FORMS =
+  'written year first, like 2030-04-01, 2030/4/1 or 2030年4月1日; in Excel, give the cell the format yyyy-mm-dd';
 
 export const date = cell(`is not a date ${FORMS}`, dateIn);
 

@@ -10,6 +10,15 @@ export interface EditionDigest {
   digest: string;
 }
 
+/** Editions share the tables that did not change, and the large ones are slow to write out. */
+const tableDigests = new WeakMap<object, string>();
+
+function tableDigest(table: object) {
+  const digest = tableDigests.get(table) ?? digestOf(JSON.stringify(table));
+  tableDigests.set(table, digest);
+  return digest;
+}
+
 /** Of what the files say, so that the same tables saved in another way have the same digest. */
 export const editionDigest = ({
   firstDay,
@@ -17,7 +26,9 @@ export const editionDigest = ({
   ...rest
 }: Pack): EditionDigest => ({
   firstDay,
-  digest: digestOf(JSON.stringify([rest, [...fareTables]])),
+  digest: digestOf(
+    [...Object.values(rest), [...fareTables]].map(tableDigest).join(),
+  ),
 });
 
 export const packDigest = (editions: EditionDigest[]) =>
