@@ -42,10 +42,26 @@ interface Fixtures {
 }
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from this pattern. */
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, { nextServer: typeof serveApp }>({
+  // The next test's server starts while this test waits for its browser.
+  nextServer: [
+    async ({}, use) => {
+      let spare = serveApp();
+      await use((args = []) => {
+        if (args.length > 0) {
+          return serveApp(args);
+        }
+        const taken = spare;
+        spare = taken.then(() => serveApp());
+        return taken;
+      });
+      await (await spare).kill('SIGKILL');
+    },
+    { scope: 'worker' },
+  ],
   serveOptions: [{ args: [] }, { option: true }],
-  server: async ({ serveOptions }, use) => {
-    const server = await serveApp(serveOptions.args);
+  server: async ({ nextServer, serveOptions }, use) => {
+    const server = await nextServer(serveOptions.args);
     await use(server);
     await server.kill('SIGKILL');
   },
