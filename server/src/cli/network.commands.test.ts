@@ -1,10 +1,7 @@
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import {
-  SHORT_LINE,
-  editedPack,
-  pairFares,
-} from '../../test/support/pack-copy';
+import { editedPack } from '../../test/support/pack-copy';
+import { SHORT_LINE, pairFares } from '../../test/support/pack-edits';
 import { runCli } from '../../test/support/process';
 import { SAMPLE_NETWORK_DIR } from '../core/paths';
 

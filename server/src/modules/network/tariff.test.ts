@@ -16,14 +16,13 @@ import {
   payByCard,
   selectionFor,
 } from '../../../test/support/buy-ticket';
+import { editedPack, type Edit } from '../../../test/support/pack-copy';
 import {
   SHORT_LINE,
   discountsWith,
-  editedPack,
   pairFares,
   settingsWith,
-  type Edit,
-} from '../../../test/support/pack-copy';
+} from '../../../test/support/pack-edits';
 import { startTestServer } from '../../../test/support/test-server';
 
 const EVE = '2030-03-31T23:58:00+09:00';
@@ -66,7 +65,7 @@ describe('a revision', () => {
     const { server, rider } = await railwayWith({
       'revisions/2030-04-01/network.json': settingsWith({ support }),
       'revisions/2030-04-01/stations.csv': text =>
-        (SHORT_LINE['stations.csv']!(text) as string).replace('甲', '新甲'),
+        SHORT_LINE['stations.csv']!(text).replace('甲', '新甲'),
     });
     async function look() {
       const replies = [

@@ -1,12 +1,11 @@
 import { describe, expect, it } from 'vitest';
+import { editedPack, type Edit } from '../../../../test/support/pack-copy';
 import {
   SHORT_LINE,
   discountsWith,
-  editedPack,
   pairFares,
   settingsWith,
-  type Edit,
-} from '../../../../test/support/pack-copy';
+} from '../../../../test/support/pack-edits';
 import { dateIn } from './date-cell.schema';
 import { loadNetwork } from './load-network.service';
 import { readPack } from './read-pack.service';
