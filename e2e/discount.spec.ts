@@ -69,6 +69,7 @@ test('acceptance 11: area, 3 days and with express list only the matching produc
   await expect(button(page, t('home.buyDiscount'))).toBeVisible();
 });
 
+const SUMMER = '2030-08-03T09:00:00+09:00';
 const SUMMER_PASS = {
   name: '高知サマーパス',
   name_en: 'Kōchi Summer Pass',
@@ -96,17 +97,19 @@ const SUPPORT = {
 
 restartable(
   'a seasonal product shows its conditions from card to face, and the railway its pages',
-  async ({ page, t, service, shop }) => {
+  async ({ page, t, service, openApp, shop }) => {
+    await service.server.setClock(SUMMER);
+    const rider = await service.server.signUp();
     await service.stop();
     service.editPack('discount_tickets.csv', discountsWith(SUMMER_PASS));
     service.editPack('network.json', settingsWith({ support: SUPPORT }));
     await service.start();
-    await service.server.setClock('2030-08-03T09:00:00+09:00');
+    await service.server.setClock(SUMMER);
     const holidaysOnly = t('discount.conditions.holidays');
     const partnerLine = /ごめん・なはり線|Gomen-Nahari Line/;
     const day = (date: string) => page.getByTestId(`day-2030-08-${date}`);
 
-    const rider = await shop.open();
+    await openApp(rider);
     await press(page, t('home.buyDiscount'));
     await expect(products(page)).toContainText(holidaysOnly);
     await expect(products(page)).toContainText(partnerLine);

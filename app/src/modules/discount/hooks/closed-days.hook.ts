@@ -11,11 +11,9 @@ export function useClosedDays(product: DiscountProduct): ClosedDays {
   const lines = useConditionLines()(product);
   const { closedDays, validDays } = product;
   const details = closedDays.map(({ refusal }) => refusal.details);
-  const legend = lines
-    .filter(
-      ({ closes }) => closes && details.some(one => one?.reason === closes),
-    )
-    .map(({ text }) => text);
+  const legend = lines.filter(
+    ({ closes }) => closes && details.some(one => one?.reason === closes),
+  );
   const runsIntoClosedDay = closedDays.some(
     ({ date, refusal }) =>
       refusal.code === 'notValidThatDay' && refusal.details?.date !== date,
@@ -25,7 +23,13 @@ export function useClosedDays(product: DiscountProduct): ClosedDays {
       closedDays.map(({ date, refusal }) => [date, errorText(refusal)]),
     ),
     legend: runsIntoClosedDay
-      ? [...legend, t('discount.conditions.everyDay', { days: validDays })]
+      ? [
+          ...legend,
+          {
+            icon: 'information-circle-outline',
+            text: t('discount.conditions.everyDay', { days: validDays }),
+          },
+        ]
       : legend,
   };
 }

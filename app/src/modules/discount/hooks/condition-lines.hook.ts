@@ -1,6 +1,7 @@
 import type { DiscountProduct } from '@railticket/contract';
 import type { IconName } from '../../../shared/components/icon.component';
 import { useTicketConditions } from '../../../shared/components/ticket-conditions.hook';
+import { useToday } from '../../../shared/hooks/clock.hook';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { periodsOf } from '../utils/period.util';
 
@@ -13,8 +14,18 @@ export interface ConditionLine {
 
 /** Words the calendar and the partner lines of a product. */
 export function useConditionLines() {
-  const { t, date, period } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const ticketConditions = useTicketConditions();
+  const thisYear = useToday().slice(0, 4);
+
+  // Unlike a ticket's days, these can be more than a year away.
+  const date = (day: string) =>
+    wording.date(day, day.startsWith(thisYear) ? 'day' : 'full');
+  const period = (from: string, to: string) =>
+    from === to
+      ? date(from)
+      : t('common.period', { from: date(from), to: date(to) });
 
   function travelText({ travelFrom, travelTo }: DiscountProduct['conditions']) {
     if (travelFrom && travelTo) {

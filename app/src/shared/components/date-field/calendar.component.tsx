@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useWording } from '../../hooks/wording.hook';
 import { radius } from '../../theme/theme';
 import { themedStyles } from '../../theme/theme.hook';
+import type { IconName } from '../icon.component';
 import { IconLine } from '../icon-line.component';
 import { Column, Row } from '../stack.component';
 import { Tappable } from '../tappable.component';
@@ -19,7 +20,7 @@ export interface ClosedDays {
   /** Why, by date. */
   reasons: Map<string, string>;
   /** The same in a few lines, to show above the calendar. */
-  legend: string[];
+  legend: { icon: IconName; text: string }[];
 }
 
 interface Props {
@@ -82,10 +83,15 @@ export function Calendar({
     <Column gap="lg" style={styles.calendar}>
       <Column gap="xs" style={styles.words}>
         <Text size="label" ink="muted">
-          {t('purchase.date.onSale', { last: date(lastDate) })}
+          {t(
+            closed?.reasons.size
+              ? 'discount.lastStart'
+              : 'purchase.date.onSale',
+            { last: date(lastDate) },
+          )}
         </Text>
-        {closed?.legend.map(line => (
-          <IconLine key={line} icon="ban-outline" text={line} />
+        {closed?.legend.map(({ icon, text }) => (
+          <IconLine key={text} icon={icon} text={text} />
         ))}
       </Column>
       {calendarMonths(firstDate, lastDate).map(({ start, weeks }) => (

@@ -25,6 +25,7 @@ export const discount = {
   unlimited: 'Unlimited rides: {{areas}}',
   operatorOnly: 'Unlimited rides: {{areas}} (not on partner lines)',
   pairFare: 'Special fare for this section',
+  lastStart: 'Start dates up to {{last}} can be bought now.',
   gone: 'This ticket is no longer on sale',
   goneHint: 'Go back to see the tickets that are on sale today.',
   conditions: {

@@ -27,6 +27,7 @@ export const discount: Translation<typeof english> = {
   unlimited: '{{areas}}が乗り放題',
   operatorOnly: '{{areas}}が乗り放題（連絡線を除く）',
   pairFare: 'この区間の特定運賃・料金',
+  lastStart: '{{last}}までに利用を始める分を購入できます。',
   gone: 'このきっぷの発売は終了しました',
   goneHint: '前の画面で、発売中のきっぷをご確認ください。',
   conditions: {
