@@ -59,7 +59,7 @@ export const networkInfo = z.object({
   timeZone: z.string(),
   zone: zoneOffsets,
   /** By company key. */
-  operators: z.object({ main: named }).catchall(named),
+  operators: z.object({ main: named, partner: named }).catchall(named),
   advanceDays: z.int(),
   passAdvanceDays: z.int(),
   /** The pass products that have prices. */

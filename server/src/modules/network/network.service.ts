@@ -32,12 +32,15 @@ export function createNetworkService(
   return {
     info(demo: boolean): NetworkInfo {
       const { settings, lines, areas, passKinds, firstDay } = network;
+      const { operators } = settings;
+      const partner = Object.entries(operators).find(([key]) => key !== 'main');
       return {
         sample: settings.sample,
         demo,
         timeZone: settings.timeZone,
         zone,
-        operators: settings.operators,
+        // Clients read `partner`, also where the pack has other keys for its partners.
+        operators: { partner: partner?.[1] ?? operators.main, ...operators },
         advanceDays: settings.advanceDays,
         passAdvanceDays: settings.passAdvanceDays,
         passKinds,

@@ -121,6 +121,27 @@ it('does not advertise a pass that has no prices, and sells passes as far ahead 
   });
 });
 
+it('names the company that lines.csv gives a partner line', async () => {
+  const named = (name: string) => ({ name, nameEn: name });
+  const operators = {
+    main: named('本'),
+    hill: named('山'),
+    coast: named('海'),
+  };
+  const { rider } = await railwayWith({
+    'network.json': settingsWith({ operators }),
+    'lines.csv': () =>
+      'id,name,name_en,operator,fare_table,company\nown,本線,,main,main,\nother,海線,,partner,gomen-nahari,coast',
+  });
+  const body = await selectionFor(rider, OVER_BOTH);
+  const { breakdown } = await rider.call(createQuote, { body });
+  expect(breakdown.parts.map(part => part.operatorName.name)).toEqual([
+    '本',
+    '海',
+  ]);
+  expect((await rider.call(getNetwork)).operators).toMatchObject(operators);
+});
+
 describe('discount products', () => {
   const ticketFor = (productId: string, validFrom = '2030-04-06') =>
     ({
