@@ -9,7 +9,10 @@ import {
 } from '@railticket/rules/network';
 import { readPack, type ReadPack } from './read-pack.service';
 
-/** A pack with all its revisions. Its own fields are those of the first edition. */
+/**
+ * A pack with all its revisions. Its own fields are those in force when it was loaded, so
+ * whatever must change at a revision's midnight asks `on` or `at`.
+ */
 export interface LoadedNetwork extends Network {
   zone: ZoneOffsets;
   /** Oldest first. */
@@ -35,17 +38,18 @@ const offsetsOf = (timeZone: string): ZoneOffsets => [
 
 export function networkOf(read: ReadPack): LoadedNetwork {
   const editions = buildEditions(read.editions.map(({ pack }) => pack));
-  const first = editions[0]!;
-  const zone = offsetsOf(first.settings.timeZone);
+  const zone = offsetsOf(editions[0]!.settings.timeZone);
   const starts = editions.map(({ firstDay }) =>
     firstDay === null ? -Infinity : startOfLocalDay(firstDay, zone),
   );
+  const at = (time: number) =>
+    editions[starts.findLastIndex(start => start <= time)]!;
   return {
-    ...first,
+    ...at(Date.now()),
     zone,
     editions,
     on: date => editionOn(editions, date),
-    at: time => editions[starts.findLastIndex(start => start <= time)]!,
+    at,
   };
 }
 
