@@ -247,7 +247,7 @@ it('tells the truth about the money whatever is lost, cancelled or restarted', a
       expect(select(selectCachedTickets)).toHaveLength(paidOrders * 2);
     },
   );
-  await fc.assert(story, { seed: 12, numRuns: 25, endOnFailure: true });
+  await fc.assert(story, { seed: 12, numRuns: 50, endOnFailure: true });
 
   const taken = await ledger();
   expect(paidOrders).toBeGreaterThan(5);

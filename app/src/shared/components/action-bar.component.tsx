@@ -19,7 +19,7 @@ export function ActionBar({ priceYen, note, children }: Props) {
   const { bottom } = useSafeAreaInsets();
   return (
     <Column
-      gap={priceYen === undefined ? 'sm' : 'none'}
+      gap={priceYen === undefined ? 'sm' : 'xs'}
       style={[styles.bar, { paddingBottom: Math.max(bottom, space.md) }]}
     >
       {/* On a line of its own, so that its length never moves the button. */}

@@ -1,4 +1,5 @@
 import type { Quote, Selection } from '@railticket/contract';
+import { StyleSheet } from 'react-native';
 import { Card, Divider } from '../../../shared/components/card.component';
 import { ItemSummary } from '../../../shared/components/item-summary.component';
 import { Fact } from '../../../shared/components/list-row.component';
@@ -7,15 +8,23 @@ import { Text } from '../../../shared/components/text.component';
 import { useTicketConditions } from '../../../shared/components/ticket-conditions.hook';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { formatYen } from '../../../shared/utils/format.util';
-import { groupLines, totalOf, type OrderLine } from '../utils/order.util';
+import {
+  groupLines,
+  legOf,
+  totalOf,
+  type OrderLine,
+} from '../utils/order.util';
 
 /** Tickets for one section, day and party, under one heading. */
 function LineGroup({ lines }: { lines: OrderLine[] }) {
   const wording = useWording();
   const { quote, selection } = lines[0]!;
+  const leg = legOf(lines[0]!);
   return (
     <Column gap="xs">
-      <Text bold>{wording.scope(quote.item)}</Text>
+      <Text bold>
+        {leg ? wording.section(...leg) : wording.scope(quote.item)}
+      </Text>
       <Text size="label" ink="muted">
         {wording.list([
           wording.via(quote.item.section?.via ?? []),
@@ -24,7 +33,7 @@ function LineGroup({ lines }: { lines: OrderLine[] }) {
         ])}
       </Text>
       {lines.map(({ quote: { item, priceYen, validFrom, validTo } }, index) => (
-        <Row key={index} wrap spread>
+        <Row key={index} spread style={styles.line}>
           <Text size="label">
             {wording.list([
               wording.name(item),
@@ -34,7 +43,9 @@ function LineGroup({ lines }: { lines: OrderLine[] }) {
                 }),
             ])}
           </Text>
-          <Text size="label">{formatYen(priceYen)}</Text>
+          <Text size="label" style={styles.price}>
+            {formatYen(priceYen)}
+          </Text>
         </Row>
       ))}
     </Column>
@@ -83,3 +94,8 @@ export function OrderCard({ selections, quotes, riderName }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  price: { flexShrink: 0 },
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../../core/store.hook';
 import { Button } from '../../../shared/components/button.component';
 import { Notice } from '../../../shared/components/notice.component';
+import { Row } from '../../../shared/components/stack.component';
 import { useOrderName } from '../hooks/order-name.hook';
 import { useShowPaidOrder } from '../hooks/paid-order.hook';
 import {
@@ -56,12 +57,14 @@ export function PendingPurchaseNotice() {
       title={t('payment.done')}
       text={nameOf(outcome.purchase)}
     >
-      <Button
-        look="secondary"
-        label={t('payment.viewPurchase')}
-        onPress={() => showPaid(outcome.purchase)}
-      />
-      {close}
+      <Row wrap spread>
+        <Button
+          look="secondary"
+          label={t('payment.viewPurchase')}
+          onPress={() => showPaid(outcome.purchase)}
+        />
+        {close}
+      </Row>
     </Notice>
   ) : (
     <EndingNotice ending={outcome.ending} orderName={nameOf(outcome.purchase)}>

@@ -18,9 +18,8 @@ export const useCards = () =>
   useQuery({ queryKey, queryFn: () => send(listCards) });
 
 export async function forgetCard(id: string) {
-  const removal = send(removeCard, { params: { id } });
   // The list says whether a removal whose reply was lost has happened.
-  await removal.catch(async error => {
+  await send(removeCard, { params: { id } }).catch(async error => {
     const list = await send(listCards).catch(() => undefined);
     if (!list || list.cards.some(card => card.id === id)) {
       throw error;

@@ -1,5 +1,6 @@
 import {
   selection as selectionSchema,
+  type Named,
   type Quote,
   type Selection,
 } from '@railticket/contract';
@@ -37,6 +38,18 @@ export interface OrderLine {
   quote: Quote;
 }
 
+/** A bundle holds either way, so within a trip it is named by the leg that it is for. */
+export function legOf({
+  selection: { forTrip },
+  quote,
+}: OrderLine): [Named, Named] | undefined {
+  if (!forTrip || !quote.item.section?.bothWays || forTrip.leg === 'both') {
+    return undefined;
+  }
+  const { origin, dest, leg } = forTrip;
+  return leg === 'out' ? [origin, dest] : [dest, origin];
+}
+
 /** Neighbours with the same section, day and party, such as a fare and its express. */
 export function groupLines(lines: OrderLine[]) {
   const keyOf = ({ selection, quote: { item, validFrom } }: OrderLine) =>
@@ -45,6 +58,7 @@ export function groupLines(lines: OrderLine[]) {
       item.section?.dest.id,
       item.section?.via,
       item.areas,
+      selection.forTrip?.leg,
       validFrom,
       selection.travellers,
       selection.childCount,

@@ -12,6 +12,7 @@ import { useErrorText } from '../../../../shared/hooks/error-text.hook';
 import { useWording } from '../../../../shared/hooks/wording.hook';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
 import { SessionNotice } from '../../../auth/components/session-notice.component';
+import { DisruptionNotices } from '../../../disruption/components/disruption-notices.component';
 import type { Checkout } from '../../../draft/store/draft.slice';
 import { EarlierNotice } from '../../components/earlier-notice.component';
 import { EndingNotice } from '../../components/ending-notice.component';
@@ -77,6 +78,7 @@ function PaymentForm(model: PaymentViewModel) {
         {quotes => (
           <>
             <ErrorNotice error={query.error} onRetry={query.refetch} />
+            <DisruptionNotices buying disruptions={notes.disruptions} />
             <OrderCard
               selections={selections}
               quotes={quotes}

@@ -10,6 +10,7 @@ import { select } from '../../../../core/store-access.service';
 import { useAppSelector } from '../../../../core/store.hook';
 import { useToday } from '../../../../shared/hooks/clock.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
+import { useCurrentDisruptions } from '../../../disruption/hooks/disruptions.hook';
 import {
   selectCheckout,
   type Checkout,
@@ -100,6 +101,7 @@ export function usePaymentViewModel(chosen: Checkout, resumedId?: string) {
         chosen.selections[0].validFrom === checkout.selections[0].validFrom
           ? undefined
           : chosen.selections[0].validFrom,
+      disruptions: useCurrentDisruptions(quotes ?? []),
     },
     order: { query, selections: checkout.selections },
     method,
