@@ -116,8 +116,16 @@ test('leaving a typed card asks first, buys nothing even after Pay, and does not
   const rider = await shop.openPayment();
   const number = page.getByLabel(t('payment.cardNumber'));
   await number.fill('4242 42');
-  await shop.back();
-  await press(page, t('common.cancel'));
+  // The second tap falls on the sheet's backdrop, and must not close it.
+  await doubleTap(button(page, t('common.back')));
+  const question = page.getByRole('heading', {
+    name: t('common.discardTitle'),
+  });
+  await question.hover();
+  await page.mouse.down();
+  await page.mouse.move(200, 840, { steps: 6 });
+  await page.mouse.up();
+  await expect(question).toBeHidden();
   await expect(number).toHaveValue('4242 42');
 
   const tokenCall = new Promise<Route>(hold =>

@@ -1,7 +1,6 @@
 import {
   expect,
-  expectAccessible,
-  expectTextFits,
+  expectPresentable,
   goOffline,
   setTextScale,
   test,
@@ -18,8 +17,7 @@ test('the app opens offline after one visit', async ({
   await page.reload();
   await expect(page.getByRole('textbox')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', language);
-  await expectAccessible(page);
-  await expectTextFits(page);
+  await expectPresentable(page);
 });
 
 test('the first screen draws while fonts are still loading, and takes only slices @ja', async ({
