@@ -4,13 +4,18 @@ import { calendarDate, done, instant, uuid } from './common.schema';
 
 // The messages of typed fields are keys, which the app words in the rider's language.
 
+// Dots may stand anywhere before the @, as they do in Japanese carriers' old addresses.
+const EMAIL =
+  /^[\w.!#$%&'*+/=?^`{|}~-]{1,64}@(?:[a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
+
 export const typedEmail = z
   .string()
   .max(254, 'tooLong')
   .normalize('NFKC')
   .trim()
   .toLowerCase()
-  .pipe(z.email('emailInvalid'));
+  .overwrite(text => text.replace(/^"(.+)"@/, '$1@'))
+  .regex(EMAIL, 'emailInvalid');
 
 /** A code as typed: full-width characters, case, spaces and hyphens don't matter. */
 export const typedCode = z
@@ -22,13 +27,19 @@ export const typedCode = z
 
 const NAME_MAX_LENGTH = 60;
 
-// Not normalised: that would swap some kanji for look-alikes.
-const typedName = z
+/** One line of text as typed. Not normalised: that would swap some kanji for look-alikes. */
+export const typedLine = z
   .string()
   .trim()
-  .min(1, 'required')
+  .min(1, { error: 'required', abort: true })
   .max(NAME_MAX_LENGTH, 'tooLong')
   .regex(/^[^\p{Cc}\p{Cs}\u2028-\u202e\u2066-\u2069]*$/u, 'nameInvalid');
+
+// The Hangul fillers count as letters, but draw nothing.
+const typedName = typedLine.regex(
+  /(?![\u115f\u1160\u3164\uffa0])\p{L}/u,
+  'nameInvalid',
+);
 
 const HIRAGANA_TO_KATAKANA = 0x60;
 const typedReading = z
@@ -44,7 +55,7 @@ const typedReading = z
   .regex(/^[ァ-ヾ= ]*$/, 'kanaOnly');
 
 export const needsReading = (name: string) =>
-  !/^[\p{Script=Latin}\p{M}\p{P}\s]*$/u.test(name);
+  /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u.test(name);
 
 const profileFields = z.object({
   nameKanji: typedName,
@@ -83,38 +94,6 @@ export type User = z.infer<typeof user>;
 export const language = z.enum(['ja', 'en']);
 export type Language = z.infer<typeof language>;
 
-export const requestCode = {
-  method: 'POST',
-  path: '/auth/code',
-  summary: 'Mail a one-time sign-in code',
-  open: true,
-  body: z.object({ email: typedEmail, language: language.optional() }),
-  reply: done,
-} as const satisfies Call;
-
-export const verifyCode = {
-  method: 'POST',
-  path: '/auth/verify',
-  summary: 'Trade a sign-in code for a session',
-  open: true,
-  body: z.object({ email: typedEmail, code: typedCode }),
-  reply: z.object({ token: z.string(), user }),
-} as const satisfies Call;
-
-export const signOut = {
-  method: 'POST',
-  path: '/auth/sign-out',
-  summary: 'End this session',
-  reply: done,
-} as const satisfies Call;
-
-export const getMe = {
-  method: 'GET',
-  path: '/me',
-  summary: 'Read the account',
-  reply: user,
-} as const satisfies Call;
-
 export const updateMe = {
   method: 'PATCH',
   path: '/me',
@@ -127,5 +106,21 @@ export const deleteMe = {
   method: 'DELETE',
   path: '/me',
   summary: 'Delete the account; the money records stay',
+  reply: user,
+} as const satisfies Call;
+
+export const requestEmailChange = {
+  method: 'POST',
+  path: '/me/email/code',
+  summary: 'Mail a one-time code to a new address',
+  body: z.object({ email: typedEmail, language: language.optional() }),
+  reply: done,
+} as const satisfies Call;
+
+export const changeEmail = {
+  method: 'PUT',
+  path: '/me/email',
+  summary: 'Change the address, with the code sent to it; safe to repeat',
+  body: z.object({ email: typedEmail, code: typedCode }),
   reply: user,
 } as const satisfies Call;

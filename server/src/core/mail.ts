@@ -4,14 +4,18 @@ import { isLoopback } from './http/address.util';
 import type { Log } from './log';
 import type { Settings } from './settings';
 
-/** Each step gives up well before the app's 20 seconds do. */
+/** For each step of the exchange. */
 const TIMEOUT_MS = 8000;
 
-interface Mail {
+export interface Mail {
   to: string;
   subject: string;
   text: string;
 }
+
+/** An address whose dots break RFC 5321's rules is valid once its local part is quoted. */
+const deliverable = (address: string) =>
+  /^\.|\.[.@]/.test(address) ? address.replace(/^(.*)@/, '"$1"@') : address;
 
 export function createMailer(
   smtpUrl: string,
@@ -41,7 +45,8 @@ export function createMailer(
 
   return async ({ to, subject, text }: Mail) => {
     try {
-      await transport.sendMail({ from, to, subject, text });
+      const recipient = { name: '', address: deliverable(to) };
+      await transport.sendMail({ from, to: recipient, subject, text });
     } catch (error) {
       const { code, command, responseCode, message } = error as Record<
         string,

@@ -8,6 +8,8 @@ import {
   updateMe,
   verifyCode,
   type Call,
+  type Device,
+  type Phone,
   type Profile,
   type ReplyOf,
   type User,
@@ -84,17 +86,23 @@ export function createCaller(url: string, headers: HeaderMap = {}) {
   };
 }
 export type Caller = ReturnType<typeof createCaller>;
-export type Rider = Caller & { token: string; user: User };
+export type Rider = Caller & { token: string; user: User; phoneId?: string };
 
 export const newEmail = () => `${randomUUID()}@example.com`;
 
+export const newDevice = (name = 'Pixel 9'): Device => ({
+  id: randomUUID(),
+  name,
+});
+
 export const riderAt = (
   url: string,
-  { token, user }: { token: string; user: User },
+  { token, user, phone }: { token: string; user: User; phone?: Phone },
 ): Rider => ({
   ...createCaller(url, { authorization: `Bearer ${token}` }),
   token,
   user,
+  phoneId: phone?.id,
 });
 
 const ADULT: Profile = {
@@ -115,8 +123,9 @@ export function createClient(
     return lastCode(email);
   }
 
-  async function signIn(email = newEmail()) {
-    const body = { email, code: await askCode(email) };
+  /** Without `device`, each sign-in is a new phone. */
+  async function signIn(email = newEmail(), device?: Device) {
+    const body = { email, code: await askCode(email), device };
     return riderAt(url, await guest.call(verifyCode, { body }));
   }
 
@@ -130,8 +139,11 @@ export function createClient(
     guest,
     askCode,
     signIn,
-    async signUp(profile: Partial<Profile> = {}): Promise<Rider> {
-      const rider = await signIn();
+    async signUp(
+      profile: Partial<Profile> = {},
+      device?: Device,
+    ): Promise<Rider> {
+      const rider = await signIn(newEmail(), device);
       const body = { ...ADULT, ...profile };
       return { ...rider, user: await rider.call(updateMe, { body }) };
     },

@@ -22,6 +22,19 @@ export function sampleArgs(account: BusyAccount): {
     getMe: {},
     updateMe: { body: { nameKanji: '鈴木 次郎', nameKana: 'スズキ ジロウ' } },
     deleteMe: {},
+    requestEmailChange: { body: { email } },
+    changeEmail: { body: { email, code: '1234567' } },
+    listSessions: {},
+    introduceDevice: { body: { id: card.id, name: 'Pixel 9' } },
+    signOutSession: by({ id: rider.phoneId ?? link.id }),
+    takeDisplay: {},
+    releaseDisplay: {
+      body: {
+        stamps: [
+          { ticketId: tickets.active.id, usedAt: tickets.active.createdAt },
+        ],
+      },
+    },
     createInvite: {},
     previewInvite: inviteCode,
     acceptInvite: inviteCode,

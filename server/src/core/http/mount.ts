@@ -1,8 +1,10 @@
 import {
   failure,
   getHealth,
+  releaseDisplay,
   type Call,
   type ReplyOf,
+  type SessionEnd,
   type User,
 } from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
@@ -16,9 +18,25 @@ import {
   noRateLimit,
 } from './rate-limit';
 
+/** The phone that a call comes from. */
+export interface CallerSession {
+  id: string;
+  userId: string;
+  displays: boolean;
+  introduced: boolean;
+}
+
+/** What a token stands for. A phone that was signed out is still known. */
+export interface Caller {
+  user?: User;
+  session?: CallerSession;
+  ended?: SessionEnd;
+}
+
 declare module 'fastify' {
   interface FastifyRequest {
     user: User | null;
+    session: CallerSession | null;
   }
 }
 
@@ -26,6 +44,7 @@ type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
 interface CallInput<C extends Call> {
   user: C['open'] extends true ? null : User;
+  session: C['open'] extends true ? null : CallerSession;
   params: Parsed<C['params']>;
   query: Parsed<C['query']>;
   body: Parsed<C['body']>;
@@ -58,7 +77,7 @@ function schemaOf({ summary, open, params, query, body, reply }: Call) {
 }
 
 interface Guards {
-  userOf(token: string): Promise<User | undefined>;
+  userOf(token: string): Promise<Caller>;
   limited: boolean;
 }
 
@@ -72,28 +91,31 @@ export function createMount(
   const limitAccount = perMinute(CALLS_PER_ACCOUNT_MINUTE);
   const limitSource = perMinute(CALLS_PER_SOURCE_MINUTE);
   http.decorateRequest('user', null);
+  http.decorateRequest('session', null);
 
   async function admitGuest(request: FastifyRequest) {
     await limitSource(sourceOf(request.ip));
   }
 
-  async function admitUser(request: FastifyRequest) {
+  const admitUser = (call: Call) => async (request: FastifyRequest) => {
     const token = bearerToken(request);
-    const user = token && (await userOf(token));
-    if (!user) {
+    const { user, session, ended }: Caller = token ? await userOf(token) : {};
+    // A phone that was signed out from elsewhere still has stamps to hand in.
+    if (!user || !session || (ended && call !== releaseDisplay)) {
       await admitGuest(request);
-      throw new RefusalError('unauthenticated');
+      throw new RefusalError('unauthenticated', ended && { reason: ended });
     }
     request.user = user;
+    request.session = session;
     await limitAccount(user.id);
-  }
+  };
 
   function admissionTo(call: Call) {
     // Every phone and load balancer polls it, and a refusal would read as "offline".
     if (call === getHealth) {
       return [];
     }
-    return call.open ? admitGuest : admitUser;
+    return call.open ? admitGuest : admitUser(call);
   }
 
   const mount: Mount = <C extends Call>(
@@ -106,9 +128,10 @@ export function createMount(
       schema: schemaOf(call),
       onRequest: admissionTo(call),
       handler(request, reply) {
-        const { user, params, query, body } = request;
+        const { user, session, params, query, body } = request;
         reply.type('application/json; charset=utf-8');
-        return handler({ user, params, query, body, request } as CallInput<C>);
+        const input = { user, session, params, query, body, request };
+        return handler(input as CallInput<C>);
       },
     });
   };

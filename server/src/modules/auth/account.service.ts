@@ -1,9 +1,9 @@
 import { profile, type User, type updateMe } from '@railticket/contract';
-import { RefusalError } from '@railticket/rules';
 import type * as z from 'zod';
 import type { Db } from '../../core/database/tables';
 import { invalidFields, invalidShape } from '../../core/http/failure';
-import { deleteUser, lockUser, saveUser } from './user.repository';
+import { rememberAsDeleted } from './session.repository';
+import { deleteUser, lockOwnUser, saveUser, toUser } from './user.repository';
 
 /** Runs in the change's transaction, under the user's row lock; a refusal undoes it. */
 type AccountHook = (trx: Db, userId: string) => Promise<unknown>;
@@ -31,13 +31,9 @@ export function createAccountService(db: Db, today: () => string) {
   const deleteHooks: AccountHook[] = [];
 
   const change = (id: string, work: (trx: Db, user: User) => Promise<User>) =>
-    db.transaction().execute(async trx => {
-      const user = await lockUser(trx, id);
-      if (!user) {
-        throw new RefusalError('unauthenticated');
-      }
-      return work(trx, user);
-    });
+    db
+      .transaction()
+      .execute(async trx => work(trx, toUser(await lockOwnUser(trx, id))));
 
   async function runHooks(hooks: AccountHook[], trx: Db, userId: string) {
     for (const hook of hooks) {
@@ -71,6 +67,7 @@ export function createAccountService(db: Db, today: () => string) {
     delete: (id: string) =>
       change(id, async (trx, user) => {
         await runHooks(deleteHooks, trx, id);
+        await rememberAsDeleted(trx, id);
         await deleteUser(trx, id);
         return user;
       }),

@@ -2,35 +2,58 @@ import type { Named } from '@railticket/contract';
 import type { Context } from '../../core/context';
 import { createAccountService } from './account.service';
 import { mountAuthRoutes } from './auth.routes';
-import { createCodeDelivery } from './code-delivery.service';
+import { createCodes } from './code.service';
+import { createDisplay } from './display.service';
+import { createEmailChange } from './email.service';
+import { createMails } from './mail.util';
+import { createNotices } from './notice.service';
+import { createPhones } from './phone.service';
+import { createPost } from './post.service';
 import type { Sessions } from './session.service';
 import { createSignIn } from './sign-in.service';
-import { findUser, lockUser } from './user.repository';
+import { findUser, findUserByEmail, lockUser } from './user.repository';
 
 interface Needs {
   sessions: Sessions;
   /** Signs the mails. */
   railway: Named;
-  today(): string;
-  dayOf?(time: number): string;
+  /** The railway's day at a time. */
+  dayOf(time: number): string;
+  today?(): string;
 }
 
 export async function createAuthModule(
   context: Context,
-  { sessions, railway, today }: Needs,
+  { sessions, railway, dayOf }: Needs,
 ) {
-  const deliver = await createCodeDelivery(context, railway);
-  const signIn = createSignIn(context, sessions, deliver);
-  const accounts = createAccountService(context.db, today);
-  mountAuthRoutes(context.mount, { signIn, sessions, accounts });
-  context.dueWork.register('forget sign-in codes', signIn.forgetExpired);
-  context.dueWork.register('forget sessions', sessions.forgetExpired);
+  const { db, clock, dueWork } = context;
+  const post = await createPost(context);
+  const mails = createMails(railway);
+  const notices = createNotices(context, post);
+  const codes = createCodes(context, post, mails);
+  const display = createDisplay(context, { dayOf, notices, mails });
+  const phones = createPhones(context);
+  const email = createEmailChange(context, { codes, notices, mails });
+  const signIn = createSignIn(context, { codes, sessions, display });
+  const accounts = createAccountService(db, () => dayOf(clock.now()));
+
+  mountAuthRoutes(context.mount, { signIn, display, phones, email, accounts });
+  dueWork.register('send notices', notices.sendDue);
+  dueWork.register('forget sign-in codes', codes.forgetExpired);
+  dueWork.register('forget sessions', sessions.forgetExpired);
+  dueWork.register('forget ticket copies', display.forgetOldCopies);
 
   return {
     find: findUser,
+    findByEmail: findUserByEmail,
     /** Holds off deletion and profile changes. Lock several users by ascending id. */
     lock: lockUser,
-    onCodeSent: signIn.onCodeSent,
+    setEmail: email.set,
+    codes,
+    display,
+    notices,
+    phones,
+    onCodeSent: codes.onSent,
     onDelete: accounts.onDelete,
     onBirthDateChange: accounts.onBirthDateChange,
   };

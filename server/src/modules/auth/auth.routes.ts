@@ -1,39 +1,70 @@
 import {
+  changeEmail,
   deleteMe,
   getMe,
+  introduceDevice,
+  listSessions,
   requestCode,
+  requestEmailChange,
   signOut,
+  signOutSession,
+  takeDisplay,
   updateMe,
   verifyCode,
 } from '@railticket/contract';
 import { sourceOf } from '../../core/http/address.util';
-import { bearerToken, type Mount } from '../../core/http/mount';
+import type { Mount } from '../../core/http/mount';
 import type { AccountService } from './account.service';
-import type { Sessions } from './session.service';
+import type { Display } from './display.service';
+import type { EmailChange } from './email.service';
+import type { Phones } from './phone.service';
 import type { SignIn } from './sign-in.service';
 
 interface Services {
   signIn: SignIn;
-  sessions: Sessions;
+  display: Display;
+  phones: Phones;
+  email: EmailChange;
   accounts: AccountService;
 }
 
+const done = (work: Promise<unknown>) => work.then(() => ({}));
+
 export function mountAuthRoutes(
   mount: Mount,
-  { signIn, sessions, accounts }: Services,
+  { signIn, display, phones, email, accounts }: Services,
 ) {
-  mount(requestCode, async ({ body, request }) => {
-    await signIn.sendCode(body.email, sourceOf(request.ip), body.language);
-    return {};
-  });
-  mount(verifyCode, ({ body, request }) =>
-    signIn.verify(body.email, body.code, sourceOf(request.ip)),
+  mount(requestCode, ({ body, request }) =>
+    done(signIn.sendCode(body, sourceOf(request.ip))),
   );
-  mount(signOut, async ({ request }) => {
-    await sessions.end(bearerToken(request)!);
-    return {};
-  });
-  mount(getMe, ({ user }) => user);
+  mount(verifyCode, ({ body, request }) =>
+    signIn.verify(body, sourceOf(request.ip)),
+  );
+  mount(signOut, ({ session }) =>
+    done(display.release(session, { leaving: true })),
+  );
+
+  mount(getMe, async ({ user, session }) => ({
+    ...user,
+    phone: await display.describe(session),
+  }));
   mount(updateMe, ({ user, body }) => accounts.update(user.id, body));
   mount(deleteMe, ({ user }) => accounts.delete(user.id));
+  mount(requestEmailChange, ({ body, request }) =>
+    done(email.sendCode(body.email, sourceOf(request.ip), body.language)),
+  );
+  mount(changeEmail, ({ user, body, request }) =>
+    email.change(user, body.email, body.code, sourceOf(request.ip)),
+  );
+
+  mount(listSessions, async ({ user, session }) => ({
+    sessions: await phones.list(user.id, session.id),
+  }));
+  mount(introduceDevice, ({ session, body }) =>
+    done(phones.introduce(session, body)),
+  );
+  mount(signOutSession, ({ user, params }) =>
+    done(phones.signOut(user.id, params.id)),
+  );
+  mount(takeDisplay, ({ session }) => display.take(session));
 }

@@ -1,42 +1,72 @@
+import { sql } from 'kysely';
 import { prepared } from '../../core/database/prepared';
 import type { Db } from '../../core/database/tables';
+import type { SessionRow } from '../../core/database/tables/account.tables';
 
-interface SessionKey {
-  tokenHash: string;
-}
+export type SessionKey = Pick<SessionRow, 'userId' | 'id'>;
 
-export const insertSession = prepared(
-  (db, row: SessionKey & { userId: string; expiresAt: number }) =>
-    db.insertInto('sessions').values(row),
-);
-
-const selectSessions = () =>
+const selectCallers = () =>
   prepared((db, tokenHashes: string[]) =>
     db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
       .selectAll('users')
-      .select(['tokenHash', 'expiresAt'])
+      .select(['sessions.id as sessionId', 'tokenHash', 'deviceHash'])
+      .select(['expiresAt', 'ended'])
       .where('tokenHash', 'in', Object.values(tokenHashes)),
   );
 
 /** A statement for each number of placeholders. */
-const selectByCount: ReturnType<typeof selectSessions>[] = [];
+const selectByCount: ReturnType<typeof selectCallers>[] = [];
 
-export async function readSessions(db: Db, tokenHashes: string[]) {
-  const select = (selectByCount[tokenHashes.length] ??= selectSessions());
+export async function readCallers(db: Db, tokenHashes: string[]) {
+  const select = (selectByCount[tokenHashes.length] ??= selectCallers());
   const rows = await select(db, tokenHashes);
   return new Map(rows.map(row => [row.tokenHash, row]));
 }
 
-export const extendSession = prepared(
-  (db, { tokenHash, expiresAt }: SessionKey & { expiresAt: number }) =>
-    db
-      .updateTable('sessions')
-      .set({ expiresAt })
-      .where('tokenHash', '=', tokenHash),
-);
+/** Also those that ended; the most recently used first. */
+export const readSessionsOf = (db: Db, userId: string) =>
+  db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('expiresAt', 'desc')
+    .execute();
 
-export const deleteSession = prepared((db, { tokenHash }: SessionKey) =>
-  db.deleteFrom('sessions').where('tokenHash', '=', tokenHash),
-);
+export const readSession = (db: Db, key: SessionKey) =>
+  db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('userId', '=', key.userId)
+    .where('id', '=', key.id)
+    .executeTakeFirst();
+
+export const insertSession = (db: Db, row: SessionRow) =>
+  db.insertInto('sessions').values(row).execute();
+
+export const patchSession = (
+  db: Db,
+  key: SessionKey,
+  fields: Partial<SessionRow>,
+) =>
+  db
+    .updateTable('sessions')
+    .set(fields)
+    .where('userId', '=', key.userId)
+    .where('id', '=', key.id)
+    .execute();
+
+/** Keeps only the tokens' hashes, which name nobody once the account is gone. */
+export const rememberAsDeleted = (db: Db, userId: string) =>
+  sql`
+    insert into "deletedSessions" ("tokenHash", "expiresAt")
+    select "tokenHash", "expiresAt" from sessions where "userId" = ${userId}
+  `.execute(db);
+
+export const wasDeleted = (db: Db, tokenHash: string) =>
+  db
+    .selectFrom('deletedSessions')
+    .select('tokenHash')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();

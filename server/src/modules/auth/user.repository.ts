@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@railticket/contract';
+import { RefusalError } from '@railticket/rules';
 import { toInstant } from '../../core/clock';
 import { prepared } from '../../core/database/prepared';
 import type { Db } from '../../core/database/tables';
@@ -44,6 +45,25 @@ export async function lockUser(trx: Db, id: string) {
   return row && toUser(row);
 }
 
+export async function findUserByEmail(db: Db, email: string) {
+  const row = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return row && toUser(row);
+}
+
+/** For a change to the caller's own account, which may have been deleted since the call began. */
+export async function lockOwnUser(trx: Db, id: string) {
+  const [row] = await lockRow(trx, { id });
+  if (!row) {
+    throw new RefusalError('unauthenticated', { reason: 'deleted' });
+  }
+  return row;
+}
+
+/** Locks the row too. */
 export async function findOrCreateUser(db: Db, email: string, now: number) {
   const [row] = await upsertRow(db, {
     id: randomUUID(),
@@ -62,6 +82,9 @@ export const saveUser = (
     .set({ nameKanji, nameKana, birthDate, autoShowPass: Number(autoShowPass) })
     .where('id', '=', id)
     .execute();
+
+export const patchUser = (db: Db, id: string, fields: Partial<UserRow>) =>
+  db.updateTable('users').set(fields).where('id', '=', id).execute();
 
 export const deleteUser = (db: Db, id: string) =>
   db.deleteFrom('users').where('id', '=', id).execute();

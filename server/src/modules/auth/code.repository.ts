@@ -22,6 +22,11 @@ export const saveWrongTries = prepared(
     db.updateTable('signInCodes').set({ wrongTries }).where('id', '=', id),
 );
 
+export const markUsed = prepared(
+  (db, { id, usedBy }: { id: string; usedBy: string }) =>
+    db.updateTable('signInCodes').set({ usedBy }).where('id', '=', id),
+);
+
 export const deleteCode = prepared((db, { id }: { id: string }) =>
   db.deleteFrom('signInCodes').where('id', '=', id),
 );
