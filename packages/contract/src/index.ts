@@ -11,3 +11,7 @@ export * from './sales.schema';
 export * from './selection.schema';
 export * from './ticket.schema';
 export * from './timetable.schema';
+export * from './phone.schema';
+export * from './disruption.schema';
+export * from './trip.schema';
+export * from './pass-facts.schema';

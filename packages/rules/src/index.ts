@@ -6,3 +6,7 @@ export * from './refusal.util';
 export * from './ticket/pass.util';
 export * from './ticket/refund.util';
 export * from './ticket/status.util';
+export * from './display/display.util';
+export * from './disruption/disruption.util';
+export * from './pass/index';
+export * from './trip/index';

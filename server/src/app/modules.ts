@@ -2,6 +2,8 @@ import { localDate } from '@railticket/rules';
 import type { Context } from '../core/context';
 import { createAuthModule } from '../modules/auth/auth.module';
 import type { Sessions } from '../modules/auth/session.service';
+import { createDisruptionModule } from '../modules/disruption/disruption.module';
+import { createOrderModule } from '../modules/order/order.module';
 import { createLinkModule } from '../modules/link/link.module';
 import { createNetworkModule } from '../modules/network/network.module';
 import { createPaymentModule } from '../modules/payment/payment.module';
@@ -17,6 +19,7 @@ export async function createModules(context: Context, sessions: Sessions) {
   const accounts = await createAuthModule(context, {
     sessions,
     railway: network.settings.operators.main,
+    dayOf: time => localDate(time, network.zone),
     today: () => localDate(context.clock.now(), network.zone),
   });
   const links = createLinkModule(context, accounts);
@@ -26,14 +29,12 @@ export async function createModules(context: Context, sessions: Sessions) {
     links,
     activePassesOf,
   });
-  const tickets = await createTicketModule(context, {
-    network,
-    sales,
-    accounts,
-    links,
-  });
   const provider = await connectProvider(context);
-  createPaymentModule(context, { network, tickets, provider });
+  const disruptions = await createDisruptionModule(context, network);
+  const needs = { network, sales, accounts, links, disruptions, provider };
+  const orders = await createOrderModule(context, needs);
+  await createTicketModule(context, { ...needs, orders });
+  createPaymentModule(context, { ...needs, orders });
   createTimetableModule(context, { network, accounts });
-  return { network, accounts, links, sales };
+  return { network, accounts, links, sales, orders, disruptions };
 }

@@ -64,7 +64,9 @@ export function createLedger(db: LedgerDb) {
 
     async charge(key: string, order: ChargeOrder) {
       const card =
-        order.method === 'card' ? cardOfToken(order.cardToken) : null;
+        order.method === 'card' && order.cardToken
+          ? cardOfToken(order.cardToken)
+          : null;
       const behaviour =
         card === null ? 'needsApproval' : (card?.behaviour ?? 'declines');
       const { row, isNew } = await add({

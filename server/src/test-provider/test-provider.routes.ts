@@ -102,6 +102,10 @@ export async function testProvider(
     answer(request, await ledger.closeUnused(keyOf(request))),
   );
 
+  http.post('/charges/:key/cancel', async request =>
+    answer(request, await ledger.decide(keyOf(request), false)),
+  );
+
   http.put('/charges/:key/refunds/:refundKey', async request => {
     const keys = byRefundKey.parse(request.params);
     const { amountYen } = refundOrder.parse(request.body);

@@ -2,12 +2,18 @@ import { Migrator, type Kysely, type Migration } from 'kysely';
 import * as account from './migrations/001-account.migration';
 import * as money from './migrations/002-money.migration';
 import * as timetable from './migrations/003-timetable.migration';
+import * as orders from './migrations/004-orders.migration';
+import * as phones from './migrations/005-phones.migration';
+import * as desk from './migrations/006-desk.migration';
 import type { Db } from './tables';
 
 const migrations = {
   '001-account': account,
   '002-money': money,
   '003-timetable': timetable,
+  '004-orders': orders,
+  '005-phones': phones,
+  '006-desk': desk,
 };
 
 /** Brings one owner's tables up to date, in one transaction. Nodes that start at once take turns. */

@@ -1,9 +1,10 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/account.tables';
+import type { DeskTables } from './tables/desk.tables';
 import type { MoneyTables } from './tables/money.tables';
 import type { TimetableTables } from './tables/timetable.tables';
 
-export type Tables = AccountTables & MoneyTables & TimetableTables;
+export type Tables = AccountTables & MoneyTables & TimetableTables & DeskTables;
 
 /** The database or a transaction on it. Inside a transaction, the outer handle hangs. */
 export type Db = Kysely<Tables>;

@@ -17,6 +17,8 @@ export class ProviderError extends Error {
   override readonly name = 'ProviderError';
 }
 
+export class RefundRefused extends ProviderError {}
+
 interface Address {
   /** A function, since a mounted provider has no address until the server listens. */
   url: () => string;
@@ -78,6 +80,9 @@ export function createProviderClient({ url, secret }: Address) {
           : readCharge(status, text),
       ),
     closeUnused: key => call('POST', `charges/${key}/close`, readCharge, {}),
+    cancel: key => call('POST', `charges/${key}/cancel`, readCharge, {}),
+    removeCard: token =>
+      call('DELETE', `cards/${encodeURIComponent(token)}`, () => {}),
     refund: (key, refundKey, amountYen) =>
       call('PUT', `charges/${key}/refunds/${refundKey}`, readCharge, {
         amountYen,

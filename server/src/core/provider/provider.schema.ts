@@ -20,6 +20,9 @@ export const chargeOrder = z.object({
   cardToken: z.string().max(200).optional(),
   /** Where the approval page sends the rider afterwards. */
   returnUrl: z.string().max(200).optional(),
+  payerRef: z.string().max(200).optional(),
+  email: z.string().max(320).optional(),
+  saveCard: z.boolean().optional(),
 });
 export type ChargeOrder = z.infer<typeof chargeOrder>;
 
@@ -31,7 +34,9 @@ export const charge = z.object({
   refundedYen: yen,
   approvalUrl: webUrl.optional(),
   /** The charged card, with a token that can be charged again. */
-  card: tokenisedCard.optional(),
+  card: tokenisedCard
+    .extend({ fingerprint: z.string().max(200).optional() })
+    .optional(),
 });
 export type Charge = z.infer<typeof charge>;
 
@@ -64,5 +69,7 @@ export interface PaymentProvider {
   closeUnused(key: string): Promise<Charge>;
   /** Resolves once the money is on its way back. */
   refund(key: string, refundKey: string, amountYen: number): Promise<Charge>;
+  cancel(key: string): Promise<Charge>;
+  removeCard(token: string): Promise<void>;
   ledger(cursor?: string): Promise<LedgerPage>;
 }

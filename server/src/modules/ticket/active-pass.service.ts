@@ -1,13 +1,9 @@
 import type { Db } from '../../core/database/tables';
-import { selectOwnedPasses } from './ticket-list.repository';
-import { itemOf } from './ticket-view.util';
-
-/** What a quote needs to warn of a pass that the holder already has. */
+import { itemOf } from '../order/order.type';
+import { selectPaidPasses } from '../order/pass.repository';
 export async function activePassesOf(db: Db, userId: string, today: string) {
-  const rows = await selectOwnedPasses(db, { userId, from: today });
-  return rows.map(row => ({
+  return (await selectPaidPasses(db, userId, today)).map(row => ({
+    ...row,
     item: itemOf(row),
-    validFrom: row.validFrom,
-    validTo: row.validTo,
   }));
 }

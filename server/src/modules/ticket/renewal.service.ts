@@ -11,22 +11,20 @@ import type { Context } from '../../core/context';
 import type { Links } from '../link/link.module';
 import type { LoadedNetwork } from '../network/pack/load-network.service';
 import type { Sales } from '../sales/sales.service';
-import {
-  selectOwnedOrBoughtPasses,
-  selectOwnedPasses,
-} from './ticket-list.repository';
-import type { TicketView } from './ticket-view.util';
+import type { TicketRow } from '../../core/database/tables/order.tables';
+import { selectPaidPasses } from '../order/pass.repository';
+import { selectOwnedOrBoughtPasses } from './ticket-list.repository';
 
 interface Needs {
   network: LoadedNetwork;
   sales: Sales;
   links: Links;
-  view: TicketView;
+  show(rows: TicketRow[]): Promise<Ticket[]>;
 }
 
 export function createRenewalService(
   { db, clock }: Context,
-  { network, sales, links, view }: Needs,
+  { network, sales, links, show }: Needs,
 ) {
   async function renewalFor(user: User, pass: Ticket, today: string) {
     const terms = renewalOf(pass, today, network.settings.advanceDays)!;
@@ -55,19 +53,16 @@ export function createRenewalService(
     const now = clock.now();
     const today = localDate(now, network.zone);
     const from = addDays(today, -RENEWAL_GRACE_DAYS);
-    const passes = (
-      await selectOwnedOrBoughtPasses(db, { userId: user.id, from })
-    ).map(row => view(row, now));
+    const passes = await show(
+      await selectOwnedOrBoughtPasses(db, user.id, from),
+    );
 
     // The successor of a pass bought for someone else may be one that they bought themselves.
     const heldBy = new Map([[user.id, passes]]);
     for (const userId of new Set(passes.map(pass => pass.ownerUserId))) {
       if (userId !== user.id && (await links.areLinked(db, user.id, userId))) {
-        const rows = await selectOwnedPasses(db, { userId, from });
-        heldBy.set(
-          userId,
-          rows.map(row => view(row, now)),
-        );
+        const rows = await selectPaidPasses(db, userId, from);
+        heldBy.set(userId, await show(rows));
       }
     }
 
