@@ -91,7 +91,7 @@ export const listCards = {
 export const removeCard = {
   method: 'DELETE',
   path: '/cards/:id',
-  summary: 'Remove a saved card, here and at the provider; safe to repeat',
+  summary: 'Remove a saved card, here and at the provider',
   params: byUuid,
   reply: done,
 } as const satisfies Call;

@@ -43,13 +43,30 @@ export function addMoneyCommands(program: Command) {
   program
     .command('reconcile')
     .description(
-      "List every difference from the provider's ledger; exits 1 if there is one",
+      "Compare with the provider's ledger and list the open cases; exits 1 if there is one",
     )
     .addOption(databaseOption())
     .addOption(providerUrlOption())
     .addOption(providerSecretOption())
     .action(async options =>
       (await import('./reconcile.command')).reconcileCommand(options),
+    );
+
+  program
+    .command('close-case <id>')
+    .description('Close a case that reconcile lists')
+    .requiredOption('--note <text>', 'what was done about it', parseNonEmpty)
+    .addOption(
+      new Option(
+        '--rest <how>',
+        'for a refund that is with staff: send what is still due again, or record it as paid by other means',
+      ).choices(['send', 'paid']),
+    )
+    .addOption(databaseOption())
+    .addOption(providerUrlOption())
+    .addOption(providerSecretOption())
+    .action(async (id, options) =>
+      (await import('./reconcile.command')).closeCaseCommand(id, options),
     );
 
   program

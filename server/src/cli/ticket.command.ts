@@ -1,31 +1,44 @@
 import { typedCode, type ZoneOffsets } from '@railticket/contract';
 import { localDate, localTime, statusOn } from '@railticket/rules';
-import type { TicketRow } from '../core/database/tables/money.tables';
+import type { RefundRow } from '../core/database/tables/order.tables';
 import type { Settings } from '../core/settings';
 import { yenText } from '../core/yen.util';
 import { loadNetwork } from '../modules/network/pack/load-network.service';
-import { returnableYen } from '../modules/payment/payment-view.util';
+import {
+  findTicketByNumber,
+  readOrder,
+} from '../modules/order/order.repository';
+import { itemOf, ticketOf, type Order } from '../modules/order/order.type';
+import { paymentStateOf } from '../modules/payment/payment-view.util';
 import { sectionText } from '../modules/payment/receipt.util';
-import { owesMoney } from '../modules/ticket/due-time.util';
-import { itemOf } from '../modules/ticket/ticket-view.util';
-import { findTicketByNumber } from '../modules/ticket/ticket.repository';
 import { withServerDatabase } from './database.util';
 
-function refundText(row: TicketRow) {
-  if (row.paidAt === null || row.status === 'active') {
-    return 'none';
-  }
-  const why =
-    row.refundFeeYen === null
-      ? 'the whole of a late charge'
-      : `fee ${yenText(row.refundFeeYen)}, used months ${row.refundUsedMonths}`;
-  const progress = owesMoney(row)
-    ? 'owed, the provider has not confirmed it yet'
-    : 'returned';
-  return `${yenText(returnableYen(row))} ${progress} (${why})`;
-}
+const PROGRESS: Record<RefundRow['state'], string> = {
+  owed: 'owed, the provider has not confirmed it yet',
+  returned: 'returned',
+  needsStaff: 'not returned, see the open case',
+  settledByStaff: 'returned by staff, not through the provider',
+};
 
-function factsOf(row: TicketRow, zone: ZoneOffsets) {
+const WHY: Record<RefundRow['reason'], string> = {
+  rider: 'asked by the rider',
+  passChange: 'change of pass',
+  disruption: 'disruption',
+  staff: 'by staff',
+  atProvider: 'by hand at the provider',
+  lateCharge: 'the whole of a late charge',
+  wrongAmount: 'the whole of a charge of the wrong amount',
+};
+
+const refundText = ({ yen, state, reason, feeYen }: RefundRow) =>
+  `${yenText(yen)} ${PROGRESS[state]} (${WHY[reason]}, fee ${yenText(feeYen)})`;
+
+function factsOf(order: Order, id: string, zone: ZoneOffsets) {
+  const row = ticketOf(order, id);
+  const refunds = order.refunds.filter(
+    ({ ticketId }) => (ticketId ?? id) === id,
+  );
+  const others = order.tickets.filter(other => other !== row);
   const at = (time: number | null) =>
     time === null ? null : `${localDate(time, zone)} ${localTime(time, zone)}`;
   const item = itemOf(row);
@@ -37,15 +50,16 @@ function factsOf(row: TicketRow, zone: ZoneOffsets) {
     Valid: `${row.validFrom} to ${row.validTo}`,
     Price: yenText(row.priceYen),
     Ordered: at(row.createdAt),
-    Payment: row.paymentId
-      ? `${row.paymentState} (${row.paymentMethod})`
+    'Paid with': others.map(({ number }) => number).join(', ') || null,
+    Payment: order.chargeKey
+      ? `${paymentStateOf(order)} (${order.method}), ${yenText(order.totalYen)}`
       : 'not started',
-    'Paid at': at(row.paidAt),
-    'Charge key': row.paymentId,
-    'Provider ref': row.providerRef,
+    'Paid at': at(order.paidAt),
+    'Charge key': order.chargeKey,
+    'Provider ref': order.providerRef,
     'Used at': at(row.usedAt),
-    Refund: refundText(row),
-    'Refunded at': at(row.refundedAt),
+    Refund: refunds.map(refundText).join('; ') || 'none',
+    'Refunded at': at(refunds.at(-1)?.createdAt ?? null),
     'Late use stamp': at(row.usedAfterRefundAt),
   };
 }
@@ -62,7 +76,8 @@ export const ticketCommand = (
       throw new Error(`No ticket has the number ${words.join(' ')}.`);
     }
     const { zone } = loadNetwork(options.network);
-    for (const [label, value] of Object.entries(factsOf(row, zone))) {
+    const facts = factsOf((await readOrder(db, row.id))!, row.id, zone);
+    for (const [label, value] of Object.entries(facts)) {
       if (value !== null) {
         process.stdout.write(`${label.padEnd(16)}${value}\n`);
       }

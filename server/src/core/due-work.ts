@@ -1,56 +1,81 @@
+import {
+  setImmediate as nextTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
+import fastq from 'fastq';
 import type { Log } from './log';
 
 const INTERVAL_MS = 5000;
+/** Also the most calls that one sweep has open at the provider. */
+const POOL_SIZE = 64;
 
 /** Does work that has fallen due. Resolves true when it made progress and more may be left. */
-export type Sweep = () => Promise<boolean | void>;
+export type Sweep = (stopping: AbortSignal) => Promise<boolean | void>;
+
+/** Works through `items` side by side, so that one which hangs holds only its own place. */
+export async function inPool<Item>(
+  items: Item[],
+  stopping: AbortSignal,
+  work: (item: Item) => Promise<unknown>,
+) {
+  const pool = fastq.promise(async (item: Item) => {
+    // SQLite answers without yielding, so a long backlog would starve requests.
+    await nextTurn();
+    return stopping.aborted || work(item);
+  }, POOL_SIZE);
+  await Promise.all(items.map(item => pool.push(item))).finally(pool.drained);
+}
 
 export function createDueWork(
   log: Log,
   onFailure: (sweepName: string) => void,
 ) {
-  const sweeps: { name: string; sweep: Sweep }[] = [];
-  let lastRun = Promise.resolve();
-  let timer: NodeJS.Timeout | undefined;
-  let stopped = false;
+  const stopper = new AbortController();
+  const { signal } = stopper;
+  /** Each runs its sweep once, after any run of it that is under way. */
+  const turns: (() => Promise<boolean>)[] = [];
 
-  async function drain() {
-    let more = true;
-    while (more && !stopped) {
-      more = false;
-      for (const { name, sweep } of sweeps) {
-        try {
-          more = (await sweep()) === true || more;
-        } catch (err) {
-          log.error({ err, sweep: name }, 'A sweep failed');
-          onFailure(name);
-        }
-      }
-      // SQLite answers without yielding, so a long backlog would starve requests.
-      await new Promise(setImmediate);
+  async function attempt(name: string, sweep: Sweep) {
+    try {
+      const more = !signal.aborted && (await sweep(signal)) === true;
+      await nextTurn();
+      return more;
+    } catch (err) {
+      log.error({ err, sweep: name }, 'A sweep failed');
+      onFailure(name);
+      return false;
     }
   }
 
-  /** Resolves once a run that started after this call has finished. */
-  const run = () => (lastRun = lastRun.then(drain));
+  async function keepTurning(turn: () => Promise<boolean>) {
+    while (!signal.aborted) {
+      if (!(await turn())) {
+        await sleep(INTERVAL_MS, undefined, { ref: false });
+      }
+    }
+  }
 
-  async function start() {
-    await run();
-    if (!stopped) {
-      timer = setTimeout(start, INTERVAL_MS);
+  /** Resolves once all that is due now, and all that it gives rise to, is done. */
+  async function run() {
+    for (let more = true; more;) {
+      more = false;
+      for (const turn of turns) {
+        more = (await turn()) || more;
+      }
     }
   }
 
   return {
     register(name: string, sweep: Sweep) {
-      sweeps.push({ name, sweep });
+      let last = Promise.resolve(false);
+      turns.push(() => (last = last.then(() => attempt(name, sweep))));
     },
     run,
-    start,
+    /** Each sweep keeps its own pace, so one that waits for a provider holds up no other. */
+    start: () => turns.forEach(keepTurning),
     stop() {
-      stopped = true;
-      clearTimeout(timer);
-      return lastRun;
+      stopper.abort();
+      return run();
     },
   };
 }

@@ -1,15 +1,20 @@
-import type { Call, ReplyOf, User } from '@railticket/contract';
+import type { Call, ReplyOf } from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
 import { Registry } from 'prom-client';
 import type { Context } from '../../src/core/context';
 import type { Sweep } from '../../src/core/due-work';
 import type { PaymentProvider } from '../../src/core/provider/provider.schema';
+import { createDisruptionModule } from '../../src/modules/disruption/disruption.module';
+import {
+  createOrderModule,
+  type Orders,
+} from '../../src/modules/order/order.module';
 import { createPaymentModule } from '../../src/modules/payment/payment.module';
 import { createSalesService } from '../../src/modules/sales/sales.service';
-import { activePassesOf } from '../../src/modules/ticket/active-pass.service';
 import { createTicketModule } from '../../src/modules/ticket/ticket.module';
 import type { Args } from '../support/client';
 import type { TestServer } from '../support/test-server';
+import type { Person } from './caller';
 import type { GatedDatabases } from './gated-database';
 import { Crash, createProcess } from './process';
 import type { World } from './world';
@@ -32,10 +37,13 @@ export interface Site {
   errors: unknown[];
 }
 
-export type Answer<C extends Call> = { reply: ReplyOf<C> } | { code: string };
+export type Answer<Reply> = { reply: Reply } | { code: string };
 type Handler = (input: object) => Promise<unknown>;
 
-/** The real ticket and payment modules, with nothing in memory from an earlier life. */
+const REQUEST = { ip: '127.0.0.1' };
+const NEVER_STOPS = new AbortController().signal;
+
+/** The real order, ticket and payment modules, with nothing in memory from an earlier life. */
 function boot({ world, server, databases, provider, sabotage, ...site }: Site) {
   const life = createProcess(world, site.crashPoints, sabotage.sql ?? String);
   const handlers = new Map<Call, Handler>();
@@ -70,10 +78,25 @@ function boot({ world, server, databases, provider, sabotage, ...site }: Site) {
       onDelete() {},
       onBirthDateChange() {},
     };
-    const needs = { network, links, accounts };
-    const sales = createSalesService(context, { ...needs, activePassesOf });
-    const tickets = await createTicketModule(context, { ...needs, sales });
-    createPaymentModule(context, { network, tickets, provider: gated });
+    const sales = createSalesService(context, {
+      network,
+      links,
+      accounts,
+      activePassesOf: async () => [],
+    });
+    const disruptions = await createDisruptionModule(context, network);
+    const needs = {
+      network,
+      accounts,
+      links,
+      sales,
+      disruptions,
+      provider: gated,
+    };
+    const orders = await createOrderModule(context, needs);
+    await createTicketModule(context, { ...needs, orders });
+    createPaymentModule(context, { ...needs, orders });
+    return orders;
   });
   return { life, ready, handlers, sweeps, report };
 }
@@ -97,27 +120,40 @@ export function createNode(site: Site) {
     }
   }
 
+  const answer = <Reply>(
+    name: string,
+    task: (booted: ReturnType<typeof boot>) => Promise<Reply>,
+  ) =>
+    work(name, async (booted): Promise<Answer<Reply>> => {
+      try {
+        return { reply: await task(booted) };
+      } catch (error) {
+        if (error instanceof RefusalError) {
+          return { code: error.code };
+        }
+        throw error;
+      }
+    });
+
   return {
-    handle: <C extends Call>(call: C, user: User, args: Args<C>) =>
-      work(
+    handle: <C extends Call>(call: C, person: Person, args: Args<C>) =>
+      answer(
         `${call.method} ${call.path}`,
-        async ({ handlers }): Promise<Answer<C>> => {
-          try {
-            const reply = await handlers.get(call)!({ user, ...args });
-            return { reply: reply as ReplyOf<C> };
-          } catch (error) {
-            if (error instanceof RefusalError) {
-              return { code: error.code };
-            }
-            throw error;
-          }
-        },
+        ({ handlers }) =>
+          handlers.get(call)!({
+            ...person,
+            ...args,
+            request: REQUEST,
+          }) as Promise<ReplyOf<C>>,
       ),
+
+    atDesk: <Reply>(name: string, task: (orders: Orders) => Promise<Reply>) =>
+      answer(name, async ({ ready }) => task(await ready)),
 
     sweep: () =>
       work('sweep', async ({ sweeps }) => {
         for (const sweep of sweeps) {
-          while (await sweep()) {
+          while (await sweep(NEVER_STOPS)) {
             site.world.count('full sweep batches');
           }
         }

@@ -47,11 +47,19 @@ export function faultyProvider(world: World, ledger: Ledger): PaymentProvider {
       call(async () => view((await ledger.charge(key, order)).row)),
     find: key => call(() => find(key)),
     closeUnused: key => call(async () => view(await ledger.closeUnused(key))),
-    refund: (key, refundKey, amountYen) =>
-      call(async () => {
-        await ledger.refund(key, refundKey, amountYen);
-        return (await find(key))!;
-      }),
+    async refund(key, refundKey, amountYen) {
+      const charge = await call(
+        async () =>
+          (await ledger.refund(key, refundKey, amountYen)) && find(key),
+      );
+      if (!charge) {
+        // As an adapter of the first release does, which names no reason.
+        throw new ProviderError('status 409');
+      }
+      return charge;
+    },
+    cancel: key => call(async () => view((await ledger.decide(key, false))!)),
+    removeCard: () => call(async () => {}),
     ledger: ledger.page,
   };
 }

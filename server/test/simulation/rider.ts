@@ -1,146 +1,130 @@
 import {
-  cancelTicket,
-  createTicket,
+  MAX_ORDER_TICKETS,
   getPayment,
-  payTicket,
   refundTicket,
   stampTicket,
-  type Call,
-  type Payment,
-  type PaymentRequest,
-  type Selection,
-  type User,
 } from '@railticket/contract';
-import { MINUTE_MS } from '../../src/core/clock';
-import type { Ledger } from '../../src/test-provider/ledger.service';
-import type { Args } from '../support/client';
-import type { Answer, Node } from './node';
-import { transmit } from './wire';
-import type { World } from './world';
+import { HOUR_MS } from '../../src/core/clock';
+import type { Person } from './caller';
+import { playOrder, type Wish } from './payer';
+import type { Stage } from './stage';
+import type { Told, ToldOfTicket } from './told';
 
-const LINK = { name: 'app', timeoutMs: 20_000 };
-const POLL_MS = 30_000;
-const MAX_POLLS = 8;
-
-const WAYS_TO_PAY: PaymentRequest[] = [
-  { method: 'card', cardToken: 'tok_ok' },
-  { method: 'card', cardToken: 'tok_ok_jcb' },
-  { method: 'card', cardToken: 'tok_ok', saveCard: true },
-  { method: 'card', cardToken: 'tok_decline' },
-  { method: 'card', cardToken: 'tok_approval', saveCard: true },
-  { method: 'qr' },
-];
-
-/** What the server told a rider about one ticket, all of which must stay true. */
-export interface Told {
-  id: string;
-  number?: string;
-  paid?: true;
-  declined?: true;
-  cancelled?: true;
-  askedRefund?: true;
-  returnedYen?: number;
-  stamped?: true;
+async function refund(stage: Stage, owner: Person, ticket: ToldOfTicket) {
+  ticket.askedToEnd = true;
+  const params = { id: ticket.id };
+  const reply = await stage.asRider(owner, refundTicket, { params });
+  ticket.returnedYen ??= reply?.returnedYen;
 }
 
-export interface Trip {
-  user: User;
-  selection: Selection;
-  priceYen: number;
+async function stamp(stage: Stage, owner: Person, ticket: ToldOfTicket) {
+  if (await stage.asRider(owner, stampTicket, { params: { id: ticket.id } })) {
+    ticket.stamped = true;
+  }
 }
 
-/** One purchase by a rider who retries, taps twice, approves late and walks away. */
-export async function playPurchase(
-  world: World,
-  { nodes, ledger }: { nodes: Node[]; ledger: Ledger },
-  { user, selection, priceYen }: Trip,
-  told: Told,
+async function refundAtDesk(
+  stage: Stage,
+  ticket: ToldOfTicket,
+  { yen, endsTicket }: { yen: number; endsTicket: boolean },
 ) {
+  ticket.askedToEnd ||= endsTicket || undefined;
+  const wanted = { key: stage.newId(), ticketId: ticket.id, yen, endsTicket };
+  const made = await stage.asStaff('staff refund', orders =>
+    orders.staffRefund({ ...wanted, feeYen: 0, note: '', staffId: 'clerk' }),
+  );
+  if (made) {
+    ticket.staffYen.set(wanted.key, yen);
+  }
+}
+
+async function returnByHand(stage: Stage, payer: Person, told: Told) {
   const params = { id: told.id };
-
-  const once = <C extends Call>(call: C, args: Args<C>) =>
-    transmit<Answer<C>>(world, LINK, reply => {
-      // Not awaited: the node's steps are events of their own.
-      world
-        .pick(nodes)
-        .handle(call, user, args)
-        .then(answer => answer && reply(answer));
-    });
-
-  /** Undefined on a refusal, or when the rider gives up. */
-  async function ask<C extends Call>(call: C, args: Args<C>) {
-    let answer;
-    do {
-      answer = await once(call, args);
-    } while (!answer && world.chance(0.85));
-    return answer && 'reply' in answer ? answer.reply : undefined;
+  const payment = await stage.asRider(payer, getPayment, { params });
+  if (payment) {
+    told.returnedByHand = true;
+    const yen = 1 + stage.world.upTo(payment.amountYen);
+    stage.world.after(0, () => stage.ledger.refund(payment.id, 'by-hand', yen));
   }
+}
 
-  function hear(payment: Payment | undefined) {
-    told.paid ||= payment?.state === 'succeeded' || undefined;
-    told.declined ||= payment?.state === 'failed' || undefined;
-    told.cancelled ||= payment?.ticketStatus === 'cancelled' || undefined;
-    return payment;
+/** After the payment, the rider's stamps and refunds race each other and those of staff. */
+async function useTickets(stage: Stage, wish: Wish, told: Told) {
+  const { world } = stage;
+  if (world.chance(0.01)) {
+    await returnByHand(stage, wish.payer, told);
   }
-
-  async function pay() {
-    const body = world.pick(WAYS_TO_PAY);
-    let payment = hear(await ask(payTicket, { params, body }));
-    let decided = false;
-    for (let polls = 0; polls < MAX_POLLS; polls++) {
-      if (told.paid || told.declined || told.cancelled) {
-        return;
-      }
-      const key = payment?.approvalUrl?.split('/').at(-1);
-      if (key && !decided) {
-        decided = true;
-        const wait = world.chance(0.2) ? 30 * MINUTE_MS : POLL_MS;
-        const approve = world.chance(0.8);
-        world.after(world.upTo(wait), () => ledger.decide(key, approve));
-      }
-      await world.sleep(POLL_MS);
-      payment = hear(await ask(getPayment, { params }));
-    }
-  }
-
-  async function giveUp() {
-    await world.sleep(world.upTo(1000));
-    const reply = await ask(cancelTicket, { params });
-    told.cancelled ||= reply?.status === 'cancelled' || undefined;
-  }
-
-  async function refund() {
-    told.askedRefund = true;
-    const reply = await ask(refundTicket, { params });
-    told.returnedYen ??= reply?.returnedYen;
-  }
-
-  async function stamp() {
-    if (await ask(stampTicket, { params })) {
-      told.stamped = true;
-    }
-  }
-
-  const ticket = await ask(createTicket, {
-    body: { ...selection, id: told.id, expectedPriceYen: priceYen },
+  const races = told.tickets.flatMap((ticket, index) => {
+    const priceYen = wish.products[index]!.expectedPriceYen;
+    return [
+      world.chance(0.25) && refund(stage, wish.owner, ticket),
+      world.chance(0.1) && refund(stage, wish.owner, ticket),
+      world.chance(0.2) && stamp(stage, wish.owner, ticket),
+      world.chance(0.08) &&
+        refundAtDesk(stage, ticket, { yen: priceYen, endsTicket: true }),
+      world.chance(0.08) &&
+        refundAtDesk(stage, ticket, {
+          yen: world.upTo(priceYen),
+          endsTicket: world.chance(0.5),
+        }),
+    ];
   });
-  told.number = ticket?.number;
-  if (!ticket || world.chance(0.03)) {
-    return;
-  }
-  if (world.chance(0.05)) {
-    await world.sleep(14 * MINUTE_MS + world.upTo(2 * MINUTE_MS));
-  }
-  await Promise.all([
-    pay(),
-    world.chance(0.2) && pay(),
-    world.chance(0.05) && giveUp(),
-  ]);
+  await Promise.all(races);
+}
+
+export async function playTrip(stage: Stage) {
+  const { world, families, fares } = stage;
+  const { parent, child } = world.pick(families);
+  const count = world.chance(0.02)
+    ? MAX_ORDER_TICKETS
+    : world.pick([1, 1, 1, 2, 2, 4]);
+  const wish = {
+    payer: parent,
+    owner: world.chance(0.2) ? child : parent,
+    products: Array.from({ length: count }, () => world.pick(fares)),
+  };
+  const told = await playOrder(stage, wish);
   if (told.paid) {
+    await useTickets(stage, wish, told);
+  }
+}
+
+/** Parent and child may both buy the pass, and the child may change it twice at once. */
+export async function playPass(stage: Stage) {
+  const { world, families, passes } = stage;
+  const { parent, child: owner } = world.pick(families);
+  const products = [world.pick(passes)];
+  const payers = world.pick([[owner], [parent], [owner, parent]]);
+  const orders = await Promise.all(
+    payers.map(payer => playOrder(stage, { payer, owner, products })),
+  );
+
+  const held = orders.find(({ paid }) => paid)?.tickets[0];
+  if (held) {
+    held.askedToEnd = true;
+    const change = async () => {
+      const wish = { payer: owner, owner, products: [world.pick(passes)] };
+      orders.push(
+        await playOrder(stage, { ...wish, replacesTicketId: held.id }),
+      );
+    };
     await Promise.all([
-      world.chance(0.3) && refund(),
-      world.chance(0.1) && refund(),
-      world.chance(0.2) && stamp(),
+      world.chance(0.8) && change(),
+      world.chance(0.2) && change(),
+      world.chance(0.15) && refund(stage, owner, held),
+      world.chance(0.1) &&
+        refundAtDesk(stage, held, { yen: 500, endsTicket: true }),
     ]);
+  }
+
+  // Staff end whatever was bought, so that its route is free for later passes.
+  for (const wait of [0, HOUR_MS]) {
+    await world.sleep(wait);
+    const ending = { yen: 0, endsTicket: true };
+    await Promise.all(
+      orders
+        .filter(({ paid, cancelled }) => (wait ? !paid && !cancelled : paid))
+        .map(({ tickets }) => refundAtDesk(stage, tickets[0]!, ending)),
+    );
   }
 }

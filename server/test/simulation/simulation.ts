@@ -1,27 +1,27 @@
-import { createQuote } from '@railticket/contract';
-import { localDate } from '@railticket/rules';
 import { DAY_MS } from '../../src/core/clock';
 import { openDialect, openDatabase } from '../../src/core/database/database';
-import { reconcile } from '../../src/modules/payment/reconcile.service';
+import type { Db } from '../../src/core/database/tables';
+import { selectOpenCases } from '../../src/modules/order/case.repository';
+import { reconcile } from '../../src/modules/order/reconcile.service';
 import {
   ledgerTablesOf,
   migrateLedger,
 } from '../../src/test-provider/ledger.repository';
 import { createLedger } from '../../src/test-provider/ledger.service';
-import { WORK_PASS, selectionFor } from '../support/buy-ticket';
-import { startTestServer } from '../support/test-server';
 import { audit } from './audit';
+import { createCaller } from './caller';
 import { gatedDatabases } from './gated-database';
-import { createNode, type Sabotage, type Site } from './node';
+import { createNode, type Node, type Sabotage, type Site } from './node';
 import { faultyProvider } from './provider';
-import { playPurchase, type Told, type Trip } from './rider';
+import { playPass, playTrip } from './rider';
+import { prepareCast, type Stage } from './stage';
+import { simulatedId, type Told } from './told';
 import { createWorld } from './world';
 
 /** 23:30 in Japan, so that even a short run has tickets that end while they are being paid. */
 const START = Date.parse('2030-04-01T14:30:00Z');
-const PURCHASE_EVERY_MS = 6000;
+const STORY_EVERY_MS = 8000;
 const SWEEP_EVERY_MS = 60_000;
-const RIDERS = 5;
 const NODES = 2;
 const CLOSING_ROUNDS = 100;
 
@@ -29,28 +29,63 @@ export interface Plan {
   /** An empty database. */
   database: string;
   seed: number;
+  /** No story starts once there are this many orders. */
   purchases: number;
   sabotage?: Sabotage;
 }
 
-/** Signs riders up on a real server, which is then stopped: the nodes take over its database. */
-async function prepare(database: string) {
-  const server = await startTestServer({ database });
-  const trips: Trip[] = [];
-  for (let count = 0; count < RIDERS; count++) {
-    const rider = await server.signUp();
-    for (const order of [{}, WORK_PASS]) {
-      const selection = await selectionFor(rider, order);
-      const { priceYen } = await rider.call(createQuote, { body: selection });
-      trips.push({ user: rider.user, selection, priceYen });
+async function sell(stage: Stage, nodes: Node[], isOpen: () => boolean) {
+  const { world } = stage;
+  async function arrive() {
+    while (isOpen()) {
+      (world.chance(0.12) ? playPass : playTrip)(stage);
+      await world.sleep(world.upTo(2 * STORY_EVERY_MS));
     }
   }
-  await server.close();
-  return { server, trips };
+  arrive();
+  nodes.forEach(async node => {
+    while (isOpen()) {
+      await world.sleep(world.upTo(2 * SWEEP_EVERY_MS));
+      await node.sweep();
+    }
+  });
+  await world.runUntilQuiet();
 }
 
-const ticketId = (index: number) =>
-  `00000000-0000-4000-8000-${`${index}`.padStart(12, '0')}`;
+/** The riders have gone. The sweep finishes, faults and all, and staff close the cases daily. */
+async function closeUp(stage: Stage, nodes: Node[], db: Db) {
+  const { world, ledger } = stage;
+  const cases: Record<string, Set<string>> = {};
+  for (let round = 0; round < CLOSING_ROUNDS; round++) {
+    const due = await db
+      .selectFrom('orders')
+      .select('id')
+      .where('dueAt', 'is not', null)
+      .limit(1)
+      .executeTakeFirst();
+    const open = due
+      ? await selectOpenCases(db)
+      : (await reconcile(db, { ledger: ledger.page }, world.now())).cases;
+    if (!due && open.length === 0) {
+      break;
+    }
+    open.forEach(({ id, kind }, index) => {
+      (cases[kind] ??= new Set()).add(id);
+      const closing = { id, payRest: true, staffId: 'clerk', note: '' };
+      world.after(index * 1000, () => {
+        stage.asStaff('close case', orders => orders.closeCase(closing));
+      });
+    });
+    world.after(DAY_MS + world.upTo(DAY_MS), () => {
+      nodes.forEach(node => node.sweep());
+    });
+    await world.runUntilQuiet();
+  }
+  return Object.entries(cases).map(([kind, ids]) => [
+    `case: ${kind}`,
+    ids.size,
+  ]);
+}
 
 export async function simulate({
   database,
@@ -58,7 +93,7 @@ export async function simulate({
   purchases,
   sabotage = {},
 }: Plan) {
-  const { server, trips } = await prepare(database);
+  const { server, cast } = await prepareCast(database);
   const world = createWorld(seed, START);
   const ledgerDb = ledgerTablesOf(await openDatabase(':memory:'));
   await migrateLedger(ledgerDb);
@@ -73,64 +108,49 @@ export async function simulate({
     errors: [],
   };
   const nodes = Array.from({ length: NODES }, () => createNode(site));
+
   const told: Told[] = [];
+  let ids = 0;
+  const newId = () => simulatedId(ids++);
+  const stage: Stage = {
+    ...cast,
+    ...createCaller(world, nodes),
+    world,
+    ledger,
+    newId,
+    newOrder(length) {
+      const tickets = Array.from({ length }, () => ({
+        id: newId(),
+        staffYen: new Map(),
+      }));
+      told.push({ id: tickets[0]!.id, tickets });
+      return told.at(-1)!;
+    },
+  };
+  await sell(stage, nodes, () => told.length < purchases);
 
-  async function arrive() {
-    while (told.length < purchases) {
-      const trip = world.pick(trips);
-      const validFrom = localDate(world.now(), server.modules.network.zone);
-      told.push({ id: ticketId(told.length) });
-      playPurchase(
-        world,
-        { nodes, ledger },
-        { ...trip, selection: { ...trip.selection, validFrom } },
-        told.at(-1)!,
-      );
-      await world.sleep(world.upTo(2 * PURCHASE_EVERY_MS));
-    }
-  }
-  arrive();
-  nodes.forEach(async node => {
-    while (told.length < purchases) {
-      await world.sleep(world.upTo(2 * SWEEP_EVERY_MS));
-      await node.sweep();
-    }
-  });
-  await world.runUntilQuiet();
-
-  // The riders have gone: abandoned approvals lapse, and the sweep finishes alone, faults and all.
+  // Abandoned approvals lapse.
   await ledgerDb
     .updateTable('providerCharges')
     .set({ state: 'failed' })
     .where('state', '=', 'pending')
     .execute();
   const db = await openDatabase(database);
-  const someAreDue = () =>
-    db
-      .selectFrom('tickets')
-      .select('id')
-      .where('dueAt', 'is not', null)
-      .limit(1)
-      .executeTakeFirst();
-  for (let round = 0; round < CLOSING_ROUNDS && (await someAreDue()); round++) {
-    world.after(DAY_MS + world.upTo(DAY_MS), () => {
-      nodes.forEach(node => node.sweep());
-    });
-    await world.runUntilQuiet();
-  }
+  const cases = await closeUp(stage, nodes, db);
 
   const { broken, outcomes } = await audit(
     db,
     (await ledger.page()).charges,
     told,
   );
-  const { differences } = await reconcile(db, site.provider);
+  const left = await reconcile(db, site.provider, world.now());
   await Promise.all([db.destroy(), ledgerDb.destroy(), site.databases.close()]);
   return {
+    orders: told.length,
     broken,
     errors: site.errors,
-    differences: differences.filter(line => !line.includes('use stamp')),
-    outcomes,
+    differences: [...left.cases.map(({ key }) => key), ...left.unfinished],
+    outcomes: { ...outcomes, ...Object.fromEntries(cases) },
     faults: Object.fromEntries(world.counts),
     crashPoints: [...site.crashPoints],
   };

@@ -50,6 +50,8 @@ export function createWorld(seed: number, startTime: number) {
       for (let event; (event = events.pop());) {
         now = event.time;
         await event.run();
+        // Twice, since the sweep itself yields one turn before each order.
+        await nextTurn();
         await nextTurn();
       }
     },

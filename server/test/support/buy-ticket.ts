@@ -97,3 +97,23 @@ export const WORK_PASS = {
   termMonths: 3,
   purpose: 'work',
 } as const satisfies Order;
+
+export const byId = ({ id }: { id: string }) => ({ params: { id } });
+
+/** The body of `createTicket` for one order of several tickets. */
+export async function bodyOfAll(rider: Rider, orders: Order[]) {
+  const [first, ...more] = await Promise.all(
+    orders.map(order => orderBody(rider, order)),
+  );
+  return { ...first!, more };
+}
+
+/** Buys several tickets with one payment by card. */
+export async function buyAll(rider: Rider, orders: Order[]) {
+  const body = await bodyOfAll(rider, orders);
+  const { order } = await rider.call(createTicket, { body });
+  await payByCard(rider, body);
+  return Promise.all(
+    order.ticketIds.map(id => rider.call(getTicket, { params: { id } })),
+  );
+}

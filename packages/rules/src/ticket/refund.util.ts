@@ -2,11 +2,9 @@ import type { RefundSum, Ticket } from '@railticket/contract';
 import { passEndDate } from '../calendar/date.util';
 import { isPass } from './status.util';
 
-export const TAX_PERCENT = 10;
-
 /** The consumption tax inside a price, rounded down. */
-export const includedTax = (priceYen: number) =>
-  Math.floor((priceYen * TAX_PERCENT) / (100 + TAX_PERCENT));
+export const includedTax = (priceYen: number, taxPercent: number) =>
+  Math.floor((priceYen * taxPercent) / (100 + taxPercent));
 
 /** A started month counts whole; month n ends where an n-month pass would. */
 function monthsUsed(validFrom: string, today: string) {
@@ -41,4 +39,13 @@ export function refundSum(
     feeYen,
     returnedYen,
   };
+}
+
+/** The part of the fee that a refund really keeps: less where little was left to take it from. */
+export function keptFee(sum: RefundSum) {
+  const { priceYen, usedMonths, oneMonthYen, tenDays, feeYen } = sum;
+  const usedYen = tenDays
+    ? tenDays.usedPeriods * tenDays.periodYen
+    : usedMonths * oneMonthYen;
+  return Math.min(feeYen, Math.max(0, priceYen - usedYen));
 }

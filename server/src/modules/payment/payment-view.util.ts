@@ -1,44 +1,48 @@
-import type { Payment, Refund, RefundSum } from '@railticket/contract';
+import type { Payment, Refund } from '@railticket/contract';
 import { statusOn } from '@railticket/rules';
 import { toInstant } from '../../core/clock';
-import type { TicketRow } from '../../core/database/tables/money.tables';
+import { ticketOf, type Order } from '../order/order.type';
+import { endingOf, refundsOf, stateOf } from '../order/refund-sum.util';
 
-/** What goes back of a charge without an active ticket: the refund's sum, or all of a late charge. */
-export const returnableYen = (
-  row: Pick<TicketRow, 'refundReturnedYen' | 'priceYen'>,
-) => row.refundReturnedYen ?? row.priceYen;
-
-/** For a row whose payment has started. */
-export function paymentOf(row: TicketRow, today: string): Payment {
-  // "succeeded" promises a ticket, so a late charge reads as pending until it is returned.
-  const isLate = row.status === 'cancelled' && row.paymentState === 'succeeded';
-  return {
-    id: row.paymentId!,
-    ticketId: row.id,
-    method: row.paymentMethod!,
-    providerRef: row.providerRef ?? '',
-    amountYen: row.priceYen,
-    state: isLate ? 'pending' : row.paymentState!,
-    ticketStatus: statusOn(row, today),
-    updatedAt: toInstant(row.paymentUpdatedAt!),
-    approvalUrl: row.approvalUrl ?? undefined,
-  };
+export function paymentStateOf(order: Order): Payment['state'] {
+  const { chargeState, status, tickets, refunds } = order;
+  if (chargeState !== 'succeeded') {
+    return chargeState!;
+  }
+  const noneStands = tickets.every(ticket => ticket.status !== 'active');
+  if (noneStands && refunds.length > 0 && stateOf(refunds) === 'returned') {
+    return 'refunded';
+  }
+  // "succeeded" promises tickets, so a charge that bought none reads as pending until it is returned.
+  return status === 'paid' ? 'succeeded' : 'pending';
 }
 
-/** For a refunded row. */
-export const refundSumOf = (row: TicketRow): RefundSum => ({
-  formula: 'months',
-  priceYen: row.priceYen,
-  usedMonths: row.refundUsedMonths!,
-  oneMonthYen: row.oneMonthYen,
-  feeYen: row.refundFeeYen!,
-  returnedYen: row.refundReturnedYen!,
+/** For an order whose payment has started, as seen from one of its tickets. */
+export const paymentOf = (
+  order: Order,
+  ticketId: string,
+  today: string,
+): Payment => ({
+  id: order.chargeKey!,
+  ticketId,
+  method: order.method!,
+  providerRef: order.providerRef ?? '',
+  amountYen: order.totalYen,
+  state: paymentStateOf(order),
+  ticketStatus: statusOn(ticketOf(order, ticketId), today),
+  updatedAt: toInstant(order.updatedAt),
+  approvalUrl: order.approvalUrl ?? undefined,
 });
 
-export const refundOf = (row: TicketRow): Refund => ({
-  ...refundSumOf(row),
-  id: row.refundId!,
-  state: row.paymentState === 'refunded' ? 'returned' : 'owed',
-  ticketId: row.id,
-  createdAt: toInstant(row.refundedAt!),
-});
+/** For a refunded ticket. */
+export function refundOf(order: Order, ticketId: string): Refund {
+  const ticket = ticketOf(order, ticketId);
+  const { refund, sum } = endingOf(ticket, order.refunds)!;
+  return {
+    ...sum,
+    id: refund.id,
+    ticketId,
+    state: stateOf(refundsOf(ticket, order.refunds)),
+    createdAt: toInstant(refund.createdAt),
+  };
+}

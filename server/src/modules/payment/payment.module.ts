@@ -1,5 +1,4 @@
 import {
-  cancelTicket,
   getPayment,
   getReceipt,
   listCards,
@@ -11,95 +10,72 @@ import {
 import { RefusalError, localDate } from '@railticket/rules';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../core/context';
-import type { TicketRow } from '../../core/database/tables/money.tables';
+import { sourceOf } from '../../core/http/address.util';
 import type { PaymentProvider } from '../../core/provider/provider.schema';
 import type { LoadedNetwork } from '../network/pack/load-network.service';
-import type { Tickets } from '../ticket/ticket.module';
-import { deleteCard, selectCards } from './card.repository';
-import { paymentOf } from './payment-view.util';
-import { createPaymentService } from './payment.service';
+import type { Orders } from '../order/order.module';
+import { readOwnOrder } from '../order/order.repository';
+import type { Order } from '../order/order.type';
+import { paymentOf, refundOf } from './payment-view.util';
 import { receiptOf } from './receipt.util';
-import { createRefundService } from './refund.service';
-import { createSettlement } from './settlement.service';
-import { createSweep } from './sweep.service';
 
 interface Needs {
   network: LoadedNetwork;
-  tickets: Tickets;
+  orders: Orders;
   provider: PaymentProvider;
 }
 
+/** Serves the riders' calls about money: payments, refunds, receipts and saved cards. */
 export function createPaymentModule(
-  context: Context,
-  { network, tickets, provider }: Needs,
+  { db, clock, demo, mount, settings, publicUrl }: Context,
+  { network: { zone }, orders, provider }: Needs,
 ) {
-  const { db, clock, demo, mount, settings } = context;
-  const { state } = tickets;
-  const { zone } = network;
-  const feeYen = network.settings.refundFeeYen;
-  const settle = createSettlement(context, { state, provider, zone });
-  const payments = createPaymentService(context, { state, zone, settle });
-  const refunds = createRefundService(context, { state, zone, settle, feeYen });
-
-  tickets.onUnpaidRead(settle);
-  context.dueWork.register(
-    'settle payments',
-    createSweep(context, state, settle),
-  );
-
   /** The mounted provider knows only the loopback address of the node that called it. */
   const forRider = (url: string, request: FastifyRequest) =>
-    settings.providerUrl
-      ? url
-      : context.publicUrl(request) + new URL(url).pathname;
+    settings.providerUrl ? url : publicUrl(request) + new URL(url).pathname;
 
-  function answer(row: TicketRow, request: FastifyRequest) {
-    const payment = paymentOf(row, localDate(clock.now(), zone));
+  function answer(order: Order, ticketId: string, request: FastifyRequest) {
+    const payment = paymentOf(order, ticketId, localDate(clock.now(), zone));
     payment.approvalUrl &&= forRider(payment.approvalUrl, request);
     return payment;
   }
 
-  let knownTokenUrl: string | undefined;
-  async function tokenUrl() {
+  let info: { tokenUrl?: string } | undefined;
+  async function tokenUrlFor(request: FastifyRequest) {
     try {
-      return (knownTokenUrl ??= (await provider.describe()).tokenUrl);
+      info ??= await provider.describe();
     } catch {
       throw new RefusalError('unavailable');
     }
+    return info.tokenUrl && forRider(info.tokenUrl, request);
   }
 
-  mount(payTicket, async ({ user, params, body, request }) =>
-    answer(await payments.pay(user.id, params.id, body), request),
-  );
-  mount(getPayment, async ({ user, params, request }) =>
-    answer(await payments.poll(user.id, params.id), request),
-  );
-  mount(cancelTicket, async ({ user, params }) =>
-    tickets.view(await payments.cancel(user.id, params.id), clock.now(), user),
+  mount(payTicket, async ({ user, session, params: { id }, body, request }) => {
+    const payer = { user, session, source: sourceOf(request.ip) };
+    return answer(await orders.pay(payer, id, body), id, request);
+  });
+  mount(getPayment, async ({ user, params: { id }, request }) =>
+    answer(await orders.poll(user.id, id), id, request),
   );
   mount(previewRefund, ({ user, params }) =>
-    refunds.preview(user.id, params.id),
+    orders.previewRefund(user.id, params.id),
   );
-  mount(refundTicket, ({ user, params, body }) =>
-    refunds.refund(user.id, params.id, body?.expectedReturnedYen),
+  mount(refundTicket, async ({ session, params: { id }, body }) =>
+    refundOf(await orders.refund(session, id, body?.expectedReturnedYen), id),
   );
-  mount(getReceipt, async ({ user, params }) =>
-    receiptOf(await state.visibleTo(user.id, params.id), {
-      network,
+  mount(getReceipt, async ({ user, params: { id } }) =>
+    receiptOf(await readOwnOrder(db, user.id, id), id, {
+      zone,
       demo,
       now: clock.now(),
     }),
   );
   mount(listCards, async ({ user, request }) => ({
-    cards: (await selectCards(db, { userId: user.id })).map(card => ({
-      ...card,
-      lastUsedAt: new Date(card.lastUsedAt).toISOString(),
-    })),
-    tokenUrl: forRider(await tokenUrl(), request),
+    cards: await orders.cards.list(user.id),
+    tokenUrl: await tokenUrlFor(request),
   }));
   mount(removeCard, async ({ user, params }) => {
-    const removed = await deleteCard(db, { id: params.id, userId: user.id });
-    if (removed.length === 0) {
+    if (!(await orders.cards.remove(user.id, params.id))) {
       throw new RefusalError('notFound');
     }
     return {};

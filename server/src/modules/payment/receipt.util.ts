@@ -1,16 +1,18 @@
-import type { Named, Receipt, SoldItem } from '@railticket/contract';
+import type {
+  Named,
+  Receipt,
+  SoldItem,
+  ZoneOffsets,
+} from '@railticket/contract';
 import {
   RefusalError,
-  TAX_PERCENT,
   includedTax,
   isPass,
   localDate,
 } from '@railticket/rules';
 import { toInstant } from '../../core/clock';
-import type { TicketRow } from '../../core/database/tables/money.tables';
-import type { LoadedNetwork } from '../network/pack/load-network.service';
-import { itemOf, selectionOf } from '../ticket/ticket-view.util';
-import { returnableYen } from './payment-view.util';
+import { itemOf, selectionOf, ticketOf, type Order } from '../order/order.type';
+import { endingOf, ticketRefundOf } from '../order/refund-sum.util';
 
 const WORDING = {
   name: { comma: '・', via: (stations: string) => `（${stations}経由）` },
@@ -28,46 +30,48 @@ export function sectionText({ section, areas }: SoldItem, field: keyof Named) {
 }
 
 interface Issuing {
-  network: LoadedNetwork;
+  zone: ZoneOffsets;
   demo: boolean;
   now: number;
 }
 
 /** A late charge has a receipt too, which shows it returned in full. */
 export function receiptOf(
-  row: TicketRow,
-  { network: { zone, settings }, demo, now }: Issuing,
+  order: Order,
+  ticketId: string,
+  { zone, demo, now }: Issuing,
 ): Receipt {
-  if (row.paidAt === null) {
+  if (order.paidAt === null) {
     throw new RefusalError('notFound');
   }
+  const row = ticketOf(order, ticketId);
   const item = itemOf(row);
-  const refunded = row.status !== 'active';
+  const refund = ticketRefundOf(row, order.refunds, order.totalYen);
   return {
-    id: row.paymentId!,
+    id: row.id === order.id ? order.chargeKey! : row.id,
     ticketId: row.id,
     issuedAt: toInstant(now),
     issueDate: localDate(now, zone),
     amountYen: row.priceYen,
-    taxYen: includedTax(row.priceYen),
-    taxPercent: TAX_PERCENT,
-    method: row.paymentMethod!,
-    purchaseDate: localDate(row.paidAt, zone),
+    taxYen: includedTax(row.priceYen, row.taxPercent),
+    taxPercent: row.taxPercent,
+    method: order.method!,
+    purchaseDate: localDate(order.paidAt, zone),
     ticketNumber: row.number,
     holderName: isPass(row) ? row.holderNameKanji : null,
     validFrom: row.validFrom,
     validTo: row.validTo,
-    refunded,
-    returnedYen: refunded ? returnableYen(row) : undefined,
+    refunded: row.status !== 'active',
+    returnedYen:
+      refund?.state === 'withStaff' ? refund.returnedYen : refund?.yen,
+    refund,
+    refundSum: endingOf(row, order.refunds)?.sum,
     ticketName: item.name,
     ticketNameEn: item.nameEn,
     section: sectionText(item, 'name'),
     sectionEn: sectionText(item, 'nameEn'),
     travellers: selectionOf(row).travellers,
-    issuer: {
-      ...settings.operators.main,
-      registrationNumber: settings.registrationNumber,
-    },
+    issuer: JSON.parse(row.issuer),
     demo,
   };
 }

@@ -6,37 +6,39 @@ import {
   stampRefusal,
 } from '@railticket/rules';
 import type { Context } from '../../core/context';
-import type { TicketStateService } from './ticket-state.service';
+import type { TicketRow } from '../../core/database/tables/order.tables';
+import { findTicket } from '../order/order.repository';
+import { writeLateStamp, writeStamp } from '../order/stamp.repository';
 
-export function createStampService(
-  { clock }: Context,
-  state: TicketStateService,
-  zone: ZoneOffsets,
-) {
-  return async (userId: string, id: string, usedAt?: string) => {
-    const read = await state.visibleTo(userId, id);
-    if (read.ownerUserId !== userId || isPass(read)) {
+export function createStampService({ db, clock }: Context, zone: ZoneOffsets) {
+  return async function stamp(
+    userId: string,
+    id: string,
+    usedAt?: string,
+  ): Promise<TicketRow> {
+    const row = await findTicket(db, id);
+    if (!row || ![row.ownerUserId, row.payerUserId].includes(userId)) {
+      throw new RefusalError('notFound');
+    }
+    if (row.ownerUserId !== userId || isPass(row)) {
       throw new RefusalError('notUsable');
     }
     const now = clock.now();
     const claimed = usedAt ? Math.min(Date.parse(usedAt), now) : now;
-
-    const row = await state.change(read, current => {
-      if (current.usedAt !== null || current.usedAfterRefundAt !== null) {
-        return undefined;
-      }
-      if (current.status === 'refunded') {
-        return { usedAfterRefundAt: claimed };
-      }
-      // A phone with a wrong clock must not leave a used ticket refundable.
-      const time = [claimed, now].find(
-        candidate => !stampRefusal(current, localDate(candidate, zone)),
-      );
-      return time === undefined ? undefined : { usedAt: time };
-    });
-    if (row.usedAt === null) {
+    const wasUndone = usedAt && claimed <= (row.stampUndoneAt ?? -1);
+    if (row.usedAt !== null || wasUndone) {
+      return row;
+    }
+    if (row.status === 'refunded') {
+      await writeLateStamp(db, id, claimed, now);
+    }
+    // A phone with a wrong clock must not leave a used ticket refundable.
+    const time = [claimed, now].find(
+      candidate => !stampRefusal(row, localDate(candidate, zone)),
+    );
+    if (time === undefined) {
       throw new RefusalError('notUsable');
     }
-    return row;
+    return (await writeStamp(db, id, time)) ?? stamp(userId, id, usedAt);
   };
 }

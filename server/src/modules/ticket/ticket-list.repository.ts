@@ -1,8 +1,8 @@
-import { PASS_KINDS } from '@railticket/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { prepared } from '../../core/database/prepared';
 import type { Db, Tables } from '../../core/database/tables';
-import type { TicketRow } from '../../core/database/tables/money.tables';
+import type { TicketRow } from '../../core/database/tables/order.tables';
+import { selectRefunds } from '../order/order.repository';
+import type { OrderMoney } from './ticket-view.util';
 
 type Tickets = SelectQueryBuilder<Tables, 'tickets', TicketRow>;
 
@@ -35,11 +35,12 @@ interface PageQuery {
   limit: number;
 }
 
-const page = (
-  narrow: (tickets: Tickets, today: string) => Tickets,
-  createdAt = sql`"createdAt"`,
-) =>
-  prepared((db, query: PageQuery) =>
+const page =
+  (
+    narrow: (tickets: Tickets, today: string) => Tickets,
+    createdAt = sql`"createdAt"`,
+  ) =>
+  (db: Db, query: PageQuery) =>
     ownedOrBought(db, query.userId, tickets =>
       narrow(tickets, query.today)
         .where(
@@ -51,8 +52,8 @@ const page = (
     )
       .orderBy('createdAt', 'desc')
       .orderBy('id', 'desc')
-      .limit(query.limit),
-  );
+      .limit(query.limit)
+      .execute();
 
 export const selectPage = {
   all: page(tickets => tickets),
@@ -64,41 +65,38 @@ export const selectPage = {
   ),
   past: page((tickets, today) =>
     tickets.where(
-      sql<boolean>`("status" = 'refunded' or ("status" = 'active' and "validTo" < ${today}))`,
+      sql<boolean>`("status" = 'refunded' or ("status" = 'active' and "validTo" < ${today})
+        or ("status" = 'cancelled' and "paidAt" is not null))`,
     ),
   ),
 };
 
-interface EndingFrom {
-  userId: string;
-  from: string;
+/** Reads the orders and refunds behind a page of tickets, in two queries. */
+export async function selectMoneyOf(db: Db, rows: TicketRow[]) {
+  const ids = [...new Set(rows.map(({ orderId }) => orderId))];
+  const money = new Map<string, OrderMoney>();
+  if (ids.length > 0) {
+    const orders = await db
+      .selectFrom('orders')
+      .select(['id', 'ticketIds', 'totalYen'])
+      .where('id', 'in', ids)
+      .execute();
+    orders.forEach(order => money.set(order.id, { ...order, refunds: [] }));
+    for (const refund of await selectRefunds(db, ids)) {
+      money.get(refund.orderId)!.refunds.push(refund);
+    }
+  }
+  return (row: TicketRow) => money.get(row.orderId)!;
 }
 
-const paidPasses = (tickets: Tickets, from: string) =>
-  tickets
-    .where('validTo', '>=', from)
-    .where('status', '=', 'active')
-    .where('kind', 'in', PASS_KINDS);
-
-export const selectOwnedPasses = prepared((db, { userId, from }: EndingFrom) =>
-  paidPasses(owned(db, userId), from),
-);
-
-export const selectOwnedOrBoughtPasses = prepared(
-  (db, { userId, from }: EndingFrom) =>
-    ownedOrBought(db, userId, tickets => paidPasses(tickets, from)),
-);
-
-export const selectAwaitingPayment = (db: Db, { userId, from }: EndingFrom) =>
+export const selectOwnedOrBoughtPasses = (
+  db: Db,
+  userId: string,
+  from: string,
+) =>
   ownedOrBought(db, userId, tickets =>
-    tickets.where('validTo', '>=', from).where('status', '=', 'pendingPayment'),
+    tickets
+      .where('validTo', '>=', from)
+      .where('status', '=', 'active')
+      .where('kind', 'in', ['commuter', 'commuterPlus']),
   ).execute();
-
-/** Unpaid tickets count too: their price already rests on the date of birth. */
-export const findPricedByAge = (db: Db, { userId, from }: EndingFrom) =>
-  owned(db, userId)
-    .where('validTo', '>=', from)
-    .where('status', 'in', ['pendingPayment', 'active'])
-    .where('pricedByAge', '=', 1)
-    .limit(1)
-    .executeTakeFirst();

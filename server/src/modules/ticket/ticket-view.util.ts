@@ -1,10 +1,4 @@
-import type {
-  Selection,
-  SoldItem,
-  Ticket,
-  User,
-  ZoneOffsets,
-} from '@railticket/contract';
+import type { Ticket, User, ZoneOffsets } from '@railticket/contract';
 import {
   addDays,
   localDate,
@@ -13,13 +7,15 @@ import {
   zoneDuring,
 } from '@railticket/rules';
 import { toInstant } from '../../core/clock';
-import type { TicketRow } from '../../core/database/tables/money.tables';
+import type { TicketRow } from '../../core/database/tables/order.tables';
 import type { DayColours } from '../../core/signing/day-colour.service';
 import type { Signer } from '../../core/signing/signer.service';
+import type { Disruptions } from '../disruption/disruption.module';
+import { itemOf, selectionOf, type Order } from '../order/order.type';
+import { ticketRefundOf } from '../order/refund-sum.util';
 
-export const itemOf = (row: TicketRow) => JSON.parse(row.item) as SoldItem;
-export const selectionOf = (row: TicketRow) =>
-  JSON.parse(row.selection) as Selection;
+/** What a ticket shows of its order. */
+export type OrderMoney = Pick<Order, 'ticketIds' | 'totalYen' | 'refunds'>;
 
 /** A row that keeps no name is seen by its owner alone, or has outlived their account. */
 function holderOf(row: TicketRow, owner: User | undefined) {
@@ -33,11 +29,23 @@ interface Needs {
   demo: boolean;
   signer: Signer;
   colours: DayColours;
+  disruptions: Disruptions;
 }
 
-export function createTicketView({ zone, demo, signer, colours }: Needs) {
+export function createTicketView({
+  zone,
+  demo,
+  signer,
+  colours,
+  disruptions,
+}: Needs) {
   /** Without `viewer`, or for anyone but the owner, the ticket is not signed. */
-  return (row: TicketRow, now: number, viewer?: User): Ticket => {
+  return (
+    row: TicketRow,
+    order: OrderMoney,
+    now: number,
+    viewer?: User,
+  ): Ticket => {
     const selection = selectionOf(row);
     const facts = {
       id: row.id,
@@ -59,9 +67,14 @@ export function createTicketView({ zone, demo, signer, colours }: Needs) {
     return {
       ...facts,
       version: row.version,
-      order: { ticketIds: [row.id], totalYen: row.priceYen },
-      continuesTicketId: null,
-      replacesTicketId: null,
+      order: {
+        ticketIds: JSON.parse(order.ticketIds),
+        totalYen: order.totalYen,
+      },
+      continuesTicketId: row.continuesTicketId,
+      replacesTicketId: row.replacesTicketId,
+      refund: ticketRefundOf(row, order.refunds, order.totalYen),
+      fullRefundUntil: disruptions.coverOf(row),
       payerUserId: row.payerUserId,
       kind: row.kind,
       productId: row.productId,
@@ -86,5 +99,3 @@ export function createTicketView({ zone, demo, signer, colours }: Needs) {
     };
   };
 }
-
-export type TicketView = ReturnType<typeof createTicketView>;

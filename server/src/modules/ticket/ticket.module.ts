@@ -1,83 +1,111 @@
 import {
+  cancelTicket,
   createTicket,
   getTicket,
   listKeys,
   listRenewals,
   listTickets,
   stampTicket,
+  type User,
 } from '@railticket/contract';
 import { localDate } from '@railticket/rules';
 import type { Context } from '../../core/context';
-import type { TicketRow } from '../../core/database/tables/money.tables';
+import type { TicketRow } from '../../core/database/tables/order.tables';
 import { createDayColours } from '../../core/signing/day-colour.service';
 import { createKeyRepository } from '../../core/signing/key.repository';
 import { createSigner } from '../../core/signing/signer.service';
 import type { Accounts } from '../auth/auth.module';
 import type { Links } from '../link/link.module';
-import type { LoadedNetwork } from '../network/pack/load-network.service';
 import type { Sales } from '../sales/sales.service';
-import { guardAccounts } from './account-guard.service';
-import { createOrderService } from './order.service';
+import {
+  assertBirthDateFree,
+  assertDeletable,
+  eraseFromOrders,
+  removeCardsOf,
+} from '../order/account-steps.service';
 import { createRenewalService } from './renewal.service';
+import type { Disruptions } from '../disruption/disruption.module';
+import type { LoadedNetwork } from '../network/pack/load-network.service';
+import type { Orders } from '../order/order.module';
+import { readOwnOrder } from '../order/order.repository';
+import { ticketOf, type Order } from '../order/order.type';
 import { createStampService } from './stamp.service';
+import { selectMoneyOf } from './ticket-list.repository';
 import { pageOfTickets } from './ticket-list.service';
-import { createTicketState } from './ticket-state.service';
 import { createTicketView } from './ticket-view.util';
 
 interface Needs {
   network: LoadedNetwork;
-  sales: Sales;
+  orders: Orders;
+  disruptions: Disruptions;
   accounts: Accounts;
+  sales: Sales;
   links: Links;
 }
 
-type BringUpToDate = (row: TicketRow) => Promise<TicketRow>;
-
-export async function createTicketModule(context: Context, needs: Needs) {
+export async function createTicketModule(
+  context: Context,
+  { network, orders, disruptions, accounts, sales, links }: Needs,
+) {
+  const { zone } = network;
   const { db, clock, demo, mount, settings } = context;
-  const { zone } = needs.network;
-  const today = () => localDate(clock.now(), zone);
 
   const keys = createKeyRepository(db, settings.keySecret);
   const signer = await createSigner(keys, clock.now());
   const colourKey = await keys.ensure('colour', clock.now());
   const colours = createDayColours(colourKey.privateKey);
-  const view = createTicketView({ zone, demo, signer, colours });
+  const view = createTicketView({ zone, demo, signer, colours, disruptions });
+  const stamp = createStampService(context, zone);
 
-  const state = createTicketState(context);
-  const order = createOrderService(context, state, needs.sales);
-  const stamp = createStampService(context, state, zone);
-  const renewalsOf = createRenewalService(context, { ...needs, view });
-  let bringUpToDate: BringUpToDate = async row => row;
-
-  guardAccounts(needs.accounts, state, today);
   context.dueWork.register('pick up a new signing key', signer.refresh);
 
-  mount(createTicket, async ({ user, body }) =>
-    view(await order(user, body), clock.now(), user),
-  );
-  mount(getTicket, async ({ user, params }) => {
-    const read = await state.visibleTo(user.id, params.id);
-    const row =
-      read.status === 'pendingPayment' ? await bringUpToDate(read) : read;
-    return view(row, clock.now(), user);
-  });
-  mount(listTickets, async ({ user, query }) => {
+  /** Rows as the API gives them. Without `viewer`, none is signed. */
+  async function show(rows: TicketRow[], viewer?: User) {
+    const moneyOf = await selectMoneyOf(db, rows);
     const now = clock.now();
-    const { rows, nextCursor } = await pageOfTickets(
-      db,
-      user.id,
-      localDate(now, zone),
-      query,
-    );
-    return { tickets: rows.map(row => view(row, now, user)), nextCursor };
-  });
-  mount(stampTicket, async ({ user, params, body }) =>
-    view(await stamp(user.id, params.id, body?.usedAt), clock.now(), user),
+    return rows.map(row => view(row, moneyOf(row), now, viewer));
+  }
+  const showOf = (order: Order, ticketId: string, viewer: User) =>
+    view(ticketOf(order, ticketId), order, clock.now(), viewer);
+
+  mount(createTicket, async ({ user, session, body }) =>
+    showOf(await orders.place(user, session, body), body.id, user),
   );
+  mount(getTicket, async ({ user, params: { id } }) => {
+    const read = await readOwnOrder(db, user.id, id);
+    const isUnpaid = read.status === 'pendingPayment';
+    return showOf(isUnpaid ? await orders.advance(read) : read, id, user);
+  });
+  mount(cancelTicket, async ({ user, params: { id } }) =>
+    showOf(await orders.cancel(user.id, id), id, user),
+  );
+  mount(listTickets, async ({ user, query }) => {
+    const today = localDate(clock.now(), zone);
+    const { rows, nextCursor } = await pageOfTickets(db, user.id, today, query);
+    return { tickets: await show(rows, user), nextCursor };
+  });
+  mount(stampTicket, async ({ user, params, body }) => {
+    const row = await stamp(user.id, params.id, body?.usedAt);
+    return (await show([row], user))[0]!;
+  });
+  const renewalsOf = createRenewalService(context, {
+    network,
+    sales,
+    links,
+    show,
+  });
   mount(listRenewals, async ({ user }) => ({
     renewals: await renewalsOf(user),
   }));
+  accounts.onDelete(async (trx, userId) => {
+    const now = clock.now();
+    await assertDeletable(trx, userId, { now, today: localDate(now, zone) });
+    await eraseFromOrders(trx, userId);
+    await removeCardsOf(trx, userId, now);
+  });
+  accounts.onBirthDateChange((trx, userId) =>
+    assertBirthDateFree(trx, userId, localDate(clock.now(), zone)),
+  );
   mount(listKeys, async () => ({
     keys: (await keys.verifying()).map(({ id, publicKey }) => ({
       id,
@@ -85,14 +113,7 @@ export async function createTicketModule(context: Context, needs: Needs) {
     })),
   }));
 
-  return {
-    state,
-    view,
-    /** Lets the payment module settle a ticket that is read while it awaits payment. */
-    onUnpaidRead(hook: BringUpToDate) {
-      bringUpToDate = hook;
-    },
-  };
+  return { show };
 }
 
 export type Tickets = Awaited<ReturnType<typeof createTicketModule>>;

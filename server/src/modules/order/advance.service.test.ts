@@ -9,7 +9,7 @@ import {
 } from '@railticket/contract';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 import { orderTicket, payByCard } from '../../../test/support/buy-ticket';
-import { createCaller, type Rider } from '../../../test/support/client';
+import type { Rider } from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
 import { chargesAt, startFlakyProvider } from '../../../test/support/provider';
 import { serverForSuite } from '../../../test/support/server';
@@ -102,22 +102,23 @@ describeOnDatabases('a provider in trouble', kind => {
     expect(await charges()).toEqual([]);
   });
 
-  it('issues no ticket for a charge of another amount, and raises the alarm', async () => {
-    provider.set('down');
-    const { id } = await payByCard(rider, params);
+  it('counts the looks that brought no answer', async () => {
     server.context.metrics.resetMetrics();
-    provider.set('up');
-    const order = {
-      ticketId: params.id,
-      amountYen: 1,
-      method: 'card',
-      cardToken: 'tok_ok',
-    };
-    await createCaller(provider.url).send('PUT', `/charges/${id}`, order);
-    expect(await payment()).toMatchObject({ ticketStatus: 'pendingPayment' });
+    provider.set('down');
+    await payByCard(rider, params);
     expect(await server.context.metrics.metrics()).toMatch(
       /^railticket_provider_failures_total [1-9]/m,
     );
+  });
+
+  it('closes the approval page once it is back, if the rider gave up meanwhile', async () => {
+    await rider.call(payTicket, { params, body: { method: 'qr' } });
+    provider.set('down');
+    await rider.call(cancelTicket, { params });
+    provider.set('up');
+    await minutesLater(1);
+    provider.set('down');
+    expect(await payment()).toMatchObject({ state: 'failed' });
   });
 
   it('returns the charge of an account that was deleted during an outage of days', async () => {

@@ -10,17 +10,17 @@ import { beforeEach, expect, it, onTestFinished } from 'vitest';
 import {
   WORK_PASS,
   buyTicket,
+  byId,
   orderTicket,
 } from '../../../test/support/buy-ticket';
-import type { Rider } from '../../../test/support/client';
+import { riderAt, type Rider } from '../../../test/support/client';
+import { createDatabase } from '../../../test/support/database';
 import { describeOnDatabases } from '../../../test/support/databases';
 import { editedPack } from '../../../test/support/pack-copy';
 import { chargesAt } from '../../../test/support/provider';
 import { serverForSuite } from '../../../test/support/server';
 import { startTestServer } from '../../../test/support/test-server';
-import { findTicket } from '../ticket/ticket.repository';
-
-const byId = ({ id }: { id: string }) => ({ params: { id } });
+import { readOrder } from './order.repository';
 
 describeOnDatabases('use, refund and receipt', kind => {
   const server = serverForSuite(kind);
@@ -90,12 +90,18 @@ describeOnDatabases('use, refund and receipt', kind => {
   it('returns nothing more for a refund that a restored backup has forgotten', async () => {
     const pass = await buyTicket(rider, { ...WORK_PASS, to: '佐川' });
     const { db } = server.context;
-    const backup = (await findTicket(db, pass.id))!;
+    const { tickets, refunds: _, ...backup } = (await readOrder(db, pass.id))!;
     await server.setClock('2030-05-01T08:00+09:00');
     await rider.call(refundTicket, byId(pass));
+    await db.deleteFrom('refunds').where('orderId', '=', pass.id).execute();
+    await db
+      .updateTable('orders')
+      .set(backup)
+      .where('id', '=', pass.id)
+      .execute();
     await db
       .updateTable('tickets')
-      .set(backup)
+      .set(tickets[0]!)
       .where('id', '=', pass.id)
       .execute();
 
@@ -192,16 +198,30 @@ describeOnDatabases('use, refund and receipt', kind => {
   });
 });
 
-it("puts the pack's invoice registration number on a receipt", async () => {
+it('keeps the fee, tax rate and issuer of the sale when the pack changes', async () => {
+  const { target: database, drop } = await createDatabase('sqlite');
+  onTestFinished(drop);
   const registrationNumber = 'T1234567890123';
-  const server = await startTestServer({
+  const terms = { registrationNumber, refundFeeYen: 100, taxPercent: 8 };
+  const before = await startTestServer({
+    database,
     network: editedPack({
-      'network.json': text =>
-        JSON.stringify({ ...JSON.parse(text), registrationNumber }),
+      'network.json': text => JSON.stringify({ ...JSON.parse(text), ...terms }),
     }),
   });
-  onTestFinished(server.close);
-  const rider = await server.signUp();
-  const receipt = await rider.call(getReceipt, byId(await buyTicket(rider)));
-  expect(receipt.issuer).toMatchObject({ registrationNumber });
+  const session = await before.signUp();
+  const ticket = await buyTicket(session).finally(before.close);
+
+  const after = await startTestServer({ database });
+  onTestFinished(after.close);
+  const rider = riderAt(after.url, session);
+  expect(await rider.call(getReceipt, byId(ticket))).toMatchObject({
+    issuer: { registrationNumber },
+    taxPercent: 8,
+    taxYen: 104,
+  });
+  expect(await rider.call(refundTicket, byId(ticket))).toMatchObject({
+    feeYen: 100,
+    returnedYen: 1310,
+  });
 });

@@ -1,0 +1,124 @@
+import {
+  RefusalError,
+  isPass,
+  localDate,
+  passChangeRefusal,
+  passesOverlap,
+} from '@railticket/rules';
+import type { Db } from '../../core/database/tables';
+import type { TicketRow } from '../../core/database/tables/order.tables';
+import type { CallerSession } from '../../core/http/mount';
+import { findTicket, lockOrder, readOrder } from './order.repository';
+import { ticketOf, type Order, type Till } from './order.type';
+import {
+  asPass,
+  linkPasses,
+  selectPaidOrPayingPasses,
+  selectPaidPasses,
+} from './pass.repository';
+import { changeSum } from './refund-sum.util';
+import { endTicket } from './ticket-ending.service';
+
+export const replacedIdOf = ({ tickets }: Order) =>
+  tickets[0]!.replacesTicketId;
+
+export const concernsPasses = (order: Order) =>
+  replacedIdOf(order) !== null || order.tickets.some(ticket => isPass(ticket));
+
+const firstDayOf = ({ tickets }: Order) =>
+  tickets.map(({ validFrom }) => validFrom).sort()[0]!;
+
+/** Names the selection at fault, where the order has several. */
+export const placeIn = (tickets: unknown[], index: number) =>
+  tickets.length > 1 ? { index } : undefined;
+
+function refuseOverlaps(order: Order, held: TicketRow[]) {
+  const others = held
+    .filter(
+      pass => pass.id !== replacedIdOf(order) && pass.orderId !== order.id,
+    )
+    .map(asPass);
+  for (const [index, ticket] of order.tickets.map(asPass).entries()) {
+    const other = others.find(pass => passesOverlap(pass, ticket));
+    if (other) {
+      // A payer learns nothing of a pass that the rider bought alone.
+      const mayKnow = [other.ownerUserId, other.payerUserId].includes(
+        order.payerUserId,
+      );
+      throw new RefusalError('passOverlaps', {
+        ...placeIn(order.tickets, index),
+        ...(mayKnow && { firstDate: other.validFrom, lastDate: other.validTo }),
+      });
+    }
+    others.push(ticket);
+  }
+}
+
+/** What an order with a pass must meet, and what its payment sets off. */
+export function createPassOrders({ zone, display }: Till) {
+  /** A change is judged and priced on the day of its order, as the rider was shown it. */
+  const dayOf = (order: Order) => localDate(order.createdAt, zone);
+
+  async function checkChange(trx: Db, order: Order, session: CallerSession) {
+    const replacedId = replacedIdOf(order);
+    if (replacedId === null) {
+      return;
+    }
+    const old = await findTicket(trx, replacedId);
+    if (!old || ![old.ownerUserId, old.payerUserId].includes(session.userId)) {
+      throw new RefusalError('notFound');
+    }
+    if (old.ownerUserId !== session.userId) {
+      throw new RefusalError('notRefundable');
+    }
+    const wanted = asPass(order.tickets[0]!);
+    const refusal = passChangeRefusal(asPass(old), wanted, dayOf(order));
+    if (refusal) {
+      throw new RefusalError(refusal.code, refusal.details);
+    }
+    await display.checkRefund(trx, session, old.id);
+  }
+
+  return {
+    async checkOrder(trx: Db, order: Order, session: CallerSession) {
+      await checkChange(trx, order, session);
+      refuseOverlaps(
+        order,
+        await selectPaidPasses(trx, order.ownerUserId, firstDayOf(order)),
+      );
+    },
+
+    /** The caller holds the owner's account, so of two payers one sees the other's payment. */
+    async checkPayment(trx: Db, order: Order, session: CallerSession) {
+      await checkChange(trx, order, session);
+      const replacedId = replacedIdOf(order);
+      const held = await selectPaidOrPayingPasses(
+        trx,
+        order.ownerUserId,
+        dayOf(order),
+      );
+      const isRivalChange = (pass: TicketRow) =>
+        pass.orderId !== order.id && pass.replacesTicketId === replacedId;
+      if (replacedId !== null && held.some(isRivalChange)) {
+        throw new RefusalError('paymentInProgress');
+      }
+      refuseOverlaps(order, held);
+    },
+
+    /** In the transaction that activates `order`, so that the holder never has both or neither. */
+    async takeEffect(trx: Db, order: Order, now: number) {
+      const replacedId = replacedIdOf(order);
+      if (replacedId !== null) {
+        const old = await lockOrder(trx, { ...order, id: replacedId });
+        const ticket = ticketOf(old, replacedId);
+        if (ticket.status === 'active') {
+          const sum = changeSum(ticket, old.refunds, dayOf(order));
+          await endTicket(trx, old, { ticket, sum, reason: 'passChange' }, now);
+        }
+      }
+      await linkPasses(trx, order.ownerUserId, firstDayOf(order));
+      return (await readOrder(trx, order.id))!;
+    },
+  };
+}
+export type PassOrders = ReturnType<typeof createPassOrders>;

@@ -1,0 +1,152 @@
+import { randomUUID } from 'node:crypto';
+import {
+  APP_RETURN_URL,
+  type PaymentRequest,
+  type User,
+} from '@railticket/contract';
+import { RefusalError, localDate, validityOn } from '@railticket/rules';
+import type { Db } from '../../core/database/tables';
+import type { CallerSession } from '../../core/http/mount';
+import type { Advance } from './advance.service';
+import { countTry, tryOf } from './caps.service';
+import { takeCardToken } from './card.repository';
+import { paymentDeadline } from './due-time.util';
+import {
+  CLOSED,
+  cancelUnpaid,
+  lockAccounts,
+  moveOrder,
+  readOwnOrder,
+  untilMoved,
+} from './order.repository';
+import type { ChargeRequest, Order, Till } from './order.type';
+import { concernsPasses, type PassOrders } from './pass-order.service';
+
+export interface Payer {
+  user: User;
+  session: CallerSession;
+  /** Where the request came from, for the cap on declines. */
+  source: string;
+}
+
+export function createPaying(
+  { db, clock, zone, capped, display }: Till,
+  advance: Advance,
+  passOrders: PassOrders,
+) {
+  async function orderPaidBy(userId: string, ticketId: string) {
+    const order = await readOwnOrder(db, userId, ticketId);
+    if (order.payerUserId !== userId) {
+      throw new RefusalError('notFound');
+    }
+    return order;
+  }
+
+  async function cardTokenFor(userId: string, request: PaymentRequest) {
+    if (request.method === 'qr' || !request.cardId) {
+      return request.method === 'card' ? request.cardToken : undefined;
+    }
+    const token = await takeCardToken(db, userId, request.cardId, clock.now());
+    if (!token) {
+      throw new RefusalError('notFound');
+    }
+    return token;
+  }
+
+  const isTooLate = (order: Order, now: number) =>
+    now >= paymentDeadline(order) ||
+    order.tickets.some(
+      ticket => validityOn(ticket, localDate(now, zone)) === 'past',
+    );
+
+  /** Commits the intent. Of requests that race, one sets the key, and all of them use it. */
+  async function begin(read: Order, payer: Payer, request: PaymentRequest) {
+    const { user, session, source } = payer;
+    const now = clock.now();
+    if (isTooLate(read, now)) {
+      return db.transaction().execute(trx => cancelUnpaid(trx, read, now));
+    }
+    if (read.ownerUserId === user.id) {
+      await display.claimIfIdle(session);
+    }
+    const { method, cardId, saveCard, returnToApp } = request;
+    const chargeRequest: ChargeRequest = {
+      cardToken: await cardTokenFor(user.id, request),
+      returnUrl: returnToApp ? APP_RETURN_URL : undefined,
+      payerRef: user.id,
+      email: user.email,
+      counted: capped ? tryOf(user.id, source, now) : undefined,
+    };
+    const setKey = (handle: Db, order: Order) =>
+      moveOrder(
+        handle,
+        order,
+        {
+          chargeKey: randomUUID(),
+          method,
+          chargeState: 'pending',
+          chargeRequest: JSON.stringify(chargeRequest),
+          savesCard: Number(method === 'card' && !cardId && saveCard === true),
+        },
+        now,
+      );
+
+    return untilMoved(db, read, async order => {
+      if (order.status !== 'pendingPayment' || order.chargeKey) {
+        return order;
+      }
+      const hasPass = concernsPasses(order);
+      if (!hasPass && !chargeRequest.counted) {
+        return setKey(db, order);
+      }
+      return db.transaction().execute(async trx => {
+        if (hasPass) {
+          await lockAccounts(trx, [order.ownerUserId]);
+        }
+        const begun = await setKey(trx, order);
+        if (begun && hasPass) {
+          await passOrders.checkPayment(trx, begun, session);
+        }
+        if (begun && chargeRequest.counted) {
+          await countTry(trx, chargeRequest.counted);
+        }
+        return begun;
+      });
+    });
+  }
+
+  return {
+    async pay(payer: Payer, ticketId: string, request: PaymentRequest) {
+      const read = await orderPaidBy(payer.user.id, ticketId);
+      const order = read.chargeKey ? read : await begin(read, payer, request);
+      if (!order.chargeKey) {
+        throw new RefusalError('conflict');
+      }
+      return advance(order);
+    },
+
+    /** Goes through even if the provider is silent: a charge that turns up later is returned. */
+    async cancel(userId: string, ticketId: string) {
+      const read = await orderPaidBy(userId, ticketId);
+      const looked = await advance(read, { givingUp: true });
+      return untilMoved(db, looked, async order => {
+        if (order.status !== 'pendingPayment') {
+          return order;
+        }
+        const now = clock.now();
+        const givenUp = { ...CLOSED, givenUpAt: now };
+        return db
+          .transaction()
+          .execute(trx => moveOrder(trx, order, givenUp, now));
+      });
+    },
+
+    async poll(userId: string, ticketId: string) {
+      const order = await orderPaidBy(userId, ticketId);
+      if (!order.chargeKey) {
+        throw new RefusalError('notFound');
+      }
+      return advance(order);
+    },
+  };
+}

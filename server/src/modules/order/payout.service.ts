@@ -1,0 +1,81 @@
+import { DAY_MS, MINUTE_MS } from '../../core/clock';
+import type { RefundRow } from '../../core/database/tables/order.tables';
+import {
+  ProviderError,
+  RefundRefused,
+} from '../../core/provider/provider.client';
+import type { Charge } from '../../core/provider/provider.schema';
+import { openCase } from './case.repository';
+import { lockOrder } from './order.repository';
+import type { Order, Till } from './order.type';
+import { inState, yenOf } from './refund-sum.util';
+import { changeRefund } from './refund.repository';
+
+/** How long a provider that answers about the charge may go on failing its refund. */
+const PATIENCE_MS = DAY_MS;
+/** The same where too little is left, which may be because a refund whose reply was lost took it. */
+const SHORT_PATIENCE_MS = 10 * MINUTE_MS;
+
+function isHopeless(
+  charge: Charge,
+  refund: RefundRow,
+  expectedYen: number,
+  now: number,
+) {
+  const waitedMs = now - refund.createdAt;
+  if (charge.amountYen - charge.refundedYen >= refund.yen) {
+    return waitedMs > PATIENCE_MS;
+  }
+  return charge.refundedYen < expectedYen || waitedMs > SHORT_PATIENCE_MS;
+}
+
+/** Sends an order's oldest owed refund, and commits what became of it. */
+export function createPayout({ db, clock, provider }: Till) {
+  /** Undefined once it is paid; else the charge as it stands, which can never pay it. */
+  async function send(order: Order, refund: RefundRow) {
+    const key = order.chargeKey!;
+    const expectedYen = yenOf(inState(order.refunds, 'returned')) + refund.yen;
+    try {
+      const charge = await provider.refund(key, refund.providerKey, refund.yen);
+      if (charge.refundedYen < expectedYen) {
+        throw new ProviderError('The provider has not confirmed the refund');
+      }
+      return undefined;
+    } catch (error) {
+      // An adapter may answer "less than that is left" with any error, so the charge must tell.
+      const charge = await provider.find(key);
+      if (
+        !charge ||
+        error instanceof RefundRefused ||
+        isHopeless(charge, refund, expectedYen, clock.now())
+      ) {
+        return { refundedYen: charge?.refundedYen ?? 0 };
+      }
+      throw error;
+    }
+  }
+
+  return async (read: Order, sent: RefundRow) => {
+    const unpaid = await send(read, sent);
+    return db.transaction().execute(async trx => {
+      const order = await lockOrder(trx, read);
+      const refund = order.refunds[sent.position]!;
+      if (refund.state !== 'owed') {
+        return order;
+      }
+      const now = clock.now();
+      if (unpaid) {
+        await openCase(trx, now, {
+          kind: 'refundUnpaid',
+          about: refund.id,
+          orderId: order.id,
+          ticketId: refund.ticketId,
+          refundId: refund.id,
+          facts: { yen: refund.yen, chargedYen: order.chargedYen!, ...unpaid },
+        });
+      }
+      const state = unpaid ? 'needsStaff' : 'returned';
+      return changeRefund(trx, order, refund, { state }, now);
+    });
+  };
+}
