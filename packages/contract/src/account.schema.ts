@@ -4,9 +4,9 @@ import { calendarDate, done, instant, uuid } from './common.schema';
 
 // The messages of typed fields are keys, which the app words in the rider's language.
 
-// Dots may stand anywhere before the @, as they do in Japanese carriers' old addresses.
+// Dots may be doubled or stand just before the @, as they do in Japanese carriers' old addresses.
 const EMAIL =
-  /^[\w.!#$%&'*+/=?^`{|}~-]{1,64}@(?:[a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
+  /^(?!\.)[\w.!#$%&'*+/=?^`{|}~-]{1,64}@(?:[a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
 
 export const typedEmail = z
   .string()

@@ -13,10 +13,6 @@ export interface Mail {
   text: string;
 }
 
-/** An address whose dots break RFC 5321's rules is valid once its local part is quoted. */
-const deliverable = (address: string) =>
-  /^\.|\.[.@]/.test(address) ? address.replace(/^(.*)@/, '"$1"@') : address;
-
 export function createMailer(
   smtpUrl: string,
   { mailFrom, publicUrl }: Pick<Settings, 'mailFrom' | 'publicUrl'>,
@@ -45,7 +41,8 @@ export function createMailer(
 
   return async ({ to, subject, text }: Mail) => {
     try {
-      const recipient = { name: '', address: deliverable(to) };
+      // As an object, the address is not parsed as a list; nodemailer quotes it where RFC 5321 asks.
+      const recipient = { name: '', address: to };
       await transport.sendMail({ from, to: recipient, subject, text });
     } catch (error) {
       const { code, command, responseCode, message } = error as Record<

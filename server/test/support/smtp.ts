@@ -11,6 +11,8 @@ export async function startSmtp(options: SMTPServerOptions = {}) {
   const smtp = new SMTPServer({
     logger: false,
     disableReverseLookup: true,
+    // Otherwise it refuses doubled dots even in quotes, where RFC 5321 allows them.
+    lenientAddressParsing: true,
     onAuth: ({ username, password }, _session, done) =>
       password === 'p@ss'
         ? done(null, { user: username })

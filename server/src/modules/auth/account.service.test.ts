@@ -10,6 +10,8 @@ describeOnDatabases('the account', kind => {
   it.each([
     ['髙橋 𠮷﨑', 'たかはし\u3000よしざき', 'タカハシ ヨシザキ'],
     ['後藤 \ufa19', 'ｺﾞﾄｳ ｼﾞﾝ', 'ゴトウ ジン'],
+    ['김민수', '', ''],
+    ['Иван Петров', '', ''],
     ["Zoë O'Neil-Smith", '', ''],
     ['<b>山田</b>"; --', 'ヤマダ', 'ヤマダ'],
   ])('keeps the name %s as typed', async (nameKanji, typed, nameKana) => {
@@ -25,6 +27,9 @@ describeOnDatabases('the account', kind => {
 
   it.each([
     ['nameKanji', ' '],
+    ['nameKanji', '\u200b'],
+    ['nameKanji', '\u3164'],
+    ['nameKanji', '...'],
     ['nameKanji', 'a'.repeat(61)],
     ['nameKanji', 'a\u0000b'],
     ['nameKanji', 'a\ud800'],
@@ -83,7 +88,10 @@ describeOnDatabases('the account', kind => {
     await server.link(friend, rider);
     await rider.call(deleteMe);
 
-    expect(await tablet.refusal(getMe)).toMatchObject({ status: 401 });
+    expect(await tablet.refusal(getMe)).toMatchObject({
+      status: 401,
+      details: { reason: 'deleted' },
+    });
     expect(await friend.call(listLinks)).toEqual({ links: [] });
     const { user } = await server.signIn(rider.user.email);
     expect(user.id).not.toBe(rider.user.id);

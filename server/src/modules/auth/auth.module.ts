@@ -33,11 +33,11 @@ export async function createAuthModule(
   const codes = createCodes(context, post, mails);
   const display = createDisplay(context, { dayOf, notices, mails });
   const phones = createPhones(context);
-  const email = createEmailChange(context, { codes, notices, mails });
+  const email = createEmailChange({ codes, notices, mails });
   const signIn = createSignIn(context, { codes, sessions, display });
   const accounts = createAccountService(db, () => dayOf(clock.now()));
 
-  mountAuthRoutes(context.mount, { signIn, display, phones, email, accounts });
+  mountAuthRoutes(context, { signIn, display, phones, email, accounts });
   dueWork.register('send notices', notices.sendDue);
   dueWork.register('forget sign-in codes', codes.forgetExpired);
   dueWork.register('forget sessions', sessions.forgetExpired);

@@ -12,8 +12,8 @@ import {
   updateMe,
   verifyCode,
 } from '@railticket/contract';
+import type { Context } from '../../core/context';
 import { sourceOf } from '../../core/http/address.util';
-import type { Mount } from '../../core/http/mount';
 import type { AccountService } from './account.service';
 import type { Display } from './display.service';
 import type { EmailChange } from './email.service';
@@ -31,7 +31,7 @@ interface Services {
 const done = (work: Promise<unknown>) => work.then(() => ({}));
 
 export function mountAuthRoutes(
-  mount: Mount,
+  { db, mount }: Context,
   { signIn, display, phones, email, accounts }: Services,
 ) {
   mount(requestCode, ({ body, request }) =>
@@ -64,7 +64,7 @@ export function mountAuthRoutes(
     done(phones.introduce(session, body)),
   );
   mount(signOutSession, ({ user, params }) =>
-    done(phones.signOut(user.id, params.id)),
+    done(phones.signOut(db, user.id, params.id)),
   );
   mount(takeDisplay, ({ session }) => display.take(session));
 }

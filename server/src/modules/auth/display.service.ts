@@ -209,11 +209,12 @@ export function createDisplay(
     },
 
     /** For staff: leaves room for at least one more move. */
-    allowAnotherMove: (userId: string) =>
-      withUser(userId, async (trx, user) => {
-        const kept = movesOf(user).slice(1 - DISPLAY_MOVES);
-        await patchUser(trx, userId, { displayMoves: JSON.stringify(kept) });
-      }),
+    async allowAnotherMove(trx: Db, userId: string) {
+      const kept = movesOf(await lockOwnUser(trx, userId)).slice(
+        1 - DISPLAY_MOVES,
+      );
+      await patchUser(trx, userId, { displayMoves: JSON.stringify(kept) });
+    },
 
     async forgetOldCopies() {
       await forgetCopies(db, addDays(today(), -COPIES_KEPT_DAYS));

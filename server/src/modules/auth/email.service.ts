@@ -1,6 +1,5 @@
 import type { Language, User } from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
-import type { Context } from '../../core/context';
 import type { Db } from '../../core/database/tables';
 import type { Codes } from './code.service';
 import type { Mails } from './mail.util';
@@ -19,10 +18,7 @@ interface Needs {
 }
 
 /** Changes the address by which an account signs in, and tells the old one. */
-export function createEmailChange(
-  { db }: Context,
-  { codes, notices, mails }: Needs,
-) {
+export function createEmailChange({ codes, notices, mails }: Needs) {
   async function save(trx: Db, userId: string, email: string) {
     const row = await lockOwnUser(trx, userId);
     if (row.email !== email) {
@@ -48,8 +44,7 @@ export function createEmailChange(
           ),
 
     /** For staff, who have checked the rider by other means. */
-    set: (userId: string, email: string) =>
-      db.transaction().execute(trx => save(trx, userId, email)),
+    set: save,
   };
 }
 export type EmailChange = ReturnType<typeof createEmailChange>;

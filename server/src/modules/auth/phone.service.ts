@@ -2,6 +2,7 @@ import { UNNAMED_PHONE, type Device, type Session } from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
 import { toInstant } from '../../core/clock';
 import type { Context } from '../../core/context';
+import type { Db } from '../../core/database/tables';
 import type { CallerSession } from '../../core/http/mount';
 import { readDisplaySession } from './display.repository';
 import {
@@ -27,13 +28,13 @@ export const createPhones = ({ db, clock }: Context) => ({
   },
 
   /** The phone may be out of reach, so it counts as holding its tickets until it says otherwise. */
-  async signOut(userId: string, id: string) {
-    const session = await readSession(db, { userId, id });
+  async signOut(trx: Db, userId: string, id: string) {
+    const session = await readSession(trx, { userId, id });
     if (!session) {
       throw new RefusalError('notFound');
     }
     if (!session.ended) {
-      await patchSession(db, session, { ended: 'revoked' });
+      await patchSession(trx, session, { ended: 'revoked' });
     }
   },
 

@@ -41,6 +41,42 @@ it('mails a code that works, in either language, and prints none', async () => {
   expect(printed).toEqual([]);
 });
 
+it.each([
+  ['hana/ko@example.com', 'hana/ko@example.com'],
+  ["o'neil?=x@example.xn--q9jyb4c", "o'neil?=x@example.みんな"],
+  ['hana..ko@example.com', '"hana..ko"@example.com'],
+  ['hanako.@example.com', '"hanako."@example.com'],
+  ['"hana..ko"@example.com', '"hana..ko"@example.com'],
+])('delivers a code to %s', async (typed, recipient) => {
+  const recipients: string[] = [];
+  const { guest, received } = await serveWithSmtp({
+    onRcptTo: ({ address }, _session, done) => {
+      recipients.push(address);
+      done();
+    },
+  });
+  await guest.call(requestCode, { body: { email: typed } });
+  expect(recipients).toEqual([recipient]);
+  const body = { email: typed, code: codeIn(received[0]!) };
+  const { user } = await guest.call(verifyCode, { body });
+  expect(user.email).toBe(typed.replaceAll('"', ''));
+});
+
+it('answers without waiting for a slow mail server, and the late code works', async () => {
+  let resume!: () => void;
+  const { guest, received, context } = await serveWithSmtp({
+    onMailFrom: (_from, _session, done) => (resume = done),
+  });
+  const refusal = await guest.refusal(requestCode, { body: { email } });
+  expect(refusal.code).toBe('unavailable');
+
+  resume();
+  await expect
+    .poll(() => context.db.selectFrom('signInCodes').selectAll().execute())
+    .toHaveLength(1);
+  await guest.call(verifyCode, { body: { email, code: codeIn(received[0]!) } });
+});
+
 it('sends nothing to an address with a second one in it', async () => {
   const { guest, received } = await serveWithSmtp();
   for (const rest of ['\r\nBcc: b@example.com', ',b@example.com']) {
