@@ -19,7 +19,7 @@ import {
   openMyTickets,
   shownText,
 } from './steps/ticket.steps';
-import { expect, expectAccessible, expectTextFits, test } from './support';
+import { expect, expectPresentable, test } from './support';
 
 const TARO = { nameKanji: '佐藤 太郎', nameKana: 'サトウ タロウ' };
 
@@ -45,15 +45,13 @@ test('acceptance 7: A and B link by code, A buys for B, and only B can show the 
   await expect(b.getByRole('dialog')).toContainText(
     `山田 花子ヤマダ ハナコ${payer.user.email}`,
   );
-  await expectAccessible(b);
-  await expectTextFits(b);
+  await expectPresentable(b);
   await press(b, t('link.accept'));
   await expect(shownText(a, TARO.nameKanji)).toBeVisible();
   await expect(shownById(a, 'invite-code')).toHaveCount(0);
   await press(a, t('link.invite'));
   await expect(shownById(a, 'invite-code')).toBeVisible();
-  await expectAccessible(a);
-  await expectTextFits(a);
+  await expectPresentable(a);
 
   await a.reload();
   await press(a, t('home.buyTicket'));

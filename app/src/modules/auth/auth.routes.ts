@@ -12,4 +12,12 @@ export const newRiderRoutes: RouteTable = {
 export const accountRoutes: RouteTable = {
   SignInAgain: { load: loadSignIn, title: 'auth.signInAgain', task: true },
   EditProfile: { load: loadProfile, title: 'auth.editProfile' },
+  ChangeEmail: {
+    load: () => import('./screens/change-email/change-email.screen'),
+    title: 'auth.newEmail.title',
+  },
+  Phones: {
+    load: () => import('./screens/phones/phones.screen'),
+    title: 'auth.phones.title',
+  },
 };

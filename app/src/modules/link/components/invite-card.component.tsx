@@ -1,9 +1,9 @@
 import type { Link } from '@railticket/contract';
 import { localDate, localTime } from '@railticket/rules';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 import { readClock } from '../../../core/clock.service';
 import { selectZone } from '../../../core/clock.slice';
+import { useAppSelector } from '../../../core/store.hook';
 import { Button } from '../../../shared/components/button.component';
 import { Card } from '../../../shared/components/card.component';
 import { Column } from '../../../shared/components/stack.component';
@@ -20,7 +20,7 @@ interface Props {
 
 export function InviteCard({ invite, onWithdraw }: Props) {
   const { t, date } = useWording();
-  const zone = useSelector(selectZone);
+  const zone = useAppSelector(selectZone);
   const endMs = Date.parse(invite.expiresAt);
   const expired = useClockValue(() => readClock().nowMs >= endMs);
   const terms = {

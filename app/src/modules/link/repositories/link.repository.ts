@@ -11,6 +11,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { queryClient } from '../../../config/query-client';
 import { hasCode } from '../../../core/api-error.util';
 import { send } from '../../../core/api.service';
+import { linkKeys } from './link.keys';
 
 export type ActiveLink = Link & Required<Pick<Link, 'other'>>;
 
@@ -19,7 +20,7 @@ export const isActiveLink = (link: Link): link is ActiveLink =>
 
 /** Active links and open invites. */
 export const linksQuery = queryOptions({
-  queryKey: ['links'],
+  queryKey: linkKeys.all,
   queryFn: async () => (await send(listLinks)).links,
   // The other rider can accept or unlink at any moment.
   staleTime: 0,
@@ -43,15 +44,34 @@ export const invite = () => thenReload(send(createInvite));
 export const findInviter = async (code: string) =>
   (await send(previewInvite, { body: { code } })).inviter;
 
-export const answerInvite = (code: string, accept: boolean) =>
-  thenReload(send(accept ? acceptInvite : declineInvite, { body: { code } }));
+/** A reply may be lost, now or on an earlier try, so the links have the last word. */
+async function accept(code: string) {
+  try {
+    await thenReload(send(acceptInvite, { body: { code } }));
+  } catch (error) {
+    const links = await queryClient
+      .fetchQuery({ ...linksQuery, networkMode: 'always' })
+      .catch(() => []);
+    if (!links.some(link => isActiveLink(link) && link.code === code)) {
+      throw error;
+    }
+  }
+}
 
-/** A link or invite that has already ended is the same outcome. */
+/** What has already ended is the same outcome. */
+const unlessEnded =
+  (code: 'inviteInvalid' | 'notFound') => (error: unknown) => {
+    if (!hasCode(error, code)) {
+      throw error;
+    }
+  };
+
+const decline = (code: string) =>
+  send(declineInvite, { body: { code } }).catch(unlessEnded('inviteInvalid'));
+
+export async function answerInvite(code: string, accepted: boolean) {
+  await (accepted ? accept(code) : decline(code));
+}
+
 export const endLink = (id: string) =>
-  thenReload(
-    send(unlink, { params: { id } }).catch(error => {
-      if (!hasCode(error, 'notFound')) {
-        throw error;
-      }
-    }),
-  );
+  thenReload(send(unlink, { params: { id } }).catch(unlessEnded('notFound')));

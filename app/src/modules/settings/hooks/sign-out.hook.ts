@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useSelector } from 'react-redux';
 import { ApiError, hasCode } from '../../../core/api-error.util';
+import { useAppSelector } from '../../../core/store.hook';
 import { useOnline } from '../../../shared/hooks/online.hook';
-import { leaveAccount } from '../../auth/repositories/account.repository';
+import { leaveAccount } from '../../auth/repositories/sign-in.repository';
 import { selectPendingPurchase } from '../../payment/store/pending-purchase.slice';
 import { sendWaiting } from '../../ticket/services/ticket-outbox.service';
 import { selectWaiting } from '../../ticket/store/ticket-outbox.slice';
@@ -16,8 +16,8 @@ async function signOut() {
 
 export function useSignOut(close: () => void) {
   const navigation = useNavigation();
-  const purchase = useSelector(selectPendingPurchase);
-  const waiting = useSelector(selectWaiting).length > 0;
+  const purchase = useAppSelector(selectPendingPurchase);
+  const waiting = useAppSelector(selectWaiting).length > 0;
   const { mutate, isPending, error } = useMutation({ mutationFn: signOut });
   const heldUp = waiting && error !== null;
 

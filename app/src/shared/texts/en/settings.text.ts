@@ -4,7 +4,8 @@ export const settings = {
   autoShow: 'Pass auto-display',
   autoShowHint: 'Shows a valid pass as soon as the app opens',
   notifications: 'Notifications',
-  notificationsHint: 'Before a pass ends, and when a ticket is bought for you',
+  notificationsHint:
+    'Reminders before a pass ends. A ticket bought for you is announced while the app is open.',
   notificationsBlocked:
     'Notifications from this app are turned off in the phone’s settings.',
   openSystemSettings: 'Open the phone’s settings',
@@ -39,6 +40,5 @@ export const settings = {
     losing_one: '{{count}} active ticket will be lost without a refund.',
     losing_other: '{{count}} active tickets will be lost without a refund.',
     confirm: 'Delete permanently',
-    done: 'Your account has been deleted',
   },
 };

@@ -7,7 +7,8 @@ export const settings: Translation<typeof english> = {
   autoShow: '定期券の自動表示',
   autoShowHint: 'アプリを開くとすぐに有効な定期券を表示します',
   notifications: '通知',
-  notificationsHint: '定期券の期限や、届いたきっぷをお知らせします',
+  notificationsHint:
+    '定期券の期限をお知らせします。届いたきっぷは、アプリを開いているときにお知らせします',
   notificationsBlocked: '端末の設定で、このアプリの通知がオフになっています。',
   openSystemSettings: '端末の設定を開く',
   notificationChannel: 'きっぷと定期券',
@@ -40,6 +41,5 @@ export const settings: Translation<typeof english> = {
     confirmText: '{{email}} のアカウントを完全に削除します。',
     losing_other: '有効なきっぷ{{count}}枚は、払い戻しなしで使えなくなります。',
     confirm: '完全に削除する',
-    done: 'アカウントを削除しました',
   },
 };

@@ -2,10 +2,8 @@ import { isPass } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { selectUser } from '../../../../core/session.slice';
-import { showToast } from '../../../../shared/components/toast.component';
+import { useAppSelector } from '../../../../core/store.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
 import { deleteAccount } from '../../../auth/repositories/account.repository';
 import { selectPendingPurchase } from '../../../payment/store/pending-purchase.slice';
@@ -14,11 +12,10 @@ import { useSyncQuery } from '../../../ticket/repositories/ticket.repository';
 import { sendWaiting } from '../../../ticket/services/ticket-outbox.service';
 
 export function useDeleteAccountViewModel() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
-  const email = useSelector(selectUser)?.email;
-  const purchase = useSelector(selectPendingPurchase);
+  const email = useAppSelector(selectUser)?.email;
+  const purchase = useAppSelector(selectPendingPurchase);
   const own = useOwnTickets();
   const [confirming, setConfirming] = useState(false);
 
@@ -34,7 +31,6 @@ export function useDeleteAccountViewModel() {
       await sendWaiting();
       await deleteAccount();
     },
-    onSuccess: () => showToast(t('settings.deletion.done')),
     onError: () => refetch(),
   });
 

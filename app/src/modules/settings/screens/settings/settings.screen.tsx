@@ -71,7 +71,7 @@ export default function SettingsScreen() {
             onPress={() => sheet.show('language')}
           />
         </ListCard>
-        <ErrorNotice error={autoShow.error ?? notifications.error} />
+        <ErrorNotice error={notifications.error} />
         {notifications.blocked && (
           <Notice tone="warning" text={t('settings.notificationsBlocked')}>
             <Button
@@ -94,6 +94,16 @@ export default function SettingsScreen() {
             icon="people-outline"
             label={t('link.title')}
             onPress={() => navigation.navigate('Links')}
+          />
+          <ListRow
+            icon="phone-portrait-outline"
+            label={t('auth.phones.title')}
+            onPress={() => navigation.navigate('Phones')}
+          />
+          <ListRow
+            icon="mail-outline"
+            label={t('auth.newEmail.title')}
+            onPress={() => navigation.navigate('ChangeEmail')}
           />
           <ListRow
             icon="log-out-outline"

@@ -2,7 +2,6 @@ import type { Language } from '@railticket/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Linking } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 import {
   preferencesChanged,
   selectPreferences,
@@ -11,20 +10,15 @@ import {
   pushPermissionQuery,
   turnOnNotifications,
 } from '../../../../core/push-permission.service';
-import { selectUser } from '../../../../core/session.slice';
-import { changeAccount } from '../../../auth/repositories/account.repository';
+import { autoShowChosen, selectUser } from '../../../../core/session.slice';
+import { useAppDispatch, useAppSelector } from '../../../../core/store.hook';
 
 export function useSettingsViewModel() {
-  const dispatch = useDispatch();
-  const user = useSelector(selectUser);
-  const preferences = useSelector(selectPreferences);
+  const dispatch = useAppDispatch();
+  const user = useAppSelector(selectUser);
+  const preferences = useAppSelector(selectPreferences);
   const [sheet, setSheet] = useState<'language' | 'signOut'>();
 
-  const autoShow = useMutation({
-    mutationFn: (autoShowPass: boolean) => changeAccount({ autoShowPass }),
-    // Quick taps reach the server in the order in which they were made.
-    scope: { id: 'autoShowPass' },
-  });
   const permitted = useQuery(pushPermissionQuery).data;
   const turnOn = useMutation({ mutationFn: turnOnNotifications });
 
@@ -32,9 +26,8 @@ export function useSettingsViewModel() {
     user,
     sheet: { open: sheet, show: setSheet, close: () => setSheet(undefined) },
     autoShow: {
-      on: autoShow.isPending ? autoShow.variables : !!user?.autoShowPass,
-      error: autoShow.error,
-      change: (on: boolean) => autoShow.mutate(on),
+      on: Boolean(user?.autoShowPass),
+      change: (on: boolean) => dispatch(autoShowChosen(on)),
     },
     notifications: {
       on: preferences.notifications && permitted !== false,

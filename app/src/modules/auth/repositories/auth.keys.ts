@@ -1,0 +1,4 @@
+export const authKeys = {
+  account: ['auth', 'account'],
+  phones: ['auth', 'phones'],
+} as const;

@@ -1,0 +1,39 @@
+import type { Device } from '@railticket/contract';
+import uuid from 'react-native-uuid';
+import { deviceName } from '../../../core/device-name.service';
+import { readSecretOrNull, replaceSecret } from '../../../core/session.service';
+import {
+  dispatch,
+  saveStore,
+  select,
+} from '../../../core/store-access.service';
+import { installNamed, selectInstallId } from '../store/sign-in.slice';
+
+const DEVICE = 'device';
+
+async function keychainHalf() {
+  const known = await readSecretOrNull(DEVICE);
+  if (known) {
+    return known;
+  }
+  const made = uuid.v4();
+  await replaceSecret(DEVICE, made);
+  return made;
+}
+
+async function storeHalf() {
+  if (!select(selectInstallId)) {
+    dispatch(installNamed(uuid.v4()));
+    await saveStore();
+  }
+  return select(selectInstallId);
+}
+
+/**
+ * How the server knows this phone again. The store's half goes with a reinstall, as unsent
+ * stamps do, and the keychain's half is in no backup, so neither leaves "the same phone".
+ */
+export const thisDevice = async (): Promise<Device> => ({
+  id: `${await storeHalf()} ${await keychainHalf()}`,
+  name: deviceName(),
+});

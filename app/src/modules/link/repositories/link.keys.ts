@@ -1,0 +1,1 @@
+export const linkKeys = { all: ['links'] } as const;

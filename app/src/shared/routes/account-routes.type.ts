@@ -1,0 +1,4 @@
+export type AccountRoutes = {
+  ChangeEmail: undefined;
+  Phones: undefined;
+};
