@@ -61,6 +61,8 @@ const ANSWERS: Record<keyof Calls, string> = {
   previewRefund: 'notFound',
   refundTicket: 'notFound',
   getReceipt: 'notFound',
+  listDisruptions: 'ok',
+  listTripOptions: 'linkRequired',
   getMyStations: 'ok',
   setMyStations: 'ok',
   listDepartures: 'ok',

@@ -27,6 +27,8 @@ describeOnDatabases('deleting an account', kind => {
     await server.link(payer, rider);
     const gift = await buyTicket(payer, {
       kind: 'commuterPlus',
+      from: '高松',
+      to: '松山',
       termMonths: 1,
       purpose: 'work',
       ownerUserId: rider.user.id,
@@ -53,8 +55,9 @@ describeOnDatabases('deleting an account', kind => {
     const kept = rows
       .filter(row => row.includes(id))
       .map(row => row.split(' ')[0]);
-    expect(kept).toEqual(
-      [...Object.values(tickets), gift].map(() => 'tickets'),
+    const sold = [...Object.values(tickets), gift];
+    expect(kept.sort()).toEqual(
+      ['orders', 'tickets'].flatMap(table => sold.map(() => table)),
     );
     expect(
       await payer.call(getReceipt, { params: { id: gift.id } }),

@@ -62,6 +62,16 @@ export function sampleArgs(account: BusyAccount): {
     previewRefund: by(tickets.pass),
     refundTicket: { ...by(tickets.pass), body: {} },
     getReceipt: by(tickets.pass),
+    listDisruptions: {},
+    listTripOptions: {
+      body: {
+        ...trip,
+        express: false,
+        travellers: 1,
+        childCount: 0,
+        ownerUserId,
+      },
+    },
     getMyStations: {},
     setMyStations: { body: { stationIds: [section.destId] } },
     listDepartures: { ...station, query: { date: validFrom } },

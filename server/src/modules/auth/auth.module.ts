@@ -1,6 +1,5 @@
 import type { Named } from '@railticket/contract';
 import type { Context } from '../../core/context';
-import { createAccountService } from './account.service';
 import { mountAuthRoutes } from './auth.routes';
 import { createCodes } from './code.service';
 import { createDisplay } from './display.service';
@@ -19,14 +18,13 @@ interface Needs {
   railway: Named;
   /** The railway's day at a time. */
   dayOf(time: number): string;
-  today?(): string;
 }
 
 export async function createAuthModule(
   context: Context,
   { sessions, railway, dayOf }: Needs,
 ) {
-  const { db, clock, dueWork } = context;
+  const { dueWork } = context;
   const post = await createPost(context);
   const mails = createMails(railway);
   const notices = createNotices(context, post);
@@ -35,9 +33,8 @@ export async function createAuthModule(
   const phones = createPhones(context);
   const email = createEmailChange({ codes, notices, mails });
   const signIn = createSignIn(context, { codes, sessions, display });
-  const accounts = createAccountService(db, () => dayOf(clock.now()));
 
-  mountAuthRoutes(context, { signIn, display, phones, email, accounts });
+  mountAuthRoutes(context, { signIn, display, phones, email });
   dueWork.register('send notices', notices.sendDue);
   dueWork.register('forget sign-in codes', codes.forgetExpired);
   dueWork.register('forget sessions', sessions.forgetExpired);
@@ -54,8 +51,6 @@ export async function createAuthModule(
     notices,
     phones,
     onCodeSent: codes.onSent,
-    onDelete: accounts.onDelete,
-    onBirthDateChange: accounts.onBirthDateChange,
   };
 }
 export type Accounts = Awaited<ReturnType<typeof createAuthModule>>;

@@ -1,6 +1,5 @@
 import {
   changeEmail,
-  deleteMe,
   getMe,
   introduceDevice,
   listSessions,
@@ -9,12 +8,10 @@ import {
   signOut,
   signOutSession,
   takeDisplay,
-  updateMe,
   verifyCode,
 } from '@railticket/contract';
 import type { Context } from '../../core/context';
 import { sourceOf } from '../../core/http/address.util';
-import type { AccountService } from './account.service';
 import type { Display } from './display.service';
 import type { EmailChange } from './email.service';
 import type { Phones } from './phone.service';
@@ -25,14 +22,13 @@ interface Services {
   display: Display;
   phones: Phones;
   email: EmailChange;
-  accounts: AccountService;
 }
 
 const done = (work: Promise<unknown>) => work.then(() => ({}));
 
 export function mountAuthRoutes(
   { db, mount }: Context,
-  { signIn, display, phones, email, accounts }: Services,
+  { signIn, display, phones, email }: Services,
 ) {
   mount(requestCode, ({ body, request }) =>
     done(signIn.sendCode(body, sourceOf(request.ip))),
@@ -48,8 +44,6 @@ export function mountAuthRoutes(
     ...user,
     phone: await display.describe(session),
   }));
-  mount(updateMe, ({ user, body }) => accounts.update(user.id, body));
-  mount(deleteMe, ({ user }) => accounts.delete(user.id));
   mount(requestEmailChange, ({ body, request }) =>
     done(email.sendCode(body.email, sourceOf(request.ip), body.language)),
   );

@@ -1,6 +1,12 @@
-import type { Ticket, User, ZoneOffsets } from '@railticket/contract';
+import {
+  named,
+  type Ticket,
+  type User,
+  type ZoneOffsets,
+} from '@railticket/contract';
 import {
   addDays,
+  colourDays,
   localDate,
   startOfLocalDay,
   statusOn,
@@ -8,6 +14,7 @@ import {
 } from '@railticket/rules';
 import { toInstant } from '../../core/clock';
 import type { TicketRow } from '../../core/database/tables/order.tables';
+import type { CallerSession } from '../../core/http/mount';
 import type { DayColours } from '../../core/signing/day-colour.service';
 import type { Signer } from '../../core/signing/signer.service';
 import type { Disruptions } from '../disruption/disruption.module';
@@ -16,6 +23,11 @@ import { ticketRefundOf } from '../order/refund-sum.util';
 
 /** What a ticket shows of its order. */
 export type OrderMoney = Pick<Order, 'ticketIds' | 'totalYen' | 'refunds'>;
+
+export interface Viewer {
+  user: User;
+  session: CallerSession;
+}
 
 /** A row that keeps no name is seen by its owner alone, or has outlived their account. */
 function holderOf(row: TicketRow, owner: User | undefined) {
@@ -39,12 +51,12 @@ export function createTicketView({
   colours,
   disruptions,
 }: Needs) {
-  /** Without `viewer`, or for anyone but the owner, the ticket is not signed. */
+  /** The ticket is signed only for its owner, on their display phone. */
   return (
     row: TicketRow,
     order: OrderMoney,
     now: number,
-    viewer?: User,
+    viewer?: Viewer,
   ): Ticket => {
     const selection = selectionOf(row);
     const facts = {
@@ -60,10 +72,13 @@ export function createTicketView({
       demo,
       createdAt: toInstant(row.createdAt),
     };
-    const owner = viewer?.id === row.ownerUserId ? viewer : undefined;
+    const owner = viewer?.user.id === row.ownerUserId ? viewer.user : undefined;
     const holder = holderOf(row, owner);
-    const status = statusOn(row, localDate(now, zone));
-    const mayShow = owner && holder && status === 'active';
+    const today = localDate(now, zone);
+    const status = statusOn(row, today);
+    const mayShow =
+      owner && viewer?.session.displays && holder && status === 'active';
+    const days = colourDays(row, today);
     return {
       ...facts,
       version: row.version,
@@ -93,7 +108,9 @@ export function createTicketView({
               now,
               startOfLocalDay(addDays(row.validTo, 1), zone),
             ),
-            colours: colours(row.validFrom, row.validTo),
+            coloursFrom: days.first,
+            colours: colours(days.first, days.last),
+            issuer: named.parse(JSON.parse(row.issuer)),
           })
         : undefined,
     };

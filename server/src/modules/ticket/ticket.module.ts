@@ -5,8 +5,8 @@ import {
   listKeys,
   listRenewals,
   listTickets,
+  releaseDisplay,
   stampTicket,
-  type User,
 } from '@railticket/contract';
 import { localDate } from '@railticket/rules';
 import type { Context } from '../../core/context';
@@ -17,22 +17,21 @@ import { createSigner } from '../../core/signing/signer.service';
 import type { Accounts } from '../auth/auth.module';
 import type { Links } from '../link/link.module';
 import type { Sales } from '../sales/sales.service';
-import {
-  assertBirthDateFree,
-  assertDeletable,
-  eraseFromOrders,
-  removeCardsOf,
-} from '../order/account-steps.service';
 import { createRenewalService } from './renewal.service';
 import type { Disruptions } from '../disruption/disruption.module';
 import type { LoadedNetwork } from '../network/pack/load-network.service';
 import type { Orders } from '../order/order.module';
 import { readOwnOrder } from '../order/order.repository';
 import { ticketOf, type Order } from '../order/order.type';
+import { asPayerSees } from './payer-view.service';
 import { createStampService } from './stamp.service';
 import { selectMoneyOf } from './ticket-list.repository';
 import { pageOfTickets } from './ticket-list.service';
-import { createTicketView } from './ticket-view.util';
+import {
+  createTicketView,
+  type OrderMoney,
+  type Viewer,
+} from './ticket-view.util';
 
 interface Needs {
   network: LoadedNetwork;
@@ -55,39 +54,52 @@ export async function createTicketModule(
   const colourKey = await keys.ensure('colour', clock.now());
   const colours = createDayColours(colourKey.privateKey);
   const view = createTicketView({ zone, demo, signer, colours, disruptions });
-  const stamp = createStampService(context, zone);
+  const stamps = createStampService(context, zone, accounts.display);
 
   context.dueWork.register('pick up a new signing key', signer.refresh);
 
-  /** Rows as the API gives them. Without `viewer`, none is signed. */
-  async function show(rows: TicketRow[], viewer?: User) {
-    const moneyOf = await selectMoneyOf(db, rows);
-    const now = clock.now();
-    return rows.map(row => view(row, moneyOf(row), now, viewer));
+  function present(row: TicketRow, money: OrderMoney, viewer?: Viewer) {
+    const ticket = view(row, money, clock.now(), viewer);
+    const viewerId = viewer?.user.id ?? row.payerUserId;
+    return viewerId === row.ownerUserId ? ticket : asPayerSees(db, ticket);
   }
-  const showOf = (order: Order, ticketId: string, viewer: User) =>
-    view(ticketOf(order, ticketId), order, clock.now(), viewer);
 
-  mount(createTicket, async ({ user, session, body }) =>
-    showOf(await orders.place(user, session, body), body.id, user),
+  /** Rows as the API gives them. Without `viewer`, they are unsigned and as their payer sees them. */
+  async function show(rows: TicketRow[], viewer?: Viewer) {
+    const moneyOf = await selectMoneyOf(db, rows);
+    return Promise.all(rows.map(row => present(row, moneyOf(row), viewer)));
+  }
+  const showOf = (order: Order, ticketId: string, viewer: Viewer) =>
+    present(ticketOf(order, ticketId), order, viewer);
+
+  mount(createTicket, async ({ body, ...viewer }) =>
+    showOf(
+      await orders.place(viewer.user, viewer.session, body),
+      body.id,
+      viewer,
+    ),
   );
-  mount(getTicket, async ({ user, params: { id } }) => {
-    const read = await readOwnOrder(db, user.id, id);
+  mount(getTicket, async ({ params: { id }, ...viewer }) => {
+    const read = await readOwnOrder(db, viewer.user.id, id);
     const isUnpaid = read.status === 'pendingPayment';
-    return showOf(isUnpaid ? await orders.advance(read) : read, id, user);
+    return showOf(isUnpaid ? await orders.advance(read) : read, id, viewer);
   });
-  mount(cancelTicket, async ({ user, params: { id } }) =>
-    showOf(await orders.cancel(user.id, id), id, user),
+  mount(cancelTicket, async ({ params: { id }, ...viewer }) =>
+    showOf(await orders.cancel(viewer.user.id, id), id, viewer),
   );
-  mount(listTickets, async ({ user, query }) => {
+  mount(listTickets, async ({ query, ...viewer }) => {
     const today = localDate(clock.now(), zone);
-    const { rows, nextCursor } = await pageOfTickets(db, user.id, today, query);
-    return { tickets: await show(rows, user), nextCursor };
+    const page = await pageOfTickets(db, viewer.user.id, today, query);
+    return {
+      tickets: await show(page.rows, viewer),
+      nextCursor: page.nextCursor,
+    };
   });
-  mount(stampTicket, async ({ user, params, body }) => {
-    const row = await stamp(user.id, params.id, body?.usedAt);
-    return (await show([row], user))[0]!;
+  mount(stampTicket, async ({ params, body, ...viewer }) => {
+    const row = await stamps.stamp(viewer.session, params.id, body?.usedAt);
+    return (await show([row], viewer))[0]!;
   });
+  mount(releaseDisplay, ({ session, body }) => stamps.handIn(session, body));
   const renewalsOf = createRenewalService(context, {
     network,
     sales,
@@ -97,15 +109,6 @@ export async function createTicketModule(
   mount(listRenewals, async ({ user }) => ({
     renewals: await renewalsOf(user),
   }));
-  accounts.onDelete(async (trx, userId) => {
-    const now = clock.now();
-    await assertDeletable(trx, userId, { now, today: localDate(now, zone) });
-    await eraseFromOrders(trx, userId);
-    await removeCardsOf(trx, userId, now);
-  });
-  accounts.onBirthDateChange((trx, userId) =>
-    assertBirthDateFree(trx, userId, localDate(clock.now(), zone)),
-  );
   mount(listKeys, async () => ({
     keys: (await keys.verifying()).map(({ id, publicKey }) => ({
       id,

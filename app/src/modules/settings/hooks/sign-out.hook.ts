@@ -38,7 +38,7 @@ export function useSignOut(close: () => void) {
       purchase &&
       (() => {
         close();
-        navigation.navigate('Payment', purchase.checkout);
+        navigation.navigate('Payment', { ticketId: purchase.ticketIds[0]! });
       }),
   };
 }

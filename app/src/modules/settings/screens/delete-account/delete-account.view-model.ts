@@ -54,7 +54,8 @@ export function useDeleteAccountViewModel() {
     waitingFor,
     obstacle,
     checkPayment: () =>
-      purchase && navigation.navigate('Payment', purchase.checkout),
+      purchase &&
+      navigation.navigate('Payment', { ticketId: purchase.ticketIds[0]! }),
     passes,
     tickets: own.filter(ticket => !isPass(ticket)),
     deletion: {

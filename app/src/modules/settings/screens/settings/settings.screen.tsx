@@ -15,6 +15,7 @@ import {
   ErrorNotice,
   Notice,
 } from '../../../../shared/components/notice.component';
+import { RailwayPages } from '../../../../shared/components/railway-pages.component';
 import { Group, Screen } from '../../../../shared/components/screen.component';
 import { Sheet } from '../../../../shared/components/sheet.component';
 import { Column, Row } from '../../../../shared/components/stack.component';
@@ -118,6 +119,8 @@ export default function SettingsScreen() {
           />
         </ListCard>
       </Group>
+
+      <RailwayPages />
 
       <Sheet
         open={sheet.open === 'language'}

@@ -1,12 +1,28 @@
-import { profile, type User, type updateMe } from '@railticket/contract';
+import {
+  profile,
+  type User,
+  type ZoneOffsets,
+  type updateMe,
+} from '@railticket/contract';
+import { localDate } from '@railticket/rules';
 import type * as z from 'zod';
+import type { Context } from '../../core/context';
 import type { Db } from '../../core/database/tables';
 import { invalidFields, invalidShape } from '../../core/http/failure';
-import { rememberAsDeleted } from './session.repository';
-import { deleteUser, lockOwnUser, saveUser, toUser } from './user.repository';
-
-/** Runs in the change's transaction, under the user's row lock; a refusal undoes it. */
-type AccountHook = (trx: Db, userId: string) => Promise<unknown>;
+import { rememberAsDeleted } from '../auth/session.repository';
+import {
+  deleteUser,
+  lockOwnUser,
+  saveUser,
+  toUser,
+} from '../auth/user.repository';
+import { eraseFromDesk } from '../desk/audit/erase.service';
+import {
+  assertBirthDateFree,
+  assertDeletable,
+  eraseFromOrders,
+  removeCardsOf,
+} from '../order/account-steps.service';
 
 type Patch = z.output<typeof updateMe.body>;
 
@@ -26,39 +42,28 @@ function patchProfile(user: User, fields: Partial<Patch>, today: string) {
   return data;
 }
 
-export function createAccountService(db: Db, today: () => string) {
-  const birthDateHooks: AccountHook[] = [];
-  const deleteHooks: AccountHook[] = [];
-
+export function createAccountService(
+  { db, clock }: Context,
+  zone: ZoneOffsets,
+) {
+  /** One transaction under the user's row lock, so a refusal undoes every step. */
   const change = (id: string, work: (trx: Db, user: User) => Promise<User>) =>
     db
       .transaction()
       .execute(async trx => work(trx, toUser(await lockOwnUser(trx, id))));
 
-  async function runHooks(hooks: AccountHook[], trx: Db, userId: string) {
-    for (const hook of hooks) {
-      await hook(trx, userId);
-    }
-  }
-
   return {
-    onBirthDateChange(hook: AccountHook) {
-      birthDateHooks.push(hook);
-    },
-    onDelete(hook: AccountHook) {
-      deleteHooks.push(hook);
-    },
-
     update: (id: string, { autoShowPass, ...fields }: Patch) =>
       change(id, async (trx, user) => {
+        const today = localDate(clock.now(), zone);
         const touchesProfile = Object.keys(fields).length > 0;
         const patched = {
           ...user,
-          ...(touchesProfile && patchProfile(user, fields, today())),
+          ...(touchesProfile && patchProfile(user, fields, today)),
           autoShowPass: autoShowPass ?? user.autoShowPass,
         };
         if (user.birthDate && patched.birthDate !== user.birthDate) {
-          await runHooks(birthDateHooks, trx, id);
+          await assertBirthDateFree(trx, id, today);
         }
         await saveUser(trx, patched);
         return patched;
@@ -66,11 +71,15 @@ export function createAccountService(db: Db, today: () => string) {
 
     delete: (id: string) =>
       change(id, async (trx, user) => {
-        await runHooks(deleteHooks, trx, id);
+        const now = clock.now();
+        await assertDeletable(trx, id, { now, today: localDate(now, zone) });
+        await eraseFromOrders(trx, id);
+        await eraseFromDesk(trx, id);
+        await removeCardsOf(trx, id, now);
         await rememberAsDeleted(trx, id);
+        // Its phones, links, stations and unsent notices go with the row.
         await deleteUser(trx, id);
         return user;
       }),
   };
 }
-export type AccountService = ReturnType<typeof createAccountService>;

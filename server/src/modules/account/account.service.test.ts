@@ -1,6 +1,16 @@
-import { deleteMe, getMe, listLinks, updateMe } from '@railticket/contract';
-import { RefusalError } from '@railticket/rules';
+import {
+  deleteMe,
+  getMe,
+  getTicket,
+  listLinks,
+  updateMe,
+} from '@railticket/contract';
 import { expect, it } from 'vitest';
+import {
+  WORK_PASS,
+  buyTicket,
+  orderTicket,
+} from '../../../test/support/buy-ticket';
 import { describeOnDatabases } from '../../../test/support/databases';
 import { serverForSuite } from '../../../test/support/server';
 
@@ -69,16 +79,12 @@ describeOnDatabases('the account', kind => {
     });
   });
 
-  it('asks the other modules only when the birth date really changes', async () => {
-    const rider = await server.signUp({ birthDate: '2000-01-01' });
-    server.modules.accounts.onBirthDateChange(async (_trx, userId) => {
-      if (userId === rider.user.id) {
-        throw new RefusalError('birthDateLocked');
-      }
-    });
-    await rider.call(updateMe, { body: { birthDate: '2000-01-01' } });
+  it('takes the same birth date again while a ticket is priced by it, and no other', async () => {
+    const rider = await server.signUp({ birthDate: '2022-01-01' });
+    await buyTicket(rider, { ...WORK_PASS, childCount: 1 });
+    await rider.call(updateMe, { body: { birthDate: '2022-01-01' } });
     expect(
-      await rider.refusal(updateMe, { body: { birthDate: '2000-01-02' } }),
+      await rider.refusal(updateMe, { body: { birthDate: '2022-01-02' } }),
     ).toMatchObject({ status: 422, code: 'birthDateLocked' });
   });
 
@@ -98,18 +104,15 @@ describeOnDatabases('the account', kind => {
     expect(user.nameKanji).toBeNull();
   });
 
-  it('loses nothing when a later module refuses the deletion', async () => {
+  it('loses nothing when a step refuses the deletion', async () => {
     const rider = await server.signUp();
-    server.modules.accounts.onDelete(async (trx, userId) => {
-      if (userId === rider.user.id) {
-        await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
-        throw new RefusalError('activePassExists');
-      }
-    });
+    await buyTicket(rider, WORK_PASS);
+    const unpaid = await orderTicket(rider);
     expect(await rider.refusal(deleteMe)).toMatchObject({
       status: 422,
       code: 'activePassExists',
     });
     expect(await rider.call(getMe)).toMatchObject(rider.user);
+    expect(await rider.call(getTicket, { params: unpaid })).toEqual(unpaid);
   });
 });
