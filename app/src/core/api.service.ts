@@ -16,8 +16,7 @@ import { replyNotUnderstood, versionJudged } from './app-update.slice';
 import { noteServerTime } from './clock.service';
 import { askServer } from './connectivity.service';
 import { networkAnnounced } from './network.slice';
-import { sessionToken } from './session.service';
-import { sessionExpired } from './session.slice';
+import { sessionRefused, sessionToken } from './session.service';
 import { dispatch } from './store-access.service';
 
 type Part<
@@ -95,7 +94,7 @@ export async function sendForHeaders<C extends Call>(
   }
   const failure = readFailure(status, data);
   if (failure.status === 401 && !call.open) {
-    dispatch(sessionExpired());
+    sessionRefused(failure.details?.reason);
   }
   throw failure;
 }

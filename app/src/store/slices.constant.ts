@@ -5,6 +5,7 @@ import { networkSlice } from '../core/network.slice';
 import { preferencesSlice } from '../core/preferences.slice';
 import { accountCleared, sessionSlice } from '../core/session.slice';
 import type { SliceStorage } from '../core/stored-slice.util';
+import { signInSlice } from '../modules/auth/store/sign-in.slice';
 import { draftSlice } from '../modules/draft/store/draft.slice';
 import { pendingPurchaseSlice } from '../modules/payment/store/pending-purchase.slice';
 import { recentStationsSlice } from '../modules/purchase/store/recent-stations.slice';
@@ -20,6 +21,7 @@ const deviceSlices = [
   clockSlice,
   networkSlice,
   preferencesSlice,
+  signInSlice,
   ticketOutboxSlice,
 ] as const;
 

@@ -1,5 +1,6 @@
 import { localDate } from '@railticket/rules';
 import type { Context } from '../core/context';
+import { createAccountModule } from '../modules/account/account.module';
 import { createAuthModule } from '../modules/auth/auth.module';
 import type { Sessions } from '../modules/auth/session.service';
 import { createDisruptionModule } from '../modules/disruption/disruption.module';
@@ -20,7 +21,6 @@ export async function createModules(context: Context, sessions: Sessions) {
     sessions,
     railway: network.settings.operators.main,
     dayOf: time => localDate(time, network.zone),
-    today: () => localDate(context.clock.now(), network.zone),
   });
   const links = createLinkModule(context, accounts);
   const sales = createSalesModule(context, {
@@ -35,6 +35,7 @@ export async function createModules(context: Context, sessions: Sessions) {
   const orders = await createOrderModule(context, needs);
   await createTicketModule(context, { ...needs, orders });
   createPaymentModule(context, { ...needs, orders });
+  createAccountModule(context, network.zone);
   createTimetableModule(context, { network, accounts });
   return { network, accounts, links, sales, orders, disruptions };
 }

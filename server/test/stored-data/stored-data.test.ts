@@ -8,6 +8,12 @@ import { decide } from '../support/provider';
 import { RELEASES, restore } from './restore';
 import { readAccount } from './snapshot';
 
+/** The first release signed the colour of every day. The stored tickets start on the stored day. */
+const withEightColours = (replies: object): object =>
+  JSON.parse(JSON.stringify(replies), (key, value) =>
+    key === 'colours' ? value.slice(0, 8) : value,
+  );
+
 describeOnDatabases('a stored database', kind => {
   it.each(RELEASES)(
     'of release %s opens whole and goes on selling',
@@ -15,7 +21,7 @@ describeOnDatabases('a stored database', kind => {
       const { now, replies, database, serve } = await restore(release, kind);
       const { server, rider } = await serve();
 
-      expect(await readAccount(rider)).toMatchObject(replies);
+      expect(await readAccount(rider)).toMatchObject(withEightColours(replies));
 
       const { tickets } = await rider.call(listTickets);
       const [paying, unpaid] = tickets.filter(

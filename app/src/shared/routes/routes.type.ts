@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
+import type { AccountRoutes } from './account-routes.type';
 import type { PassRoutes } from './pass-routes.type';
 import type { PurchaseRoutes } from './purchase-routes.type';
 import type { StationRoutes } from './station-routes.type';
@@ -26,7 +27,8 @@ export type Checkout = {
   journeyRouteId?: string;
 };
 
-export type Routes = PurchaseRoutes &
+export type Routes = AccountRoutes &
+  PurchaseRoutes &
   PassRoutes &
   TicketRoutes &
   StationRoutes & {
