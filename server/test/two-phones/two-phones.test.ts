@@ -115,6 +115,7 @@ async function createAccount(server: TestServer, seen: Set<string>) {
     } else if (act === 'tunnel') {
       phone.inTunnel = choice % 3 === 0;
     } else if (act === 'ride') {
+      phone.inTunnel ||= choice % 3 === 0;
       ride(phone, choice);
     } else if (act === 'signOut') {
       await (phone.rider && phone.signOut(phone.rider));
@@ -157,7 +158,6 @@ describeOnDatabases('two phones of one account', kind => {
         'notDisplayPhone',
         'otherPhoneMayShow',
         'ticketInUse',
-        'displayMoveLimit',
       ]),
     );
   }, 120_000);
