@@ -2,15 +2,15 @@ import { test } from './steps/holder.fixture';
 import { press } from './steps/locators';
 import {
   cards,
-  comeToFront,
   daysLater,
   face,
   openDetail,
   openMyTickets,
+  SYNC_MS,
   showTicket,
   shownText,
 } from './steps/ticket.steps';
-import { buyTicket, expect, expectAccessible, expectTextFits } from './support';
+import { buyTicket, expect, expectPresentable } from './support';
 
 test('My tickets sorts tickets into Active, Upcoming and Past, and pages the past @ja', async ({
   page,
@@ -28,8 +28,7 @@ test('My tickets sorts tickets into Active, Upcoming and Past, and pages the pas
 
   await openMyTickets(page, t);
   await expect(cards(page)).toHaveText([/松山 → 内子.*使用前/]);
-  await expectAccessible(page);
-  await expectTextFits(page);
+  await expectPresentable(page);
   await openMyTickets(page, t, 'upcoming');
   await expect(cards(page)).toHaveText([/徳島 → 鳴門.*有効期間前/]);
   await openMyTickets(page, t, 'past');
@@ -42,7 +41,7 @@ test('My tickets sorts tickets into Active, Upcoming and Past, and pages the pas
   }).toPass();
 });
 
-test('a ticket bought for someone else reaches their open app, and the payer cannot show it @en', async ({
+test('a ticket bought for someone else reaches their open Home, and the payer cannot show it @en', async ({
   page,
   t,
   server,
@@ -54,10 +53,11 @@ test('a ticket bought for someone else reaches their open app, and the payer can
     nameKana: 'ヤマダ タロウ',
   });
   await server.link(payer, rider);
+  await page.clock.install();
   await openApp(rider);
   await expect(shownText(page, t('ticket.home.empty'))).toBeVisible();
   await buyTicket(payer, { ownerUserId: rider.user.id });
-  await comeToFront(page);
+  await page.clock.fastForward(SYNC_MS);
   await expect(page.getByText(t('ticket.received'))).toBeVisible();
   await expect(cards(page)).toContainText(t('ticket.gift'));
   await showTicket(page, t);
@@ -73,6 +73,9 @@ test('a ticket bought for someone else reaches their open app, and the payer can
   await expect(
     payerPage.getByRole('button', { name: t('ticket.refund.title') }),
   ).toBeHidden();
+  await expect(
+    payerPage.getByRole('button', { name: t('ticket.display.addExpress') }),
+  ).toBeVisible();
   await press(payerPage, t('ticket.receipt.title'));
   await expect(payerPage.getByTestId('receipt')).toBeVisible();
 });
@@ -84,15 +87,15 @@ test('the switcher reaches each of more tickets than it has tabs @ja', async ({
   openApp,
 }) => {
   const rider = await server.signUp();
-  const oldest = await buyTicket(rider, { from: '松山', to: '内子' });
   await Promise.all(Array.from({ length: 9 }, () => buyTicket(rider)));
+  const last = await buyTicket(rider, { from: '松山', to: '内子' });
   await openApp(rider);
   await showTicket(page, t, '高知');
   const tabs = page.getByLabel(t('ticket.display.switch')).getByRole('tab');
   await expect(tabs).toHaveCount(8);
   await expect(async () => {
     await tabs.last().click();
-    await expect(face(page)).toContainText(oldest.number.slice(-4), {
+    await expect(face(page)).toContainText(last.number.slice(-4), {
       timeout: 300,
     });
   }).toPass();

@@ -1,10 +1,5 @@
 import type { Page } from '@playwright/test';
-import {
-  DAY_COLOURS,
-  getTicket,
-  signOut,
-  ticketFace,
-} from '@railticket/contract';
+import { DAY_COLOURS, getTicket, ticketFace } from '@railticket/contract';
 import { signIn } from './steps/account.steps';
 import { test } from './steps/holder.fixture';
 import { press } from './steps/locators';
@@ -13,7 +8,6 @@ import {
   cards,
   face,
   openMyTickets,
-  openTicket,
   showTicket,
   shownText,
   stampShownTicket,
@@ -88,7 +82,7 @@ test('a stamp made offline shows in a second tab, outlasts a restart, and is sen
   await expect(shownText(tab, t('auth.expired'))).toBeVisible();
 });
 
-test('an edited cached ticket is refused, hides no other, and is replaced once online @en', async ({
+test('an edited cached ticket reads as valid nowhere, hides no other, and is replaced once online @en', async ({
   page,
   t,
   server,
@@ -102,23 +96,31 @@ test('an edited cached ticket is refused, hides no other, and is replaced once o
   await expect(cards(page)).toHaveCount(3);
   await goOffline(page);
   await editCache(page, 'Gomen', 'Nahari');
+  // One level of quotes: beside the signed payload, and not in it.
+  await editCache(page, 'Sakaide\\"', 'Uwajima\\"');
   await editCache(page, damaged.createdAt, 'no date');
   await page.reload();
 
-  await expect(cards(page)).toHaveCount(2);
-  await openTicket(page, t, 'Nahari');
+  await expect(shownText(page, t('ticket.home.unverified'))).toBeVisible();
+  await expect(cards(page)).toHaveText([/Takamatsu → Sakaide/]);
+  await showTicket(page, t);
+  await expect(page.getByRole('tab', { name: 'Nahari' })).toBeHidden();
+  await press(page, t('common.close'));
+  await openMyTickets(page, t);
+  await cards(page)
+    .filter({ hasText: t('ticket.state.unverified') })
+    .getByText('Kōchi → Nahari')
+    .click();
+  await press(page, t('ticket.show'));
   await expect(shownText(page, t('ticket.display.refused'))).toBeVisible();
   await expect(face(page)).toBeHidden();
-  await page.getByRole('tab', { name: 'Sakaide' }).click();
-  await expect(band(page)).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Nahari' }).click();
   await page.context().setOffline(false);
   await expect(face(page)).toContainText('後免');
-  await expect(page.getByRole('tab', { name: 'One-way' })).toHaveCount(3);
+  await expect(page.getByRole('tab', { name: /^Fare/ })).toHaveCount(3);
 });
 
-test('offline, a pass knows each day’s colour, and survives a wrong clock @ja', async ({
+test('offline, a pass knows eight days’ colours, and survives a wrong clock @ja', async ({
   page,
   t,
   server,
@@ -147,6 +149,10 @@ test('offline, a pass knows each day’s colour, and survives a wrong clock @ja'
   await expect(page.getByTestId('ticket-colour')).toContainText(
     DAY_COLOURS[colours[4]!]!.name,
   );
+
+  await moveClock(8);
+  await expect(page.getByTestId('ticket-colour')).toBeHidden();
+  await expect(band(page)).toBeVisible();
 
   await moveClock(400);
   await expect(page.getByTestId('ticket-void')).toContainText('期限切れ');
@@ -204,12 +210,13 @@ restartable(
 test('the ticket shows after the session has expired @ja', async ({
   page,
   t,
-  holder: { rider },
+  holder: { ticket },
 }) => {
-  await rider.call(signOut);
+  await page.evaluate(() => localStorage.setItem('keychain:session', 'lapsed'));
   await page.reload();
   await expect(shownText(page, t('auth.expired'))).toBeVisible();
   await showTicket(page, t);
+  await expect(face(page)).toContainText(ticket.number.slice(-4));
 });
 
 test('a new phone gets the ticket by signing in, and signing out sends its stamp and clears it @en', async ({
@@ -222,6 +229,7 @@ test('a new phone gets the ticket by signing in, and signing out sends its stamp
   const { id } = await buyTicket(rider);
   await openApp();
   await signIn(page, t, server, rider.user.email);
+  await press(page, t('auth.display.move'));
   await showTicket(page, t);
   await server.addFault({ path: `/tickets/${id}/use`, mode: 'fail' });
   await stampShownTicket(page, t);
@@ -236,7 +244,7 @@ test('a new phone gets the ticket by signing in, and signing out sends its stamp
   await expect(page.getByLabel(t('auth.email'))).toBeVisible();
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .not.toMatch(new RegExp(`${id}|keychain:`));
+    .not.toMatch(new RegExp(`${id}|keychain:(session|ticket)`));
   expect(
     (await rider.call(getTicket, { params: { id } })).usedAt,
   ).not.toBeNull();

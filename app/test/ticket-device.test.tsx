@@ -13,18 +13,25 @@ import Share from 'react-native-share';
 import { buyTicket } from '../../server/test/support/buy-ticket';
 import type { Rider } from '../../server/test/support/client';
 import { queryClient } from '../src/config/query-client';
-import { startSession } from '../src/core/session.service';
 import { saveStore } from '../src/core/store-access.service';
 import { wait } from '../src/core/wait.util';
-import { DOUBLE_TAP_MS } from '../src/shared/hooks/double-tap.hook';
 import { i18n } from '../src/shared/texts/i18n';
 import { launchApp, relaunchApp, withStandIn } from './harness';
 import { files } from './native/blob-util';
 import { entries, getGenericPassword } from './native/keychain';
+import { signInHere } from './ticket-phone';
 
 jest.mock('@notifee/react-native', () => {
   jest.requireActual('./native/notifee').installNotifeeModule();
   return jest.requireActual('@notifee/react-native');
+});
+
+let mockGradientFails = false;
+jest.mock('react-native-linear-gradient', () => () => {
+  if (mockGradientFails) {
+    throw new Error('View config not found for BVLinearGradient');
+  }
+  return null;
 });
 
 const server = withStandIn();
@@ -58,7 +65,7 @@ beforeEach(async () => {
   ticket = await buyTicket(rider);
   launchApp();
   await screen.findByLabelText(t('auth.email'));
-  await act(() => startSession(rider.token, rider.user));
+  await act(() => signInHere(rider));
   await screen.findByTestId('ticket-card');
   await saveStore();
 });
@@ -93,6 +100,16 @@ it('shows the ticket when storage takes ten seconds to load', async () => {
   );
 });
 
+it('shows the ticket, with its band, when the gradient fails', async () => {
+  mockGradientFails = true;
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await showTicket().finally(() => (mockGradientFails = false));
+  expect(String(logged.mock.calls)).toContain('BVLinearGradient');
+  logged.mockRestore();
+  expect(screen.getByTestId('ticket-band').children).not.toHaveLength(0);
+  expect(screen.getByTestId('ticket-clock')).toBeOnTheScreen();
+});
+
 it('sends no stamp that it could not store', async () => {
   await showTicket();
   const restore = override(AsyncStorage.setItem, async (real, key, value) => {
@@ -104,7 +121,6 @@ it('sends no stamp that it could not store', async () => {
   });
   await press(t('ticket.display.use'));
   await screen.findByText(t('ticket.display.useConfirm'));
-  await act(() => wait(DOUBLE_TAP_MS));
   await press(t('ticket.display.useConfirm'));
   await screen.findByText(t('errors.storage')).finally(restore);
   expect(screen.getByText('使用前')).toBeOnTheScreen();

@@ -1,4 +1,6 @@
+import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
+import { extractText } from 'unpdf';
 import type { Translate } from '../support';
 import { press, shownById } from './locators';
 
@@ -6,6 +8,9 @@ import { press, shownById } from './locators';
 export const MORNING = '2030-03-31T23:10:00Z';
 export const daysLater = (days: number) =>
   Date.parse(MORNING) + days * 86_400_000;
+
+/** How often the app syncs while it is in front. */
+export const SYNC_MS = 20_000;
 
 export const formatYen = (yen: number) => `¥${yen.toLocaleString('en')}`;
 
@@ -54,6 +59,17 @@ export async function stampShownTicket(page: Page, t: Translate) {
 export async function confirmRefund(page: Page, t: Translate) {
   await press(page, t('ticket.refund.start'));
   await press(page, t('ticket.refund.confirm'));
+}
+
+/** On the Receipt screen. */
+export async function downloadReceipts(page: Page, t: Translate) {
+  const downloading = page.waitForEvent('download');
+  await press(page, t('ticket.receipt.download'));
+  const download = await downloading;
+  const bytes = new Uint8Array(await readFile(await download.path()));
+  const size = bytes.length;
+  const { text: pages } = await extractText(bytes);
+  return { name: download.suggestedFilename(), size, pages };
 }
 
 /** As when the phone sleeps or wakes. */

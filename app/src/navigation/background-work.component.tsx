@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 import { useAccountRefresh } from '../modules/auth/hooks/account-refresh.hook';
 import { usePassReminders } from '../modules/pass/hooks/pass-reminders.hook';
+import { useAutoDisplay } from '../modules/ticket/hooks/auto-display.hook';
 import { useTicketSync } from '../modules/ticket/hooks/ticket-sync.hook';
+import { startDelivery } from '../modules/ticket/services/ticket-delivery.service';
 import { useNetwork } from '../shared/hooks/network.hook';
 import { preloadTheRest } from '../shared/utils/load-later.util';
 
@@ -13,6 +15,8 @@ export default function BackgroundWork() {
   useNetwork();
   useAccountRefresh();
   useTicketSync();
+  useEffect(startDelivery, []);
+  useAutoDisplay();
   usePassReminders();
   useEffect(() => {
     // A screen that fails to load here is tried again when it is opened.

@@ -9,7 +9,9 @@ export function openingState(): InitialState {
   const ticketId = readAutoDisplayPassId();
   const routes = [
     { name: 'Tabs' },
-    ...(purchase ? [{ name: 'Payment', params: purchase.checkout }] : []),
+    ...(purchase
+      ? [{ name: 'Payment', params: { ticketId: purchase.ticketIds[0] } }]
+      : []),
     ...(ticketId ? [{ name: 'TicketDisplay', params: { ticketId } }] : []),
   ];
   return { routes, index: routes.length - 1 };

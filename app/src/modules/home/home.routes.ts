@@ -3,7 +3,7 @@ import type { RouteTable } from '../../shared/routes/routes.type';
 /** The details join a ticket with the pass module's actions, so they live above both. */
 export const homeRoutes: RouteTable = {
   TicketDetail: {
-    load: () => import('../ticket/screens/ticket-detail/ticket-detail.screen'),
+    load: () => import('./screens/ticket-detail/ticket-detail.screen'),
     title: 'ticket.detail.title',
   },
 };

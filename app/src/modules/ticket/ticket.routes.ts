@@ -4,10 +4,6 @@ import TicketDisplayScreen from './screens/ticket-display/ticket-display.screen'
 export const ticketRoutes: RouteTable = {
   // A rider at the gate must not wait for code.
   TicketDisplay: { screen: TicketDisplayScreen, task: true },
-  TicketDetail: {
-    load: () => import('./screens/ticket-detail/ticket-detail.screen'),
-    title: 'ticket.detail.title',
-  },
   Refund: {
     load: () => import('./screens/refund/refund.screen'),
     title: 'ticket.refund.title',

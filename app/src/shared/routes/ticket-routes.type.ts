@@ -2,7 +2,8 @@ export type TicketRoutes = {
   TicketDisplay: {
     ticketId: string;
     justBought?: boolean;
-    journeyRouteId?: string;
+    /** Which leg is meant, where one ticket serves two. */
+    legKey?: string;
   };
   TicketDetail: { ticketId: string };
   Refund: { ticketId: string };

@@ -1,75 +1,102 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { TappableCard } from '../../../shared/components/card.component';
 import { Icon } from '../../../shared/components/icon.component';
 import { Column, Row } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
-import { space } from '../../../shared/theme/theme';
+import { radius, space } from '../../../shared/theme/theme';
 import { themedStyles } from '../../../shared/theme/theme.hook';
 
-export function BuyButtons({ disabled }: { disabled: boolean }) {
+/** Stays at the foot of Home, however many cards and notices lie above it. */
+export function BuyTicketBar({
+  online,
+  buy,
+}: {
+  online: boolean;
+  buy: () => void;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
-  const leadInk = disabled ? 'muted' : 'onAccent';
-  const others = [
-    {
-      icon: 'id-card-outline',
-      label: t('home.buyPass'),
-      open: () => navigation.navigate('BuySection', { forPass: true }),
-    },
-    {
-      icon: 'pricetags-outline',
-      label: t('home.buyDiscount'),
-      open: () => navigation.navigate('DiscountSearch'),
-    },
-  ] as const;
-
+  const ink = online ? 'onAccent' : 'muted';
   return (
-    <Column>
+    <View style={styles.bar}>
       <TappableCard
         aria-label={t('home.buyTicket')}
-        disabled={disabled}
-        style={!disabled && styles.lead}
-        onPress={() => navigation.navigate('BuySection')}
+        disabled={!online}
+        style={[styles.lead, online && styles.ready]}
+        onPress={buy}
       >
         <Row gap="md">
-          <Icon name="ticket" size={32} ink={leadInk} />
+          <Icon
+            name={online ? 'ticket' : 'cloud-offline-outline'}
+            size={28}
+            ink={ink}
+          />
           <Column grow gap="none">
-            <Text size="heading" ink={leadInk}>
+            <Text bold ink={ink} maxScale={1.5}>
               {t('home.buyTicket')}
             </Text>
-            <Text size="label" ink={leadInk}>
-              {t('home.buyTicketHint')}
+            <Text size="caption" ink={ink} maxScale={1.5}>
+              {t(online ? 'home.buyTicketHint' : 'home.buyOffline')}
             </Text>
           </Column>
-          <Icon name="arrow-forward" ink={leadInk} />
+          {online && <Icon name="arrow-forward" ink={ink} />}
         </Row>
       </TappableCard>
-      <Row wrap gap="md">
-        {others.map(({ icon, label, open }) => (
-          <TappableCard
-            key={icon}
-            disabled={disabled}
-            style={styles.other}
-            onPress={open}
-          >
-            <Icon name={icon} ink={disabled ? 'muted' : 'accent'} />
-            <Text size="label" bold ink={disabled ? 'muted' : 'text'}>
-              {label}
-            </Text>
-          </TappableCard>
-        ))}
-      </Row>
-    </Column>
+    </View>
+  );
+}
+
+interface Props {
+  online: boolean;
+  pass: () => void;
+  discount: () => void;
+}
+
+export function OtherBuyButtons({ online, pass, discount }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const others = [
+    { icon: 'id-card-outline', label: t('home.buyPass'), open: pass },
+    { icon: 'pricetags-outline', label: t('home.buyDiscount'), open: discount },
+  ] as const;
+  return (
+    <Row wrap gap="md">
+      {others.map(({ icon, label, open }) => (
+        <TappableCard
+          key={icon}
+          disabled={!online}
+          style={styles.other}
+          onPress={open}
+        >
+          <Icon name={icon} ink={online ? 'accent' : 'muted'} />
+          <Text size="label" bold ink={online ? 'text' : 'muted'}>
+            {label}
+          </Text>
+        </TappableCard>
+      ))}
+    </Row>
   );
 }
 
 const useStyles = themedStyles(colours => ({
-  lead: { backgroundColor: colours.accent },
+  bar: {
+    paddingVertical: space.sm,
+    paddingHorizontal: space.gutter,
+    backgroundColor: colours.card,
+    borderTopWidth: 1,
+    borderTopColor: colours.hairline,
+  },
+  lead: {
+    paddingVertical: space.sm,
+    borderRadius: radius.inner,
+    boxShadow: 'none',
+  },
+  ready: { backgroundColor: colours.accent },
   other: {
     flexGrow: 1,
     flexShrink: 1,
+    flexBasis: 150,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -1,79 +1,77 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionBar } from '../../../shared/components/action-bar.component';
 import { Button } from '../../../shared/components/button.component';
 import { ConfirmSheet } from '../../../shared/components/sheet.component';
 import { Row } from '../../../shared/components/stack.component';
-import { useOnline } from '../../../shared/hooks/online.hook';
-import { stamp } from '../services/ticket-outbox.service';
-import type { Companion } from '../utils/companion.util';
-import { CompanionOffer } from './companion-offer.component';
+import { Text } from '../../../shared/components/text.component';
+import { useWording } from '../../../shared/hooks/wording.hook';
+import type { MissingTicket } from '../hooks/missing-ticket.hook';
+import type { Stamping } from '../hooks/stamping.hook';
+import { MissingTicketOffer } from './missing-ticket-offer.component';
 
-export function RefundButton({ ticketId }: { ticketId: string }) {
+export interface RefundAction {
+  enabled: boolean;
+  open: () => void;
+}
+
+export function RefundButton({ enabled, open }: RefundAction) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <Button
       look="quiet"
       style={styles.refund}
       label={t('ticket.refund.title')}
-      disabled={!useOnline()}
-      onPress={() => navigation.navigate('Refund', { ticketId })}
+      disabled={!enabled}
+      onPress={open}
     />
   );
 }
 
 interface Props {
-  ticketId: string;
-  usable: boolean;
-  refundable: boolean;
-  companion: Companion | undefined;
+  stamping: Stamping;
+  refund?: RefundAction;
+  missing?: MissingTicket;
 }
 
-/** Use with its confirmation, Refund beside it, and the offer of the other ticket. */
-export function TicketActions({
-  ticketId,
-  usable,
-  refundable,
-  companion,
-}: Props) {
-  const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
-  const stamping = useMutation({
-    mutationFn: () => stamp(ticketId),
-    onSuccess: () => setAsking(false),
-  });
-
+/** Use with its confirmation, Refund beside it, and a ticket that the leg cannot do without. */
+export function TicketActions({ stamping, refund, missing }: Props) {
+  const { t, list, name, scope } = useWording();
+  const { tickets, ask, sheet } = stamping;
+  const usable = tickets.length > 0;
   return (
     <>
-      {(usable || companion) && (
+      {(usable || missing) && (
         <ActionBar>
-          {companion && <CompanionOffer {...companion} />}
+          {missing && <MissingTicketOffer {...missing} />}
           {usable && (
             <Row wrap>
-              {refundable && <RefundButton ticketId={ticketId} />}
+              {refund && <RefundButton {...refund} />}
               <Button
                 label={t('ticket.display.use')}
                 style={styles.use}
-                onPress={() => setAsking(true)}
+                onPress={ask}
               />
             </Row>
           )}
         </ActionBar>
       )}
       <ConfirmSheet
-        open={asking && (usable || stamping.isPending)}
+        {...sheet}
         title={t('ticket.display.useTitle')}
-        text={t('ticket.display.useText')}
+        text={t(
+          tickets.length > 1
+            ? 'ticket.display.useTogether'
+            : 'ticket.display.useText',
+        )}
         confirmLabel={t('ticket.display.useConfirm')}
-        busy={stamping.isPending}
-        error={stamping.error}
-        onConfirm={stamping.mutate}
-        onClose={() => setAsking(false)}
-      />
+      >
+        {tickets.map(({ id, item }) => (
+          <Text key={id} size="label" bold>
+            {list([name(item), scope(item)])}
+          </Text>
+        ))}
+      </ConfirmSheet>
     </>
   );
 }

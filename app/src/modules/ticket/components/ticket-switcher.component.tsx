@@ -6,6 +6,10 @@ import { Text } from '../../../shared/components/text.component';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { radius, space } from '../../../shared/theme/theme';
 import { themedStyles } from '../../../shared/theme/theme.hook';
+import { tabLines } from '../utils/ticket-format.util';
+
+/** How much of the tab before the chosen one stays in view. */
+const PEEK = 56;
 
 interface Props {
   tickets: Ticket[];
@@ -15,7 +19,7 @@ interface Props {
 
 /** Today's tickets, one tap apart: an express ticket is checked together with its fare ticket. */
 export function TicketSwitcher({ tickets, shownId, choose }: Props) {
-  const { t, name, scope } = useWording();
+  const wording = useWording();
   const styles = useStyles();
   const strip = useRef<ScrollView>(null);
   if (tickets.length === 0) {
@@ -26,38 +30,38 @@ export function TicketSwitcher({ tickets, shownId, choose }: Props) {
       ref={strip}
       horizontal
       role="tablist"
-      aria-label={t('ticket.display.switch')}
+      aria-label={wording.t('ticket.display.switch')}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.tabs}
     >
-      {tickets.map(({ id, item }) => {
-        const shown = id === shownId;
+      {tickets.map(ticket => {
+        const shown = ticket.id === shownId;
         const line = {
           size: 'caption',
           ink: shown ? 'onAccent' : 'text',
-          numberOfLines: 1,
           maxScale: 1.3,
         } as const;
+        const [what, where] = tabLines(ticket, tickets, wording);
         return (
           <Tappable
-            key={id}
+            key={ticket.id}
             role="tab"
             aria-selected={shown}
             style={[styles.tab, shown && styles.shown]}
-            onPress={() => choose(id)}
+            onPress={() => choose(ticket.id)}
             onLayout={({ nativeEvent: { layout } }) =>
               shown &&
               strip.current?.scrollTo({
-                x: layout.x - layout.width,
+                x: layout.x - PEEK,
                 animated: false,
               })
             }
           >
             <Text bold {...line}>
-              {name(item)}
+              {what}
             </Text>
-            <Text {...line}>{scope(item)}</Text>
+            <Text {...line}>{where}</Text>
           </Tappable>
         );
       })}
@@ -70,10 +74,9 @@ const useStyles = themedStyles(colours => ({
   tabs: {
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    paddingBottom: space.xs,
   },
   tab: {
-    maxWidth: 164,
     paddingHorizontal: space.md,
     borderWidth: 1,
     borderRadius: radius.inner,

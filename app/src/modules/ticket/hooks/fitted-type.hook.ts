@@ -7,8 +7,8 @@ const MARGINS = 64;
 export function useFittedType() {
   const width = Math.min(useWindowDimensions().width, DESIGN_WIDTH);
   const scale = (width - MARGINS) / (DESIGN_WIDTH - MARGINS);
-  return (designSize: number) => {
+  return (designSize: number, leading = 1.25) => {
     const fontSize = Math.floor(designSize * scale);
-    return { fontSize, lineHeight: Math.ceil(fontSize * 1.25) };
+    return { fontSize, lineHeight: Math.ceil(fontSize * leading) };
   };
 }

@@ -1,29 +1,45 @@
 import type { Ticket } from '@railticket/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { verifyFace } from '../services/ticket-face.service';
+import { checkCopy, checkStoredCopies } from '../services/stored-copy.service';
 import { mendKey } from '../services/verifying-key.service';
+import { ticketKeys } from './ticket-keys.constant';
+
+const onDeviceOnce = { networkMode: 'always', staleTime: Infinity } as const;
+
+/** Once in a run, whichever screen asks first. */
+export const useStoredCopyCheck = (enabled = true) =>
+  useQuery({
+    ...onDeviceOnce,
+    queryKey: ticketKeys.storedCopies,
+    queryFn: checkStoredCopies,
+    enabled,
+  });
 
 /** The verified face of one of the rider's own tickets; null when its copy is refused. */
-export function useFace({ id, ownerUserId, signed }: Ticket) {
+export function useFace(ticket: Ticket) {
   const face = useQuery({
-    queryKey: ['face', id, ownerUserId, signed],
-    queryFn: () => (signed ? verifyFace(signed, { id, ownerUserId }) : null),
-    networkMode: 'always',
-    staleTime: Infinity,
+    ...onDeviceOnce,
+    queryKey: ticketKeys.face(ticket),
+    queryFn: () => checkCopy(ticket),
+    enabled: ticket.signed !== undefined,
     // Each sync signs the ticket afresh, and the screen must not blink.
     placeholderData: keepPreviousData,
   });
+  // The ticket being shown comes first, then those behind its tabs.
+  useStoredCopyCheck(face.data !== undefined);
+
   // A sync replaces a damaged copy, but the damage may be in the key.
+  const keyId = ticket.signed?.keyId;
   useQuery({
-    queryKey: ['faceKey', signed],
+    queryKey: ticketKeys.key(keyId),
     async queryFn({ client }) {
-      const mended = await mendKey(signed!.keyId);
+      const mended = await mendKey(keyId!);
       if (mended) {
-        await client.invalidateQueries({ queryKey: ['face'] });
+        await client.invalidateQueries({ queryKey: ticketKeys.faces });
       }
       return mended;
     },
-    enabled: signed !== undefined && face.data === null,
+    enabled: keyId !== undefined && face.data === null,
   });
   return face;
 }

@@ -1,75 +1,43 @@
-import { getTicket, listTickets } from '@railticket/contract';
+import { listTickets } from '@railticket/contract';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useSelector } from 'react-redux';
-import { queryClient } from '../../../config/query-client';
 import { send } from '../../../core/api.service';
-import { nextMoment, storeTicket } from '../services/ticket-cache.service';
-import { syncTickets } from '../services/ticket-sync.service';
-import { selectCachedTickets } from '../store/ticket-cache.slice';
+import { useAppSelector } from '../../../core/store.hook';
+import { storeTickets } from '../services/ticket-cache.service';
+import { fetchTicket, syncQuery } from '../services/ticket-sync.service';
+import { selectTicket } from '../store/ticket-cache.slice';
+import { ticketKeys } from './ticket-keys.constant';
+
+// These queries say how a read stands. What they read goes to the ticket store.
 
 const PAST_PAGE = 20;
-const RETRY_MS = 15_000;
 
-const ticketKey = (id: string) => ['tickets', 'one', id];
-
-/** The newest tickets that the rider owns or paid for, in any status. */
-export const useRecentTickets = () =>
-  useQuery({
-    queryKey: ['tickets', 'recent'],
-    queryFn: async () => (await send(listTickets, { query: {} })).tickets,
-  });
-
-/** How the cache's sync stands. The tickets themselves are read from the cache. */
-export const useSyncQuery = ({ onlyWatch = false } = {}) =>
-  useQuery({
-    queryKey: ['tickets', 'sync'],
-    queryFn: syncTickets,
-    enabled: !onlyWatch,
-    refetchOnWindowFocus: 'always',
-    refetchOnReconnect: 'always',
-    refetchInterval: ({ state }) => state.error !== null && RETRY_MS,
-  });
+export const useSyncQuery = () => useQuery(syncQuery);
 
 async function readPastPage(cursor: string | undefined) {
-  const page = await send(listTickets, {
+  const { tickets, nextCursor } = await send(listTickets, {
     query: { view: 'past', limit: PAST_PAGE, cursor },
   });
-  for (const ticket of page.tickets) {
-    queryClient.setQueryData(ticketKey(ticket.id), ticket);
-  }
-  return page;
+  await storeTickets(tickets);
+  return { nextCursor };
 }
 
-export const usePastTickets = (enabled: boolean) =>
+export const usePastPages = (enabled: boolean) =>
   useInfiniteQuery({
-    queryKey: ['tickets', 'past'],
+    queryKey: ticketKeys.past,
     queryFn: ({ pageParam }) => readPastPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.tickets),
     enabled,
   });
 
-async function readTicket(id: string) {
-  const moment = nextMoment();
-  const ticket = await send(getTicket, { params: { id } });
-  if (ticket.status === 'active') {
-    await storeTicket(ticket, moment);
-  }
-  return ticket;
-}
-
-/** One ticket, for `Loaded`. An active one always comes from the cache, which hears of refunds. */
+/** One ticket, for `Loaded`. The sync keeps an active one up to date; any other is read again when a screen asks. */
 export function useTicket(id: string) {
-  const cached = useSelector(selectCachedTickets).find(
-    ticket => ticket.id === id,
-  );
-  const { data, error, isPaused, isFetching, refetch } = useQuery({
-    queryKey: ticketKey(id),
-    queryFn: () => readTicket(id),
-    enabled: !cached,
+  const ticket = useAppSelector(state => selectTicket(state, id));
+  const { error, isPaused, isFetching, refetch } = useQuery({
+    queryKey: ticketKeys.one(id),
+    queryFn: () => fetchTicket(id),
+    enabled: ticket?.status !== 'active',
     staleTime: 0,
   });
-  const ended = data?.status === 'active' ? undefined : data;
-  return { data: cached ?? ended, error, isPaused, isFetching, refetch };
+  return { data: ticket, error, isPaused, isFetching, refetch };
 }

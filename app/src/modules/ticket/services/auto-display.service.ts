@@ -4,8 +4,11 @@ import { selectUser } from '../../../core/session.slice';
 import { select } from '../../../core/store-access.service';
 import { selectOwnTickets } from '../store/own-tickets.selector';
 
-/** The pass that the app opens on, from the cache alone. */
+/** The pass that the app opens on, from the store alone. A phone that shows no tickets opens on Home. */
 export const readAutoDisplayPassId = () =>
   select(selectUser)?.autoShowPass
-    ? autoDisplayPass(select(selectOwnTickets), readToday())?.id
+    ? autoDisplayPass(
+        select(selectOwnTickets).filter(({ signed }) => signed),
+        readToday(),
+      )?.id
     : undefined;

@@ -1,9 +1,8 @@
-import fontkit from '@cantoo/fontkit';
 import { PDFDocument, PageSizes, grayscale } from '@cantoo/pdf-lib';
-import { readFontBytes } from '../../../core/font-file.service';
-import { printableText } from '../utils/printable-text.util';
+import { missingFrom, printableText } from '../utils/printable-text.util';
 import type { ReceiptText } from '../utils/receipt-text.util';
 import { wrapText } from '../utils/wrap-text.util';
+import { embedTypeface, type Typeface } from './pdf-typeface.service';
 
 const [WIDTH, HEIGHT] = PageSizes.A4;
 const LEFT = 72;
@@ -14,14 +13,20 @@ const LEADING = 1.6;
 const GAP = 14;
 const GREY = grayscale(0.35);
 
-/** An A4 receipt that embeds only the glyphs it uses. `whole` is false where the font lacked some. */
-export async function buildReceiptPdf(receipt: ReceiptText) {
-  const pdf = await PDFDocument.create();
-  pdf.registerFontkit(fontkit);
-  pdf.setTitle(receipt.title);
-  const font = await pdf.embedFont(await readFontBytes(), { subset: true });
-  const characters = new Set(font.getCharacterSet());
-  let whole = true;
+const valuesOf = (receipt: ReceiptText) =>
+  receipt.sections
+    .flat()
+    .map(({ value }) => value)
+    .join('');
+
+const printsWhole = (receipt: ReceiptText, typeface: Typeface) =>
+  missingFrom(valuesOf(receipt), typeface.has).length === 0;
+
+function addReceipt(
+  pdf: PDFDocument,
+  typeface: Typeface,
+  receipt: ReceiptText,
+) {
   let page = pdf.addPage([WIDTH, HEIGHT]);
   let y = HEIGHT - 72;
 
@@ -35,8 +40,8 @@ export async function buildReceiptPdf(receipt: ReceiptText) {
 
   function centred(text: string, size: number) {
     nextLine(size);
-    const x = (WIDTH - font.widthOfTextAtSize(text, size)) / 2;
-    page.drawText(text, { x, y, size, font });
+    const x = (WIDTH - typeface.widthOf(text, size)) / 2;
+    typeface.draw(page, text, { x, y, size });
   }
 
   function rule(thickness: number) {
@@ -49,18 +54,21 @@ export async function buildReceiptPdf(receipt: ReceiptText) {
     });
   }
 
+  const linesOf = (text: string, width: number) =>
+    wrapText(
+      printableText(text, typeface.has),
+      line => typeface.widthOf(line, BODY) <= width,
+    );
+
   function labelled({ label, value }: { label: string; value: string }) {
-    const fits = (line: string) =>
-      font.widthOfTextAtSize(line, BODY) <= RIGHT - VALUE_LEFT;
-    const text = printableText(value, code => characters.has(code));
-    whole &&= text.whole;
+    const labels = linesOf(label, VALUE_LEFT - LEFT - GAP / 2);
+    const values = linesOf(value, RIGHT - VALUE_LEFT);
     y -= GAP / 2;
-    for (const [index, line] of wrapText(text.printed, fits).entries()) {
+    for (let at = 0; at < Math.max(labels.length, values.length); at++) {
       nextLine(BODY);
-      if (index === 0) {
-        page.drawText(label, { x: LEFT, y, size: BODY, font, color: GREY });
-      }
-      page.drawText(line, { x: VALUE_LEFT, y, size: BODY, font });
+      const line = { y, size: BODY };
+      typeface.draw(page, labels[at] ?? '', { ...line, x: LEFT, color: GREY });
+      typeface.draw(page, values[at] ?? '', { ...line, x: VALUE_LEFT });
     }
   }
 
@@ -77,7 +85,7 @@ export async function buildReceiptPdf(receipt: ReceiptText) {
     rule(index === 0 ? 1.5 : 0.5);
     lines.forEach(labelled);
   }
-  if (!whole) {
+  if (!printsWhole(receipt, typeface)) {
     labelled(receipt.numbered);
   }
   rule(1.5);
@@ -85,5 +93,16 @@ export async function buildReceiptPdf(receipt: ReceiptText) {
     y -= GAP;
     centred(receipt.demo, BODY);
   }
-  return { bytes: await pdf.save(), whole };
+}
+
+/** An A4 page for each receipt. `whole` is false where no font had some character. */
+export async function buildReceiptPdf(receipts: ReceiptText[]) {
+  const pdf = await PDFDocument.create();
+  pdf.setTitle(receipts[0]!.title);
+  const typeface = await embedTypeface(pdf, receipts.map(valuesOf).join(''));
+  receipts.forEach(receipt => addReceipt(pdf, typeface, receipt));
+  return {
+    bytes: await pdf.save(),
+    whole: receipts.every(receipt => printsWhole(receipt, typeface)),
+  };
 }

@@ -1,15 +1,22 @@
 import {
   MAX_TICKET_PAGE,
+  getTicket,
   listTickets,
-  type Language,
   type Ticket,
 } from '@railticket/contract';
+import { queryOptions } from '@tanstack/react-query';
+import { queryClient } from '../../../config/query-client';
 import { send } from '../../../core/api.service';
-import { reportCrash } from '../../../core/crash-report.service';
-import { pushChannel } from '../../../core/push-channel.service';
-import { i18n } from '../../../shared/texts/i18n';
-import { wordingIn } from '../../../shared/utils/wording.util';
-import { nextMoment, storeActiveTickets } from './ticket-cache.service';
+import { readToday } from '../../../core/clock.service';
+import { select } from '../../../core/store-access.service';
+import { ticketKeys } from '../repositories/ticket-keys.constant';
+import {
+  selectKnownTickets,
+  selectListed,
+  selectTicket,
+} from '../store/ticket-cache.slice';
+import { announceGifts } from './gift.service';
+import { storeActiveList, storeTickets } from './ticket-cache.service';
 
 async function readActiveTickets(cursor?: string): Promise<Ticket[]> {
   const { tickets, nextCursor } = await send(listTickets, {
@@ -20,26 +27,48 @@ async function readActiveTickets(cursor?: string): Promise<Ticket[]> {
     : tickets;
 }
 
-const isUnusedGift = (ticket: Ticket) =>
-  ticket.signed && ticket.payerUserId !== ticket.ownerUserId && !ticket.usedAt;
-
-function announce({ id, item }: Ticket) {
-  const { t, list, name, scope } = wordingIn(i18n.language as Language);
-  pushChannel
-    .show({
-      id: `received:${id}`,
-      title: t('ticket.received'),
-      body: list([name(item), scope(item)]),
-      opens: { screen: 'TicketDisplay', ticketId: id },
-    })
-    .catch(reportCrash);
+/** Reads one ticket into the store, and answers with its version. */
+export async function fetchTicket(id: string) {
+  const ticket = await send(getTicket, { params: { id } });
+  await storeTickets([ticket]);
+  return ticket.version;
 }
 
-/** Brings the cache up to date, and answers with the number of active tickets. */
+const isKnown = ({ id }: Ticket) =>
+  select(state => selectTicket(state, id)) !== undefined;
+
+/** Brings the store up to date, and answers with the number of active tickets. */
 export async function syncTickets() {
-  const moment = nextMoment();
+  const known = select(selectKnownTickets);
   const tickets = await readActiveTickets();
-  const arrivals = await storeActiveTickets(tickets, moment);
-  arrivals.filter(isUnusedGift).forEach(announce);
+  // A phone that has just signed in learns of every ticket, and none of them is news.
+  const arrivals = select(selectListed)
+    ? tickets.filter(ticket => !isKnown(ticket))
+    : [];
+  await storeActiveList({
+    tickets,
+    versionsBefore: Object.fromEntries(
+      known.map(({ id, version }) => [id, version]),
+    ),
+    today: readToday(),
+  });
+  announceGifts(arrivals);
+  // These left the list before their last day. They are gone already; this learns why.
+  const vanished = known.filter(ticket => !isKnown(ticket));
+  await Promise.allSettled(vanished.map(({ id }) => fetchTicket(id)));
   return tickets.length;
 }
+
+/** How the sync stands. The tickets themselves are read from the store. */
+export const syncQuery = queryOptions({
+  queryKey: ticketKeys.sync,
+  queryFn: syncTickets,
+});
+
+/** Syncs now, unless a sync is under way. Never fails, and nothing need wait for it. */
+export const refreshTickets = () =>
+  queryClient.prefetchQuery({ ...syncQuery, staleTime: 0 });
+
+/** For when the server has shown that the store is behind: a sync under way may be too. */
+export const resyncTickets = () =>
+  queryClient.invalidateQueries({ queryKey: ticketKeys.sync });

@@ -2,6 +2,7 @@ import { refusal, soldItem } from '@railticket/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 import { soundEntries, stored } from '../../../core/stored-slice.util';
+import { entriesQueued } from './ticket-outbox.slice';
 
 const lateRefusal = z.object({
   ticketId: z.string(),
@@ -27,6 +28,11 @@ const slice = createSlice({
       state.unread = without(state.unread, [ticketId]);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(entriesQueued, (state, { payload }) => {
+      const triedAgain = payload.map(({ ticketId }) => ticketId);
+      state.unread = without(state.unread, triedAgain);
+    }),
   selectors: { selectLateRefusals: state => state.unread },
 });
 

@@ -1,21 +1,32 @@
-const LETTER_WITH_MARKS = /[\p{Script=Latin}ぁ-ヾ]\p{M}+/gu;
+const LETTER_WITH_MARKS = /[\p{Script=Latin}\p{Script=Cyrillic}ぁ-ヾ]\p{M}+/gu;
+const HANGUL_JAMO = /[\u1100-\u11ff]+/g;
 const VARIATION_SELECTOR = /[\ufe00-\ufe0f]|[\u{e0100}-\u{e01ef}]/u;
 
-const numbered = (character: string) =>
-  `[U+${character.codePointAt(0)!.toString(16).toUpperCase().padStart(4, '0')}]`;
+type Has = (code: number) => boolean;
 
-/** Text for a font with gaps: a character that it lacks is given by its Unicode number. */
-export function printableText(text: string, has: (code: number) => boolean) {
-  // The PDF library loses separate accents. Composing kanji would swap some for look-alikes.
-  const composed = text.replace(LETTER_WITH_MARKS, letter =>
-    letter.normalize('NFC'),
-  );
-  const printed = [...composed]
+const codeOf = (character: string) => character.codePointAt(0)!;
+
+const numbered = (character: string) =>
+  `[U+${codeOf(character).toString(16).toUpperCase().padStart(4, '0')}]`;
+
+/** The PDF library loses separate accents. Composing kanji would swap some for look-alikes. */
+const composed = (text: string) => [
+  ...text
+    .replace(LETTER_WITH_MARKS, letter => letter.normalize('NFC'))
+    .replace(HANGUL_JAMO, syllables => syllables.normalize('NFC')),
+];
+
+const prints = (character: string, has: Has) =>
+  has(codeOf(character)) || VARIATION_SELECTOR.test(character);
+
+/** The code points of `text` that a font lacks, each once. */
+export const missingFrom = (text: string, has: Has) =>
+  [...new Set(composed(text))].filter(each => !prints(each, has)).map(codeOf);
+
+/** Text for fonts with gaps: a character that they lack is given by its Unicode number. */
+export const printableText = (text: string, has: Has) =>
+  composed(text)
     .map(character =>
-      has(character.codePointAt(0)!) || VARIATION_SELECTOR.test(character)
-        ? character
-        : numbered(character),
+      prints(character, has) ? character : numbered(character),
     )
     .join('');
-  return { printed, whole: printed === composed };
-}

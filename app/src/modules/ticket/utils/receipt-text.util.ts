@@ -1,16 +1,24 @@
 import type { Receipt } from '@railticket/contract';
 import { formatYen } from '../../../shared/utils/format.util';
 import type { Wording } from '../../../shared/utils/wording.util';
+import { deductionLines, refundNote } from './money-text.util';
 import {
   formatTicketNumber,
   fullPeriod,
   presentLines,
 } from './ticket-format.util';
 
+function statusOf({ refunded, refund }: Receipt) {
+  if (refunded) {
+    return 'ticket.state.refunded';
+  }
+  return refund ? 'ticket.receipt.moneyReturned' : 'ticket.receipt.notRefunded';
+}
+
 /** A receipt in words, for the screen and the PDF alike. */
 export function receiptText(receipt: Receipt, wording: Wording) {
   const { t, date, name } = wording;
-  const { issuer, returnedYen } = receipt;
+  const { issuer, returnedYen, refund, refundSum } = receipt;
   return {
     title: t('ticket.receipt.title'),
     amount: formatYen(receipt.amountYen),
@@ -48,17 +56,19 @@ export function receiptText(receipt: Receipt, wording: Wording) {
           t('ticket.receipt.method'),
           t(`ticket.receipt.methods.${receipt.method}`),
         ],
-        [
-          t('ticket.receipt.status'),
-          t(
-            receipt.refunded
-              ? 'ticket.state.refunded'
-              : 'ticket.receipt.notRefunded',
-          ),
-        ],
+        [t('ticket.receipt.status'), t(statusOf(receipt))],
+        ...(refundSum ? deductionLines(refundSum, wording) : []).map(
+          ({ label, value }): [string, string] => [label, value],
+        ),
         [
           t('ticket.refund.returned'),
           returnedYen !== undefined && formatYen(returnedYen),
+        ],
+        [
+          t('ticket.receipt.note'),
+          refund &&
+            (refund.state !== 'returned' || refund.reason !== 'rider') &&
+            refundNote(refund, wording),
         ],
       ]),
       presentLines([

@@ -3,26 +3,37 @@ import { isPass, statusOn, validityOn } from '@railticket/rules';
 import type { OutboxEntry } from '../store/ticket-outbox.slice';
 
 export type RideableState = 'valid' | 'unstamped' | 'stamped';
-export type VoidState =
-  'upcoming' | 'refunding' | Exclude<TicketStatus, 'active'>;
-export type TicketState = RideableState | VoidState;
+export type VoidState = 'refunding' | Exclude<TicketStatus, 'active'>;
+export type TicketState = RideableState | VoidState | 'upcoming';
 
-type Standing = Pick<
+type Dated = Pick<
   Ticket,
-  'selection' | 'status' | 'validFrom' | 'validTo' | 'usedAt'
+  'id' | 'selection' | 'status' | 'validFrom' | 'validTo' | 'usedAt'
 >;
 
-/** When the ticket was stamped, whether or not the server has heard of it. */
-export const stampOf = (ticket: Standing, waiting: OutboxEntry | undefined) =>
-  ticket.usedAt ?? (waiting?.kind === 'stamp' ? waiting.usedAt : null);
+/** A stamp counts from the moment it is made, whether or not the server has heard of it. */
+export function withStamp<Held extends Pick<Ticket, 'id' | 'usedAt'>>(
+  ticket: Held,
+  waiting: OutboxEntry[],
+): Held {
+  const entry = waiting.find(({ ticketId }) => ticketId === ticket.id);
+  return entry?.kind === 'stamp' && !ticket.usedAt
+    ? { ...ticket, usedAt: entry.usedAt }
+    : ticket;
+}
+
+export const isRefunding = (
+  { id }: Pick<Ticket, 'id'>,
+  waiting: OutboxEntry[],
+) => waiting.some(({ ticketId, kind }) => ticketId === id && kind === 'refund');
 
 /** What a ticket reads today: its status, with what waits in the outbox. */
 export function stateOf(
-  ticket: Standing,
-  waiting: OutboxEntry | undefined,
+  ticket: Dated,
+  waiting: OutboxEntry[],
   today: string,
 ): TicketState {
-  if (ticket.status === 'active' && waiting?.kind === 'refund') {
+  if (ticket.status !== 'refunded' && isRefunding(ticket, waiting)) {
     return 'refunding';
   }
   const status = statusOn({ ...ticket, kind: ticket.selection.kind }, today);
@@ -35,8 +46,8 @@ export function stateOf(
   if (isPass(ticket.selection)) {
     return 'valid';
   }
-  return stampOf(ticket, waiting) ? 'stamped' : 'unstamped';
+  return withStamp(ticket, waiting).usedAt ? 'stamped' : 'unstamped';
 }
 
-export const isRideable = (state: TicketState): state is RideableState =>
+export const isRideable = (state: string): state is RideableState =>
   state === 'valid' || state === 'unstamped' || state === 'stamped';

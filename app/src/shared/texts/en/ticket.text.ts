@@ -4,6 +4,10 @@ export const ticket = {
   forDeletedRider: 'For a deleted account',
   gift: 'Bought for you',
   received: 'A ticket has arrived',
+  kinds: {
+    oneway: 'Fare',
+    express: 'Express',
+  },
   state: {
     valid: 'Valid',
     unstamped: 'Not yet used',
@@ -13,6 +17,8 @@ export const ticket = {
     refunded: 'Refunded',
     used: 'Used',
     expired: 'Expired',
+    elsewhere: 'Not shown on this phone',
+    unverified: 'Cannot be verified',
     cancelled: 'Cancelled',
     pendingPayment: 'Awaiting payment',
   },
@@ -21,6 +27,8 @@ export const ticket = {
     empty: 'No tickets yet',
     checking: 'Looking for your tickets…',
     emptyHint: 'What you buy appears here, and shows without a signal.',
+    unverified:
+      'A ticket on this phone does not match its signature, and cannot be shown. With a connection, a fresh copy is fetched.',
     seeAll: 'See all {{total}}',
   },
   list: {
@@ -47,11 +55,17 @@ export const ticket = {
     useTitle: 'Start using this ticket?',
     useText:
       'This stamps the time on your ticket for staff to see. Once it is stamped, it can no longer be refunded.',
+    useTogether:
+      'This stamps the time on all of these tickets for staff to see. Once they are stamped, they can no longer be refunded.',
     useConfirm: 'Stamp and use',
     captured: 'A screenshot is not a ticket. Show staff this live screen.',
     refused: 'This ticket cannot be shown',
     refusedHint:
       'The copy on this phone does not match its signature. With a connection, a fresh copy is fetched.',
+    unsignedHint:
+      'This phone has no signed copy of it yet. With a connection, one is fetched.',
+    coveredUntil:
+      'This pass is paid for. Your current one is valid until {{date}}, and this one takes over by itself.',
     notYours: 'Only the rider can show this ticket',
     notYoursHint: 'It is in their app. You can see its receipt.',
     addExpress: 'Add express ticket',
@@ -64,6 +78,7 @@ export const ticket = {
     tapUse: 'Tap Use before boarding',
     notForTravel: 'Not valid for travel',
     startsOn: 'Valid from {{date}}',
+    notBefore: 'Not valid for travel before that day',
     validOn: 'Valid on {{date}} only',
     validBetween: 'Valid {{period}}',
     from: 'From {{date}}',
@@ -74,14 +89,12 @@ export const ticket = {
     expressOnly: 'Express charge only: show with a fare ticket or pass',
     holder: '{{name}}',
     age: 'Age {{age}}',
-    work: 'Work',
-    school: 'School',
-    level: {
-      university: 'University',
-      high: 'High school',
-      junior: 'Junior high',
-      elementary: 'Elementary',
-    },
+    studentId: 'Please check the student ID',
+    withPartner: 'Includes {{lines}}',
+    withoutPartner: 'Partner lines not included',
+    justNow: 'Just now',
+    minutesAgo: '{{minutes}} min ago',
+    hoursAgo: '{{hours}} h {{minutes}} min ago',
     issued: 'Issued {{date}}',
     lastConfirmed: 'Last confirmed {{date}}',
     clockUnverified: 'Clock unverified',
@@ -94,12 +107,36 @@ export const ticket = {
     distance: 'Distance',
     stamped: 'Stamped',
     price: 'Price',
+    sameTrip: 'Also in this trip',
     purchased: 'Purchased',
+  },
+  refused: {
+    stamp: 'Use was not recorded',
+    refund: 'Your refund was not made',
+    dismiss: 'Got it',
+  },
+  money: {
+    owed: '{{amount}} is on its way back.',
+    returned: '{{amount}} was returned.',
+    withStaff:
+      '{{amount}} could not be returned automatically. Railway staff are dealing with it.',
+    between: ' ',
+    reason: {
+      passChange: 'Replaced by a new pass.',
+      disruption: 'Refunded in full for a disruption.',
+      staff: 'Refunded by railway staff.',
+      lateCharge: 'The payment came too late, so no ticket was issued.',
+      wrongAmount: 'The amount charged was wrong, so no ticket was issued.',
+    },
+    inFullUntil:
+      'Service disruption: if you do not travel, it is refunded in full until {{date}}.',
   },
   refund: {
     title: 'Refund',
     price: 'Price paid',
     usedMonths: 'Used: {{months}} × {{price}}',
+    usedPeriods: 'Used: {{periods}} ten-day periods × {{price}}',
+    earlier: 'Returned earlier',
     fee: 'Refund fee',
     returned: 'Amount returned',
     monthsNote: 'A started month counts whole, at the 1-month price.',
@@ -109,12 +146,18 @@ export const ticket = {
     nothingBackHint:
       'The deductions use up the whole price. Refunding only ends the ticket.',
     start: 'Refund this ticket',
+    startMany: 'Refund {{tickets}} tickets',
+    wholeTrip: 'Select the whole trip ({{tickets}} tickets)',
+    total: 'Returned in all',
+    confirmMany: 'Refund these {{tickets}} tickets?',
     confirmTitle: 'Refund this ticket?',
     confirmText:
-      '{{amount}} is returned, and the ticket stops being valid at once. This cannot be undone.',
+      '{{amount}} is returned, and what you refund stops being valid at once. This cannot be undone.',
     confirm: 'Yes, refund',
     done: 'Refund complete',
     doneHint: 'The money is on its way back. It may take a few days to show.',
+    accepted: 'Refund accepted',
+    withStaffHint: 'The ticket has ended. Railway staff will see to the money.',
     finish: 'Done',
     offline: 'Refunds need a connection.',
     doneNothing: 'The ticket has ended. Nothing was returned.',
@@ -122,7 +165,6 @@ export const ticket = {
     waitingHint:
       'Your refund is saved and is sent again by itself. Until it is answered, this ticket is not valid.',
     changed: 'The amount has changed. Check it, then refund again.',
-    refusedLater: 'Your refund was not made. {{reason}}',
   },
   receipt: {
     title: 'Receipt',
@@ -139,6 +181,8 @@ export const ticket = {
     people_other: '{{count}} people',
     status: 'Status',
     notRefunded: 'Not refunded',
+    moneyReturned: 'Refund made; ticket not cancelled',
+    wholeTrip: 'One PDF with this trip’s {{receipts}} receipts',
     issuer: 'Issuer',
     registration: 'Registration number',
     demo: 'Demo: no money was paid',

@@ -7,6 +7,10 @@ export const ticket: Translation<typeof english> = {
   forDeletedRider: '退会した方用',
   gift: '代理購入',
   received: 'きっぷが届きました',
+  kinds: {
+    oneway: '乗車券',
+    express: '特急券',
+  },
   state: {
     valid: '有効',
     unstamped: '使用前',
@@ -16,6 +20,8 @@ export const ticket: Translation<typeof english> = {
     refunded: '払い戻し済み',
     used: '使用済み',
     expired: '期限切れ',
+    elsewhere: 'この端末では表示不可',
+    unverified: '確認できません',
     cancelled: '取り消し済み',
     pendingPayment: 'お支払い待ち',
   },
@@ -24,7 +30,9 @@ export const ticket: Translation<typeof english> = {
     empty: 'きっぷはまだありません',
     checking: 'きっぷを確認しています…',
     emptyHint: '購入したきっぷはここに並び、圏外でも表示できます。',
-    seeAll: '{{total}}枚すべて見る',
+    unverified:
+      '署名と一致せず表示できないきっぷがあります。通信できる場所で、きっぷを取得し直します。',
+    seeAll: 'すべて見る（{{total}}件）',
   },
   list: {
     active: '利用可能',
@@ -50,12 +58,18 @@ export const ticket: Translation<typeof english> = {
     useTitle: '使用を開始しますか？',
     useText:
       '係員が確認できるよう、きっぷに時刻を記録します。使用を開始すると、払い戻しはできなくなります。',
+    useTogether:
+      '係員が確認できるよう、次のきっぷすべてに時刻を記録します。使用を開始すると、払い戻しはできなくなります。',
     useConfirm: '使用を開始する',
     captured:
       'スクリーンショットでは乗車できません。この画面を係員にお見せください。',
     refused: 'このきっぷは表示できません',
     refusedHint:
       '端末に保存された内容が署名と一致しません。通信できる場所で、きっぷを取得し直します。',
+    unsignedHint:
+      'この端末にはまだ署名つきのきっぷがありません。通信できる場所で取得します。',
+    coveredUntil:
+      '購入済みです。今の定期券は{{date}}まで使え、翌日から自動でこの定期券に切り替わります。',
     notYours: 'このきっぷはご利用になる方だけが表示できます',
     notYoursHint: 'きっぷは相手のアプリに届いています。領収書は確認できます。',
     addExpress: '特急券を追加',
@@ -65,9 +79,10 @@ export const ticket: Translation<typeof english> = {
   },
   face: {
     colour: '本日の色',
-    tapUse: '乗車前に「使用する」をタップ',
+    tapUse: '乗車前に「使用する」を押す',
     notForTravel: 'このきっぷでは乗車できません',
     startsOn: '{{date}}から有効',
+    notBefore: '開始日より前は乗車できません',
     validOn: '{{date}} 当日限り有効',
     validBetween: '{{period}} 有効',
     from: '{{date}}から',
@@ -78,14 +93,12 @@ export const ticket: Translation<typeof english> = {
     expressOnly: '特急料金のみ・乗車券が別に必要です',
     holder: '{{name}} 様',
     age: '{{age}}歳',
-    work: '通勤',
-    school: '通学',
-    level: {
-      university: '大学生',
-      high: '高校生',
-      junior: '中学生',
-      elementary: '小学生',
-    },
+    studentId: '学生証をご確認ください',
+    withPartner: '{{lines}}にも乗車できます',
+    withoutPartner: '他社線には乗車できません',
+    justNow: 'たった今',
+    minutesAgo: '{{minutes}}分前',
+    hoursAgo: '{{hours}}時間{{minutes}}分前',
     issued: '{{date}}発行',
     lastConfirmed: '最終確認 {{date}}',
     clockUnverified: '時刻未確認',
@@ -98,12 +111,35 @@ export const ticket: Translation<typeof english> = {
     distance: '営業キロ',
     stamped: '使用開始',
     price: '金額',
+    sameTrip: '同じ行程のきっぷ',
     purchased: '購入日時',
+  },
+  refused: {
+    stamp: '使用を開始できませんでした',
+    refund: '払い戻しは行われませんでした',
+    dismiss: '確認しました',
+  },
+  money: {
+    owed: '{{amount}}を返金手続き中です。',
+    returned: '{{amount}}を返金しました。',
+    withStaff: '{{amount}}は自動で返金できなかったため、係員が対応しています。',
+    between: '',
+    reason: {
+      passChange: '定期券の変更による払い戻しです。',
+      disruption: '運行障害による全額払い戻しです。',
+      staff: '係員による払い戻しです。',
+      lateCharge: 'お支払いが期限後に届いたため、きっぷは発行されていません。',
+      wrongAmount: '請求額が正しくなかったため、きっぷは発行されていません。',
+    },
+    inFullUntil:
+      '運行障害のため、ご利用にならない場合は{{date}}まで手数料なしで払い戻せます。',
   },
   refund: {
     title: '払い戻し',
     price: 'お支払い額',
     usedMonths: '使用分 {{months}} × {{price}}',
+    usedPeriods: '使用分 {{periods}}旬 × {{price}}',
+    earlier: '返金済みの額',
     fee: '払い戻し手数料',
     returned: '払い戻し額',
     monthsNote: '1か月に満たない日数は1か月とし、1か月定期の金額で計算します。',
@@ -113,12 +149,18 @@ export const ticket: Translation<typeof english> = {
     nothingBackHint:
       '差し引く額がお支払い額以上のため、払い戻してもきっぷが無効になるだけです。',
     start: 'このきっぷを払い戻す',
+    startMany: '{{tickets}}枚を払い戻す',
+    wholeTrip: '行程のきっぷをすべて選ぶ（{{tickets}}枚）',
+    total: '払い戻し額の合計',
+    confirmMany: '{{tickets}}枚を払い戻しますか？',
     confirmTitle: '払い戻しますか？',
     confirmText:
       '払い戻し額は{{amount}}です。きっぷはすぐに使えなくなり、元には戻せません。',
     confirm: '払い戻しを確定',
     done: '払い戻しが完了しました',
     doneHint: '返金の反映まで数日かかることがあります。',
+    accepted: '払い戻しを受け付けました',
+    withStaffHint: 'きっぷは無効になりました。返金は係員が対応します。',
     finish: '完了',
     offline: '払い戻しには通信が必要です。',
     doneNothing: 'きっぷは無効になりました。返金はありません。',
@@ -126,7 +168,6 @@ export const ticket: Translation<typeof english> = {
     waitingHint:
       'お申し込みは保存済みで、自動で再送します。結果が届くまで、このきっぷは使えません。',
     changed: '払い戻し額が変わりました。確認のうえ、もう一度お手続きください。',
-    refusedLater: '払い戻しは行われませんでした。{{reason}}',
   },
   receipt: {
     title: '領収書',
@@ -142,6 +183,8 @@ export const ticket: Translation<typeof english> = {
     people_other: '{{count}}名',
     status: '状態',
     notRefunded: '払い戻しなし',
+    moneyReturned: '返金あり（きっぷは取り消されていません）',
+    wholeTrip: '行程の領収書{{receipts}}枚を1つのPDFにまとめます',
     issuer: '発行者',
     registration: '登録番号',
     demo: 'デモ：実際のお支払いはありません',

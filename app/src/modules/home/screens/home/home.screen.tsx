@@ -1,47 +1,52 @@
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../../shared/components/badge.component';
 import { Notice } from '../../../../shared/components/notice.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { Column } from '../../../../shared/components/stack.component';
 import { Text } from '../../../../shared/components/text.component';
+import { UpdateNotice } from '../../../../shared/components/update-notice.component';
+import { DisplayElsewhere } from '../../../auth/components/display-elsewhere.component';
 import { SessionNotice } from '../../../auth/components/session-notice.component';
+import { DisruptionNotices } from '../../../disruption/components/disruption-notices.component';
 import { RenewalCards } from '../../../pass/components/renewal-cards.component';
 import { PendingPurchaseNotice } from '../../../payment/components/pending-purchase-notice.component';
 import { BuyAgain } from '../../../purchase/components/buy-again.component';
 import { MyStationCard } from '../../../station/components/my-station-card.component';
-import { HomeTickets } from '../../../ticket/components/home-tickets.component';
-import { BuyButtons } from '../../components/buy-buttons.component';
+import { OfflineBadge } from '../../../ticket/components/offline-badge.component';
+import { RefusalNotices } from '../../../ticket/components/refusal-notices.component';
+import {
+  BuyTicketBar,
+  OtherBuyButtons,
+} from '../../components/buy-buttons.component';
+import { HomeTickets } from '../../components/home-tickets.component';
 import { useHomeViewModel } from './home.view-model';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
-  const { online, railway, refresh } = useHomeViewModel();
+  const { online, legs, notices, buy, railway, refresh } = useHomeViewModel();
   return (
     <Screen
       title={t('common.tabs.Home')}
-      besideTitle={
-        !online && (
-          <Badge
-            tone="warning"
-            icon="cloud-offline"
-            label={t('common.offline')}
-          />
-        )
-      }
+      besideTitle={!online && <OfflineBadge />}
+      footer={<BuyTicketBar online={online} buy={buy.ticket} />}
       onRefresh={refresh}
     >
       <SessionNotice />
+      <UpdateNotice />
+      {legs.holdsAny && <DisplayElsewhere />}
       <PendingPurchaseNotice />
-      <HomeTickets />
-      <RenewalCards />
-      {!online && (
-        <Notice
-          tone="muted"
-          icon="cloud-offline-outline"
-          text={t('home.buyOffline')}
-        />
+      <RefusalNotices {...notices.refused} />
+      {legs.unverified && (
+        <Notice tone="danger" text={t('ticket.home.unverified')} />
       )}
-      <BuyButtons disabled={!online} />
+      <DisruptionNotices disruptions={notices.disruptions} />
+      {legs.forToday && <HomeTickets {...legs} />}
+      <RenewalCards />
+      {!legs.forToday && <HomeTickets {...legs} />}
+      <OtherBuyButtons
+        online={online}
+        pass={buy.pass}
+        discount={buy.discount}
+      />
       <BuyAgain />
       <MyStationCard />
       {railway && (

@@ -1,15 +1,46 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useRef } from 'react';
 import { useNetwork } from '../../../../shared/hooks/network.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useWording } from '../../../../shared/hooks/wording.hook';
+import { useCurrentDisruptions } from '../../../disruption/hooks/disruptions.hook';
+import { useDraftSteps } from '../../../draft/hooks/draft.hook';
+import { useLateRefusals } from '../../../ticket/hooks/late-refusals.hook';
+import { refreshTickets } from '../../../ticket/services/ticket-sync.service';
+import { useHomeLegs } from '../../hooks/home-legs.hook';
+
+/** The first visit needs none: the app has just synced. */
+function useRefreshOnReturn() {
+  const visited = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (visited.current) {
+        refreshTickets();
+      }
+      visited.current = true;
+    }, []),
+  );
+}
 
 export function useHomeViewModel() {
   const { name } = useWording();
+  const { start } = useDraftSteps();
   const queries = useQueryClient();
-  const online = useOnline();
   const network = useNetwork().data;
+  useRefreshOnReturn();
   return {
-    online,
+    online: useOnline(),
+    legs: useHomeLegs(),
+    notices: {
+      refused: useLateRefusals(),
+      disruptions: useCurrentDisruptions(),
+    },
+    buy: {
+      ticket: () => start('BuySection'),
+      pass: () => start('BuySection', { forPass: true }),
+      discount: () => start('DiscountSearch'),
+    },
     railway: network && {
       name: name(network.operators.main),
       sample: network.sample,

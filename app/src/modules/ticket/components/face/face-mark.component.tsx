@@ -18,6 +18,7 @@ export function FaceMark({ say, reversed }: Props) {
       <FaceText
         size="heading"
         centred
+        inline
         colour={reversed ? card : undefined}
         say={say}
       />

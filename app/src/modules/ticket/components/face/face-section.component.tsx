@@ -1,7 +1,8 @@
-import type { SoldItem, StationLabel } from '@railticket/contract';
+import type { Named, SoldItem, StationLabel } from '@railticket/contract';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../../shared/components/text.component';
 import { Column, Row } from '../../../../shared/components/stack.component';
+import type { Wording } from '../../../../shared/utils/wording.util';
 import { useFittedType } from '../../hooks/fitted-type.hook';
 import { FaceText } from './face-text.component';
 
@@ -9,10 +10,17 @@ const NAMES_ROOM = 250;
 const LARGEST_NAME = 40;
 const SMALLEST_NAME = 22;
 
+const partnerCover = (lines: Named[], { t, name }: Wording) =>
+  lines.length > 0
+    ? t('ticket.face.withPartner', {
+        lines: [...new Set(lines.map(name))].join(t('common.nameSeparator')),
+      })
+    : t('ticket.face.withoutPartner');
+
 /** Where the ticket goes: its two ends and via, or its areas. */
 export function FaceSection({ item }: { item: SoldItem }) {
   const fitted = useFittedType();
-  const { section } = item;
+  const { section, partnerLines = [] } = item;
   if (!section) {
     return (
       <Column gap="none">
@@ -26,7 +34,16 @@ export function FaceSection({ item }: { item: SoldItem }) {
         <FaceText
           size="label"
           centred
+          inline
           say={({ t }) => t('ticket.face.unlimited')}
+        />
+
+        <FaceText
+          size="label"
+          bold
+          centred
+          inline
+          say={wording => partnerCover(partnerLines, wording)}
         />
       </Column>
     );
@@ -44,7 +61,7 @@ export function FaceSection({ item }: { item: SoldItem }) {
     />
   );
   return (
-    <Column gap="xs">
+    <Column gap="none">
       <Row gap="md" style={styles.ends}>
         {end(section.origin)}
         <Text
@@ -57,7 +74,12 @@ export function FaceSection({ item }: { item: SoldItem }) {
         {end(section.dest)}
       </Row>
       {section.via.length > 0 && (
-        <FaceText size="label" centred say={({ via }) => via(section.via)} />
+        <FaceText
+          size="label"
+          centred
+          inline
+          say={({ via }) => via(section.via)}
+        />
       )}
     </Column>
   );

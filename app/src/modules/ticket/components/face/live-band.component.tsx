@@ -1,17 +1,14 @@
 import { DAY_COLOURS, type TicketFace } from '@railticket/contract';
-import { daysBetween, localTime } from '@railticket/rules';
+import { colourOn, localTime } from '@railticket/rules';
 import { StyleSheet, View } from 'react-native';
 import { readClock } from '../../../../core/clock.service';
 import { Column, Row } from '../../../../shared/components/stack.component';
 import { Text } from '../../../../shared/components/text.component';
 import { useClockValue } from '../../../../shared/hooks/clock.hook';
-import { dayColours, space } from '../../../../shared/theme/theme';
-import { loadLater } from '../../../../shared/utils/load-later.util';
+import { dayColours, noDayColour, space } from '../../../../shared/theme/theme';
 import { useFittedType } from '../../hooks/fitted-type.hook';
+import { BandStripes } from './band-stripes.component';
 import { FACE_MAX_SCALE, FaceText, japanese } from './face-text.component';
-
-// The animation library is most of this screen's code, so the face does not wait for it.
-const BandStripes = loadLater(() => import('./band-stripes.component'));
 
 function LiveClock({ zone, ink }: Pick<TicketFace, 'zone'> & { ink: string }) {
   const time = useClockValue(() => localTime(readClock().nowMs, zone));
@@ -31,10 +28,9 @@ function LiveClock({ zone, ink }: Pick<TicketFace, 'zone'> & { ink: string }) {
 
 /** What a picture cannot copy: the running clock, today's colour and the moving stripes. */
 export function LiveBand({ face, today }: { face: TicketFace; today: string }) {
-  const index = face.colours[daysBetween(face.validFrom, today)];
   // A later server may know more colours than this release.
-  const colour = DAY_COLOURS[index ?? -1];
-  const { deep, bright, ink } = dayColours[colour?.id ?? 'blue'];
+  const colour = DAY_COLOURS[colourOn(face, today) ?? -1];
+  const { deep, bright, ink } = colour ? dayColours[colour.id] : noDayColour;
   const caption = { maxScale: FACE_MAX_SCALE, style: { color: ink } };
   return (
     <View style={{ backgroundColor: deep }}>
@@ -70,10 +66,10 @@ export function LiveBand({ face, today }: { face: TicketFace; today: string }) {
 const styles = StyleSheet.create({
   plate: {
     paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    paddingBottom: space.sm,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
   },
   clock: { fontVariant: ['tabular-nums'] },
   colour: { alignItems: 'center', flexShrink: 1 },
-  stripes: { height: 32, overflow: 'hidden' },
+  stripes: { height: 28, overflow: 'hidden' },
 });

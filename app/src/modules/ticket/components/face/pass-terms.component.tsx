@@ -1,4 +1,5 @@
 import type { PassSelection } from '@railticket/contract';
+import { schoolLevelOf } from '@railticket/rules';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../../shared/components/stack.component';
 import { Text } from '../../../../shared/components/text.component';
@@ -8,24 +9,18 @@ import { FaceMark } from './face-mark.component';
 import { FaceText, japanese } from './face-text.component';
 
 /** 通勤 or 通学 with its level, and 小児. */
-export function PassMarks({ purpose, childCount }: PassSelection) {
-  const child = childCount > 0;
+export function PassMarks(selection: PassSelection) {
+  const level = schoolLevelOf(selection);
   return (
     <Row wrap style={styles.marks}>
       <FaceMark
         reversed
-        say={({ t }) =>
-          t(purpose === 'work' ? 'ticket.face.work' : 'ticket.face.school')
-        }
+        say={({ t }) => t(level ? 'pass.uses.school' : 'pass.uses.work')}
       />
-      {purpose !== 'work' && (
-        <FaceMark
-          say={({ t }) =>
-            t(`ticket.face.level.${child ? 'elementary' : purpose}`)
-          }
-        />
+      {level && <FaceMark say={({ t }) => t(`pass.levels.${level}`)} />}
+      {selection.childCount > 0 && (
+        <FaceMark reversed say={({ t }) => t('common.child')} />
       )}
-      {child && <FaceMark reversed say={({ t }) => t('common.child')} />}
     </Row>
   );
 }
@@ -46,6 +41,7 @@ export function PassPeriod({ validFrom, validTo }: Props) {
       <FaceText
         size="label"
         centred
+        inline
         say={({ t, date }) =>
           t('ticket.face.from', { date: date(validFrom, 'full') })
         }
@@ -53,7 +49,12 @@ export function PassPeriod({ validFrom, validTo }: Props) {
       <FaceText centred say={until}>
         <Row accessible gap="none" testID="pass-end-date" style={styles.end}>
           {pieces.map((piece, at) => (
-            <Text key={at} bold maxScale={1} style={fitted(at % 2 ? 64 : 18)}>
+            <Text
+              key={at}
+              bold
+              maxScale={1}
+              style={at % 2 ? fitted(60, 1.1) : fitted(18)}
+            >
               {piece}
             </Text>
           ))}

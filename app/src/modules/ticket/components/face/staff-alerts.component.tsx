@@ -1,5 +1,9 @@
 import type { TicketFace } from '@railticket/contract';
-import { isLongUnconfirmed } from '@railticket/rules';
+import {
+  asksForStudentId,
+  colourOn,
+  isLongUnconfirmed,
+} from '@railticket/rules';
 import { readClock } from '../../../../core/clock.service';
 import { Icon } from '../../../../shared/components/icon.component';
 import { Row } from '../../../../shared/components/stack.component';
@@ -14,29 +18,39 @@ function Alert({ say }: { say: (wording: Wording) => string }) {
   return (
     <Row style={useStyles().alert}>
       <Icon name="warning" ink="onAccent" />
-      <FaceText size="heading" ink="onAccent" say={say} />
+      <FaceText size="heading" inline ink="onAccent" say={say} />
     </Row>
   );
 }
 
 /** Reasons for staff to look twice at a ticket that still shows. */
-export function StaffAlerts({ face }: { face: TicketFace }) {
+export function StaffAlerts({
+  face,
+  today,
+}: {
+  face: TicketFace;
+  today: string;
+}) {
   const clockVerified = useClockValue(() => readClock().verified);
   const unconfirmed = useClockValue(() =>
     isLongUnconfirmed(face.confirmedAt, readClock().nowMs),
   );
   const { day } = localMoment(face.confirmedAt, face.zone);
+  const { birthDate } = face.holder;
   return (
     <>
       {!clockVerified && (
         <Alert say={({ t }) => t('ticket.face.clockUnverified')} />
       )}
-      {unconfirmed && (
+      {(unconfirmed || colourOn(face, today) === undefined) && (
         <Alert
           say={({ t, date }) =>
             t('ticket.face.lastConfirmed', { date: date(day) })
           }
         />
+      )}
+      {birthDate && asksForStudentId(face.selection, birthDate, today) && (
+        <Alert say={({ t }) => t('ticket.face.studentId')} />
       )}
     </>
   );
@@ -45,7 +59,7 @@ export function StaffAlerts({ face }: { face: TicketFace }) {
 const useStyles = themedStyles(colours => ({
   alert: {
     justifyContent: 'center',
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     paddingHorizontal: space.lg,
     backgroundColor: colours.warning,
   },

@@ -1,19 +1,38 @@
 import type { ZoneOffsets } from '@railticket/contract';
 import { View } from 'react-native';
+import { readClock } from '../../../../core/clock.service';
 import { Row } from '../../../../shared/components/stack.component';
 import { Text } from '../../../../shared/components/text.component';
+import { useClockValue } from '../../../../shared/hooks/clock.hook';
 import { radius, space } from '../../../../shared/theme/theme';
 import { themedStyles } from '../../../../shared/theme/theme.hook';
-import { localMoment } from '../../utils/ticket-format.util';
+import { localMoment, timeSince } from '../../utils/ticket-format.util';
 import { FaceText, japanese } from './face-text.component';
 
 interface Props {
   usedAt: string | null;
   zone: ZoneOffsets;
+  /** The ticket is good for one ride, so the stamp's age matters. */
+  oneRide: boolean;
+}
+
+/** A stamp from the morning must not look fresh at night. */
+function StampAge({ usedAt }: { usedAt: string }) {
+  const minutes = useClockValue(() =>
+    Math.floor((readClock().nowMs - Date.parse(usedAt)) / 60_000),
+  );
+  return (
+    <FaceText
+      size="heading"
+      ink="onAccent"
+      maxScale={1}
+      say={wording => timeSince(minutes, wording)}
+    />
+  );
 }
 
 /** The place for the gate stamp: an empty dashed box, or the stamp with its time. */
-export function StampStrip({ usedAt, zone }: Props) {
+export function StampStrip({ usedAt, zone, oneRide }: Props) {
   const styles = useStyles();
   if (!usedAt) {
     return (
@@ -27,18 +46,15 @@ export function StampStrip({ usedAt, zone }: Props) {
   }
   const { day, time } = localMoment(usedAt, zone);
   return (
-    <Row
-      gap="md"
-      spread
-      style={[styles.strip, styles.stamped]}
-      testID="ticket-stamp"
-    >
+    <Row spread style={[styles.strip, styles.stamped]} testID="ticket-stamp">
       <FaceText
-        size="title"
+        size={oneRide ? 'body' : 'title'}
+        bold
         ink="onAccent"
         maxScale={1}
         say={({ t }) => t('ticket.state.stamped')}
       />
+      {oneRide && <StampAge usedAt={usedAt} />}
       <View style={styles.seal}>
         <Text size="caption" bold centred ink="onAccent" maxScale={1}>
           {japanese.date(day, 'short')}
@@ -53,7 +69,7 @@ export function StampStrip({ usedAt, zone }: Props) {
 
 const useStyles = themedStyles(colours => ({
   strip: {
-    minHeight: 68,
+    minHeight: 60,
     paddingVertical: space.xs,
     paddingHorizontal: space.md,
     borderRadius: radius.inner,
@@ -67,7 +83,8 @@ const useStyles = themedStyles(colours => ({
   stamped: { backgroundColor: colours.success },
   whole: { flexShrink: 0 },
   seal: {
-    paddingHorizontal: space.lg,
+    flexShrink: 0,
+    paddingHorizontal: space.md,
     borderWidth: 2,
     borderRadius: radius.pill,
     borderColor: colours.onAccent,

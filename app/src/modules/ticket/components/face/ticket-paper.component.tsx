@@ -1,4 +1,4 @@
-import type { Ticket, ZoneOffsets } from '@railticket/contract';
+import type { Ticket, TicketFace, ZoneOffsets } from '@railticket/contract';
 import { isPass } from '@railticket/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +32,8 @@ export type Printed = Pick<
   | 'priceYen'
   | 'demo'
   | 'createdAt'
-> & { holder: Holder | null };
+> &
+  Pick<TicketFace, 'issuer'> & { holder: Holder | null };
 
 interface Props {
   printed: Printed;
@@ -76,7 +77,7 @@ function Stub({ printed, zone }: Pick<Props, 'printed' | 'zone'>) {
         <Text size="label" bold maxScale={FACE_MAX_SCALE}>
           No. {formatTicketNumber(printed.number)}
         </Text>
-        <Text size="caption" ink="muted" maxScale={FACE_MAX_SCALE}>
+        <Text size="caption" maxScale={FACE_MAX_SCALE}>
           {japanese.t('ticket.face.issued', {
             date: japanese.date(day, 'full'),
           })}
@@ -99,7 +100,8 @@ export function TicketPaper({
   faded,
 }: Props) {
   const colours = useColours();
-  const { item, selection, holder } = printed;
+  const { item, selection, holder, issuer } = printed;
+  const { daysOfUse = 'all' } = item;
   const tone = PAPER_TONES[selection.kind];
   const backgroundColor = colours[faded ? 'sunken' : (`${tone}Soft` as const)];
   return (
@@ -113,27 +115,53 @@ export function TicketPaper({
           <GroundPattern colour={colours[tone]} />
         )}
         {stamp}
-        <FaceText
-          size={isPass(selection) ? 'body' : 'heading'}
-          bold
-          centred
-          role="heading"
-          style={styles.title}
-          say={({ name }) => name(item)}
-        />
+        <Column gap="none">
+          {issuer && (
+            <FaceText
+              size="caption"
+              bold
+              centred
+              inline
+              say={({ name }) => name(issuer)}
+            />
+          )}
+          <FaceText
+            size={isPass(selection) ? 'body' : 'heading'}
+            bold
+            centred
+            inline
+            role="heading"
+            style={styles.title}
+            say={({ name }) => name(item)}
+          />
+        </Column>
         {isPass(selection) && <PassMarks {...selection} />}
         <FaceSection item={item} />
         {isPass(selection) ? (
           <PassPeriod {...printed} />
         ) : (
           <>
-            <FaceText bold centred say={words => validity(printed, words)} />
+            <FaceText
+              bold
+              centred
+              inline
+              say={words => validity(printed, words)}
+            />
             <FaceText
               size="heading"
               centred
+              inline
               say={({ party }) => party(selection)}
             />
           </>
+        )}
+        {daysOfUse !== 'all' && (
+          <FaceText
+            bold
+            centred
+            inline
+            say={({ t }) => t(`discount.conditions.${daysOfUse}`)}
+          />
         )}
         {item.personal && holder && (
           <FaceHolder holder={holder} today={today} />
@@ -141,6 +169,7 @@ export function TicketPaper({
         <FaceText
           size="label"
           centred
+          inline
           bold={item.coversExpress}
           say={({ t }) => t(coverage(printed))}
         />
@@ -153,7 +182,11 @@ export function TicketPaper({
 
 const styles = StyleSheet.create({
   ticket: { padding: 0, gap: 0, overflow: 'hidden' },
-  paper: { padding: space.lg, gap: space.md },
+  paper: {
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    gap: space.sm,
+  },
   title: { letterSpacing: 2 },
-  stub: { paddingVertical: space.md, paddingHorizontal: space.lg },
+  stub: { paddingVertical: space.sm, paddingHorizontal: space.lg },
 });

@@ -1,27 +1,21 @@
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../../../shared/components/icon.component';
 import { Column, Row } from '../../../../shared/components/stack.component';
 import { space } from '../../../../shared/theme/theme';
-import { themedStyles, useColours } from '../../../../shared/theme/theme.hook';
+import { useColours } from '../../../../shared/theme/theme.hook';
 import type { VoidState } from '../../utils/ticket-state.util';
 import { FaceText } from './face-text.component';
 
-interface Props {
-  state: VoidState;
-  validFrom: string;
-}
-
 /** Stands where the live band would: grey, still, and without a clock. */
-export function VoidBand({ state, validFrom }: Props) {
-  const styles = useStyles();
-  const { card } = useColours();
-  const upcoming = state === 'upcoming';
+export function VoidBand({ state }: { state: VoidState }) {
+  const { card, muted } = useColours();
   return (
-    <Row gap="md" style={styles.band} testID="ticket-void">
-      <Icon
-        name={upcoming ? 'time' : 'close-circle'}
-        size={44}
-        ink="onAccent"
-      />
+    <Row
+      gap="md"
+      style={[styles.band, { backgroundColor: muted }]}
+      testID="ticket-void"
+    >
+      <Icon name="close-circle" size={44} ink="onAccent" />
       <Column grow gap="xs">
         <FaceText
           size="title"
@@ -33,17 +27,32 @@ export function VoidBand({ state, validFrom }: Props) {
           size="label"
           bold
           colour={card}
-          say={({ t, date }) =>
-            upcoming
-              ? t('ticket.face.startsOn', { date: date(validFrom) })
-              : t('ticket.face.notForTravel')
-          }
+          say={({ t }) => t('ticket.face.notForTravel')}
         />
       </Column>
     </Row>
   );
 }
 
-const useStyles = themedStyles(colours => ({
-  band: { padding: space.lg, backgroundColor: colours.muted },
-}));
+/** Paid for and waiting. It has no clock and no colour, so it cannot pass for a live band. */
+export function UpcomingBand({ validFrom }: { validFrom: string }) {
+  return (
+    <Row gap="md" style={styles.band} testID="ticket-upcoming">
+      <Icon name="calendar" size={36} ink="accent" />
+      <Column grow gap="none">
+        <FaceText
+          size="heading"
+          ink="accent"
+          say={({ t, date }) =>
+            t('ticket.face.startsOn', { date: date(validFrom) })
+          }
+        />
+        <FaceText size="label" say={({ t }) => t('ticket.face.notBefore')} />
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { paddingVertical: space.md, paddingHorizontal: space.lg },
+});

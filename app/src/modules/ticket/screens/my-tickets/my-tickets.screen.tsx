@@ -1,6 +1,5 @@
-import type { Ticket } from '@railticket/contract';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import { Button } from '../../../../shared/components/button.component';
 import { ErrorNotice } from '../../../../shared/components/notice.component';
 import { Pills } from '../../../../shared/components/pills.component';
@@ -10,16 +9,15 @@ import {
   EmptyState,
   Loaded,
 } from '../../../../shared/components/state.component';
-import { space } from '../../../../shared/theme/theme';
 import { SessionNotice } from '../../../auth/components/session-notice.component';
 import { OfflineBadge } from '../../components/offline-badge.component';
-import { TicketCard } from '../../components/ticket-card.component';
-import type { usePastTickets } from '../../repositories/ticket.repository';
+import { LegCard } from '../../components/leg-card.component';
+import { RefusalNotices } from '../../components/refusal-notices.component';
+import type { usePastPages } from '../../repositories/ticket.repository';
+import { styles } from './my-tickets.style';
 import { useMyTicketsViewModel } from './my-tickets.view-model';
 
-const drawTicket = ({ item }: { item: Ticket }) => <TicketCard ticket={item} />;
-
-function OlderTickets({ pages }: { pages: ReturnType<typeof usePastTickets> }) {
+function OlderTickets({ pages }: { pages: ReturnType<typeof usePastPages> }) {
   const { t } = useTranslation();
   return (
     <Loaded query={pages}>
@@ -43,7 +41,7 @@ function OlderTickets({ pages }: { pages: ReturnType<typeof usePastTickets> }) {
 
 export default function MyTicketsScreen() {
   const { t } = useTranslation();
-  const { tabs, list, older, buy } = useMyTicketsViewModel();
+  const { online, refused, tabs, list, older, buy } = useMyTicketsViewModel();
   const empty = () => (
     <EmptyState
       icon="ticket-outline"
@@ -51,11 +49,7 @@ export default function MyTicketsScreen() {
       text={t(`ticket.list.emptyHint.${tabs.value}`)}
     >
       {tabs.value !== 'past' && (
-        <Button
-          label={t('ticket.list.buy')}
-          disabled={!buy.enabled}
-          onPress={buy.open}
-        />
+        <Button label={t('ticket.list.buy')} disabled={!online} onPress={buy} />
       )}
     </EmptyState>
   );
@@ -63,11 +57,11 @@ export default function MyTicketsScreen() {
     <Screen
       unscrolled
       title={t('common.tabs.MyTickets')}
-      besideTitle={<OfflineBadge />}
+      besideTitle={!online && <OfflineBadge />}
     >
       <FlatList
-        data={list.tickets}
-        renderItem={drawTicket}
+        data={list.legs}
+        renderItem={({ item }) => <LegCard {...list.cardOf(item)} />}
         initialNumToRender={5}
         refreshing={list.refreshing}
         onRefresh={list.refresh}
@@ -86,6 +80,7 @@ export default function MyTicketsScreen() {
               }))}
             />
             <SessionNotice />
+            <RefusalNotices {...refused} />
           </Column>
         }
         ListEmptyComponent={
@@ -96,7 +91,3 @@ export default function MyTicketsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { padding: space.gutter, paddingTop: space.xs, gap: space.lg },
-});

@@ -1,32 +1,51 @@
 import type { Ticket } from '@railticket/contract';
-import { validityOn } from '@railticket/rules';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { groupIntoLegs, validityOn } from '@railticket/rules';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useAppSelector } from '../../../../core/store.hook';
 import { useToday } from '../../../../shared/hooks/clock.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
+import { useDraftSteps } from '../../../draft/hooks/draft.hook';
+import { useLateRefusals } from '../../hooks/late-refusals.hook';
+import { useCardOf } from '../../hooks/leg-card.hook';
+import { useLegs } from '../../hooks/trip.hook';
 import {
-  usePastTickets,
+  usePastPages,
   useSyncQuery,
 } from '../../repositories/ticket.repository';
-import { selectCachedTickets } from '../../store/ticket-cache.slice';
-import { bySoonestStart } from '../../utils/ticket-order.util';
+import { selectKnownTickets } from '../../store/ticket-cache.slice';
+import type { HeldLeg } from '../../utils/leg-order.util';
 
 const TABS = { valid: 'active', upcoming: 'upcoming', past: 'past' } as const;
 type Tab = (typeof TABS)[keyof typeof TABS];
 
-const tabOf = (ticket: Ticket, today: string) =>
-  ticket.status === 'active' ? TABS[validityOn(ticket, today)] : 'past';
+/** An order that was never paid is in no tab, unless money was taken for it. */
+function tabOf(ticket: Ticket, today: string): Tab | undefined {
+  if (ticket.status === 'active') {
+    return TABS[validityOn(ticket, today)];
+  }
+  const unpaid = ['pendingPayment', 'cancelled'].includes(ticket.status);
+  return unpaid && !ticket.refund ? undefined : 'past';
+}
+
+const boughtMs = ({ tickets }: HeldLeg) => Date.parse(tickets[0].createdAt);
+
+/** In the order of the server's pages. A charge that bought nothing shares no card with a ticket. */
+const pastLegs = (tickets: Ticket[]) =>
+  [
+    ...groupIntoLegs(tickets.filter(({ status }) => status !== 'cancelled')),
+    ...groupIntoLegs(tickets.filter(({ status }) => status === 'cancelled')),
+  ].sort((a, b) => boughtMs(b) - boughtMs(a));
 
 export function useMyTicketsViewModel() {
-  const navigation = useNavigation();
+  const { start } = useDraftSteps();
   const today = useToday();
   const online = useOnline();
-  const cached = useSelector(selectCachedTickets);
+  const known = useAppSelector(selectKnownTickets);
   const [tab, setTab] = useState<Tab>('active');
   const [refreshing, setRefreshing] = useState(false);
   const sync = useSyncQuery();
-  const past = usePastTickets(tab === 'past');
+  const past = usePastPages(tab === 'past');
   const source = tab === 'past' ? past : sync;
 
   const { refetch } = source;
@@ -36,34 +55,33 @@ export function useMyTicketsViewModel() {
     }, [refetch]),
   );
 
-  const cachedIn = (wanted: Tab) =>
-    cached.filter(ticket => tabOf(ticket, today) === wanted);
-  const older = past.data ?? [];
-  const tickets = {
-    active: cachedIn('active'),
-    upcoming: cachedIn('upcoming').sort(bySoonestStart),
-    // What ended or was refunded since the list was last read, then the list.
-    past: [
-      ...cachedIn('past').filter(({ id }) => !older.some(old => old.id === id)),
-      ...older,
-    ],
+  const inTab = (wanted: Tab) =>
+    known.filter(ticket => tabOf(ticket, today) === wanted);
+  const current = {
+    active: useLegs(inTab('active')),
+    upcoming: useLegs(inTab('upcoming')),
   };
+  const legs = tab === 'past' ? pastLegs(inTab('past')) : current[tab];
+  const holdsAny = current.active.length + current.upcoming.length > 0;
 
   return {
+    online,
+    refused: useLateRefusals(),
     tabs: {
       value: tab,
       change: setTab,
       options: Object.values(TABS).map(value => ({
         value,
-        count: value === 'past' ? undefined : tickets[value].length,
+        count: value === 'past' ? undefined : current[value].length,
       })),
     },
     list: {
-      tickets: tickets[tab],
+      legs,
+      cardOf: useCardOf(),
       /** Decides whether an empty list means "none", or "not known yet". */
       source: {
         ...source,
-        data: tab !== 'past' && cached.length > 0 ? true : source.data,
+        data: tab !== 'past' && holdsAny ? true : source.data,
       },
       reachEnd() {
         if (
@@ -81,7 +99,7 @@ export function useMyTicketsViewModel() {
         refetch().finally(() => setRefreshing(false));
       },
     },
-    older: tab === 'past' && tickets.past.length > 0 && past,
-    buy: { enabled: online, open: () => navigation.navigate('BuySection') },
+    older: tab === 'past' && legs.length > 0 && past,
+    buy: () => start('BuySection'),
   };
 }

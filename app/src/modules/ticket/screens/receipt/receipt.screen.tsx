@@ -1,6 +1,7 @@
+import type { Ticket } from '@railticket/contract';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 import { ActionBar } from '../../../../shared/components/action-bar.component';
 import { Badge } from '../../../../shared/components/badge.component';
 import { Button } from '../../../../shared/components/button.component';
@@ -12,7 +13,9 @@ import { Column } from '../../../../shared/components/stack.component';
 import { Loaded } from '../../../../shared/components/state.component';
 import { Text } from '../../../../shared/components/text.component';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
+import { useTicket } from '../../repositories/ticket.repository';
 import type { ReceiptText } from '../../utils/receipt-text.util';
+import { styles } from './receipt.style';
 import { useReceiptViewModel } from './receipt.view-model';
 
 const SHARE =
@@ -20,7 +23,7 @@ const SHARE =
     ? ({ icon: 'download-outline', label: 'ticket.receipt.download' } as const)
     : ({ icon: 'share-outline', label: 'ticket.receipt.share' } as const);
 
-const drawReceipt = ({
+const ReceiptCard = ({
   amount,
   tax,
   refunded,
@@ -49,14 +52,21 @@ const drawReceipt = ({
   </Card>
 );
 
-export default function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
+function Receipts({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
-  const { text, pdf } = useReceiptViewModel(route.params.ticketId);
+  const { texts, pdf } = useReceiptViewModel(ticket);
+  const several = pdf && pdf.count > 1;
   return (
     <Screen
       footer={
         pdf && (
-          <ActionBar>
+          <ActionBar
+            note={
+              several
+                ? t('ticket.receipt.wholeTrip', { receipts: pdf.count })
+                : undefined
+            }
+          >
             <ErrorNotice error={pdf.error} />
             <Button
               icon={SHARE.icon}
@@ -68,9 +78,17 @@ export default function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
         )
       }
     >
-      <Loaded query={text}>{drawReceipt}</Loaded>
+      <Loaded query={texts}>
+        {all => all.map((text, at) => <ReceiptCard key={at} {...text} />)}
+      </Loaded>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ amount: { alignItems: 'center' } });
+export default function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
+  return (
+    <Loaded query={useTicket(route.params.ticketId)}>
+      {ticket => <Receipts ticket={ticket} />}
+    </Loaded>
+  );
+}

@@ -1,36 +1,57 @@
+import type { Ticket } from '@railticket/contract';
 import { useMutation } from '@tanstack/react-query';
 import { shareFile } from '../../../../core/share-file.service';
 import { showToast } from '../../../../shared/components/toast.component';
 import { useWording } from '../../../../shared/hooks/wording.hook';
-import { useReceipt } from '../../repositories/receipt.repository';
+import { useTrip } from '../../hooks/trip.hook';
+import {
+  readReceipts,
+  useReceipts,
+} from '../../repositories/receipt.repository';
 import { receiptText } from '../../utils/receipt-text.util';
 
-export function useReceiptViewModel(ticketId: string) {
+/** The receipts of a ticket's whole trip. */
+export function useReceiptViewModel(ticket: Ticket) {
   const wording = useWording();
-  const query = useReceipt(ticketId);
-  const receipt = query.data;
+  const trip = useTrip(ticket);
+  const query = useReceipts(
+    trip.ids,
+    trip.tickets.map(({ version }) => version),
+  );
   const sharing = useMutation({
-    async mutationFn(shared: NonNullable<typeof receipt>) {
-      const { buildReceiptPdf } =
-        await import('../../services/receipt-pdf.service');
-      const text = receiptText(shared, wording);
-      const { bytes, whole } = await buildReceiptPdf(text);
+    async mutationFn() {
+      // The file is kept as proof, so it says how things stand at this moment.
+      const [{ buildReceiptPdf }, receipts] = await Promise.all([
+        import('../../services/receipt-pdf.service'),
+        readReceipts(trip.ids),
+      ]);
+      const { bytes, whole } = await buildReceiptPdf(
+        receipts.map(receipt => receiptText(receipt, wording)),
+      );
       if (!whole) {
-        showToast(text.numbered.value, 'warning');
+        showToast(wording.t('ticket.receipt.numbered'), 'warning');
       }
       await shareFile(
-        `receipt-${shared.ticketNumber}.pdf`,
+        `receipt-${receipts[0]!.ticketNumber}.pdf`,
         'application/pdf',
         bytes,
       );
     },
+    onSuccess() {
+      query.refetch();
+    },
   });
+  const receipts = query.isError ? undefined : query.data;
   return {
-    text: { ...query, data: receipt && receiptText(receipt, wording) },
-    pdf: receipt && {
+    texts: {
+      ...query,
+      data: receipts?.map(receipt => receiptText(receipt, wording)),
+    },
+    pdf: receipts && {
+      count: receipts.length,
       busy: sharing.isPending,
       error: sharing.error,
-      share: () => sharing.mutate(receipt),
+      share: () => sharing.mutate(),
     },
   };
 }

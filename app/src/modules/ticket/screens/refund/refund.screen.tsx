@@ -1,10 +1,7 @@
 import type { Ticket } from '@railticket/contract';
 import { useTranslation } from 'react-i18next';
-import { hasCode } from '../../../../core/api-error.util';
 import { ActionBar } from '../../../../shared/components/action-bar.component';
 import { Button } from '../../../../shared/components/button.component';
-import { Card } from '../../../../shared/components/card.component';
-import { ItemSummary } from '../../../../shared/components/item-summary.component';
 import {
   ErrorNotice,
   Notice,
@@ -12,17 +9,59 @@ import {
 import { Screen } from '../../../../shared/components/screen.component';
 import { ConfirmSheet } from '../../../../shared/components/sheet.component';
 import { Loaded } from '../../../../shared/components/state.component';
+import { Text } from '../../../../shared/components/text.component';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
 import { formatYen } from '../../../../shared/utils/format.util';
-import { RefundLines } from '../../components/refund-lines.component';
+import { DisplayElsewhere } from '../../../auth/components/display-elsewhere.component';
+import { RefusalNotices } from '../../components/refusal-notices.component';
 import { useTicket } from '../../repositories/ticket.repository';
+import { RefundCard } from './refund-card.component';
 import { useRefundViewModel } from './refund.view-model';
+
+type Model = ReturnType<typeof useRefundViewModel>;
+
+function Footer({ list, outcome, start, close, openReceipt }: Model) {
+  const { t } = useTranslation();
+  if (outcome.done) {
+    return (
+      <ActionBar>
+        <Button
+          look="secondary"
+          label={t('ticket.receipt.title')}
+          onPress={openReceipt}
+        />
+        <Button label={t('ticket.refund.finish')} onPress={close} />
+      </ActionBar>
+    );
+  }
+  const several = list.rows.length > 1;
+  const note = several ? t('ticket.refund.total') : undefined;
+  return (
+    start.displays && (
+      <ActionBar
+        priceYen={several ? (list.totalYen ?? 0) : undefined}
+        note={start.online ? note : t('ticket.refund.offline')}
+      >
+        <Button
+          look="danger"
+          label={
+            start.count > 1
+              ? t('ticket.refund.startMany', { tickets: start.count })
+              : t('ticket.refund.start')
+          }
+          disabled={!start.enabled}
+          onPress={start.ask}
+        />
+      </ActionBar>
+    )
+  );
+}
 
 function Refund({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
-  const { sum, outcome, start, confirmation, close, openReceipt } =
-    useRefundViewModel(ticket);
-  const nothingBack = sum.data?.returnedYen === 0;
+  const model = useRefundViewModel(ticket);
+  const { list, outcome, confirmation } = model;
+  const nothingBack = list.totalYen === 0;
   const nothingBackNotice = nothingBack && !outcome.done && (
     <Notice
       tone="warning"
@@ -31,38 +70,24 @@ function Refund({ ticket }: { ticket: Ticket }) {
     />
   );
 
-  const footer = outcome.done ? (
-    <ActionBar>
-      <Button
-        look="secondary"
-        label={t('ticket.receipt.title')}
-        onPress={openReceipt}
-      />
-      <Button label={t('ticket.refund.finish')} onPress={close} />
-    </ActionBar>
-  ) : (
-    <ActionBar note={start.online ? undefined : t('ticket.refund.offline')}>
-      <Button
-        look="danger"
-        label={t('ticket.refund.start')}
-        disabled={!start.enabled}
-        onPress={start.ask}
-      />
-    </ActionBar>
-  );
-
   return (
-    <Screen footer={footer}>
-      {outcome.done && (
+    <Screen footer={<Footer {...model} />}>
+      {outcome.done ? (
         <Notice
-          tone="success"
-          title={t('ticket.refund.done')}
+          tone={outcome.withStaff ? 'warning' : 'success'}
+          title={t(
+            outcome.withStaff ? 'ticket.refund.accepted' : 'ticket.refund.done',
+          )}
           text={t(
             nothingBack
               ? 'ticket.refund.doneNothing'
-              : 'ticket.refund.doneHint',
+              : outcome.withStaff
+                ? 'ticket.refund.withStaffHint'
+                : 'ticket.refund.doneHint',
           )}
         />
+      ) : (
+        <DisplayElsewhere />
       )}
       {outcome.waiting && (
         <Notice
@@ -71,23 +96,39 @@ function Refund({ ticket }: { ticket: Ticket }) {
           text={t('ticket.refund.waitingHint')}
         />
       )}
-      {hasCode(outcome.error, 'priceChanged') ? (
-        <Notice tone="warning" text={t('ticket.refund.changed')} />
-      ) : (
-        <ErrorNotice error={outcome.error} />
-      )}
-      <Card>
-        <ItemSummary {...ticket} />
-      </Card>
+      <RefusalNotices refusals={outcome.refusals} />
+      <ErrorNotice error={outcome.error} />
       {nothingBackNotice}
-      <Loaded query={sum}>
-        {data => <RefundLines ticket={ticket} sum={data} />}
-      </Loaded>
+      {list.chooseAll && (
+        <Button
+          look="secondary"
+          label={t('ticket.refund.wholeTrip', { tickets: list.rows.length })}
+          onPress={list.chooseAll}
+        />
+      )}
+      {list.rows.map(row => (
+        <RefundCard
+          key={row.standing.ticket.id}
+          alone={list.rows.length === 1}
+          {...row}
+        />
+      ))}
+      {!!list.totalYen && (
+        <Text size="label" ink="muted">
+          {t(
+            list.gift ? 'ticket.refund.toPayer' : 'ticket.refund.toYourMethod',
+          )}
+        </Text>
+      )}
       {confirmation && (
         <ConfirmSheet
           open
           danger
-          title={t('ticket.refund.confirmTitle')}
+          title={
+            confirmation.count > 1
+              ? t('ticket.refund.confirmMany', { tickets: confirmation.count })
+              : t('ticket.refund.confirmTitle')
+          }
           text={t('ticket.refund.confirmText', {
             amount: formatYen(confirmation.returnedYen),
           })}

@@ -11,8 +11,8 @@ import {
 } from '../../../../shared/components/state.component';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
 import { OfflineBadge } from '../../components/offline-badge.component';
-import { ShownTicket } from '../../components/shown-ticket.component';
 import { TicketSwitcher } from '../../components/ticket-switcher.component';
+import { OwnTicket } from './own-ticket.component';
 import { useStyles } from './ticket-display.style';
 import { useTicketDisplayViewModel } from './ticket-display.view-model';
 
@@ -22,12 +22,17 @@ export default function TicketDisplayScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { query, userId, companion, switcher, close, openDetail } =
+  const { shown, online, switcher, close, openDetail } =
     useTicketDisplayViewModel(params);
 
   const draw = (ticket: Ticket) =>
-    ticket.ownerUserId === userId ? (
-      <ShownTicket key={ticket.id} ticket={ticket} companion={companion} />
+    shown.isOwn(ticket) ? (
+      <OwnTicket
+        key={ticket.id}
+        ticket={ticket}
+        leg={shown.leg}
+        justBought={shown.justBought}
+      />
     ) : (
       <EmptyState
         icon="person-outline"
@@ -41,14 +46,14 @@ export default function TicketDisplayScreen({
       <Row style={styles.bar}>
         <IconButton icon="close" label={t('common.close')} onPress={close} />
         <Row grow wrap style={styles.badges}>
-          {params.justBought && (
+          {shown.justBought && (
             <Badge
               tone="success"
               icon="checkmark-circle"
               label={t('ticket.display.bought')}
             />
           )}
-          <OfflineBadge />
+          {!online && <OfflineBadge />}
         </Row>
         <IconButton
           icon="information-circle-outline"
@@ -56,8 +61,8 @@ export default function TicketDisplayScreen({
           onPress={openDetail}
         />
       </Row>
-      <TicketSwitcher shownId={params.ticketId} {...switcher} />
-      <Loaded query={query}>{draw}</Loaded>
+      <TicketSwitcher {...switcher} />
+      <Loaded query={shown.query}>{draw}</Loaded>
     </View>
   );
 }

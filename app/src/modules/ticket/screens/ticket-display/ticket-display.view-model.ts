@@ -1,41 +1,62 @@
+import type { Ticket } from '@railticket/contract';
+import { groupIntoLegs, validityOn } from '@railticket/rules';
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { validityOn } from '@railticket/rules';
-import { useSelector } from 'react-redux';
 import { selectUser } from '../../../../core/session.slice';
+import { useAppSelector } from '../../../../core/store.hook';
 import { useToday } from '../../../../shared/hooks/clock.hook';
+import { useOnline } from '../../../../shared/hooks/online.hook';
 import type { Routes } from '../../../../shared/routes/routes.type';
-import { useCompanion } from '../../hooks/companion.hook';
+import { useFollowedPass } from '../../hooks/followed-pass.hook';
 import { useGateMode } from '../../hooks/gate-mode.hook';
 import { useOwnTickets } from '../../hooks/own-tickets.hook';
+import { useLegs } from '../../hooks/trip.hook';
 import { useTicket } from '../../repositories/ticket.repository';
+import { legHolding } from '../../utils/leg-order.util';
 
 /** More would slow the ticket down. Choosing the last tab brings in the next. */
 const MOST_TABS = 8;
 
+function tabsAround(tickets: Ticket[], shownId: string) {
+  const shownAt = tickets.findIndex(({ id }) => id === shownId);
+  const first = Math.max(0, shownAt + 2 - MOST_TABS);
+  return tickets.slice(first, first + MOST_TABS);
+}
+
+/** Which ticket the screen is on, and the ways to the others. */
 export function useTicketDisplayViewModel(opened: Routes['TicketDisplay']) {
   const navigation = useNavigation();
   const today = useToday();
-  const userId = useSelector(selectUser)?.id;
-  const { ticketId } = opened;
-  const query = useTicket(ticketId);
-  const companion = useCompanion(
-    opened.justBought ? query.data : undefined,
-    opened.journeyRouteId,
-  );
+  const userId = useAppSelector(selectUser)?.id;
+  const query = useTicket(opened.ticketId);
+  const followed = useFollowedPass(query.data);
+  const ticketId = followed?.id ?? opened.ticketId;
   useGateMode();
 
-  const validToday = useOwnTickets().filter(
-    ticket => validityOn(ticket, today) === 'valid',
-  );
-  const hasOthers = validToday.some(({ id }) => id !== ticketId);
-  const shownAt = validToday.findIndex(({ id }) => id === ticketId);
-  const first = Math.max(0, shownAt + 2 - MOST_TABS);
+  const own = useOwnTickets();
+  const leg = legHolding(useLegs(own), ticketId, opened.legKey);
+  // In the order of travel, which a stamp does not shuffle under the rider's thumb.
+  const atHand = groupIntoLegs(own)
+    .flatMap(({ tickets }) => tickets)
+    .filter(
+      ticket =>
+        ticket.signed &&
+        (validityOn(ticket, today) === 'valid' ||
+          leg?.tickets.includes(ticket)),
+    );
+  const tabs = [...new Set(atHand)];
   return {
-    query,
-    userId,
-    companion,
+    shown: {
+      query: { ...query, data: followed ?? query.data },
+      isOwn: (ticket: Ticket) => ticket.ownerUserId === userId,
+      leg,
+      justBought: opened.justBought === true && !followed,
+    },
+    online: useOnline(),
     switcher: {
-      tickets: hasOthers ? validToday.slice(first, first + MOST_TABS) : [],
+      shownId: ticketId,
+      tickets: tabs.some(({ id }) => id !== ticketId)
+        ? tabsAround(tabs, ticketId)
+        : [],
       choose: (id: string) =>
         navigation.dispatch(
           CommonActions.setParams({ ticketId: id, justBought: false }),

@@ -1,0 +1,120 @@
+import type { Ticket } from '@railticket/contract';
+import { ActionBar } from '../../../../shared/components/action-bar.component';
+import { Badge } from '../../../../shared/components/badge.component';
+import { Button } from '../../../../shared/components/button.component';
+import {
+  Card,
+  Divider,
+  ListCard,
+} from '../../../../shared/components/card.component';
+import { ItemSummary } from '../../../../shared/components/item-summary.component';
+import {
+  Fact,
+  ListRow,
+} from '../../../../shared/components/list-row.component';
+import { Notice } from '../../../../shared/components/notice.component';
+import { Group, Screen } from '../../../../shared/components/screen.component';
+import { Row } from '../../../../shared/components/stack.component';
+import { Loaded } from '../../../../shared/components/state.component';
+import { useWording } from '../../../../shared/hooks/wording.hook';
+import type { ScreenProps } from '../../../../shared/routes/routes.type';
+import { PassActions } from '../../../pass/components/pass-actions.component';
+import { MissingTicketOffer } from '../../../ticket/components/missing-ticket-offer.component';
+import { MoneyNotes } from '../../../ticket/components/money-notes.component';
+import { RefusalNotices } from '../../../ticket/components/refusal-notices.component';
+import { StateBadge } from '../../../ticket/components/state-badge.component';
+import { useTicket } from '../../../ticket/repositories/ticket.repository';
+import { useTicketDetailViewModel } from './ticket-detail.view-model';
+
+function TicketDetail({ ticket }: { ticket: Ticket }) {
+  const { t, list, name, scope, period } = useWording();
+  const {
+    standing,
+    facts,
+    refused,
+    missing,
+    pass,
+    trip,
+    show,
+    openReceipt,
+    refund,
+  } = useTicketDetailViewModel(ticket);
+  const { state } = standing;
+  return (
+    <Screen
+      footer={
+        show && (
+          <ActionBar>
+            <Button icon="ticket" label={t('ticket.show')} onPress={show} />
+          </ActionBar>
+        )
+      }
+    >
+      {state === 'refunding' && (
+        <Notice tone="warning" text={t('ticket.refund.waitingHint')} />
+      )}
+      <RefusalNotices {...refused} />
+      {missing?.needed && <MissingTicketOffer {...missing} />}
+      <Card>
+        <Row wrap>
+          <StateBadge state={state} />
+          {ticket.demo && <Badge label={t('common.demo')} />}
+        </Row>
+        <ItemSummary {...ticket} />
+        <MoneyNotes standings={[standing]} />
+        <Divider />
+        {facts.map(fact => (
+          <Fact key={fact.label} {...fact} />
+        ))}
+      </Card>
+      {pass && <PassActions pass={ticket} />}
+      {missing && !missing.needed && <MissingTicketOffer {...missing} />}
+      {openReceipt && (
+        <ListCard>
+          <ListRow
+            icon="receipt-outline"
+            label={t('ticket.receipt.title')}
+            onPress={openReceipt}
+          />
+          {refund && (
+            <ListRow
+              icon="arrow-undo-outline"
+              label={t('ticket.refund.title')}
+              hint={refund.online ? undefined : t('ticket.refund.offline')}
+              disabled={!refund.online}
+              onPress={refund.open}
+            />
+          )}
+        </ListCard>
+      )}
+      {trip.others.length > 0 && (
+        <Group title={t('ticket.detail.sameTrip')}>
+          <ListCard>
+            {trip.others.map(({ ticket: other, state: its }) => (
+              <ListRow
+                key={other.id}
+                label={scope(other.item)}
+                hint={list([
+                  name(other.item),
+                  period(other.validFrom, other.validTo),
+                  t(`ticket.state.${its}`),
+                ])}
+                onPress={() => trip.open(other.id)}
+              />
+            ))}
+          </ListCard>
+        </Group>
+      )}
+    </Screen>
+  );
+}
+
+export default function TicketDetailScreen({
+  route,
+}: ScreenProps<'TicketDetail'>) {
+  return (
+    <Loaded query={useTicket(route.params.ticketId)}>
+      {ticket => <TicketDetail key={ticket.id} ticket={ticket} />}
+    </Loaded>
+  );
+}

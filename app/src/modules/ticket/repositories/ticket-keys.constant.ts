@@ -1,0 +1,28 @@
+import type { Ticket, Trip } from '@railticket/contract';
+
+type Versioned = Pick<Ticket, 'id' | 'version'>;
+
+/** A key that holds a ticket's version makes any change to the ticket a new question. */
+export const ticketKeys = {
+  sync: ['tickets', 'sync'],
+  past: ['tickets', 'past'],
+  one: (id: string) => ['tickets', 'one', id],
+  faces: ['tickets', 'face'],
+  storedCopies: ['tickets', 'face', 'stored'],
+  face: ({ id, ownerUserId, signed }: Ticket) => [
+    ...ticketKeys.faces,
+    { id, ownerUserId, signed },
+  ],
+  key: (keyId?: string) => ['tickets', 'key', keyId],
+  options: (trip: Trip | undefined, heldIds: string[]) => [
+    'tickets',
+    'options',
+    { trip, heldIds },
+  ],
+  refundSum: ({ id, version }: Versioned) => ['tickets', 'refund', id, version],
+  receipts: (ids: string[], versions: number[]) => [
+    'tickets',
+    'receipts',
+    { ids, versions },
+  ],
+} as const;

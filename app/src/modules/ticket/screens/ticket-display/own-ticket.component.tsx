@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../../shared/components/button.component';
+import { Notice } from '../../../../shared/components/notice.component';
+import { Column } from '../../../../shared/components/stack.component';
+import {
+  EmptyState,
+  Loaded,
+} from '../../../../shared/components/state.component';
+import { useWording } from '../../../../shared/hooks/wording.hook';
+import { DisplayElsewhere } from '../../../auth/components/display-elsewhere.component';
+import { FittedPage } from '../../components/face/fitted-page.component';
+import { MissingTicketOffer } from '../../components/missing-ticket-offer.component';
+import { RefusalNotices } from '../../components/refusal-notices.component';
+import {
+  ShownTicket,
+  type ShownTicketProps,
+} from '../../components/shown-ticket.component';
+import {
+  RefundButton,
+  TicketActions,
+} from '../../components/ticket-actions.component';
+import {
+  useOwnTicketViewModel,
+  type OwnTicketProps,
+} from './own-ticket.view-model';
+import { useStyles } from './ticket-display.style';
+
+type Model = ReturnType<typeof useOwnTicketViewModel>;
+
+function NoCopy({ moved, damaged, online, retry }: Model['lacking']) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return moved ? (
+    <View style={styles.notice}>
+      <DisplayElsewhere />
+    </View>
+  ) : (
+    <EmptyState
+      icon="close-circle-outline"
+      title={t('ticket.display.refused')}
+      text={t(
+        damaged ? 'ticket.display.refusedHint' : 'ticket.display.unsignedHint',
+      )}
+    >
+      <Button
+        look="secondary"
+        label={t('common.retry')}
+        disabled={!online}
+        onPress={retry}
+      />
+    </EmptyState>
+  );
+}
+
+export function OwnTicket(props: OwnTicketProps) {
+  const { t, date } = useWording();
+  const { paper, stamping, missing, refund, notes, lacking } =
+    useOwnTicketViewModel(props);
+
+  const draw = (shown: ShownTicketProps) => (
+    <>
+      <FittedPage
+        paper={
+          <Column gap="sm">
+            <RefusalNotices {...notes.refused} />
+            {notes.coveredUntil && (
+              <Notice
+                tone="success"
+                text={t('ticket.display.coveredUntil', {
+                  date: date(notes.coveredUntil),
+                })}
+              />
+            )}
+            <ShownTicket {...shown} />
+          </Column>
+        }
+      >
+        {missing && !missing.needed && <MissingTicketOffer {...missing} />}
+        {refund && stamping.tickets.length === 0 && (
+          <RefundButton {...refund} />
+        )}
+      </FittedPage>
+      <TicketActions
+        stamping={stamping}
+        refund={refund}
+        missing={missing?.needed ? missing : undefined}
+      />
+    </>
+  );
+  return (
+    <Loaded query={paper}>
+      {shown => (shown ? draw(shown) : <NoCopy {...lacking} />)}
+    </Loaded>
+  );
+}

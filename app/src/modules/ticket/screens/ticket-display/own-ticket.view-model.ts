@@ -1,0 +1,78 @@
+import type { Ticket } from '@railticket/contract';
+import { continuesPass, isPass, passToShow } from '@railticket/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { selectPhone } from '../../../../core/session.slice';
+import { useAppSelector } from '../../../../core/store.hook';
+import { useToday } from '../../../../shared/hooks/clock.hook';
+import { useOnline } from '../../../../shared/hooks/online.hook';
+import { useLateRefusals } from '../../hooks/late-refusals.hook';
+import { useMissingTicket } from '../../hooks/missing-ticket.hook';
+import { useOwnTickets } from '../../hooks/own-tickets.hook';
+import { useShownTicket } from '../../hooks/shown-ticket.hook';
+import { useStamping } from '../../hooks/stamping.hook';
+import { useStandingOf } from '../../hooks/ticket-standing.hook';
+import { refreshTickets } from '../../services/ticket-sync.service';
+import type { HeldLeg } from '../../utils/leg-order.util';
+
+export interface OwnTicketProps {
+  ticket: Ticket;
+  leg: HeldLeg | undefined;
+  justBought: boolean;
+}
+
+/** For a pass that has yet to start: the last day of the one in use, if that carries the rider until then. */
+function useCoveredUntil(ticket: Ticket) {
+  const today = useToday();
+  const own = useOwnTickets();
+  const inUse = isPass(ticket) ? passToShow(ticket, own, today) : undefined;
+  return inUse && inUse.id !== ticket.id && continuesPass(ticket, inUse)
+    ? inUse.validTo
+    : undefined;
+}
+
+/** One of the rider's own tickets on screen, and what can be done with it. */
+export function useOwnTicketViewModel({
+  ticket,
+  leg,
+  justBought,
+}: OwnTicketProps) {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const standingOf = useStandingOf();
+  const paper = useShownTicket(ticket);
+
+  // Whatever needs the network waits until the ticket is on screen.
+  const drawn = paper.data !== undefined;
+  useEffect(() => {
+    if (drawn && !justBought) {
+      refreshTickets();
+    }
+  }, [drawn, justBought]);
+  const missing = useMissingTicket(paper.data ? leg : undefined);
+
+  const stamping = useStamping(
+    (leg?.tickets ?? []).filter(one => standingOf(one).state === 'unstamped'),
+  );
+  return {
+    paper,
+    stamping,
+    missing,
+    refund: standingOf(ticket).refundable
+      ? {
+          enabled: online,
+          open: () => navigation.navigate('Refund', { ticketId: ticket.id }),
+        }
+      : undefined,
+    notes: {
+      refused: useLateRefusals([ticket.id]),
+      coveredUntil: useCoveredUntil(ticket),
+    },
+    lacking: {
+      moved: useAppSelector(selectPhone)?.displays === false,
+      damaged: ticket.signed !== undefined,
+      online,
+      retry: refreshTickets,
+    },
+  };
+}

@@ -1,4 +1,0 @@
-import type { Ticket } from '@railticket/contract';
-
-export const bySoonestStart = (a: Ticket, b: Ticket) =>
-  Date.parse(a.validFrom) - Date.parse(b.validFrom);
