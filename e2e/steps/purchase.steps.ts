@@ -55,6 +55,12 @@ export async function chooseDate(page: Page, date: string) {
   await page.getByTestId(`day-${date}`).click();
 }
 
+/** On Buy: product. */
+export async function chooseReturn(page: Page, date: string) {
+  await shownById(page, 'return-field').click();
+  await page.getByTestId(`day-${date}`).click();
+}
+
 export const goNext = (page: Page, t: Translate) =>
   press(page, t('common.next'));
 

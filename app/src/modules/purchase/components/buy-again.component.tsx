@@ -2,18 +2,51 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../../shared/components/badge.component';
 import { Button } from '../../../shared/components/button.component';
 import { Card } from '../../../shared/components/card.component';
-import { ErrorNotice } from '../../../shared/components/notice.component';
+import {
+  ErrorNotice,
+  Notice,
+} from '../../../shared/components/notice.component';
 import { Group } from '../../../shared/components/screen.component';
 import { Column, Row } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { space } from '../../../shared/theme/theme';
+import type { Wording } from '../../../shared/utils/wording.util';
 import { useBuyAgain, type RepeatOffer } from '../hooks/buy-again.hook';
+import { daysAway, type RecentTrip } from '../utils/recent-trip.util';
+import { ticketsOfTrip } from '../utils/trip-wording.util';
 
-function RepeatCard({ ticket, riderName, error, same, back }: RepeatOffer) {
-  const { t, name, list, party, scope, section, via } = useWording();
-  const { item } = ticket;
-  const ends = item.section;
+/** A trip or a discount ticket in two lines. */
+function wordsOf(wording: Wording, recent: RecentTrip) {
+  const { t, name, list, party, section, via } = wording;
+  const { selection, ends, areas } = recent;
+  const trip = selection.forTrip;
+  const away = trip && daysAway(trip);
+  return {
+    title: ends
+      ? section(ends.origin, ends.dest, !trip || away !== undefined)
+      : areas.map(name).join(t('common.nameSeparator')),
+    details: list([
+      trip
+        ? t(`purchase.trip.tickets.${ticketsOfTrip(trip)}`)
+        : name(recent.product),
+      via(recent.via),
+      party(trip ?? selection),
+      away === 0 && t('purchase.again.sameDay'),
+      !!away && t('purchase.again.daysLater', { count: away }),
+    ]),
+  };
+}
+
+function RepeatCard(offer: RepeatOffer) {
+  const { recent, riderName, error, same, back, backOn } = offer;
+  const wording = useWording();
+  const { t } = wording;
+  const { ends } = recent;
+  const { title, details } = wordsOf(wording, recent);
+  const backLabel = backOn
+    ? t('purchase.again.backOn', { date: wording.date(backOn, 'short') })
+    : t('purchase.again.back');
   return (
     <Card testID="buy-again">
       {riderName ? (
@@ -25,9 +58,9 @@ function RepeatCard({ ticket, riderName, error, same, back }: RepeatOffer) {
         </Row>
       ) : null}
       <Column gap="none">
-        <Text bold>{scope(item)}</Text>
+        <Text bold>{title}</Text>
         <Text size="label" ink="muted">
-          {list([name(item), via(ends?.via ?? []), party(ticket)])}
+          {details}
         </Text>
       </Column>
       <Row wrap>
@@ -35,7 +68,7 @@ function RepeatCard({ ticket, riderName, error, same, back }: RepeatOffer) {
           look="secondary"
           icon="refresh"
           label={t('purchase.again.same')}
-          aria-label={t('purchase.again.sameLabel', { section: scope(item) })}
+          aria-label={t('purchase.again.sameLabel', { section: title })}
           style={styles.action}
           {...same}
         />
@@ -43,9 +76,10 @@ function RepeatCard({ ticket, riderName, error, same, back }: RepeatOffer) {
           <Button
             look="secondary"
             icon="return-down-back"
-            label={t('purchase.again.back')}
+            label={backLabel}
             aria-label={t('purchase.again.backLabel', {
-              section: section(ends.dest, ends.origin),
+              label: backLabel,
+              section: wording.section(ends.dest, ends.origin),
             })}
             style={styles.action}
             {...back}
@@ -60,12 +94,17 @@ function RepeatCard({ ticket, riderName, error, same, back }: RepeatOffer) {
 /** Recent trips, one tap from Payment. Draws nothing until there is one. */
 export function BuyAgain() {
   const { t } = useWording();
-  const offers = useBuyAgain();
-  return offers.length === 0 ? null : (
+  const { offers, failure, retry } = useBuyAgain();
+  return offers.length === 0 && !failure ? null : (
     <Group title={t('purchase.again.title')}>
       {offers.map(offer => (
-        <RepeatCard key={offer.ticket.id} {...offer} />
+        <RepeatCard key={offer.recent.key} {...offer} />
       ))}
+      {failure && (
+        <Notice tone="muted" text={t('purchase.again.loadFailed')}>
+          <Button look="secondary" label={t('common.retry')} onPress={retry} />
+        </Notice>
+      )}
     </Group>
   );
 }

@@ -1,10 +1,10 @@
-import { MAX_TRAVELLERS } from '@railticket/contract';
+import { MAX_TRAVELLERS, type Party } from '@railticket/contract';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../shared/components/button.component';
 import { ListCard } from '../../../shared/components/card.component';
 import { Column, Row } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
-import type { Party } from '../../../shared/routes/purchase-routes.type';
 import { radius, space } from '../../../shared/theme/theme';
 import { themedStyles } from '../../../shared/theme/theme.hook';
 
@@ -13,9 +13,11 @@ interface Props {
   onChange: (party: Party) => void;
   /** Why no child can be added. */
   noChildren?: string;
+  /** A row that shares the card, above the travellers. */
+  firstRow?: ReactNode;
 }
 
-export function PartyField({ party, onChange, noChildren }: Props) {
+export function PartyField({ party, onChange, noChildren, firstRow }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { travellers, childCount } = party;
@@ -30,6 +32,7 @@ export function PartyField({ party, onChange, noChildren }: Props) {
         icon={step > 0 ? 'add' : 'remove'}
         label={t(`purchase.party.${group}.${step > 0 ? 'more' : 'fewer'}`)}
         disabled={disabled}
+        repeatable
         style={[styles.step, disabled && styles.spent]}
         onPress={() =>
           onChange({
@@ -69,6 +72,7 @@ export function PartyField({ party, onChange, noChildren }: Props) {
   return (
     <Column gap="sm" role="group" aria-label={t('purchase.party.title')}>
       <ListCard>
+        {firstRow}
         {drawStepper('adults')}
         {drawStepper('children')}
       </ListCard>
@@ -84,7 +88,7 @@ export function PartyField({ party, onChange, noChildren }: Props) {
 const useStyles = themedStyles(colours => ({
   row: {
     justifyContent: 'flex-end',
-    paddingVertical: space.sm,
+    paddingVertical: space.xs + 2,
     paddingLeft: space.lg,
     paddingRight: space.md,
   },

@@ -1,8 +1,4 @@
-import {
-  PASS_KINDS,
-  type PassKind,
-  type RouteOffers,
-} from '@railticket/contract';
+import { type PassKind, type RouteOffers } from '@railticket/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListCard } from '../../../shared/components/card.component';
@@ -17,14 +13,16 @@ import { PricedTitle } from './priced-title.component';
 
 interface Props {
   offers: RouteOffers;
+  /** The pass products that the railway prices. */
+  kinds: PassKind[];
   onOpen: (kind: PassKind) => void;
 }
 
 /** A pass over its limit opens too: its screen offers what can be bought instead. */
-export function PassLinks({ offers, onOpen }: Props) {
+export function PassLinks({ offers, kinds, onOpen }: Props) {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  return (
+  return kinds.length === 0 ? null : (
     <Group
       title={t('purchase.product.passes')}
       beside={
@@ -34,7 +32,7 @@ export function PassLinks({ offers, onOpen }: Props) {
       }
     >
       <ListCard>
-        {PASS_KINDS.map(kind => {
+        {kinds.map(kind => {
           const { quote, refusal } = offers[kind];
           return (
             <Tappable

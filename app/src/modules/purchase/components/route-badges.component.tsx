@@ -1,16 +1,14 @@
-import { PASS_KINDS, type Route } from '@railticket/contract';
-import { useQuery } from '@tanstack/react-query';
+import type { Route } from '@railticket/contract';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../shared/components/badge.component';
 import { Row } from '../../../shared/components/stack.component';
 import { formatKm } from '../../../shared/utils/format.util';
-import { offersQuery } from '../repositories/sale.repository';
 
 interface Props {
   route: Route;
   routes: Route[];
-  /** Set when a pass is being bought: its first day. */
-  passFrom?: string;
+  /** Set when a pass is being bought: the limit of each product on sale. */
+  passLimitsKm?: number[];
 }
 
 /** Whether `route` has the least of a measure in which the routes differ. */
@@ -23,21 +21,22 @@ function hasLeast(
   return of(route) === Math.min(...all) && of(route) < Math.max(...all);
 }
 
-/** Warns of a pass's limit while another route can still be chosen. */
-function PassLimitBadge(trip: { routeId: string; validFrom: string }) {
+/** Warns of a pass's limit while another route can still be chosen. Only priced products count. */
+function PassLimitBadge({
+  route,
+  limitsKm,
+}: {
+  route: Route;
+  limitsKm: number[];
+}) {
   const { t } = useTranslation();
-  const offers = useQuery(
-    offersQuery({ ...trip, travellers: 1, childCount: 0 }),
-  ).data;
-  const limits = PASS_KINDS.flatMap(
-    kind => offers?.[kind].refusal?.details?.limitKm ?? [],
-  );
-  const over = limits.length === PASS_KINDS.length ? 'every' : 'standard';
-  return limits.length === 0 ? null : (
+  const passed = limitsKm.filter(limit => route.operatingKm > limit);
+  const over = passed.length === limitsKm.length ? 'every' : 'standard';
+  return passed.length === 0 ? null : (
     <Badge
       tone="warning"
       label={t(`purchase.route.overLimit.${over}`, {
-        limit: Math.max(...limits),
+        limit: Math.max(...passed),
       })}
     />
   );
@@ -45,17 +44,17 @@ function PassLimitBadge(trip: { routeId: string; validFrom: string }) {
 
 export function RouteBadges(props: Props) {
   const { t } = useTranslation();
-  const { route, passFrom } = props;
+  const { route, passLimitsKm } = props;
   return (
     <Row wrap gap="xs">
-      {!passFrom && hasLeast(props, 'fareYen') && (
+      {!passLimitsKm && hasLeast(props, 'fareYen') && (
         <Badge tone="success" label={t('purchase.route.cheapest')} />
       )}
       {hasLeast(props, 'operatingKm') && (
         <Badge tone="success" label={t('purchase.route.shortest')} />
       )}
-      {passFrom ? (
-        <PassLimitBadge routeId={route.id} validFrom={passFrom} />
+      {passLimitsKm ? (
+        <PassLimitBadge route={route} limitsKm={passLimitsKm} />
       ) : (
         <Badge
           icon={route.express === 'none' ? undefined : 'flash'}

@@ -13,24 +13,29 @@ import { RouteBadges } from './route-badges.component';
 interface Props {
   routes: Route[];
   chosen?: Route;
-  /** Set when a pass is being bought: its first day. */
-  passFrom?: string;
+  /** Set when a pass is being bought: the limit of each product on sale. */
+  passLimitsKm?: number[];
   onChoose: (route: Route) => void;
 }
 
-export function RouteChoices({ routes, chosen, passFrom, onChoose }: Props) {
+export function RouteChoices({
+  routes,
+  chosen,
+  passLimitsKm,
+  onChoose,
+}: Props) {
   const { t, section, via } = useWording();
   const several = routes.length > 1;
   const title = several
     ? t('purchase.route.several', { number: routes.length })
     : t('purchase.route.one');
   const titleOf = (route: Route) =>
-    via(route.via) || section(route.origin, route.dest, !!passFrom);
+    via(route.via) || section(route.origin, route.dest, !!passLimitsKm);
   return (
     <Group
       title={title}
       beside={
-        !passFrom && (
+        !passLimitsKm && (
           <Text size="caption" ink="muted">
             {t('purchase.route.fareBasis')}
           </Text>
@@ -48,7 +53,7 @@ export function RouteChoices({ routes, chosen, passFrom, onChoose }: Props) {
           >
             <Column gap="sm">
               <Column gap="none">
-                {passFrom ? (
+                {passLimitsKm ? (
                   <Text bold>{titleOf(route)}</Text>
                 ) : (
                   <PricedTitle
@@ -64,7 +69,11 @@ export function RouteChoices({ routes, chosen, passFrom, onChoose }: Props) {
                 </Text>
               </Column>
               <RouteDiagram route={route} />
-              <RouteBadges route={route} routes={routes} passFrom={passFrom} />
+              <RouteBadges
+                route={route}
+                routes={routes}
+                passLimitsKm={passLimitsKm}
+              />
             </Column>
           </ChoiceCard>
         ))}

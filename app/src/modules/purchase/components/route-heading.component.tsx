@@ -4,25 +4,16 @@ import { Text } from '../../../shared/components/text.component';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { formatKm } from '../../../shared/utils/format.util';
 
-interface Props {
-  route: Route;
-  /** The day of a ticket. Without one it heads a pass, which holds both ways. */
-  date?: string;
-}
-
-export function RouteHeading({ route, date }: Props) {
+/** Heads a pass, which holds both ways. */
+export function RouteHeading({ route }: { route: Route }) {
   const wording = useWording();
   return (
     <Column gap="none" testID="route-heading">
       <Text size="heading" maxScale={1.6}>
-        {wording.section(route.origin, route.dest, date === undefined)}
+        {wording.section(route.origin, route.dest, true)}
       </Text>
       <Text size="label" ink="muted">
-        {wording.list([
-          date && wording.date(date),
-          wording.via(route.via),
-          formatKm(route.operatingKm),
-        ])}
+        {wording.list([wording.via(route.via), formatKm(route.operatingKm)])}
       </Text>
     </Column>
   );

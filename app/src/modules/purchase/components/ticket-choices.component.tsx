@@ -1,66 +1,97 @@
-import { ChoiceCard } from '../../../shared/components/card.component';
+import type { Offer, RouteOffers } from '@railticket/contract';
+import { StyleSheet } from 'react-native';
+import { ListCard } from '../../../shared/components/card.component';
+import { Icon } from '../../../shared/components/icon.component';
 import { Notice } from '../../../shared/components/notice.component';
 import { Column } from '../../../shared/components/stack.component';
+import { Tappable } from '../../../shared/components/tappable.component';
 import { Text } from '../../../shared/components/text.component';
 import { useErrorText } from '../../../shared/hooks/error-text.hook';
 import { useWording } from '../../../shared/hooks/wording.hook';
-import type { TicketChoice } from '../../../shared/routes/purchase-routes.type';
-import type { TicketOption } from '../utils/ticket-option.util';
+import { space } from '../../../shared/theme/theme';
+import type { Draft } from '../../draft/store/draft.slice';
 import { PricedTitle } from './priced-title.component';
 
+type Tickets = NonNullable<Draft['tickets']>;
+
 interface Props {
-  options: TicketOption[];
-  chosen?: TicketOption;
-  onChoose: (choice: TicketChoice) => void;
+  offers: RouteOffers;
+  tickets: Tickets;
+  round: boolean;
+  onChange: (tickets: Tickets) => void;
 }
 
-export function TicketChoices({ options, chosen, onChoose }: Props) {
+/** The fare and the express, ticked apart. Clearing the only tick moves it to the other. */
+export function TicketChoices({ offers, tickets, round, onChange }: Props) {
   const { t, period, scope } = useWording();
   const errorText = useErrorText();
-  return (
-    <Column>
-      <Column role="radiogroup" aria-label={t('purchase.product.tickets')}>
-        {options.map(({ choice, kind, quote, refusal }) => (
-          <ChoiceCard
-            key={kind}
-            testID={`product-${kind}`}
-            chosen={choice === chosen?.choice}
-            disabled={!quote}
-            onPress={() => onChoose(choice)}
-          >
-            <Column gap="none">
-              <PricedTitle
-                title={t(`purchase.product.${kind}`)}
-                priceYen={quote?.priceYen}
-              />
-              {quote && choice === 'expressPart' && (
-                <Text size="label" bold ink="warning">
-                  {t('purchase.product.expressPart', {
-                    section: scope(quote.item),
-                  })}
-                </Text>
-              )}
-              <Text size="label" ink="muted">
-                {quote
-                  ? t('purchase.product.valid', {
-                      period: period(quote.validFrom, quote.validTo),
-                    })
-                  : errorText(refusal)}
-              </Text>
-            </Column>
-          </ChoiceCard>
-        ))}
-      </Column>
-      {chosen?.kind === 'express' && (
-        <Notice
-          title={
-            chosen.choice === 'expressPart'
-              ? t('purchase.product.expressPartReason')
-              : undefined
-          }
-          text={t('purchase.product.expressNeedsFare')}
+  const { oneway, express, expressPart } = offers;
+
+  function drawRow(own: 'fare' | 'express', { quote, refusal }: Offer) {
+    const kind = own === 'fare' ? 'oneway' : own;
+    const other = own === 'fare' ? 'express' : 'fare';
+    const ticked = tickets !== other;
+    const icon = ticked ? 'checkbox' : 'square-outline';
+    const terms =
+      quote &&
+      (round
+        ? t('purchase.product.eachWay')
+        : t('purchase.product.valid', {
+            period: period(quote.validFrom, quote.validTo),
+          }));
+    return (
+      <Tappable
+        role="checkbox"
+        testID={`product-${kind}`}
+        aria-checked={ticked}
+        disabled={!quote && !ticked}
+        style={styles.row}
+        onPress={() => onChange(ticked ? other : 'both')}
+      >
+        <Icon
+          name={quote ? icon : 'remove-circle-outline'}
+          size={24}
+          ink={ticked ? 'accent' : 'muted'}
         />
+        <Column grow gap="none">
+          <PricedTitle
+            title={t(`purchase.product.${kind}`)}
+            priceYen={quote?.priceYen}
+          />
+          {own === 'express' && expressPart && (
+            <Text size="label" bold ink="warning">
+              {t('purchase.product.expressPart', {
+                section: scope(expressPart.quote.item),
+              })}
+            </Text>
+          )}
+          <Text size="caption" ink="muted">
+            {terms ?? errorText(refusal)}
+          </Text>
+        </Column>
+      </Tappable>
+    );
+  }
+
+  return (
+    <Column role="group" aria-label={t('purchase.product.tickets')}>
+      <ListCard>
+        {drawRow('fare', oneway)}
+        {drawRow('express', expressPart ?? express)}
+      </ListCard>
+      {tickets === 'express' && (
+        <Notice text={t('purchase.product.expressNeedsFare')} />
       )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+  },
+});

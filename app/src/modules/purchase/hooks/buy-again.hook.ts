@@ -1,70 +1,81 @@
-import type { Ticket } from '@railticket/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { selectUser } from '../../../core/session.slice';
+import { hasCode } from '../../../core/api-error.util';
 import { showToast } from '../../../shared/components/toast.component';
+import { useToday } from '../../../shared/hooks/clock.hook';
 import { useErrorText } from '../../../shared/hooks/error-text.hook';
 import { useOnline } from '../../../shared/hooks/online.hook';
-import { useLinks } from '../../link/repositories/link.repository';
-import { useRecentTickets } from '../../ticket/repositories/ticket.repository';
-import { choicesOf, prepareRepeat } from '../services/repeat-purchase.service';
-import { ticketsToRepeat } from '../utils/repeat-purchase.util';
+import { useDraftSteps } from '../../draft/hooks/draft.hook';
+import { linksQuery } from '../../link/repositories/link.repository';
+import { prepareRepeat } from '../services/repeat-purchase.service';
+import { returnDayOf, type RecentTrip } from '../utils/recent-trip.util';
+import { useRecentTrips } from './recent-trips.hook';
 
 export function useBuyAgain() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const queries = useQueryClient();
+  const { start } = useDraftSteps();
   const errorText = useErrorText();
   const online = useOnline();
-  const userId = useSelector(selectUser)?.id ?? '';
-  const linked = useLinks().data?.map(({ other }) => other) ?? [];
-  const recent = useRecentTickets().data ?? [];
+  const today = useToday();
+  const { userId, trips, failure, retry } = useRecentTrips();
 
   const repeat = useMutation({
     mutationFn: prepareRepeat,
-    onSuccess(answer, wish) {
+    onSuccess({ step, draft }) {
       if (!navigation.isFocused()) {
         return;
       }
-      if ('checkout' in answer) {
-        navigation.navigate('Payment', answer.checkout);
-      } else if (wish.ticket.kind === 'discount') {
-        const gone = answer.refusal.code === 'notFound';
+      if (step === 'DiscountSearch') {
+        const gone = draft.refusal?.code === 'notFound';
         showToast(
-          gone ? t('purchase.again.refused') : errorText(answer.refusal),
+          gone ? t('purchase.again.refused') : errorText(draft.refusal),
           'warning',
         );
-        navigation.navigate('DiscountSearch');
-      } else {
-        navigation.navigate('BuySection', { ...choicesOf(wish), ...answer });
+      }
+      start(step, draft);
+    },
+    onError(error) {
+      if (hasCode(error, 'linkRequired')) {
+        showToast(t('purchase.recipient.unlinked'), 'warning');
+        queries.prefetchQuery(linksQuery);
       }
     },
   });
 
-  function offerOf(ticket: Ticket) {
-    const rider = linked.find(({ id }) => id === ticket.ownerUserId);
-    const tapped = repeat.variables?.ticket.id === ticket.id;
+  function offerOf(recent: RecentTrip) {
+    const own = recent.ownerUserId === userId;
+    const tapped = repeat.variables?.recent.key === recent.key;
     const action = (back: boolean) => ({
       disabled: !online,
       busy: tapped && repeat.isPending && repeat.variables.back === back,
       onPress() {
         if (!repeat.isPending) {
-          repeat.mutate({ ticket, back, ownerUserId: rider?.id });
+          const ownerUserId = own ? undefined : recent.ownerUserId;
+          repeat.mutate({ recent, back, ownerUserId });
         }
       },
     });
+    const trip = recent.selection.forTrip;
+    const returnDay = returnDayOf(recent, today);
     return {
-      ticket,
-      riderName: rider?.nameKanji,
-      error: tapped ? repeat.error : null,
+      recent,
+      riderName: own ? undefined : recent.riderName,
+      error: tapped && online ? repeat.error : null,
       same: action(false),
-      back: ticket.kind === 'discount' ? undefined : action(true),
+      back: trip && trip.returnOn === undefined ? action(true) : undefined,
+      /** Set where the way back is not for today. */
+      backOn: returnDay === today ? undefined : returnDay,
     };
   }
 
-  const riderIds = [userId, ...linked.map(({ id }) => id)];
-  return ticketsToRepeat(recent, riderIds).map(offerOf);
+  return {
+    offers: trips.map(offerOf),
+    failure: online ? failure : null,
+    retry,
+  };
 }
 
-export type RepeatOffer = ReturnType<typeof useBuyAgain>[number];
+export type RepeatOffer = ReturnType<typeof useBuyAgain>['offers'][number];

@@ -1,11 +1,11 @@
+import type { Party } from '@railticket/contract';
 import { isChildOn } from '@railticket/rules';
-import { useSelector } from 'react-redux';
 import { selectUser } from '../../../core/session.slice';
-import type { Party } from '../../../shared/routes/purchase-routes.type';
+import { useAppSelector } from '../../../core/store.hook';
 
 /** The rider alone, as the adult or child that they are on that day. */
 export function useOwnParty(date: string): Party {
-  const birthDate = useSelector(selectUser)?.birthDate;
+  const birthDate = useAppSelector(selectUser)?.birthDate;
   const child = birthDate ? isChildOn(birthDate, date) : false;
   return { travellers: 1, childCount: child ? 1 : 0 };
 }

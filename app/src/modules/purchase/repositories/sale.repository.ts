@@ -2,6 +2,7 @@ import {
   createQuote,
   getRouteOffers,
   listRoutes,
+  type Party,
   type Refusal,
   type Route,
   type Selection,
@@ -14,8 +15,8 @@ import {
 } from '@tanstack/react-query';
 import { send } from '../../../core/api.service';
 import { useBriefPlaceholder } from '../../../shared/hooks/brief-placeholder.hook';
-import type { Party } from '../../../shared/routes/purchase-routes.type';
 import { saleRefusalOf } from '../../payment/utils/sale-refusal.util';
+import { saleKeys } from './sale-keys.constant';
 
 interface SectionRoutes {
   routes: Route[];
@@ -40,30 +41,41 @@ async function loadRoutes(
 
 export const routesQuery = (originId?: string, destId?: string) =>
   queryOptions({
-    queryKey: ['routes', originId, destId],
+    queryKey: saleKeys.routes(originId, destId),
     queryFn:
       originId && destId ? () => loadRoutes(originId, destId) : skipToken,
   });
 
-type Trip = Party & { routeId: string; validFrom: string };
+type Ride = Party & { routeId: string; validFrom: string };
 
-export const offersQuery = (trip: Trip) =>
+/** The way out of a trip. */
+export const rideOf = (trip?: Ride) =>
+  trip && {
+    routeId: trip.routeId,
+    validFrom: trip.validFrom,
+    travellers: trip.travellers,
+    childCount: trip.childCount,
+  };
+
+export const offersQuery = (ride?: Ride) =>
   queryOptions({
-    queryKey: ['offers', trip],
-    queryFn: () => send(getRouteOffers, { query: trip }),
+    queryKey: saleKeys.offers(ride),
+    queryFn: ride ? () => send(getRouteOffers, { query: ride }) : skipToken,
   });
 
-export const useOffers = (trip: Trip) =>
+export const useOffers = (ride?: Ride) =>
   useBriefPlaceholder(
-    useQuery({ ...offersQuery(trip), placeholderData: keepPreviousData }),
+    useQuery({ ...offersQuery(ride), placeholderData: keepPreviousData }),
   );
 
 /** The price before a rider is chosen, so with no check of anyone's age. */
-export const usePrice = (selection: Selection) =>
+export const usePrice = (selection?: Selection) =>
   useBriefPlaceholder(
     useQuery({
-      queryKey: ['price', selection],
-      queryFn: () => send(createQuote, { body: selection }),
+      queryKey: saleKeys.price(selection),
+      queryFn: selection
+        ? () => send(createQuote, { body: selection })
+        : skipToken,
       placeholderData: keepPreviousData,
     }),
   );

@@ -1,83 +1,121 @@
-import type { Refusal, Selection, Ticket } from '@railticket/contract';
+import {
+  UNCOVERED_OPTION,
+  searchStations,
+  type Trip,
+} from '@railticket/contract';
+import { endsOfRouteId } from '@railticket/rules';
 import { queryClient } from '../../../config/query-client';
-import { ApiError } from '../../../core/api-error.util';
+import { hasCode } from '../../../core/api-error.util';
+import { send } from '../../../core/api.service';
 import { readToday } from '../../../core/clock.service';
-import type { SectionParams } from '../../../shared/routes/purchase-routes.type';
-import type { Checkout } from '../../../shared/routes/routes.type';
-import { quoteQuery } from '../../payment/repositories/quote.repository';
+import { tripOptionsQuery } from '../../draft/repositories/trip-options.repository';
+import type { Draft } from '../../draft/store/draft.slice';
 import { saleRefusalOf } from '../../payment/utils/sale-refusal.util';
-import { routesQuery } from '../repositories/sale.repository';
-import { pathOf, routeAlong } from '../utils/route-path.util';
+import { riderPriceQuery } from '../repositories/rider-price.repository';
+import { tripToRepeat, type RecentTrip } from '../utils/recent-trip.util';
+import { checkoutOf, chooseAmong } from '../utils/trip-choice.util';
+import { ticketsOfTrip } from '../utils/trip-wording.util';
 
-interface Repeat {
-  ticket: Ticket;
-  /** The return trip. */
+export interface Repeat {
+  recent: RecentTrip;
   back: boolean;
+  /** The rider, where that is not the payer. */
   ownerUserId?: string;
+}
+
+interface Prepared {
+  step: 'Payment' | 'BuyProduct' | 'BuySection' | 'DiscountSearch';
+  draft: Draft;
 }
 
 // The rider is waiting on a button, so a lost connection must fail, not pause.
 const AT_ONCE = { networkMode: 'always', staleTime: 0 } as const;
 
-async function returnRouteId(
-  originId: string,
-  destId: string,
-  routeId: string,
-) {
-  const [out, home] = await Promise.all([
-    queryClient.fetchQuery({ ...routesQuery(originId, destId), ...AT_ONCE }),
-    queryClient.fetchQuery({ ...routesQuery(destId, originId), ...AT_ONCE }),
-  ]);
-  const taken = out.routes.find(({ id }) => id === routeId);
-  const reverse = taken && routeAlong(home.routes, pathOf(taken));
-  if (!reverse) {
-    throw new ApiError('routeNotAllowed');
+/** An error as the refusal that another choice can mend. Anything else is thrown on. */
+function mendable(error: unknown) {
+  const refusal = saleRefusalOf(error);
+  if (!refusal || hasCode(error, 'linkRequired')) {
+    throw error;
   }
-  return reverse.id;
+  return refusal;
 }
 
-async function selectionForToday({ ticket, back }: Repeat): Promise<Selection> {
-  const { selection, item } = ticket;
-  if (!back || selection.kind === 'discount' || !item.section) {
-    return { ...selection, validFrom: readToday() };
-  }
-  const { origin, dest } = item.section;
-  const routeId = await returnRouteId(origin.id, dest.id, selection.routeId);
-  return { ...selection, routeId, validFrom: readToday() };
-}
-
-/** The earlier ticket for today, already priced for Payment; or why it is no longer sold. */
-export async function prepareRepeat(
-  repeat: Repeat,
-): Promise<{ checkout: Checkout } | { refusal: Refusal }> {
-  try {
-    const selection = await selectionForToday(repeat);
-    const checkout = { selection, ownerUserId: repeat.ownerUserId };
-    await queryClient.fetchQuery({ ...quoteQuery(checkout), ...AT_ONCE });
-    return { checkout };
-  } catch (error) {
-    const refusal = saleRefusalOf(error);
-    if (!refusal) {
-      throw error;
-    }
-    return { refusal };
-  }
-}
-
-/** The choices of an earlier route ticket, to open Buy: section with. */
-export function choicesOf({
-  ticket,
-  back,
-  ownerUserId,
-}: Repeat): SectionParams {
-  const { kind, travellers, childCount, item } = ticket;
-  const ends = [item.section?.origin, item.section?.dest];
-  const [origin, dest] = back ? ends.reverse() : ends;
+async function choicesOf(trip: Trip, ownerUserId?: string): Promise<Draft> {
+  const { routeId, validFrom, returnOn, travellers, childCount } = trip;
+  const { originId, destId } = endsOfRouteId(routeId);
+  const { stations } = await send(searchStations, { query: {} });
   return {
-    origin,
-    dest,
-    ownerUserId,
+    origin: stations.find(({ id }) => id === originId),
+    dest: stations.find(({ id }) => id === destId),
+    routeId,
+    validFrom,
+    returnOn,
     party: { travellers, childCount },
-    ticket: kind === 'express' ? 'express' : 'oneway',
+    tickets: ticketsOfTrip(trip),
+    ownerUserId,
   };
+}
+
+/** Straight to Payment while the same option is still the right one. Otherwise the rider sees what has changed. */
+async function repeatTrip(trip: Trip, repeat: Repeat): Promise<Prepared> {
+  const { recent, ownerUserId } = repeat;
+  let options;
+  try {
+    options = await queryClient.fetchQuery({
+      ...tripOptionsQuery(trip, ownerUserId),
+      ...AT_ONCE,
+    });
+  } catch (error) {
+    const refusal = mendable(error);
+    const draft = await choicesOf(trip, ownerUserId);
+    return { step: 'BuySection', draft: { ...draft, refusal } };
+  }
+  const taken = recent.tickets[0]?.option;
+  const uncovered = options.options.find(({ key }) => key === UNCOVERED_OPTION);
+  // With nothing held, the plain tickets are the uncovered ones.
+  const optionKey =
+    taken === UNCOVERED_OPTION && !uncovered ? undefined : taken;
+  const { chosen, covered } = chooseAmong(options, optionKey);
+  const isSame = chosen.key === (optionKey ?? chosen.key);
+  const paysTwice =
+    !covered && (uncovered ?? chosen).totalYen < chosen.totalYen;
+  return isSame && !paysTwice
+    ? {
+        step: 'Payment',
+        draft: {
+          checkout: checkoutOf(chosen, ownerUserId),
+          alreadyHeld: covered,
+        },
+      }
+    : {
+        step: 'BuyProduct',
+        draft: { ...(await choicesOf(trip, ownerUserId)), optionKey },
+      };
+}
+
+async function repeatDiscount({
+  recent,
+  ownerUserId,
+}: Repeat): Promise<Prepared> {
+  const selection = { ...recent.selection, validFrom: readToday() };
+  try {
+    await queryClient.fetchQuery({
+      ...riderPriceQuery(selection, recent.ownerUserId),
+      ...AT_ONCE,
+    });
+    const checkout: Draft['checkout'] = {
+      selections: [selection],
+      ownerUserId,
+    };
+    return { step: 'Payment', draft: { checkout } };
+  } catch (error) {
+    const refusal = mendable(error);
+    return { step: 'DiscountSearch', draft: { ownerUserId, refusal } };
+  }
+}
+
+/** The draft that buys an earlier purchase again, and the step that it opens at. */
+export function prepareRepeat(repeat: Repeat) {
+  const trip = tripToRepeat(repeat.recent, repeat.back, readToday());
+  return trip ? repeatTrip(trip, repeat) : repeatDiscount(repeat);
 }

@@ -1,58 +1,90 @@
-import type { PassKind } from '@railticket/contract';
+import type { Party, PassKind } from '@railticket/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
-import type {
-  Party,
-  TicketChoice,
-} from '../../../../shared/routes/purchase-routes.type';
-import type { Routes } from '../../../../shared/routes/routes.type';
+import { useEffect } from 'react';
+import { hasCode } from '../../../../core/api-error.util';
+import { useNetwork } from '../../../../shared/hooks/network.hook';
+import { useCurrentDisruptions } from '../../../disruption/hooks/disruptions.hook';
+import {
+  changeDraft,
+  useDraft,
+  useDraftSteps,
+} from '../../../draft/hooks/draft.hook';
+import type { Draft } from '../../../draft/store/draft.slice';
+import { useRiderName } from '../../../payment/hooks/rider-name.hook';
 import { stillOnSale } from '../../../payment/utils/sale-refusal.util';
-import { useKeepChoices } from '../../hooks/keep-choices.hook';
-import { useOwnParty } from '../../hooks/party.hook';
-import { useOffers } from '../../repositories/sale.repository';
-import { chosenOption, ticketOptions } from '../../utils/ticket-option.util';
+import { useRetryAll } from '../../hooks/retry-all.hook';
+import { useTripAdvice } from '../../hooks/trip-advice.hook';
+import { useChosenTrip, useTripPrice } from '../../hooks/trip.hook';
+import { rideOf, useOffers } from '../../repositories/sale.repository';
+import { checkoutOf } from '../../utils/trip-choice.util';
 
-export function useProductViewModel(params: Routes['BuyProduct']) {
-  const { route, ownerUserId } = params;
-  const routeId = route.id;
+export function useProductViewModel() {
   const navigation = useNavigation();
-  const keep = useKeepChoices();
-  const validFrom = useSaleDate(params.validFrom).date;
-  const ownParty = useOwnParty(validFrom);
-  const party = params.party ?? ownParty;
-  const offers = useOffers({ routeId, validFrom, ...party });
-  const onSale = stillOnSale(offers);
-  const options = onSale ? ticketOptions(onSale) : [];
-  const chosen = chosenOption(options, params.ticket);
+  const { checkOut } = useDraftSteps();
+  const draft = useDraft();
+  const { origin, dest, ownerUserId } = draft;
+  const { route, choices, tickets, trip } = useChosenTrip();
+  const offers = useOffers(rideOf(trip));
+  const { query, choice } = useTripPrice(trip);
+  const refetch = useRetryAll();
+  const passKinds = useNetwork().data?.passKinds ?? [];
+  const riderName = useRiderName(ownerUserId);
+  const advice = useTripAdvice(choice, choices, {
+    id: ownerUserId,
+    name: riderName,
+  });
 
-  function proceed() {
-    if (!chosen) {
-      return;
+  // Recipient is the only place to choose another rider, and it lies beyond this screen.
+  const riderRefused = hasCode(query.error, 'linkRequired');
+  useEffect(() => {
+    if (riderRefused) {
+      changeDraft({ ownerUserId: undefined });
     }
-    keep({ ticket: chosen.choice });
-    navigation.navigate('Recipient', {
-      selection: {
-        kind: chosen.kind,
-        routeId: chosen.routeId,
-        validFrom,
-        ...party,
-      },
-      journeyRouteId: chosen.choice === 'expressPart' ? routeId : undefined,
-      ownerUserId,
-    });
-  }
+  }, [riderRefused]);
 
+  const { validFrom, returnOn, travellers, childCount } = choices;
   return {
-    validFrom,
-    party: { party, onChange: (next: Party) => keep({ party: next }) },
-    offers,
-    tickets: {
-      options,
-      chosen,
-      onChoose: (ticket: TicketChoice) => keep({ ticket }),
+    heading: {
+      origin,
+      dest,
+      route,
+      choices,
+      wishedReturn: draft.returnOn,
+      wishedDay: draft.validFrom,
     },
-    openPass: (kind: PassKind) =>
-      navigation.navigate('PassChoice', { routeId, validFrom, kind }),
-    next: { ready: chosen !== undefined, onPress: proceed },
+    disruptions: useCurrentDisruptions(choice?.plain.quotes ?? []),
+    form: {
+      party: {
+        party: { travellers, childCount },
+        onChange: (party: Party) => changeDraft({ party }),
+      },
+      wayBack: {
+        validFrom,
+        returnOn,
+        onChange: (day?: string) => changeDraft({ returnOn: day }),
+      },
+      tickets: {
+        tickets,
+        round: returnOn !== undefined,
+        onChange: (wanted: Draft['tickets']) =>
+          changeDraft({ tickets: wanted }),
+      },
+    },
+    offers: { ...offers, refetch },
+    price: { query: { ...query, refetch }, advice },
+    passes: {
+      offers: stillOnSale(offers),
+      kinds: passKinds,
+      onOpen(kind: PassKind) {
+        changeDraft({ pass: { ...draft.pass, kind } });
+        navigation.navigate('PassChoice');
+      },
+    },
+    next: {
+      ready: !!choice && !!stillOnSale(offers),
+      // Recipient prices the trip for itself, so a price that is still on its way holds nobody up.
+      onPress: () =>
+        choice && checkOut('Recipient', checkoutOf(choice.chosen, ownerUserId)),
+    },
   };
 }

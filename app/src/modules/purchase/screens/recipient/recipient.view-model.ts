@@ -1,82 +1,118 @@
+import type { Selection } from '@railticket/contract';
+import { isPass } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useQueries, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
-import { useSelector } from 'react-redux';
-import { selectUser } from '../../../../core/session.slice';
+import { useQueries } from '@tanstack/react-query';
 import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
-import type { Checkout } from '../../../../shared/routes/routes.type';
-import { useLinks } from '../../../link/repositories/link.repository';
-import { quoteQuery } from '../../../payment/repositories/quote.repository';
+import { useDraft, useDraftSteps } from '../../../draft/hooks/draft.hook';
+import { tripOptionsQuery } from '../../../draft/repositories/trip-options.repository';
 import {
   saleRefusalOf,
   stillOnSale,
 } from '../../../payment/utils/sale-refusal.util';
-import { useKeepChoices } from '../../hooks/keep-choices.hook';
+import { useRetryAll } from '../../hooks/retry-all.hook';
+import { useTripAdvice } from '../../hooks/trip-advice.hook';
+import { useChosenTrip } from '../../hooks/trip.hook';
+import { riderPriceQuery } from '../../repositories/rider-price.repository';
 import { usePrice } from '../../repositories/sale.repository';
+import { checkoutOf, chooseAmong } from '../../utils/trip-choice.util';
+import { usePeople, useRiders, waitingFor } from './riders.hook';
 
-export function useRecipientViewModel(checkout: Checkout) {
-  const navigation = useNavigation();
-  const queries = useQueryClient();
-  const keep = useKeepChoices();
-  const user = useSelector(selectUser);
-  const links = useLinks();
-  const validFrom = useSaleDate(checkout.selection.validFrom).date;
-  const selection = { ...checkout.selection, validFrom };
-  const price = usePrice(selection);
-  // Undefined is the payer.
-  const [ownerUserId, setOwnerUserId] = useState(
-    checkout.ownerUserId === user?.id ? undefined : checkout.ownerUserId,
-  );
-
-  const people = [
-    { id: undefined, name: user?.nameKanji ?? '' },
-    ...(links.data ?? []).map(({ other }) => ({
-      id: other.id,
-      name: other.nameKanji,
-    })),
-  ];
-  // Only the server knows a linked rider's age, so each is priced to learn who may hold it.
-  const quotes = useQueries({
-    queries: people.map(({ id }) => quoteQuery({ selection, ownerUserId: id })),
+/** A trip is priced for each rider, since each has their own tickets and age. */
+export function useTripRecipientViewModel() {
+  const { checkOut } = useDraftSteps();
+  const draft = useDraft();
+  const { route, choices, trip } = useChosenTrip();
+  const people = usePeople();
+  const refetch = useRetryAll();
+  const checks = useQueries({
+    queries: people.people.map(({ id }) => tripOptionsQuery(trip, id)),
+  }).map(query => {
+    const options = stillOnSale(query);
+    const choice = options && chooseAmong(options, draft.optionKey);
+    const refusal = saleRefusalOf(query.error);
+    return { query, choice, refusal, priceYen: choice?.chosen.totalYen };
   });
-  const riders = people.map((person, index) => ({
-    ...person,
-    quote: quotes[index],
-    refusal: saleRefusalOf(quotes[index]?.error),
-  }));
-  const wanted = riders.find(({ id }) => id === ownerUserId);
-  const chosen = wanted?.refusal ? undefined : wanted;
-
-  // One lost connection fails the price, the links and each rider's check together.
-  const retryAll = () =>
-    queries.refetchQueries({
-      type: 'active',
-      predicate: ({ state }) => state.status === 'error',
-    });
+  const riders = useRiders(people, checks);
+  const { chosen } = riders;
+  const choice = chosen?.choice;
 
   return {
-    order: {
-      selection,
-      price: { ...price, refetch: retryAll },
-      onSale: stillOnSale(price),
+    heading: {
+      origin: draft.origin,
+      dest: draft.dest,
+      route,
+      choices,
+      wishedReturn: draft.returnOn,
+      wishedDay: draft.validFrom,
     },
-    riders: {
-      all: riders,
-      chosen,
-      unlinked: links.data !== undefined && !wanted,
-      choose(id?: string) {
-        setOwnerUserId(id);
-        keep({ ownerUserId: id });
-      },
-    },
-    links: { query: links, open: () => navigation.navigate('Links') },
+    onSale: { ...checks[0]!.query, refetch },
+    riders,
+    links: people.links,
+    advice: useTripAdvice(choice, choices, chosen ?? {}),
     next: {
-      ready: chosen !== undefined && !chosen.quote?.isError,
-      busy: chosen?.quote?.isPending && !chosen.quote.isPaused,
+      ready: choice !== undefined,
+      busy: waitingFor(chosen),
       onPress: () =>
-        navigation.navigate('Payment', { ...checkout, selection, ownerUserId }),
+        choice && checkOut('Payment', checkoutOf(choice.chosen, chosen.id)),
     },
   };
 }
 
-export type Riders = ReturnType<typeof useRecipientViewModel>['riders'];
+/** A pass or a discount ticket. The holder's age decides a pass's price. */
+export function useItemRecipientViewModel(wished: Selection) {
+  const navigation = useNavigation();
+  const { checkOut } = useDraftSteps();
+  const { date } = useSaleDate(wished.validFrom, isPass(wished));
+  const selection = { ...wished, validFrom: date };
+  const price = usePrice(selection);
+  const people = usePeople();
+  const refetch = useRetryAll();
+  const checks = useQueries({
+    queries: people.people.map(({ id = people.userId }) =>
+      riderPriceQuery(selection, id),
+    ),
+  }).map(query => {
+    const priced = stillOnSale(query)?.priced;
+    const refusal = priced?.quote.overlappingPass
+      ? ({
+          code: 'passOverlaps',
+          details: {
+            firstDate: priced.quote.overlappingPass.validFrom,
+            lastDate: priced.quote.overlappingPass.validTo,
+          },
+        } as const)
+      : saleRefusalOf(query.error);
+    return { query, priced, refusal, priceYen: priced?.quote.priceYen };
+  });
+  const riders = useRiders(people, checks);
+  const { chosen } = riders;
+  const priced = chosen?.priced;
+  const needsLevel = isPass(selection) && !!chosen?.query.data && !priced;
+
+  return {
+    order: {
+      selection,
+      price: { ...price, refetch },
+      priced,
+      repriced:
+        !!priced && priced.selection.childCount !== selection.childCount,
+      needsLevel,
+    },
+    riders,
+    links: people.links,
+    next: {
+      priceYen: needsLevel
+        ? undefined
+        : (priced?.quote ?? stillOnSale(price))?.priceYen,
+      ready: priced !== undefined || needsLevel,
+      busy: waitingFor(chosen),
+      onPress: () =>
+        priced
+          ? checkOut('Payment', {
+              selections: [priced.selection],
+              ownerUserId: chosen.id,
+            })
+          : navigation.goBack(),
+    },
+  };
+}

@@ -1,19 +1,39 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceCard } from '../../../../shared/components/card.component';
+import { StyleSheet } from 'react-native';
+import {
+  ChoiceCard,
+  ListCard,
+} from '../../../../shared/components/card.component';
+import { ListRow } from '../../../../shared/components/list-row.component';
 import {
   ErrorNotice,
   Notice,
 } from '../../../../shared/components/notice.component';
 import { Group } from '../../../../shared/components/screen.component';
-import { Column } from '../../../../shared/components/stack.component';
+import { Column, Row } from '../../../../shared/components/stack.component';
+import { Loaded } from '../../../../shared/components/state.component';
 import { Text } from '../../../../shared/components/text.component';
 import { useErrorText } from '../../../../shared/hooks/error-text.hook';
-import type { Riders } from './recipient.view-model';
+import { formatYen } from '../../../../shared/utils/format.util';
+import type { People, Riders } from './riders.hook';
 
-export function RiderChoices({ all, chosen, unlinked, choose }: Riders) {
+/** `children` say what follows from the choice. */
+type Props = Riders & { children?: ReactNode };
+
+export function RiderChoices({
+  all,
+  chosen,
+  unlinked,
+  choose,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const title = t('purchase.recipient.rider');
+  const prices = new Set(
+    all.flatMap(rider => (rider.refusal ? [] : (rider.priceYen ?? []))),
+  );
   return (
     <Group title={title}>
       {unlinked && (
@@ -21,7 +41,7 @@ export function RiderChoices({ all, chosen, unlinked, choose }: Riders) {
       )}
       <Column role="radiogroup" aria-label={title}>
         {all.map(rider => {
-          const { id, name, refusal } = rider;
+          const { id, name, refusal, priceYen } = rider;
           return (
             <ChoiceCard
               key={id ?? 'myself'}
@@ -29,16 +49,21 @@ export function RiderChoices({ all, chosen, unlinked, choose }: Riders) {
               disabled={refusal !== undefined}
               onPress={() => choose(id)}
             >
-              <Column gap="none">
-                <Text bold ink={refusal ? 'muted' : 'text'}>
-                  {id
-                    ? name || t('purchase.recipient.unnamed')
-                    : t('purchase.recipient.myself')}
-                </Text>
-                <Text size="label" ink="muted">
-                  {id ? t('purchase.recipient.linked') : name}
-                </Text>
-              </Column>
+              <Row wrap spread>
+                <Column gap="none" style={styles.name}>
+                  <Text bold ink={refusal ? 'muted' : 'text'}>
+                    {id
+                      ? name || t('purchase.recipient.unnamed')
+                      : t('purchase.recipient.myself')}
+                  </Text>
+                  <Text size="label" ink="muted">
+                    {id ? t('purchase.recipient.linked') : name}
+                  </Text>
+                </Column>
+                {prices.size > 1 && !refusal && priceYen !== undefined && (
+                  <Text bold>{formatYen(priceYen)}</Text>
+                )}
+              </Row>
               {refusal && (
                 <Text size="label" ink="warning">
                   {errorText(refusal)}
@@ -49,9 +74,10 @@ export function RiderChoices({ all, chosen, unlinked, choose }: Riders) {
         })}
       </Column>
       <ErrorNotice
-        error={chosen?.quote?.error}
-        onRetry={chosen?.quote?.refetch}
+        error={chosen?.query.error}
+        onRetry={chosen?.query.refetch}
       />
+      {children}
       {chosen?.id && chosen.name ? (
         <Notice
           icon="paper-plane-outline"
@@ -61,3 +87,25 @@ export function RiderChoices({ all, chosen, unlinked, choose }: Riders) {
     </Group>
   );
 }
+
+export function LinkAnother({ query, open }: People['links']) {
+  const { t } = useTranslation();
+  return (
+    <Loaded query={query}>
+      {linked => (
+        <ListCard>
+          <ListRow
+            icon="person-add-outline"
+            label={t('purchase.recipient.link')}
+            hint={
+              linked.length > 0 ? undefined : t('purchase.recipient.linkHint')
+            }
+            onPress={open}
+          />
+        </ListCard>
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

@@ -8,30 +8,27 @@ import {
 } from '../../../../shared/components/state.component';
 import { useErrorText } from '../../../../shared/hooks/error-text.hook';
 import { useWording } from '../../../../shared/hooks/wording.hook';
-import type { ScreenProps } from '../../../../shared/routes/routes.type';
 import { formatKm } from '../../../../shared/utils/format.util';
 import { StepBar } from '../../../payment/components/step-bar.component';
 import { RouteChoices } from '../../components/route-choices.component';
 import { SectionEnds } from '../../components/section-ends.component';
 import { SectionRefusal } from '../../components/section-refusal.component';
+import { priceNote } from '../../utils/trip-wording.util';
 import { useSectionViewModel } from './section.view-model';
 
-export default function SectionScreen({
-  route: { params = {} },
-}: ScreenProps<'BuySection'>) {
-  const { t, list, via } = useWording();
+export default function SectionScreen() {
+  const wording = useWording();
+  const { t, list, via } = wording;
   const errorText = useErrorText();
-  const { ends, date, routes, next } = useSectionViewModel(params);
-  const { forPass } = params;
+  const { forPass, unrepeated, ends, date, routes, choices, next } =
+    useSectionViewModel();
   const { chosen } = routes;
 
   function note() {
     if (chosen) {
       return list([
         via(chosen.via),
-        forPass
-          ? formatKm(chosen.operatingKm)
-          : t('common.adults', { count: 1 }),
+        forPass ? formatKm(chosen.operatingKm) : priceNote(wording, choices),
       ]);
     }
     if (!ends.origin || !ends.dest) {
@@ -44,28 +41,24 @@ export default function SectionScreen({
     );
   }
 
-  const footer = (
-    <StepBar
-      note={note()}
-      priceYen={forPass ? undefined : (chosen?.fareYen ?? undefined)}
-      {...next}
-    />
-  );
+  const footer = <StepBar note={note()} {...next} />;
   return (
     <Screen footer={footer}>
-      {params.refusal && (
+      {unrepeated && (
         <Notice
           tone="warning"
           title={t('purchase.again.refused')}
-          text={errorText(params.refusal)}
+          text={errorText(unrepeated)}
         />
       )}
       <Column>
         <SectionEnds {...ends} />
-        <DateField
-          label={t(forPass ? 'purchase.date.start' : 'purchase.date.travel')}
-          {...date}
-        />
+        {date && (
+          <DateField
+            label={t(forPass ? 'purchase.date.start' : 'purchase.date.travel')}
+            {...date}
+          />
+        )}
       </Column>
       {ends.origin && ends.dest ? (
         <Loaded query={routes.query}>
@@ -76,7 +69,7 @@ export default function SectionScreen({
               <RouteChoices
                 routes={found}
                 chosen={chosen}
-                passFrom={routes.passFrom}
+                passLimitsKm={routes.passLimitsKm}
                 onChoose={routes.choose}
               />
             )

@@ -1,79 +1,79 @@
 import type { Route } from '@railticket/contract';
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
-import type {
-  SectionEnd,
-  SectionParams,
-} from '../../../../shared/routes/purchase-routes.type';
-import { useOwnParty } from '../../hooks/party.hook';
-import { offersQuery, routesQuery } from '../../repositories/sale.repository';
-import { pathOf, routeAlong } from '../../utils/route-path.util';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useNetwork } from '../../../../shared/hooks/network.hook';
+import type { SectionEnd } from '../../../../shared/routes/purchase-routes.type';
+import { changeDraft, useDraft } from '../../../draft/hooks/draft.hook';
+import {
+  useDraftRoute,
+  useDraftTrip,
+  useTripPrice,
+} from '../../hooks/trip.hook';
+import { offersQuery, rideOf } from '../../repositories/sale.repository';
 
-export function useSectionViewModel(params: SectionParams) {
-  const { forPass, origin, dest, path, ticket, ownerUserId } = params;
+export function useSectionViewModel() {
   const navigation = useNavigation();
-  const queries = useQueryClient();
-  const validFrom = useSaleDate(params.validFrom).date;
-  const ownParty = useOwnParty(validFrom);
-  const { travellers, childCount } = params.party ?? ownParty;
-  const query = useQuery(routesQuery(origin?.id, dest?.id));
-  const routes = query.data?.routes ?? [];
-  const chosen = routes.length === 1 ? routes[0] : routeAlong(routes, path);
-  const routeId = chosen?.id;
-
+  const draft = useDraft();
+  const { forPass, origin, dest } = draft;
+  const network = useNetwork().data;
+  const { query, route } = useDraftRoute();
+  const { choices, trip } = useDraftTrip(
+    forPass ? undefined : route?.id,
+    route?.express !== 'none',
+  );
+  const price = useTripPrice(trip);
   // The prices are then there when the next screen opens.
-  useEffect(() => {
-    if (routeId && !forPass) {
-      queries.prefetchQuery(
-        offersQuery({ routeId, validFrom, travellers, childCount }),
-      );
-    }
-  }, [queries, forPass, routeId, validFrom, travellers, childCount]);
-
-  const change = (changed: SectionParams) =>
-    navigation.dispatch(CommonActions.setParams(changed));
+  useQuery(offersQuery(rideOf(trip)));
 
   function proceed() {
-    if (!chosen) {
+    if (!route) {
       return;
     }
-    if (forPass) {
-      navigation.navigate('PassChoice', { routeId: chosen.id, validFrom });
-    } else {
-      const { party } = params;
-      navigation.navigate('BuyProduct', {
-        route: chosen,
-        validFrom,
-        party,
-        ticket,
-        ownerUserId,
-      });
-    }
+    // The day is fixed from here on, so that midnight cannot change it unannounced.
+    const validFrom = forPass
+      ? (draft.validFrom ?? choices.validFrom)
+      : choices.validFrom;
+    changeDraft({ routeId: route.id, validFrom });
+    navigation.navigate(forPass ? 'PassChoice' : 'BuyProduct');
   }
 
   return {
+    forPass,
+    unrepeated: draft.refusal,
     ends: {
       origin,
       dest,
-      onSwap: () => change({ origin: dest, dest: origin, refusal: undefined }),
+      onSwap: () =>
+        changeDraft({ origin: dest, dest: origin, refusal: undefined }),
       onPick: (end: SectionEnd) =>
         navigation.navigate('StationPicker', {
           end,
           otherEndId: (end === 'origin' ? dest : origin)?.id,
         }),
     },
-    date: {
-      value: params.validFrom,
-      onChange: (day: string) => change({ validFrom: day }),
-    },
+    // The pass choices settle the first day of a change.
+    date: draft.pass?.replacesTicketId
+      ? undefined
+      : {
+          forPass,
+          value: draft.validFrom,
+          onChange: (validFrom: string) => changeDraft({ validFrom }),
+        },
     routes: {
       query,
-      passFrom: forPass ? validFrom : undefined,
-      chosen,
-      choose: (route: Route) => change({ path: pathOf(route) }),
+      passLimitsKm: forPass
+        ? (network?.passKinds.map(kind => network.passLimitKm[kind]) ?? [])
+        : undefined,
+      chosen: route,
+      choose: ({ id }: Route) => changeDraft({ routeId: id }),
     },
-    next: { ready: chosen !== undefined, onPress: proceed },
+    choices,
+    next: {
+      priceYen: price.query.isPlaceholderData
+        ? undefined
+        : price.choice?.chosen.totalYen,
+      ready: route !== undefined,
+      onPress: proceed,
+    },
   };
 }

@@ -4,6 +4,7 @@ import { useCallback, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { select, dispatch } from '../../../../core/store-access.service';
 import type { SectionEnd } from '../../../../shared/routes/purchase-routes.type';
+import { changeDraft } from '../../../draft/hooks/draft.hook';
 import {
   selectRecentStationIds,
   stationChosen,
@@ -22,13 +23,8 @@ export function useStationPickerViewModel(end: SectionEnd) {
   const onChoose = useCallback(
     (station: Station) => {
       dispatch(stationChosen(station.id));
-      navigation.dispatch(
-        StackActions.popTo(
-          'BuySection',
-          { [end]: station, refusal: undefined },
-          { merge: true },
-        ),
-      );
+      changeDraft({ [end]: station, refusal: undefined });
+      navigation.dispatch(StackActions.popTo('BuySection'));
     },
     [navigation, end],
   );

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/button.component';
+import { Notice } from '../../../shared/components/notice.component';
+import { Column } from '../../../shared/components/stack.component';
+import type { Advice } from '../hooks/trip-advice.hook';
+import { HeldNotice } from './held-notice.component';
+import { OptionChoices } from './option-choices.component';
+
+/** What a rider should know before paying for a trip: a fare of the wrong age, what they hold, and what is cheaper. */
+export function TripAdvice(advice: Advice) {
+  const { t } = useTranslation();
+  const { choice, riderName, onChoose, onFitParty } = advice;
+  const age = choice.ownerIsChild ? 'child' : 'adult';
+  const silent =
+    !onFitParty &&
+    !choice.lapsed &&
+    choice.held.length + choice.offered.length === 0;
+  return silent ? null : (
+    <Column>
+      {onFitParty && (
+        <Notice
+          tone="warning"
+          text={
+            riderName
+              ? t(`purchase.age.${age}.rider`, { name: riderName })
+              : t(`purchase.age.${age}.own`)
+          }
+        >
+          <Button
+            look="secondary"
+            label={t(`purchase.age.${age}.change`)}
+            onPress={onFitParty}
+          />
+        </Notice>
+      )}
+      {choice.held.length > 0 && <HeldNotice {...advice} />}
+      {choice.lapsed && (
+        <Notice tone="warning" text={t('purchase.option.lapsed')} />
+      )}
+      {choice.offered.length > 0 && (
+        <OptionChoices choice={choice} onChoose={onChoose} />
+      )}
+    </Column>
+  );
+}

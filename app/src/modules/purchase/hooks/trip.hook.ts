@@ -1,0 +1,69 @@
+import type { Trip } from '@railticket/contract';
+import { reversedRouteId } from '@railticket/rules';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useBriefPlaceholder } from '../../../shared/hooks/brief-placeholder.hook';
+import { useSaleDate } from '../../../shared/hooks/sale-date.hook';
+import { useDraft } from '../../draft/hooks/draft.hook';
+import { tripOptionsQuery } from '../../draft/repositories/trip-options.repository';
+import { stillOnSale } from '../../payment/utils/sale-refusal.util';
+import { routesQuery } from '../repositories/sale.repository';
+import { chooseAmong } from '../utils/trip-choice.util';
+import { useOwnParty } from './party.hook';
+
+/** The section's routes, and the one that counts: the only one, or the one chosen, from either end. */
+export function useDraftRoute() {
+  const { origin, dest, routeId = '' } = useDraft();
+  const query = useQuery(routesQuery(origin?.id, dest?.id));
+  const routes = query.data?.routes ?? [];
+  const route =
+    routes.length === 1
+      ? routes[0]
+      : routes.find(({ id }) =>
+          [routeId, reversedRouteId(routeId)].includes(id),
+        );
+  return { query, route };
+}
+
+/** The draft as a trip on a route. A wish that cannot be met there stays in the draft, for the next route. */
+export function useDraftTrip(routeId: string | undefined, hasExpress: boolean) {
+  const draft = useDraft();
+  const validFrom = useSaleDate(draft.validFrom).date;
+  const returnDay = useSaleDate(draft.returnOn).date;
+  const ownParty = useOwnParty(validFrom);
+  const { travellers, childCount } = draft.party ?? ownParty;
+  const tickets = hasExpress ? (draft.tickets ?? 'fare') : 'fare';
+  const choices: Omit<Trip, 'routeId'> = {
+    validFrom,
+    returnOn: draft.returnOn && (returnDay > validFrom ? returnDay : validFrom),
+    travellers,
+    childCount,
+    express: tickets !== 'fare',
+    fare: tickets === 'express' ? false : undefined,
+  };
+  return {
+    choices,
+    tickets,
+    trip: routeId === undefined ? undefined : { ...choices, routeId },
+  };
+}
+
+/** The trip being chosen, on the route that Section passed on. */
+export function useChosenTrip() {
+  const { routeId } = useDraft();
+  const { route: listed } = useDraftRoute();
+  const route = listed?.id === routeId ? listed : undefined;
+  return { route, ...useDraftTrip(routeId, route?.express !== 'none') };
+}
+
+/** A trip's options for the draft's rider, and the one that the bar shows. */
+export function useTripPrice(trip: Trip | undefined) {
+  const { ownerUserId, optionKey } = useDraft();
+  const query = useBriefPlaceholder(
+    useQuery({
+      ...tripOptionsQuery(trip, ownerUserId),
+      placeholderData: trip && keepPreviousData,
+    }),
+  );
+  const options = stillOnSale(query);
+  return { query, choice: options && chooseAmong(options, optionKey) };
+}

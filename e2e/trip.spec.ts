@@ -1,0 +1,180 @@
+import type { Page } from '@playwright/test';
+import { WORK_PASS } from '../server/test/support/buy-ticket';
+import { ledgerAt } from '../server/test/support/provider';
+import { button, press, shownById } from './steps/locators';
+import {
+  buySavingCard,
+  payByCard,
+  payBySavedCard,
+  ticketsOf,
+} from './steps/payment.steps';
+import {
+  addTravellers,
+  chooseDate,
+  chooseReturn,
+  chooseRider,
+  goToPayment,
+  runningPrice,
+} from './steps/purchase.steps';
+import { test } from './steps/shop.fixture';
+import { MORNING, band, shownText } from './steps/ticket.steps';
+import { doubleTap, expect, expectPresentable } from './support';
+
+test.beforeEach(({ server }) => server.setClock(MORNING));
+
+/** Counts the rider's taps. Going to a field is one, though the test types without clicking. */
+const countTaps = (page: Page) =>
+  page.evaluateHandle(() => {
+    const counted = { taps: 0, searches: 0 };
+    addEventListener('pointerdown', () => (counted.taps += 1), true);
+    const typedIn = new WeakSet<EventTarget>();
+    addEventListener(
+      'input',
+      ({ target }) => {
+        const field = target as HTMLInputElement;
+        if (!typedIn.has(field)) {
+          typedIn.add(field);
+          counted.taps += 1;
+          counted.searches += Number(field.enterKeyHint === 'search');
+        }
+      },
+      true,
+    );
+    return counted;
+  });
+
+test('a family’s express round trip takes at most 20 taps, two searches and one payment', async ({
+  page,
+  t,
+  server,
+  shop,
+}) => {
+  const rider = await shop.open();
+  await expect(button(page, t('home.buyTicket'))).toBeVisible();
+  const counted = await countTaps(page);
+  await shop.toSection();
+  await shop.section('高松', '松山');
+  await expect(shownById(page, 'route')).toBeChecked();
+  await shop.next();
+  await chooseReturn(page, '2030-04-06');
+  await addTravellers(page, t, { adults: 1, children: 2 });
+  await shownById(page, 'product-express').click();
+
+  await expect(runningPrice(page)).toHaveText('¥36,960');
+  const bundles = shownById(page, 'option-discount:takamatsu-matsuyama');
+  await expect(bundles).toContainText(
+    t('purchase.option.saving', { saving: '¥4,560' }),
+  );
+  await expect(bundles).toBeInViewport({ ratio: 0.6 });
+  await expectPresentable(page);
+  await bundles.click();
+  await expect(runningPrice(page)).toHaveText('¥32,400');
+  await shop.checkOut();
+  await expect(band(page)).toBeVisible();
+
+  const { taps, searches } = await counted.jsonValue();
+  expect(searches).toBe(2);
+  expect(taps).toBeLessThanOrEqual(20);
+  expect(await ledgerAt(`${server.url}/test-provider`)).toMatchObject([
+    { amountYen: 32_400 },
+  ]);
+  const bought = (await ticketsOf(rider)).map(
+    ({ status, validFrom }) => `${status} ${validFrom}`,
+  );
+  expect(bought.sort()).toEqual(['active 2030-04-01', 'active 2030-04-06']);
+});
+
+test('a pass holder pays for the rest only, and is told when a trip is covered @ja', async ({
+  page,
+  t,
+  server,
+  openApp,
+  shop,
+}) => {
+  const rider = await server.signUp();
+  await buySavingCard(rider, { ...WORK_PASS, from: '高松', to: '坂出' });
+  await openApp(rider);
+  await shop.toTickets('高松', '国分');
+  await expect(shownById(page, 'held')).toContainText(t('purchase.held.whole'));
+  await expect(button(page, t('purchase.held.buyAnyway'))).toBeEnabled();
+  await expectPresentable(page);
+
+  await shop.back();
+  await shop.pick('dest', '丸亀');
+  await expect(runningPrice(page)).toHaveText('¥630');
+  await doubleTap(button(page, t('common.next')));
+  await expect(shownById(page, 'held')).toContainText('高松 → 坂出');
+  await expect(runningPrice(page)).toHaveText('¥630');
+  await shownById(page, 'option-uncovered').click();
+  await shop.next();
+  await goToPayment(page, t);
+  await payBySavedCard(page, t);
+  await expect(band(page)).toBeVisible();
+  expect((await ticketsOf(rider))[0]).toMatchObject({
+    priceYen: 280,
+    item: { section: { origin: { name: '坂出' } } },
+  });
+});
+
+test('another rider is priced by their own tickets and age @en', async ({
+  page,
+  t,
+  server,
+  openApp,
+  shop,
+}) => {
+  const parent = await server.signUp();
+  const child = await server.signUp({
+    nameKanji: 'Ken',
+    nameKana: '',
+    birthDate: '2021-05-05',
+  });
+  await server.link(parent, child);
+  await buySavingCard(parent, { ...WORK_PASS, from: '高松', to: '坂出' });
+  await openApp(parent);
+  await shop.toTickets('高松', '丸亀');
+  await addTravellers(page, t, { children: 1 });
+  await press(page, t('purchase.party.adults.fewer'));
+  await press(page, t('purchase.age.adult.change'));
+  await shownById(page, 'option-uncovered').click();
+  await expect(runningPrice(page)).toHaveText('¥280');
+
+  await shop.next();
+  await chooseRider(page, 'Ken');
+  await expect(shownText(page, t('purchase.option.lapsed'))).toBeVisible();
+  await expect(runningPrice(page)).toHaveText('¥630');
+  await expectPresentable(page);
+  await press(page, t('purchase.age.child.change'));
+  await expect(runningPrice(page)).toHaveText('¥310');
+  await goToPayment(page, t);
+  await payBySavedCard(page, t);
+  await expect(shownById(page, 'bought')).toBeVisible();
+  expect(await ticketsOf(child)).toMatchObject([
+    { priceYen: 310, childCount: 1 },
+  ]);
+});
+
+test('a return follows the way out when that passes it, and can be removed @en', async ({
+  page,
+  t,
+  shop,
+}) => {
+  const rider = await shop.open();
+  await shop.toTickets('高松', '丸亀');
+  await chooseReturn(page, '2030-04-03');
+  await shop.back();
+  await expect(runningPrice(page)).toHaveText('¥1,260');
+  await chooseDate(page, '2030-04-05');
+  await shop.next();
+  await expect(
+    shownText(page, t('purchase.trip.returnMoved', { date: 'Fri 5 Apr' })),
+  ).toBeVisible();
+
+  await press(page, t('purchase.trip.removeReturn'));
+  await expect(runningPrice(page)).toHaveText('¥630');
+  await shop.next();
+  await goToPayment(page, t);
+  await payByCard(page, t);
+  await expect(shownById(page, 'bought')).toBeVisible();
+  expect(await ticketsOf(rider)).toMatchObject([{ validFrom: '2030-04-05' }]);
+});
