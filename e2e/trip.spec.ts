@@ -22,7 +22,7 @@ import { doubleTap, expect, expectPresentable } from './support';
 
 test.beforeEach(({ server }) => server.setClock(MORNING));
 
-/** Counts the rider's taps. Going to a field is one, though the test types without clicking. */
+/** Counts the rider's taps. A card field is one, though the test types without clicking; a search opens focused. */
 const countTaps = (page: Page) =>
   page.evaluateHandle(() => {
     const counted = { taps: 0, searches: 0 };
@@ -34,8 +34,7 @@ const countTaps = (page: Page) =>
         const field = target as HTMLInputElement;
         if (!typedIn.has(field)) {
           typedIn.add(field);
-          counted.taps += 1;
-          counted.searches += Number(field.enterKeyHint === 'search');
+          counted[field.enterKeyHint === 'search' ? 'searches' : 'taps'] += 1;
         }
       },
       true,
@@ -82,6 +81,16 @@ test('a family’s express round trip takes at most 20 taps, two searches and on
     ({ status, validFrom }) => `${status} ${validFrom}`,
   );
   expect(bought.sort()).toEqual(['active 2030-04-01', 'active 2030-04-06']);
+
+  // Two taps buy the whole trip again, with the same bundles.
+  await server.setClock('2030-04-20T00:00:00Z');
+  await page.reload();
+  await shownById(page, 'buy-again').getByRole('button').click();
+  await expect(runningPrice(page)).toHaveText('¥32,400');
+  await payBySavedCard(page, t);
+  await expect(band(page)).toBeVisible();
+  const days = (await ticketsOf(rider)).map(({ validFrom }) => validFrom);
+  expect(days.sort().slice(2)).toEqual(['2030-04-20', '2030-04-25']);
 });
 
 test('a pass holder pays for the rest only, and is told when a trip is covered @ja', async ({

@@ -11,11 +11,21 @@ export function HeldNotice({ choice, riderName, onShowHeld }: Advice) {
   const { held, covered, plain, offered } = choice;
   const several = (plain.selections[0]?.travellers ?? 1) > 1;
 
+  // A ticket that does the same on both legs gets one line.
+  const twinOf = (cover: HeldCover) =>
+    held.find(
+      other =>
+        other !== cover &&
+        other.ticketId === cover.ticketId &&
+        other.covers === cover.covers,
+    );
+  const shown = held.filter(cover => cover.leg === 'out' || !twinOf(cover));
+
   function lineOf(cover: HeldCover) {
     const line = t(`purchase.held.${cover.covers}`, {
       ticket: name(cover),
       section: cover.stretches
-        .map(({ from, to }) => section(from, to))
+        .map(({ from, to }) => section(from, to, !!twinOf(cover)))
         .join(t('common.nameSeparator')),
     });
     return several
@@ -35,7 +45,7 @@ export function HeldNotice({ choice, riderName, onShowHeld }: Advice) {
             : t(`purchase.held.${extent}`)
         }
         text={[
-          ...new Set(held.map(lineOf)),
+          ...new Set(shown.map(lineOf)),
           ...(noSaving ? [t('purchase.held.noSaving')] : []),
         ].join('\n')}
       >

@@ -35,7 +35,7 @@ export function ReturnRow({ validFrom, returnOn, onChange }: Props) {
       >
         <Row wrap spread style={styles.words}>
           <Text bold>{t('purchase.trip.return')}</Text>
-          <Row gap="xs">
+          <Row gap="xs" style={styles.value}>
             <Text bold ink="accent">
               {returnOn ? date(returnOn) : t('purchase.trip.addReturn')}
             </Text>
@@ -83,4 +83,5 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
   },
   words: { rowGap: 0 },
+  value: { flexShrink: 1 },
 });

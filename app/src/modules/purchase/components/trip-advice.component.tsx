@@ -6,15 +6,17 @@ import type { Advice } from '../hooks/trip-advice.hook';
 import { HeldNotice } from './held-notice.component';
 import { OptionChoices } from './option-choices.component';
 
+/** `brief` leaves out what the step before has already offered. */
+type Props = Advice & { brief?: boolean };
+
 /** What a rider should know before paying for a trip: a fare of the wrong age, what they hold, and what is cheaper. */
-export function TripAdvice(advice: Advice) {
+export function TripAdvice({ brief, ...advice }: Props) {
   const { t } = useTranslation();
   const { choice, riderName, onChoose, onFitParty } = advice;
   const age = choice.ownerIsChild ? 'child' : 'adult';
-  const silent =
-    !onFitParty &&
-    !choice.lapsed &&
-    choice.held.length + choice.offered.length === 0;
+  const holds = !brief && choice.held.length > 0;
+  const offers = !brief && choice.offered.length > 0;
+  const silent = !onFitParty && !choice.lapsed && !holds && !offers;
   return silent ? null : (
     <Column>
       {onFitParty && (
@@ -33,13 +35,11 @@ export function TripAdvice(advice: Advice) {
           />
         </Notice>
       )}
-      {choice.held.length > 0 && <HeldNotice {...advice} />}
+      {holds && <HeldNotice {...advice} />}
       {choice.lapsed && (
         <Notice tone="warning" text={t('purchase.option.lapsed')} />
       )}
-      {choice.offered.length > 0 && (
-        <OptionChoices choice={choice} onChoose={onChoose} />
-      )}
+      {offers && <OptionChoices choice={choice} onChoose={onChoose} />}
     </Column>
   );
 }

@@ -18,15 +18,15 @@ export function TripBar({ choice, label, note, ...bar }: Props) {
     return <StepBar label={label} note={note} {...bar} />;
   }
   const { chosen, covered, savingYen } = choice;
+  const saving = t('purchase.option.cheaper', { saving: formatYen(savingYen) });
+  const remarks = [
+    ...(covered ? [t('purchase.held.short')] : []),
+    ...(savingYen > 0 ? [saving] : []),
+  ];
   return (
     <StepBar
       priceYen={chosen.totalYen}
-      note={wording.list([
-        priceNote(wording, trip),
-        covered && t('purchase.held.short'),
-        savingYen > 0 &&
-          t('purchase.option.cheaper', { saving: formatYen(savingYen) }),
-      ])}
+      note={[priceNote(wording, trip), ...remarks].join('\n')}
       label={covered ? t('purchase.held.buyAnyway') : label}
       {...bar}
     />

@@ -1,11 +1,21 @@
 import type { Trip } from '@railticket/contract';
 import { reversedRouteId } from '@railticket/rules';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { onChange } from '../../../core/store-access.service';
 import { useBriefPlaceholder } from '../../../shared/hooks/brief-placeholder.hook';
 import { useSaleDate } from '../../../shared/hooks/sale-date.hook';
 import { useDraft } from '../../draft/hooks/draft.hook';
-import { tripOptionsQuery } from '../../draft/repositories/trip-options.repository';
+import {
+  tripKeys,
+  tripOptionsQuery,
+} from '../../draft/repositories/trip-options.repository';
 import { stillOnSale } from '../../payment/utils/sale-refusal.util';
+import { selectCachedTickets } from '../../ticket/store/ticket-cache.slice';
 import { routesQuery } from '../repositories/sale.repository';
 import { chooseAmong } from '../utils/trip-choice.util';
 import { useOwnParty } from './party.hook';
@@ -63,6 +73,15 @@ export function useTripPrice(trip: Trip | undefined) {
       ...tripOptionsQuery(trip, ownerUserId),
       placeholderData: trip && keepPreviousData,
     }),
+  );
+  // A stamp, a refund or a gift changes what is covered.
+  const queries = useQueryClient();
+  useEffect(
+    () =>
+      onChange(selectCachedTickets, () =>
+        queries.invalidateQueries({ queryKey: tripKeys.all }),
+      ),
+    [queries],
   );
   const options = stillOnSale(query);
   return { query, choice: options && chooseAmong(options, optionKey) };

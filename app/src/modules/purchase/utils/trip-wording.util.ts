@@ -46,7 +46,7 @@ export function optionTitle({ t, name }: Wording, option: TripOption) {
 function reachOf({ t, scope }: Wording, { item }: Quote) {
   const train = item.coversExpress ? 'express' : 'local';
   return item.section
-    ? t(`purchase.option.bundle.${train}`, { section: scope(item) })
+    ? t(`purchase.option.bundle.${train}`)
     : t(`purchase.option.unlimited.${train}`, { areas: scope(item) });
 }
 
@@ -66,16 +66,15 @@ export function optionTerms(
       ? []
       : [...distinct(plain), t('purchase.option.showBoth')];
   }
-  const periods = products.map(one => period(one.validFrom, one.validTo));
   return distinct([
     ...products.flatMap(quote => [
       reachOf(wording, quote),
       ...conditionsOf(quote.item),
       ...(quote.item.personal ? [t('purchase.option.personal')] : []),
     ]),
-    t('purchase.product.valid', {
-      period: distinct(periods).join(t('common.nameSeparator')),
-    }),
+    ...products.map(({ validFrom, validTo }) =>
+      t('purchase.product.valid', { period: period(validFrom, validTo) }),
+    ),
     ...plain.map(ticket => t('purchase.option.plus', { ticket })),
   ]);
 }

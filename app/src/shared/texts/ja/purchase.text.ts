@@ -104,13 +104,13 @@ export const purchase: Translation<typeof english> = {
     title: 'きっぷの買い方',
     plain: '通常のきっぷ',
     uncovered: '足りない分だけ買う',
-    eachWay: '{{product}}（行き・帰り）',
+    eachWay: '{{product}}\u00a0×\u00a02',
     saving: '{{saving}}おトク',
     cheaper: '{{saving}}安くできます',
     showBoth: 'お持ちのきっぷと一緒にご提示ください',
     bundle: {
-      express: '{{section}}の片道1回・特急自由席に乗れます',
-      local: '{{section}}の片道1回・特急料金は含みません',
+      express: '片道1回・特急自由席に乗れます',
+      local: '片道1回・特急料金は含みません',
     },
     unlimited: {
       express: '{{areas}}が乗り放題・特急自由席に乗れます',

@@ -4,6 +4,7 @@ import { Card } from '../../../../shared/components/card.component';
 import { DateMovedNotice } from '../../../../shared/components/date-field/date-field.component';
 import { ItemSummary } from '../../../../shared/components/item-summary.component';
 import { Notice } from '../../../../shared/components/notice.component';
+import { SchoolNotice } from '../../../../shared/components/pass-notes.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { useWording } from '../../../../shared/hooks/wording.hook';
 import { formatYen } from '../../../../shared/utils/format.util';
@@ -56,6 +57,7 @@ export function ItemRecipient({ wished }: { wished: Selection }) {
                   )}
                 />
               )}
+              <SchoolNotice school={priced?.quote.school} />
               {needsLevel && (
                 <Notice
                   tone="warning"
