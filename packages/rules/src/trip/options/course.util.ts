@@ -85,6 +85,6 @@ export function coursesOf(
       oneway: trip.fare === false ? [] : [stretchOf(choice)],
       express: ride ? [stretchOf(ride)] : [],
     };
-    return { ...course, needs };
+    return Object.assign(course, { needs });
   });
 }

@@ -37,8 +37,8 @@ const stationIdsOf = ({ origin, spans, dest }: AllowedRoute) =>
 function shared({ placeOf }: Course, path: readonly string[], step: 1 | -1) {
   const runs: Stretch[] = [];
   let before: number | undefined;
-  for (const id of step > 0 ? path : [...path].reverse()) {
-    const place = placeOf.get(id);
+  for (let at = 0; at < path.length; at += 1) {
+    const place = placeOf.get(path[step > 0 ? at : path.length - 1 - at]!);
     if (place !== undefined && before === place - 1) {
       const last = runs.at(-1);
       if (last?.to === before) {

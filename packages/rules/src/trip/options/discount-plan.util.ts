@@ -42,7 +42,8 @@ function saleOf(
       kind: 'discount',
       productId,
       validFrom,
-      ...party,
+      travellers: party.travellers,
+      childCount: party.childCount,
     };
     const quote = sell(selection);
     if (!isRefusal(quote)) {
@@ -105,12 +106,13 @@ function planWith(
   product: NetworkDiscount,
   legs: OpenLeg[],
 ): Plan | undefined {
-  const helped = helpedBy(product, legs);
+  // A ticket with an age limit is for its owner alone, whom a party does not tell apart.
+  const personal = product.minAge !== null || product.maxAge !== null;
+  const helped =
+    personal && known(legs[0]).gaps.length > 1 ? [] : helpedBy(product, legs);
   const sale =
     helped.length > 0 && saleOf(shop, product, legs, partyOf(helped));
-  // A ticket with an age limit is for its owner alone, whom a party does not tell apart.
-  const several = known(legs[0]).gaps.length > 1;
-  if (!sale || (sale.quote.item.personal && several)) {
+  if (!sale) {
     return undefined;
   }
   const takers = takersOf(helped, sale.quote);

@@ -26,12 +26,13 @@ function useOf(
     return undefined;
   }
   const { needs, leg } = course;
+  const { party, personal } = holding;
   const cover = remainderOf(needs, remainderOf(needs, holding.cover));
   const fitting = (child: boolean) =>
-    Math.min(countOf(leg, child), countOf(holding.party, child));
+    Math.min(countOf(leg, child), countOf(party, child));
   const travellers = fitting(false) + fitting(true);
   return travellers > 0 && sizeOf(cover) > 0
-    ? { ...holding, cover, ticket, travellers }
+    ? { cover, party, personal, ticket, travellers }
     : undefined;
 }
 

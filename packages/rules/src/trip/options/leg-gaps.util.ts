@@ -2,6 +2,7 @@ import type { NetworkDiscount } from '../../network/network.type';
 import type { Course, Cover, PlainKind, Track } from './course.util';
 import { discountCover } from './cover.util';
 import { needsOf, remainderOf, sizeOf, type Holding } from './needs.util';
+import { UnsoldStretches } from './unsold-stretches.util';
 import { ticketsFor, yenFor } from './plain-tickets.util';
 import { SingleTickets, type Single } from './single-ticket.util';
 import type { Stretch } from './stretch.util';
@@ -26,12 +27,15 @@ export class LegGaps {
   private readonly gaps = new Map<string, Gap>();
   private readonly covers = new Map<NetworkDiscount, Cover>();
   private readonly finders: Partial<Record<PlainKind, SingleTickets>> = {};
+  private readonly unsold: UnsoldStretches;
 
   /** The plain tickets for the whole leg must be on sale. */
   constructor(
     private readonly track: Track,
     readonly course: Course,
-  ) {}
+  ) {
+    this.unsold = new UnsoldStretches(track.network, course);
+  }
 
   /** Every traveller's gap, adults first. */
   leftBy(holdings: readonly Holding[]) {
@@ -96,7 +100,12 @@ export class LegGaps {
     if (stretches.length === 0) {
       return [];
     }
-    this.finders[kind] ??= new SingleTickets(this.track, this.course, kind);
+    this.finders[kind] ??= new SingleTickets(
+      this.track,
+      this.course,
+      kind,
+      this.unsold,
+    );
     return ticketsFor(this.finders[kind], stretches, child);
   }
 }

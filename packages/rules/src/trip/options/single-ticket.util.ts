@@ -10,6 +10,7 @@ import {
   type PlainKind,
   type Track,
 } from './course.util';
+import type { UnsoldStretches } from './unsold-stretches.util';
 import { priceFloor } from './price-floor.util';
 import { contains, type Stretch } from './stretch.util';
 
@@ -77,6 +78,7 @@ export class SingleTickets {
     private readonly track: Track,
     private readonly course: Course,
     private readonly kind: PlainKind,
+    private readonly unsold: UnsoldStretches,
   ) {
     this.floorOf = priceFloor(track.network, course, kind);
     this.pairs = pairFaresAlong(track.network, course, kind).sort(cheaperFirst);
@@ -140,12 +142,17 @@ export class SingleTickets {
   }
 
   private sell({ from, to }: Stretch): Single | undefined {
+    if (this.unsold.includes({ from, to })) {
+      return undefined;
+    }
     const { network, findRoute } = this.track;
     const routeId = routeIdOver(this.course, { from, to });
     const choice = findRoute(network, routeId);
-    const fare = isRefusal(choice)
-      ? choice
-      : ticketFare(network, choice, this.kind);
+    if (isRefusal(choice)) {
+      this.unsold.add({ from, to });
+      return undefined;
+    }
+    const fare = ticketFare(network, choice, this.kind);
     return isRefusal(fare)
       ? undefined
       : { from, to, routeId, adultYen: fare.adultYen };

@@ -73,24 +73,30 @@ function wholeTickets(course: Course): Wanted[] {
   );
 }
 
+/** Spreading into a literal with further fields is several times slower, and this runs for every ticket. */
+const merged = <Base extends object, More extends object>(
+  base: Base,
+  more: More,
+) => Object.assign({}, base, more);
+
 function createOptionMaker(trip: Trip, { stations }: Course, sell: Seller) {
   const [origin, dest] = [known(stations[0]), known(stations.at(-1))];
-  const bought: Omit<ForTrip, 'leg'> = {
-    ...trip,
+  const bought: Omit<ForTrip, 'leg'> = merged(trip, {
     origin: { name: origin.name, nameEn: origin.nameEn },
     dest: { name: dest.name, nameEn: dest.nameEn },
-  };
+  });
   return (key: string, tickets: Wanted[]): TripOption => {
     const quotes = tickets.map(({ selection }) => orRefuse(sell(selection)));
     return {
       key,
       plain: key === PLAIN_OPTION,
       totalYen: quotes.reduce((sum, { priceYen }) => sum + priceYen, 0),
-      selections: tickets.map(({ selection, leg }, index) => ({
-        ...selection,
-        forTrip: { ...bought, leg, option: key },
-        expectedPriceYen: known(quotes[index]).priceYen,
-      })),
+      selections: tickets.map(({ selection, leg }, index) =>
+        merged(selection, {
+          forTrip: merged(bought, { leg, option: key }),
+          expectedPriceYen: known(quotes[index]).priceYen,
+        }),
+      ),
       quotes,
     };
   };
@@ -133,10 +139,12 @@ export function tripOptions(
   }
 
   const books = courses.map(course => new LegGaps(track, course));
-  const sharings = sharingsOf(track, books, held, birthDate).map(sharing => ({
-    ...sharing,
-    ...joined(sharing.legs.map(plainPlan)),
-  }));
+  const sharings = sharingsOf(track, books, held, birthDate).map(
+    ({ uses, legs }) => {
+      const rest = joined(legs.map(plainPlan));
+      return { uses, legs, rest, yen: rest.yen };
+    },
+  );
   const uncovered = cheapest(sharings);
   const daysAway = daysBetween(trip.validFrom, trip.returnOn ?? trip.validFrom);
   const shop = { network, today, daysAway, sell };
@@ -150,7 +158,7 @@ export function tripOptions(
       byKey.set(key, tickets);
     }
   }
-  const rest = ticketsOf(uncovered);
+  const rest = ticketsOf(uncovered.rest);
   if (!sameTickets(rest, whole)) {
     offer(UNCOVERED_OPTION, rest);
   }

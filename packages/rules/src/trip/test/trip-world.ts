@@ -73,9 +73,11 @@ const draws = fc.record({
   loop: stops(0, 2),
   loopEnds: fc.tuple(place, place),
   loopTable: fc.constantFrom('main', 'partner'),
+  bar: fc.tuple(place, place),
   unsold: fc.option(place, { freq: 2 }),
   border: place,
   maxDetourPercent: fc.constantFrom(10, 50, 300),
+  maxRoutes: fc.constantFrom(1, 2, 2),
   fallingBand: fc.option(fc.nat(5), { freq: 2 }),
   pairs: fc.array(
     fc.record({
@@ -133,11 +135,12 @@ function linesOf({ trunk, tail, tailTable, loop, loopEnds, loopTable }: Draws) {
 }
 
 function packOf(drawn: Draws): Pack {
-  const { maxDetourPercent, unsold, fallingBand } = drawn;
+  const { maxDetourPercent, maxRoutes, unsold, fallingBand } = drawn;
   const pack = sketchPack({
     lines: linesOf(drawn),
+    barredRoutes: [drawn.bar.map(at => `m${at % 16}`)],
     unsold: unsold === null ? [] : [`m${unsold % 12}`],
-    settings: { maxDetourPercent, maxRoutes: 2, oneDayLimitTenths: 40 },
+    settings: { maxDetourPercent, maxRoutes, oneDayLimitTenths: 40 },
   });
   const sectionOf = (ends: [number, number]) => {
     const [originId, destId] = ends.map(end => nth(pack.stations, end).id);

@@ -1,0 +1,87 @@
+import { known } from '../../network/lookup.util';
+import type { AllowedRoute, Network } from '../../network/network.type';
+import { findRoutes } from '../../network/routing/section.util';
+import { operatingTenths } from '../../network/routing/span.util';
+import { isRefusal } from '../../refusal.util';
+import type { Course } from './course.util';
+import { contains, type Stretch } from './stretch.util';
+
+/** A stretch that is no allowed route, and what that proves of those that contain it. */
+interface Refused {
+  least: Stretch;
+  /** Any longer one within this is outranked too. */
+  most: Stretch;
+  shortestTenths: number;
+}
+
+/**
+ * The stretches of a leg that are known not to be allowed routes. Growing a stretch
+ * lengthens its rivals no more than itself, so one refusal spares many route searches.
+ */
+export class UnsoldStretches {
+  private readonly refused: Refused[] = [];
+  private totals: number[] = [];
+
+  constructor(
+    private readonly network: Network,
+    private readonly course: Course,
+  ) {}
+
+  includes(stretch: Stretch) {
+    const percent = 100 + this.network.settings.maxDetourPercent;
+    return this.refused.some(({ least, most, shortestTenths }) => {
+      const tenths = this.tenthsOf(stretch);
+      const rivalTenths = shortestTenths + tenths - this.tenthsOf(least);
+      return (
+        contains(stretch, least) &&
+        (contains(most, stretch) || tenths * 100 > rivalTenths * percent)
+      );
+    });
+  }
+
+  add(least: Stretch) {
+    const { stations, links } = this.course;
+    if (this.totals.length === 0) {
+      let sum = 0;
+      this.totals = [0, ...links.map(link => (sum += operatingTenths(link)))];
+    }
+    const { from, to } = least;
+    const found = findRoutes(
+      this.network,
+      known(stations[from]),
+      known(stations[to]),
+    );
+    const rivals = isRefusal(found) ? [] : found;
+    const most = this.isOutranked(least, rivals)
+      ? { from: this.beforeJunction(from, -1), to: this.beforeJunction(to, 1) }
+      : least;
+    if (rivals[0]) {
+      this.refused.push({ least, most, shortestTenths: rivals[0].kmTenths });
+    }
+  }
+
+  /** A rival with partner track does not count: it may lose its operator track, and its place. */
+  private isOutranked(stretch: Stretch, rivals: AllowedRoute[]) {
+    const shorter = rivals.filter(
+      ({ kmTenths, spans }) =>
+        kmTenths < this.tenthsOf(stretch) &&
+        spans.every(span => span.from.line.operator === 'main'),
+    );
+    return shorter.length >= this.network.settings.maxRoutes;
+  }
+
+  /** Ranks may change at a junction, or at a station that a barred routing names. */
+  private beforeJunction(start: number, step: 1 | -1) {
+    const { nodeOf } = this.network.junctionGraph;
+    for (let place = start; ; place += step) {
+      const next = this.course.stations[place + step];
+      if (!next || known(nodeOf[next.rank]) >= 0) {
+        return place;
+      }
+    }
+  }
+
+  private tenthsOf({ from, to }: Stretch) {
+    return known(this.totals[to]) - known(this.totals[from]);
+  }
+}
