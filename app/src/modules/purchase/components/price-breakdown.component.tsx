@@ -70,7 +70,7 @@ function TicketPrice({ quote }: { quote: Quote }) {
 }
 
 /** How the price of one or more tickets comes about. */
-export function PriceBreakdown({ quotes }: { quotes: Quote[] }) {
+export function OrderBreakdown({ quotes }: { quotes: Quote[] }) {
   const { t } = useWording();
   const totalYen = quotes.reduce((sum, { priceYen }) => sum + priceYen, 0);
   return (
@@ -91,4 +91,8 @@ export function PriceBreakdown({ quotes }: { quotes: Quote[] }) {
       </Card>
     </Group>
   );
+}
+
+export function PriceBreakdown({ quote }: { quote: Quote }) {
+  return <OrderBreakdown quotes={[quote]} />;
 }

@@ -5,7 +5,7 @@ import { DisruptionNotices } from '../../../disruption/components/disruption-not
 import { OnSale } from '../../../payment/components/on-sale.component';
 import { PartyField } from '../../components/party-field.component';
 import { PassLinks } from '../../components/pass-links.component';
-import { PriceBreakdown } from '../../components/price-breakdown.component';
+import { OrderBreakdown } from '../../components/price-breakdown.component';
 import { ReturnRow } from '../../components/return-row.component';
 import { TicketChoices } from '../../components/ticket-choices.component';
 import { TripAdvice } from '../../components/trip-advice.component';
@@ -38,7 +38,7 @@ export default function ProductScreen() {
           )}
         </OnSale>
       </Column>
-      {advice && <PriceBreakdown quotes={advice.choice.chosen.quotes} />}
+      {advice && <OrderBreakdown quotes={advice.choice.chosen.quotes} />}
       {passes.offers && <PassLinks {...passes} offers={passes.offers} />}
     </Screen>
   );
