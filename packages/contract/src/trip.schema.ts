@@ -41,6 +41,8 @@ const tripOptions = z.object({
   /** Cheapest first. */
   options: z.array(tripOption),
   held: z.array(heldCover),
+  /** The rider's unlimited tickets that would cover more of the trip if it were not by express. */
+  notOnExpress: z.array(named),
   /** Whether the owner rides at a child's fare on the first day. */
   ownerIsChild: z.boolean(),
 });

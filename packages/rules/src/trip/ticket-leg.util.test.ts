@@ -122,6 +122,7 @@ describe('groupIntoLegs', () => {
 describe('missingOfLeg', () => {
   const lacking = (...kinds: string[]) =>
     ({
+      notOnExpress: [] as TripOptions['notOnExpress'],
       options: [
         {
           key: 'uncovered',
@@ -136,6 +137,12 @@ describe('missingOfLeg', () => {
     expect(
       missingOfLeg([ticket('eab')], lacking('oneway', 'oneway', 'express')),
     ).toMatchObject({ kind: 'oneway', totalYen: 200 });
+  });
+
+  it('asks the holder of a day pass for local trains for a fare only beside an express', () => {
+    const options = { ...lacking('oneway'), notOnExpress: [end('day pass')] };
+    expect(missingOfLeg([ticket('obc')], options)).toBeUndefined();
+    expect(missingOfLeg([ticket('eab')], options)?.kind).toBe('oneway');
   });
 
   it('offers an express on board, but nothing that was stamped a second time', () => {

@@ -161,8 +161,15 @@ export const tripOfLeg = (leg: Leg, today: string): Trip => ({
  */
 export function missingOfLeg(
   tickets: readonly Legged[],
-  { options }: TripOptions,
+  { options, notOnExpress }: TripOptions,
 ) {
+  // A day pass for local trains leaves a fare to pay only on an express, which this leg is not by.
+  if (
+    notOnExpress.length > 0 &&
+    !tickets.some(one => tripOfTicket(one)?.express)
+  ) {
+    return undefined;
+  }
   const stamped = tickets.filter(({ usedAt }) => usedAt !== null);
   const lacking: TripOption | undefined =
     options.find(({ key }) => key === UNCOVERED_OPTION) ??

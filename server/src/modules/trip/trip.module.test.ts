@@ -7,10 +7,12 @@ import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import {
   WORK_PASS,
   buyTicket,
+  payByCard,
   type Order,
 } from '../../../test/support/buy-ticket';
 import {
   optionsFor,
+  orderOption,
   tripBody,
   type TripWish,
 } from '../../../test/support/buy-trip';
@@ -154,6 +156,41 @@ it.each<[string, Order[], TripWish, (string | number)[]]>([
   ],
 ])('%s', async (_, held, wish, expected) => {
   expect(await cheapest(await holderOf(...held), wish)).toEqual(expected);
+});
+
+it('names a day pass that the express puts out of use', async () => {
+  const rider = await holderOf(product('kagawa-1-local'));
+  const namedFor = async (wish: TripWish) =>
+    (await optionsFor(rider, wish)).notOnExpress;
+  expect(await namedFor(TO_MATSUYAMA)).toMatchObject([
+    { nameEn: 'Kagawa Pass 1 Day' },
+  ]);
+  expect(await namedFor(TO_MARUGAME)).toEqual([]);
+  expect(await namedFor({ from: '高知', to: '須崎', express: true })).toEqual(
+    [],
+  );
+});
+
+it('an option’s selections are an order as they stand, and then cover the trip', async () => {
+  const rider = await holderOf(PASS);
+  const wish = {
+    from: '高松',
+    to: '奈半利',
+    express: true,
+    travellers: 2,
+    returnOn: day(3),
+  };
+  const { options } = await optionsFor(rider, wish);
+  const uncovered = options.find(({ key }) => key === 'uncovered')!;
+  const first = await orderOption(rider, uncovered);
+  expect(first.order.totalYen).toBe(uncovered.totalYen);
+  expect(first.selection.forTrip).toMatchObject({
+    leg: 'out',
+    option: 'uncovered',
+  });
+  expect(await cheapest(rider, wish)).not.toEqual([0]);
+  await payByCard(rider, first);
+  expect(await cheapest(rider, wish)).toEqual([0]);
 });
 
 it('a stamped ticket covers only the fare of an express, on the day of its stamp', async () => {

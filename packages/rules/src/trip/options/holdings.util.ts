@@ -5,6 +5,7 @@ import { holdingOf, isBundle, type HeldTicket } from './cover.util';
 import { countOf, remainderOf, sizeOf, type Holding } from './needs.util';
 import type { LegGaps } from './leg-gaps.util';
 import type { OpenLeg } from './plan.util';
+import { linkCount } from './stretch.util';
 
 /** Held bundles that fit either leg double the ways to share them out. */
 const MAX_SHARINGS = 32;
@@ -85,6 +86,27 @@ export function sharingsOf(
     sharings = [...distinct.values()].slice(0, MAX_SHARINGS);
   }
   return sharings;
+}
+
+/** The names of the held tickets that cover less of a leg because it is by express. */
+export function notOnExpress(
+  track: Track,
+  courses: Course[],
+  held: readonly HeldTicket[],
+) {
+  const coveredLinks = (course: Course, ticket: HeldTicket) =>
+    linkCount(holdingOf(track, course, ticket)?.cover.oneway ?? []);
+  const losesOn = (ticket: HeldTicket) => (course: Course) => {
+    const local = { ...course, needs: { ...course.needs, express: [] } };
+    return (
+      course.leg.express &&
+      coveredLinks(course, ticket) < coveredLinks(local, ticket)
+    );
+  };
+  return held
+    .filter(({ item }) => !item.section && !item.coversExpress)
+    .filter(ticket => courses.some(losesOn(ticket)))
+    .map(({ item: { name, nameEn } }) => ({ name, nameEn }));
 }
 
 export function describeUse(

@@ -25,7 +25,7 @@ import {
 } from './course.util';
 import type { HeldTicket } from './cover.util';
 import { discountPlans } from './discount-plan.util';
-import { describeUse, sharingsOf } from './holdings.util';
+import { describeUse, notOnExpress, sharingsOf } from './holdings.util';
 import { LegGaps } from './leg-gaps.util';
 import { cheapest, joined, plainPlan, type Seller } from './plan.util';
 import { keyOf, ticketsOf, type Wanted } from './plan-tickets.util';
@@ -176,6 +176,7 @@ export function tripOptions(
     held: courses.flatMap((course, leg) =>
       known(uncovered.uses[leg]).map(use => describeUse(course, use)),
     ),
+    notOnExpress: notOnExpress(track, courses, held),
     ownerIsChild: !!birthDate && isChildOn(birthDate, trip.validFrom),
   };
 }
