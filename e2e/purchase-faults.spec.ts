@@ -1,7 +1,7 @@
 import { button, press, shownById } from './steps/locators';
 import { addTravellers, runningPrice } from './steps/purchase.steps';
 import { restartable, test } from './steps/shop.fixture';
-import { shownText } from './steps/ticket.steps';
+import { MORNING, shownText } from './steps/ticket.steps';
 import { cacheApp, expect, goOffline } from './support';
 
 test('when its call fails, each step says so, retries and keeps the choices @ja', async ({
@@ -37,6 +37,23 @@ test('when its call fails, each step says so, retries and keeps the choices @ja'
   await expect(runningPrice(page)).toHaveText('¥2,460');
   await expect(button(page, t('purchase.recipient.toPayment'))).toBeEnabled();
   await expect(shownText(page, t('purchase.recipient.link'))).toBeVisible();
+});
+
+test('abroad, no day is offered until the railway’s own is known @en', async ({
+  page,
+  t,
+  server,
+  shop,
+}) => {
+  await server.setClock(MORNING);
+  await page.route(/\/network$/, route => route.abort());
+  await shop.open();
+  await shop.toSection();
+  await expect(shownText(page, t('common.loadFailed'))).toBeVisible();
+  await expect(shownById(page, 'date-field')).toHaveCount(0);
+  await page.unrouteAll();
+  await press(page, t('common.retry'));
+  await expect(shownById(page, 'date-field')).toContainText('Mon 1 Apr');
 });
 
 test('a slow search keeps its last matches for a moment, then says that it is slow @en', async ({

@@ -3,9 +3,9 @@ import type { Language } from '@railticket/contract';
 import { SAMPLE_NETWORK_DIR } from '../../server/src/core/paths';
 import { loadNetwork } from '../../server/src/modules/network/pack/load-network.service';
 import type { Translate } from '../support';
-import { press, shownById } from './locators';
+import { press, shownById, tap } from './locators';
 
-const { stations } = loadNetwork(SAMPLE_NETWORK_DIR);
+const { stations } = loadNetwork(SAMPLE_NETWORK_DIR).at(Date.now());
 
 /** A station of the sample network by its Japanese name, with the name that the app shows. */
 function stationCalled(name: string, language: Language) {
@@ -25,7 +25,7 @@ export async function findStation(
   name: string,
 ) {
   const { id, shown } = stationCalled(name, language);
-  await shownById(page, `section-${end}`).click();
+  await tap(shownById(page, `section-${end}`));
   await page
     .getByRole('textbox', { name: t('purchase.search.label') })
     .fill(shown);
@@ -39,8 +39,8 @@ export async function chooseSection(
   from: string,
   to: string,
 ) {
-  await (await findStation(page, t, language, 'origin', from)).click();
-  await (await findStation(page, t, language, 'dest', to)).click();
+  await tap(await findStation(page, t, language, 'origin', from));
+  await tap(await findStation(page, t, language, 'dest', to));
   await expect(shownById(page, 'section-dest')).toContainText(
     stationCalled(to, language).shown,
   );

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/button.component';
 import { Notice } from '../../../shared/components/notice.component';
 import { Column } from '../../../shared/components/stack.component';
+import { useWording } from '../../../shared/hooks/wording.hook';
 import type { Advice } from '../hooks/trip-advice.hook';
 import { HeldNotice } from './held-notice.component';
 import { OptionChoices } from './option-choices.component';
@@ -11,12 +11,14 @@ type Props = Advice & { brief?: boolean };
 
 /** What a rider should know before paying for a trip: a fare of the wrong age, what they hold, and what is cheaper. */
 export function TripAdvice({ brief, ...advice }: Props) {
-  const { t } = useTranslation();
+  const { t, name } = useWording();
   const { choice, riderName, onChoose, onFitParty } = advice;
   const age = choice.ownerIsChild ? 'child' : 'adult';
   const holds = !brief && choice.held.length > 0;
   const offers = !brief && choice.offered.length > 0;
-  const silent = !onFitParty && !choice.lapsed && !holds && !offers;
+  const unusable = brief ? undefined : choice.notOnExpress[0];
+  const silent =
+    !unusable && !onFitParty && !choice.lapsed && !holds && !offers;
   return silent ? null : (
     <Column>
       {onFitParty && (
@@ -36,6 +38,11 @@ export function TripAdvice({ brief, ...advice }: Props) {
         </Notice>
       )}
       {holds && <HeldNotice {...advice} />}
+      {unusable && (
+        <Notice
+          text={t('purchase.held.notOnExpress', { ticket: name(unusable) })}
+        />
+      )}
       {choice.lapsed && (
         <Notice tone="warning" text={t('purchase.option.lapsed')} />
       )}

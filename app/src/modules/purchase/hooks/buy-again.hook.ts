@@ -5,6 +5,7 @@ import { hasCode } from '../../../core/api-error.util';
 import { showToast } from '../../../shared/components/toast.component';
 import { useToday } from '../../../shared/hooks/clock.hook';
 import { useErrorText } from '../../../shared/hooks/error-text.hook';
+import { useNetwork } from '../../../shared/hooks/network.hook';
 import { useOnline } from '../../../shared/hooks/online.hook';
 import { useDraftSteps } from '../../draft/hooks/draft.hook';
 import { linksQuery } from '../../link/repositories/link.repository';
@@ -20,6 +21,8 @@ export function useBuyAgain() {
   const errorText = useErrorText();
   const online = useOnline();
   const today = useToday();
+  // Until the railway's zone is known, today may be another day than the device's.
+  const railway = useNetwork();
   const { userId, trips, failure, retry } = useRecentTrips();
 
   const repeat = useMutation({
@@ -45,11 +48,14 @@ export function useBuyAgain() {
     },
   });
 
+  const errorOf = (tapped: boolean) =>
+    (!railway.data && railway.error) || (tapped ? repeat.error : null);
+
   function offerOf(recent: RecentTrip) {
     const own = recent.ownerUserId === userId;
     const tapped = repeat.variables?.recent.key === recent.key;
     const action = (back: boolean) => ({
-      disabled: !online,
+      disabled: !online || !railway.data,
       busy: tapped && repeat.isPending && repeat.variables.back === back,
       onPress() {
         if (!repeat.isPending) {
@@ -63,7 +69,7 @@ export function useBuyAgain() {
     return {
       recent,
       riderName: own ? undefined : recent.riderName,
-      error: tapped && online ? repeat.error : null,
+      error: online ? errorOf(tapped) : null,
       same: action(false),
       back: trip && trip.returnOn === undefined ? action(true) : undefined,
       /** Set where the way back is not for today. */

@@ -13,7 +13,7 @@ const buysSomething = ({ selections }: TripOption) => selections.length > 0;
 
 /** The option that the rider took, while it is on offer, and otherwise the plain one: never another unasked. */
 export function chooseAmong(reply: TripOptions, key = PLAIN_OPTION) {
-  const { options, held, ownerIsChild } = reply;
+  const { options, held, notOnExpress, ownerIsChild } = reply;
   const plain = options.find(option => option.plain)!;
   const buyable = options.filter(buysSomething);
   const taken = buyable.find(option => option.key === key);
@@ -36,6 +36,7 @@ export function chooseAmong(reply: TripOptions, key = PLAIN_OPTION) {
     /** What the cheapest option would save on the chosen one. */
     savingYen: chosen.totalYen - (offered[0] ?? chosen).totalYen,
     held,
+    notOnExpress,
     covered,
     lapsed: !taken && !covered,
     ownerIsChild,

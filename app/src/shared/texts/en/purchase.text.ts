@@ -135,6 +135,8 @@ export const purchase = {
     both: '{{ticket}} covers fare and express {{section}}',
     forSome_one: '{{line}}, for {{count}} traveller',
     forSome_other: '{{line}}, for {{count}} travellers',
+    notOnExpress:
+      '{{ticket}} is not valid on an express, so that ride needs its own fare.',
     noSaving: 'Buying only the rest would not cost less.',
     short: 'Already covered',
     show: 'Show my ticket',

@@ -130,6 +130,8 @@ export const purchase: Translation<typeof english> = {
     express: '{{ticket}}：{{section}}の特急料金',
     both: '{{ticket}}：{{section}}の運賃と特急料金',
     forSome_other: '{{line}}（{{count}}名分）',
+    notOnExpress:
+      '{{ticket}}は特急には使えないため、特急に乗る区間の乗車券も必要です。',
     noSaving: '残りの区間だけを買っても安くなりません。',
     short: '購入済み',
     show: 'きっぷを表示',

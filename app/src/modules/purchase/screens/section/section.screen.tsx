@@ -20,7 +20,7 @@ export default function SectionScreen() {
   const wording = useWording();
   const { t, list, via } = wording;
   const errorText = useErrorText();
-  const { forPass, unrepeated, ends, date, routes, choices, next } =
+  const { railway, forPass, unrepeated, ends, date, routes, choices, next } =
     useSectionViewModel();
   const { chosen } = routes;
 
@@ -38,6 +38,14 @@ export default function SectionScreen() {
     return (
       found &&
       t(`purchase.section.${found.refusal ? 'needsChange' : 'needsRoute'}`)
+    );
+  }
+
+  if (!railway.data) {
+    return (
+      <Screen>
+        <Loaded query={railway}>{() => null}</Loaded>
+      </Screen>
     );
   }
 

@@ -15,7 +15,9 @@ export function useSectionViewModel() {
   const navigation = useNavigation();
   const draft = useDraft();
   const { forPass, origin, dest } = draft;
-  const network = useNetwork().data;
+  // Until the railway's zone is known, today may be another day than the device's.
+  const railway = useNetwork();
+  const network = railway.data;
   const { query, route } = useDraftRoute();
   const { choices, trip } = useDraftTrip(
     forPass ? undefined : route?.id,
@@ -38,6 +40,7 @@ export function useSectionViewModel() {
   }
 
   return {
+    railway,
     forPass,
     unrepeated: draft.refusal,
     ends: {
