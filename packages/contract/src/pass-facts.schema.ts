@@ -46,6 +46,8 @@ export const replacedPass = z.object({
     eachYen: yen,
   }),
   feeYen: yen,
+  /** What staff had returned before, which is taken off. */
+  earlierYen: yen.optional(),
   returnedYen: yen,
   /** The money goes back to the account that paid, which is not the caller's. */
   paidByOther: z.boolean(),

@@ -1,4 +1,4 @@
-import type { PassSelection, Refusal, Selection } from '@railticket/contract';
+import type { PassSelection, RefundSum, Refusal, Selection } from '@railticket/contract';
 import { addDays, daysBetween, passEndDate } from '../calendar/date.util';
 import { refundSum } from '../ticket/refund.util';
 import { isPass, statusOn } from '../ticket/status.util';
@@ -24,15 +24,13 @@ function periodsUsed(validFrom: string, usedMonths: number, today: string) {
   return wholeMonths * PERIODS_IN_MONTH + Math.min(started, PERIODS_IN_MONTH);
 }
 
-/** What a pass returns when another replaces it. `tenDays` is set when that formula applied. */
+/** What a pass returns when another replaces it. */
 export function passChangeRefund(
   pass: Replaced,
   today: string,
   feeYen: number,
   formula: ChangeFormula,
-): ReturnType<typeof refundSum> & {
-  tenDays?: { usedPeriods: number; periodYen: number };
-} {
+): RefundSum {
   const ordinary = refundSum(pass, today, feeYen);
   if (formula === 'months') {
     return ordinary;
@@ -43,6 +41,7 @@ export function passChangeRefund(
     PERIOD_DAYS * Math.ceil(priceYen / (PRICED_DAYS_IN_MONTH * termMonths));
   return {
     ...ordinary,
+    formula,
     returnedYen: Math.max(0, priceYen - usedPeriods * periodYen - feeYen),
     tenDays: { usedPeriods, periodYen },
   };
