@@ -81,7 +81,7 @@ it('keeps the code step through a restart, says when a new code is needed, and s
     await screen.findByText(t('fields.codeLength'));
   }
   await press(t('auth.resend'));
-  await screen.findByRole('button', { name: t('auth.signIn') });
+  await screen.findByText(t('auth.codeResent'));
 
   await server.addFault({ path: '/auth/verify', mode: 'dropReply' });
   await enterCode(lastPrintedCode(server.printed, email));

@@ -87,7 +87,6 @@ export function useMailedCode({ purpose, ownEmail, ...errand }: Errand) {
       }
     },
   });
-  const refusal = hasCode(verify.error, 'codeInvalid') ? verify.error : null;
 
   function sendTo(email: string) {
     verify.reset();
@@ -97,7 +96,9 @@ export function useMailedCode({ purpose, ownEmail, ...errand }: Errand) {
   }
 
   return {
-    error: mail.error ?? (refusal ? null : verify.error),
+    error:
+      mail.error ??
+      (hasCode(verify.error, 'codeInvalid') ? null : verify.error),
     email: {
       control: emailForm.control,
       busy: mail.isPending,
@@ -114,7 +115,7 @@ export function useMailedCode({ purpose, ownEmail, ...errand }: Errand) {
       sentTo: awaited.email,
       control: codeForm.control,
       busy: verify.isPending,
-      needsNew: Boolean(refusal?.details?.needsNewCode),
+      needsNew: codeForm.formState.errors.code?.message === 'codeSpent',
       submit: () =>
         codeForm.handleSubmit(({ code }) => {
           mail.reset();

@@ -54,10 +54,11 @@ export const refreshAccount = () =>
   queryClient.prefetchQuery({ ...accountQuery, staleTime: 0 });
 
 async function keepUser(user: User) {
+  const wasReading = queryClient.isFetching({ queryKey: authKeys.account }) > 0;
   await dropAccountReads();
   dispatch(userConfirmed(user));
   // The dropped read may have carried news of the phone.
-  if (!queryClient.getQueryData(authKeys.account)) {
+  if (wasReading) {
     refreshAccount();
   }
 }

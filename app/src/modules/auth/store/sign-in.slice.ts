@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
+import { accountCleared } from '../../../core/session.slice';
 import { stored } from '../../../core/stored-slice.util';
 
 const awaitedCode = z.object({
@@ -30,6 +31,10 @@ const slice = createSlice({
       state.awaited = payload;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(accountCleared, state => {
+      state.awaited = null;
+    }),
   selectors: {
     selectInstallId: state => state.installId,
     selectAwaitedCode: state => state.awaited,
