@@ -5,6 +5,7 @@ import * as timetable from './migrations/003-timetable.migration';
 import * as orders from './migrations/004-orders.migration';
 import * as phones from './migrations/005-phones.migration';
 import * as desk from './migrations/006-desk.migration';
+import * as node from './migrations/007-node.migration';
 import type { Db } from './tables';
 
 const migrations = {
@@ -14,6 +15,7 @@ const migrations = {
   '004-orders': orders,
   '005-phones': phones,
   '006-desk': desk,
+  '007-node': node,
 };
 
 /** Brings one owner's tables up to date, in one transaction. Nodes that start at once take turns. */

@@ -1,9 +1,12 @@
 import { resolve } from 'node:path';
+import { localDate } from '@railticket/rules';
 import type { Network } from '@railticket/rules/network';
 import type { Context } from '../../core/context';
 import { SAMPLE_NETWORK_DIR } from '../../core/paths';
 import { mountNetworkRoutes } from './network.routes';
+import { watchOtherPacks } from './pack-watch.service';
 import { networkOf } from './pack/load-network.service';
+import { editionDigest } from './pack/pack-digest.util';
 import type { Finding } from './pack/pack-error.util';
 import { readPack, type ReadPack } from './pack/read-pack.service';
 import { routeDoubts, tableDoubts } from './proofread/proofread.service';
@@ -33,5 +36,10 @@ export function createNetworkModule(context: Context) {
   const network = networkOf(read);
   mountNetworkRoutes(context, network);
   logDoubts(context, read, network.editions);
+  watchOtherPacks(
+    context,
+    read.editions.map(({ pack }) => editionDigest(pack)),
+    () => localDate(context.clock.now(), network.zone),
+  );
   return network;
 }
