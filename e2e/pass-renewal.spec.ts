@@ -1,7 +1,12 @@
 import { refundTicket } from '@railticket/contract';
-import type { Client } from '../server/test/support/client';
 import { button, press, shownById } from './steps/locators';
-import { chooseLevel, option, passCards, term } from './steps/pass.steps';
+import {
+  PASS,
+  option,
+  passCards,
+  riderInApril,
+  term,
+} from './steps/pass.steps';
 import {
   buySavingCard,
   payByCard,
@@ -10,34 +15,8 @@ import {
 } from './steps/payment.steps';
 import { runningPrice } from './steps/purchase.steps';
 import { restartable, test } from './steps/shop.fixture';
-import {
-  MORNING,
-  comeToFront,
-  daysLater,
-  face,
-  shownText,
-} from './steps/ticket.steps';
-import {
-  buyTicket,
-  expect,
-  expectAccessible,
-  expectTextFits,
-  goOffline,
-} from './support';
-
-const PASS = {
-  from: '高松',
-  to: '坂出',
-  kind: 'commuter',
-  termMonths: 3,
-  purpose: 'work',
-} as const;
-
-/** A rider who buys on 1 April. */
-async function riderInApril(server: Client) {
-  await server.setClock(MORNING);
-  return server.signUp();
-}
+import { comeToFront, daysLater, shownText } from './steps/ticket.steps';
+import { buyTicket, expect, expectPresentable, goOffline } from './support';
 
 test('Renew appears once the next pass is on sale, and takes two taps with a saved card', async ({
   page,
@@ -58,26 +37,25 @@ test('Renew appears once the next pass is on sale, and takes two taps with a sav
 
   await server.setClock(daysLater(61));
   await comeToFront(page);
-  await expect(renew).toBeVisible();
-  await expectAccessible(page);
-  await expectTextFits(page);
+  await expect(button(page, t('pass.renewal.change'))).toBeVisible();
+  await expectPresentable(page);
   await renew.click();
   await payBySavedCard(page, t);
 
-  await expect(face(page)).toContainText('2030年9月30日');
+  await expect(shownById(page, 'bought')).toBeVisible();
   const tickets = await ticketsOf(rider);
   expect(tickets[0]).toMatchObject({
     status: 'active',
     validFrom: '2030-07-01',
     priceYen: 46_840,
   });
-  await press(page, t('common.close'));
+  await press(page, t('payment.finish'));
   await expect(passCards(page)).toHaveCount(1);
   await expect(passCards(page)).toContainText(/30 Sep 2030|2030年9月30日/);
   await expect(renew).toHaveCount(0);
 });
 
-test('the days left show offline, and Renew stays for 30 days after the end @en', async ({
+test('the days left show offline, and an expired pass can restart tomorrow or be hidden @en', async ({
   page,
   t,
   server,
@@ -97,10 +75,15 @@ test('the days left show offline, and Renew stays for 30 days after the end @en'
   await server.setClock(daysLater(59));
   await page.context().setOffline(false);
   await expect(passCards(page)).toContainText(t('pass.ended'));
-  await renew.click();
-  await expect(page.getByText('Thu 30 May – Sat 29 Jun')).toBeVisible();
+  await expect(passCards(page)).toContainText('Thu 30 May – Sat 29 Jun');
+  await press(page, t('pass.renewal.tomorrow'));
+  await expect(shownById(page, 'order')).toContainText(
+    'Fri 31 May – Sun 30 Jun',
+  );
 
-  await server.setClock(daysLater(60));
+  await press(page, t('common.back'));
+  await press(page, t('pass.renewal.dismiss'));
+  await expect(passCards(page)).toHaveCount(0);
   await page.reload();
   await expect(shownText(page, t('ticket.home.empty'))).toBeVisible();
   await page.waitForLoadState('networkidle');
@@ -125,8 +108,7 @@ test('when the renewals cannot be loaded, Renew opens a screen that tries again 
   await press(page, t('common.retry'));
 
   await expect(runningPrice(page)).toHaveText('¥46,840');
-  await expectAccessible(page);
-  await expectTextFits(page);
+  await expectPresentable(page);
   await press(page, t('pass.renewal.change'));
   await term(page, 6).click();
   await shop.next();
@@ -140,11 +122,9 @@ test('when the renewals cannot be loaded, Renew opens a screen that tries again 
   await server.setClock(daysLater(81));
   await comeToFront(page);
   await expect(shownText(page, t('pass.renewal.nothing'))).toBeVisible();
-  await expectAccessible(page);
-  await expectTextFits(page);
 });
 
-test('a new school year asks the level again, and a child who has left primary school needs an adult pass @ja', async ({
+test('a new school year asks the level again, and suggests junior high school to a child who leaves elementary school @ja', async ({
   page,
   t,
   server,
@@ -177,26 +157,30 @@ test('a new school year asks the level again, and a child who has left primary s
   await expect(own).toContainText(t('pass.renewal.newSchoolYear'));
   await own.getByRole('button', renew).click();
   await expect(option(page, t('pass.uses.school'))).toBeChecked();
-  await expect(chosenLevel).toHaveCount(0);
+  await expect(chosenLevel).toHaveText(t('pass.levels.university'));
+  await expect(page.getByRole('checkbox')).not.toBeChecked();
   await shop.back();
 
   await expect(childs).toContainText(
     t('pass.forRider', { name: '山田 さくら' }),
   );
-  await expect(childs).toContainText(t('pass.renewal.noLongerChild'));
+  await expect(childs).toContainText(
+    t('pass.renewal.nextLevel', { level: t('pass.levels.junior') }),
+  );
   await expect(
     childs.getByRole('button', { name: t('pass.show') }),
   ).toHaveCount(0);
   await childs.getByRole('button', renew).click();
-  await expect(option(page, t('common.adult'))).toBeChecked();
-  await expect(chosenLevel).toHaveCount(0);
-  await chooseLevel(page, t, 'junior');
+  await expect(chosenLevel).toHaveText(t('pass.levels.junior'));
+  await page.getByRole('checkbox').click();
   await shop.next();
   await payByCard(page, t);
 
-  await expect(
-    shownText(page, t('payment.sentTo', { name: '山田 さくら' })),
-  ).toBeVisible();
+  await press(page, t('payment.finish'));
+  await expect(childs).toContainText(t('pass.daysLeft', { count: 6 }));
+  await expect(childs).toContainText(
+    t('pass.renewed', { date: '2030年4月30日' }),
+  );
   const tickets = await ticketsOf(child);
   expect(tickets[0]).toMatchObject({
     validFrom: '2030-04-01',

@@ -11,12 +11,14 @@ export interface PushMessage {
   id: string;
   title: string;
   body: string;
+  /** What Android's settings call the app's notifications, in the rider's language. */
+  channelName: string;
   opens?: z.infer<typeof pushTarget>;
 }
 
 /** `tapped`: the rider chose it. `arrived`: the system cannot show it, so the app should. */
 export type PushListener = (
-  message: PushMessage,
+  message: Omit<PushMessage, 'channelName'>,
   event: 'tapped' | 'arrived',
 ) => void;
 

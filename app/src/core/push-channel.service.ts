@@ -7,7 +7,6 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
-import { i18n } from '../shared/texts/i18n';
 import { readClock } from './clock.service';
 import { reportCrash } from './crash-report.service';
 import { selectPreferences } from './preferences.slice';
@@ -24,7 +23,7 @@ const SHORTEST_DELAY_MS = 1000;
 
 const listeners = new Set<PushListener>();
 const tappedIds = new Set<string>();
-let unheardTap: PushMessage | undefined;
+let unheardTap: Parameters<PushListener>[0] | undefined;
 
 /** A tap that starts the app comes twice: as an event, and as the initial notification. */
 function noteTap({ id = '', title = '', body = '', data }: Notification) {
@@ -55,12 +54,13 @@ const permits = ({ authorizationStatus }: NotificationSettings) =>
 
 async function toNotification({
   opens,
+  channelName,
   ...text
 }: PushMessage): Promise<Notification> {
   // Safe to repeat, and renames the channel after a change of language.
   const channelId = await notifee.createChannel({
     id: 'tickets',
-    name: i18n.t('settings.notificationChannel'),
+    name: channelName,
     importance: AndroidImportance.HIGH,
   });
   return {

@@ -7,6 +7,7 @@ import { accountCleared, sessionSlice } from '../core/session.slice';
 import type { SliceStorage } from '../core/stored-slice.util';
 import { signInSlice } from '../modules/auth/store/sign-in.slice';
 import { draftSlice } from '../modules/draft/store/draft.slice';
+import { hiddenPassesSlice } from '../modules/pass/store/hidden-passes.slice';
 import { pendingPurchaseSlice } from '../modules/payment/store/pending-purchase.slice';
 import { recentStationsSlice } from '../modules/purchase/store/recent-stations.slice';
 import { stationCacheSlice } from '../modules/station/store/station-cache.slice';
@@ -31,6 +32,7 @@ const accountSlices = [
   ticketCacheSlice,
   ticketRefusalSlice,
   draftSlice,
+  hiddenPassesSlice,
   pendingPurchaseSlice,
   recentStationsSlice,
   stationCacheSlice,

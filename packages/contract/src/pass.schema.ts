@@ -78,8 +78,10 @@ const renewal = z.object({
   asksSchoolLevel: z.boolean(),
   /** With `asksSchoolLevel`: the next level once its usual years begin, else the same. */
   suggestedLevel: schoolLevel.optional(),
-  /** What the same pass will cost when bought from `on`. */
-  priceRise: z.object({ on: calendarDate, priceYen: yen }).optional(),
+  /** `selection` costs more when it is bought from the day `on`. */
+  priceRise: z
+    .object({ on: calendarDate, fromYen: yen, toYen: yen })
+    .optional(),
   /**
    * The days missing before the holder's next pass. `selection` has a term that fits in
    * them; where none does, `refusal` is `passOverlaps`.

@@ -2,15 +2,13 @@ import * as z from 'zod';
 import type { Call } from './call.util';
 import { calendarDate, named, packId, uuid, yen } from './common.schema';
 import { area, operator, route, stationLabel } from './network.schema';
+import { passFacts, replacedPass } from './pass-facts.schema';
 import { refusal } from './refusal.schema';
 import {
   MAX_TRAVELLERS,
   childrenFitParty,
-  passKind,
-  purpose,
   routeId,
   selectionWith,
-  termMonths,
 } from './selection.schema';
 
 export const DAYS_OF_USE = ['all', 'weekdays', 'holidays'] as const;
@@ -72,10 +70,9 @@ export const quote = z.object({
   productId: z.string(),
   item: soldItem,
   breakdown,
-  /** A pass that the holder already has for this section on some of these days. */
-  overlappingPass: z
-    .object({ validFrom: calendarDate, validTo: calendarDate })
-    .optional(),
+  /** Only where the quote names a holder. */
+  ...passFacts.shape,
+  replaces: replacedPass.optional(),
 });
 export type Quote = z.infer<typeof quote>;
 
@@ -97,28 +94,6 @@ export const routeOffers = z.object({
   commuterPlus: offer,
 });
 export type RouteOffers = z.infer<typeof routeOffers>;
-
-const passOption = z.object({
-  purpose,
-  termMonths,
-  priceYen: yen,
-  validTo: calendarDate,
-  /** Against the same months as 1-month passes. */
-  savingYen: z.int(),
-  /** The fewest round trips that cost as much; null where there is no one-way fare. */
-  roundTripsToPayOff: z.int().nullable(),
-});
-export type PassOption = z.infer<typeof passOption>;
-
-const passOffer = z.object({
-  kind: passKind,
-  /** Every purpose and term open to the traveller; empty when refused. */
-  options: z.array(passOption),
-  refusal: refusal.optional(),
-  /** Over the limit: the section's shortest allowed route, if that is within it. */
-  shorterRoute: route.optional(),
-});
-export type PassOffer = z.infer<typeof passOffer>;
 
 const discountProduct = named.extend({
   id: z.string(),
@@ -153,7 +128,10 @@ export const createQuote = {
   method: 'POST',
   path: '/quotes',
   summary: 'Price a selection',
-  body: selectionWith({ ownerUserId: uuid.optional() }),
+  body: selectionWith({
+    ownerUserId: uuid.optional(),
+    replacesTicketId: uuid.optional(),
+  }),
   reply: quote,
 } as const satisfies Call;
 
@@ -172,18 +150,6 @@ export const getRouteOffers = {
     })
     .check(childrenFitParty),
   reply: routeOffers,
-} as const satisfies Call;
-
-export const getPassOffers = {
-  method: 'GET',
-  path: '/pass-offers',
-  summary: 'Price every pass on a route',
-  query: z.object({
-    routeId,
-    validFrom: calendarDate,
-    traveller: z.enum(['adult', 'child']),
-  }),
-  reply: z.object({ route, offers: z.array(passOffer) }),
 } as const satisfies Call;
 
 export const listDiscounts = {

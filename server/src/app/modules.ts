@@ -12,6 +12,9 @@ import { createSalesModule } from '../modules/sales/sales.module';
 import { activePassesOf } from '../modules/ticket/active-pass.service';
 import { createTicketModule } from '../modules/ticket/ticket.module';
 import { createTimetableModule } from '../modules/timetable/timetable.module';
+import { createTripModule } from '../modules/trip/trip.module';
+import { listRenewals } from '@railticket/contract';
+import { createPassModule } from '../modules/pass/pass.module';
 import { connectProvider } from './provider';
 
 /** Puts the modules together. Each is given the earlier ones that it needs. */
@@ -33,9 +36,12 @@ export async function createModules(context: Context, sessions: Sessions) {
   const disruptions = await createDisruptionModule(context, network);
   const needs = { network, sales, accounts, links, disruptions, provider };
   const orders = await createOrderModule(context, needs);
-  await createTicketModule(context, { ...needs, orders });
+  const tickets = await createTicketModule(context, { ...needs, orders });
+  const renewalsOf = createPassModule(context, { ...needs, orders, tickets });
+  context.mount(listRenewals, async ({user}) => ({renewals: await renewalsOf(user)}));
   createPaymentModule(context, { ...needs, orders });
   createAccountModule(context, network.zone);
+  createTripModule(context, { network, sales });
   createTimetableModule(context, { network, accounts });
   return { network, accounts, links, sales, orders, disruptions };
 }

@@ -1,4 +1,9 @@
-import type { PassSelection, RefundSum, Refusal, Selection } from '@railticket/contract';
+import type {
+  PassSelection,
+  RefundSum,
+  Refusal,
+  Selection,
+} from '@railticket/contract';
 import { addDays, daysBetween, passEndDate } from '../calendar/date.util';
 import { refundSum } from '../ticket/refund.util';
 import { isPass, statusOn } from '../ticket/status.util';

@@ -1,11 +1,15 @@
-import type { PassSelection, Purpose, Selection } from '@railticket/contract';
+import {
+  SCHOOL_LEVELS,
+  type PassSelection,
+  type Purpose,
+  type SchoolLevel,
+  type SchoolNotes,
+  type Selection,
+} from '@railticket/contract';
 import { isChildOn, schoolYearOf } from '../calendar/age.util';
 import { addDays, passEndDate } from '../calendar/date.util';
 import { isPass } from '../ticket/status.util';
 
-export type SchoolLevel = Exclude<Purpose, 'work'> | 'elementary';
-
-const LEVELS: SchoolLevel[] = ['elementary', 'junior', 'high', 'university'];
 /** Each level's last usual school year, counted from the one of the holder's birth. */
 const LAST_YEAR = { elementary: 12, junior: 15, high: 18, university: null };
 
@@ -27,7 +31,7 @@ export const purposeOfLevel = (level: SchoolLevel): Purpose =>
 
 /** The level is declared, so anyone past childhood may choose any of the three. */
 export const levelsOnOffer = (isChild: boolean) =>
-  LEVELS.filter(level => (level === 'elementary') === isChild);
+  SCHOOL_LEVELS.filter(level => (level === 'elementary') === isChild);
 
 /** Someone born on 1 April is in the year of those born before them. */
 const yearOfLeaving = (birthDate: string, lastYear: number) =>
@@ -42,7 +46,9 @@ export function usualLastDay(level: SchoolLevel, birthDate: string) {
 }
 
 export const usualLevelOn = (birthDate: string, date: string) =>
-  LEVELS.find(level => date <= (usualLastDay(level, birthDate) ?? date))!;
+  SCHOOL_LEVELS.find(
+    level => date <= (usualLastDay(level, birthDate) ?? date),
+  )!;
 
 /** Outside the level's usual years. The April after them is left in peace, for a pass to run out. */
 export function asksForStudentId(
@@ -57,13 +63,6 @@ export function asksForStudentId(
       day => usualLevelOn(birthDate, day) !== level,
     )
   );
-}
-
-export interface SchoolNotes {
-  /** The holder's usual last day at this level, where the pass runs past it. */
-  leavesSchoolOn?: string;
-  /** The first day of the pass on which its face asks for a student ID. */
-  studentIdFrom?: string;
 }
 
 /** What the buyer of a school pass is told beforehand. */
@@ -96,7 +95,8 @@ export function nextLevelOf(
   validFrom: string,
 ) {
   const usual = usualLevelOn(birthDate, validFrom);
-  const movesUp = LEVELS.indexOf(usual) === LEVELS.indexOf(level) + 1;
+  const movesUp =
+    SCHOOL_LEVELS.indexOf(usual) === SCHOOL_LEVELS.indexOf(level) + 1;
   const grownUp = level === 'elementary' && !isChildOn(birthDate, validFrom);
   return movesUp || grownUp ? usual : level;
 }

@@ -1,45 +1,28 @@
-import type {
-  DiscountProduct,
-  Quote,
-  Selection,
-  User,
-} from '@railticket/contract';
-import {
-  RefusalError,
-  isPass,
-  localDate,
-  orRefuse,
-  overlappingPass,
-} from '@railticket/rules';
+import type { DiscountProduct, Selection, User } from '@railticket/contract';
+import { RefusalError, localDate, orRefuse } from '@railticket/rules';
 import {
   comingRise,
-  describeRoute,
   discountsOnSale,
   meetsConditions,
   oneMonthYenOf,
-  passOffers,
   quoteSelection,
   routeOffers,
   sharesOf,
   termsOfSale,
   type DiscountConditions,
-  type PassWish,
   type Trip,
 } from '@railticket/rules/network';
 import type { Context } from '../../core/context';
-import type { Db } from '../../core/database/tables';
 import type { Accounts } from '../auth/auth.module';
 import type { Links } from '../link/link.module';
 import type { LoadedNetwork } from '../network/pack/load-network.service';
 import { createRouteCache } from './route-cache.util';
 
-type HeldPass = Pick<Quote, 'item' | 'validFrom' | 'validTo'>;
-
 export interface SalesNeeds {
   network: LoadedNetwork;
   accounts: Accounts;
   links: Links;
-  activePassesOf(db: Db, userId: string, today: string): Promise<HeldPass[]>;
+  activePassesOf?: unknown;
 }
 
 function profileOf({ id, nameKanji, nameKana, birthDate }: User) {
@@ -51,7 +34,7 @@ function profileOf({ id, nameKanji, nameKana, birthDate }: User) {
 
 export function createSalesService(
   { db, clock }: Context,
-  { network, accounts, links, activePassesOf }: SalesNeeds,
+  { network, accounts, links }: SalesNeeds,
 ) {
   const findRoute = createRouteCache();
 
@@ -86,31 +69,13 @@ export function createSalesService(
     return profileOf(owner);
   }
 
-  async function withOverlap(quote: Quote, holderId: string): Promise<Quote> {
-    const held = await activePassesOf(db, holderId, tariffNow().today);
-    const pass = overlappingPass(held, quote);
-    return {
-      ...quote,
-      overlappingPass: pass && {
-        validFrom: pass.validFrom,
-        validTo: pass.validTo,
-      },
-    };
-  }
-
   return {
     tariffNow,
     findRoute,
     holderFor,
 
-    /** For nobody in particular: no age is checked and no table is read. */
-    quote: (selection: Selection) => price(selection),
-
-    async quoteFor(buyer: User, selection: Selection, ownerUserId: string) {
-      const holder = await holderFor(buyer, ownerUserId);
-      const quote = price(selection, holder.birthDate);
-      return isPass(selection) ? withOverlap(quote, holder.id) : quote;
-    },
+    /** Without the holder's date of birth, no age is checked. */
+    quote: price,
 
     /** Applies every rule again, for the buyer or an actively linked account. */
     async priceForPurchase(
@@ -140,15 +105,6 @@ export function createSalesService(
       const { today, tariff } = tariffNow();
       const choice = orRefuse(findRoute(tariff, routeId));
       return routeOffers(tariff, choice, trip, today);
-    },
-
-    passOffers(routeId: string, wish: PassWish) {
-      const { today, tariff } = tariffNow();
-      const choice = orRefuse(findRoute(tariff, routeId));
-      return {
-        route: describeRoute(tariff, choice),
-        offers: passOffers(tariff, choice, wish, today),
-      };
     },
 
     discounts(conditions: DiscountConditions) {

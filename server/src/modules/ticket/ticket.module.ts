@@ -100,15 +100,6 @@ export async function createTicketModule(
     return (await show([row], viewer))[0]!;
   });
   mount(releaseDisplay, ({ session, body }) => stamps.handIn(session, body));
-  const renewalsOf = createRenewalService(context, {
-    network,
-    sales,
-    links,
-    show,
-  });
-  mount(listRenewals, async ({ user }) => ({
-    renewals: await renewalsOf(user),
-  }));
   mount(listKeys, async () => ({
     keys: (await keys.verifying()).map(({ id, publicKey }) => ({
       id,

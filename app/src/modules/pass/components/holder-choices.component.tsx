@@ -1,3 +1,4 @@
+import type { SchoolLevel, Traveller } from '@railticket/contract';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,12 +9,10 @@ import {
 import { Pills } from '../../../shared/components/pills.component';
 import { Column, Row } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
-import type { Traveller } from '../../../shared/routes/pass-routes.type';
+import type { PassWishes } from '../../../shared/routes/pass-routes.type';
 import { space } from '../../../shared/theme/theme';
-import { LEVELS, type PassChoices } from '../utils/pass-choice.util';
 
 const USES = ['work', 'school'] as const;
-const TRAVELLERS = ['adult', 'child'] as const;
 
 /** A question, with its answers beside it while they fit. */
 function Question<Value>({
@@ -29,7 +28,7 @@ function Question<Value>({
         </Column>
       </Row>
       {hint && (
-        <Text size="caption" ink="muted">
+        <Text size="caption" ink="muted" aria-live="polite">
           {hint}
         </Text>
       )}
@@ -38,27 +37,59 @@ function Question<Value>({
 }
 
 interface Props {
-  choices: PassChoices & { traveller: Traveller; enrolled: boolean };
-  onChoose: (change: Partial<PassChoices>) => void;
+  holder: {
+    /** Undefined is the payer. */
+    id?: string;
+    name: string;
+    /** Linked riders who could hold it instead; undefined once the holder is settled. */
+    others?: { id: string; name: string }[];
+    choose: (id?: string) => void;
+  };
+  traveller: Traveller;
+  choices: {
+    use: (typeof USES)[number];
+    levels: SchoolLevel[];
+    level?: SchoolLevel;
+    enrolled: boolean;
+  };
+  onChoose: (change: PassWishes) => void;
 }
 
-export function HolderChoices({ choices, onChoose }: Props) {
+function Holder({ holder, traveller }: Pick<Props, 'holder' | 'traveller'>) {
   const { t } = useTranslation();
-  const { use, traveller, level, enrolled } = choices;
+  const { id, name, others, choose } = holder;
+  const priced = t(`pass.pricedFor.${traveller}`, { name });
+  return others?.length ? (
+    <Question
+      label={t('pass.traveller')}
+      hint={priced}
+      options={[
+        { value: undefined, label: t('pass.myself') },
+        ...others.map(other => ({ value: other.id, label: other.name })),
+      ]}
+      value={id}
+      onChange={choose}
+    />
+  ) : (
+    <Column gap="xs" style={styles.question}>
+      <Text size="label">{priced}</Text>
+      {others && traveller === 'adult' && (
+        <Text size="caption" ink="muted">
+          {t('pass.linkHint')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function HolderChoices({ choices, onChoose, ...who }: Props) {
+  const { t } = useTranslation();
+  const { use, levels, level, enrolled } = choices;
   const school = use === 'school';
   return (
     <Column>
       <ListCard>
-        <Question
-          label={t('pass.traveller')}
-          hint={t('pass.childHint')}
-          options={TRAVELLERS.map(value => ({
-            value,
-            label: t(`common.${value}`),
-          }))}
-          value={traveller}
-          onChange={value => onChoose({ traveller: value })}
-        />
+        <Holder {...who} />
         <Question
           label={t('pass.use')}
           options={USES.map(value => ({
@@ -71,7 +102,7 @@ export function HolderChoices({ choices, onChoose }: Props) {
         {school && (
           <Question
             label={t('pass.level')}
-            options={LEVELS[traveller].map(value => ({
+            options={levels.map(value => ({
               value,
               label: t(`pass.levels.${value}`),
             }))}

@@ -1,39 +1,10 @@
 import type { PassKind, Route } from '@railticket/contract';
-import { TappableCard } from '../../../shared/components/card.component';
-import { Icon, type IconName } from '../../../shared/components/icon.component';
 import { Notice } from '../../../shared/components/notice.component';
 import { Group } from '../../../shared/components/screen.component';
-import { Column, Row } from '../../../shared/components/stack.component';
-import { Text } from '../../../shared/components/text.component';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { formatKm, formatYen } from '../../../shared/utils/format.util';
 import { isOverLimit, type PricedProduct } from '../utils/pass-choice.util';
-
-interface WayProps {
-  icon: IconName;
-  title: string;
-  lines: (string | undefined)[];
-  onPress: () => void;
-}
-
-function WayOut({ icon, title, lines, onPress }: WayProps) {
-  return (
-    <TappableCard onPress={onPress}>
-      <Row gap="md">
-        <Icon name={icon} size={28} />
-        <Column grow gap="none">
-          <Text bold>{title}</Text>
-          {lines.filter(Boolean).map(line => (
-            <Text key={line} size="label" ink="muted">
-              {line}
-            </Text>
-          ))}
-        </Column>
-        <Icon name="chevron-forward" size={18} ink="muted" />
-      </Row>
-    </TappableCard>
-  );
-}
+import { WayOut } from './way-out.component';
 
 interface Props {
   route: Route;

@@ -1,78 +1,115 @@
-import { daysBetween, validityOn } from '@railticket/rules';
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../shared/components/button.component';
+import {
+  Button,
+  IconButton,
+} from '../../../shared/components/button.component';
 import { Card } from '../../../shared/components/card.component';
 import { Icon } from '../../../shared/components/icon.component';
+import { Notice } from '../../../shared/components/notice.component';
 import { Column, Row } from '../../../shared/components/stack.component';
 import { Tappable } from '../../../shared/components/tappable.component';
-import { useToday } from '../../../shared/hooks/clock.hook';
-import { useOnline } from '../../../shared/hooks/online.hook';
+import { Text } from '../../../shared/components/text.component';
+import { useWording } from '../../../shared/hooks/wording.hook';
 import { space } from '../../../shared/theme/theme';
+import { formatYen } from '../../../shared/utils/format.util';
 import { Perforation } from '../../ticket/components/perforation.component';
-import { useRenew } from '../hooks/renew.hook';
-import { REMINDER_DAYS, type HeldPass } from '../utils/held-pass.util';
-import { isOnSale } from '../utils/renewal.util';
+import type { PassCardProps } from '../hooks/pass-cards.hook';
+import { readyQuote } from '../utils/renewal.util';
 import { PassSummary } from './pass-summary.component';
-import { RenewalNotice } from './renewal-notice.component';
+import { GapNotice, RenewalNotices } from './renewal-notices.component';
 
-export function PassCard({ held }: { held: HeldPass }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const today = useToday();
-  const online = useOnline();
-  const { renew } = useRenew();
-  const { pass, own, renewal, renewedBy } = held;
-  const params = { ticketId: pass.id };
+function Stub({ held, online, renewing, onShow }: PassCardProps) {
+  const { t, period } = useWording();
+  const { renewal, renew, chooseAgain, fromTomorrow } = renewing ?? {};
+  const quote = renewal && readyQuote(renewal);
+  const sale = { disabled: !online, style: styles.action };
+  return (
+    <Column style={styles.part}>
+      {held.doubled && (
+        <Notice
+          tone="warning"
+          title={t('pass.doubled.title')}
+          text={t('pass.doubled.text')}
+        />
+      )}
+      {held.gap && <GapNotice gap={held.gap} />}
+      {renewal && <RenewalNotices renewal={renewal} />}
+      {quote && (
+        <Text size="label" ink="muted">
+          {t('pass.renewal.summary', {
+            period: period(quote.validFrom, quote.validTo),
+            price: formatYen(quote.priceYen),
+          })}
+        </Text>
+      )}
+      <Column gap="xs">
+        <Row wrap>
+          {renew && (
+            <Button
+              look="secondary"
+              icon="refresh"
+              label={t('pass.renewal.renew')}
+              onPress={renew}
+              {...sale}
+            />
+          )}
+          {fromTomorrow && (
+            <Button
+              look="secondary"
+              label={t('pass.renewal.tomorrow')}
+              onPress={fromTomorrow}
+              {...sale}
+            />
+          )}
+          {onShow && (
+            <Button
+              icon="id-card"
+              label={t('pass.show')}
+              style={styles.action}
+              onPress={onShow}
+            />
+          )}
+        </Row>
+        {chooseAgain && (
+          <Button
+            look="quiet"
+            label={t('pass.renewal.change')}
+            disabled={!online}
+            style={styles.last}
+            onPress={chooseAgain}
+          />
+        )}
+      </Column>
+    </Column>
+  );
+}
 
-  const showable = own && validityOn(pass, today) === 'valid';
-  // Until the server has answered, a pass near its end leads to the Renewal screen.
-  const renewable = renewal
-    ? isOnSale(renewal)
-    : !renewedBy && daysBetween(today, pass.validTo) <= REMINDER_DAYS[0];
-
+export function PassCard(card: PassCardProps) {
+  const { t } = useWording();
+  const { held, today, renewing, onOpen, onShow, onHide } = card;
   return (
     <Card testID="pass-card" style={styles.card}>
-      <Tappable
-        style={styles.part}
-        onPress={() => navigation.navigate('TicketDetail', params)}
-      >
-        <PassSummary held={held} />
-        <View style={styles.chevron}>
-          <Icon name="chevron-forward" size={18} ink="muted" />
-        </View>
+      <Tappable style={styles.part} onPress={onOpen}>
+        <PassSummary held={held} today={today} />
+        {!onHide && (
+          <View style={styles.chevron}>
+            <Icon name="chevron-forward" size={18} ink="muted" />
+          </View>
+        )}
       </Tappable>
-      {(showable || renewable) && (
+      {onHide && (
+        <IconButton
+          icon="close"
+          ink="muted"
+          label={t('pass.renewal.dismiss')}
+          style={styles.hide}
+          onPress={onHide}
+        />
+      )}
+      {(onShow || renewing || held.gap || held.doubled) && (
         <>
           <Perforation />
-          <Column style={styles.part}>
-            {renewal && <RenewalNotice renewal={renewal} />}
-            <Row wrap>
-              {renewable && (
-                <Button
-                  look="secondary"
-                  icon="refresh"
-                  label={t('pass.renewal.renew')}
-                  disabled={!online}
-                  style={styles.action}
-                  onPress={() =>
-                    renewal
-                      ? renew(renewal)
-                      : navigation.navigate('Renewal', params)
-                  }
-                />
-              )}
-              {showable && (
-                <Button
-                  icon="id-card"
-                  label={t('pass.show')}
-                  style={styles.action}
-                  onPress={() => navigation.navigate('TicketDisplay', params)}
-                />
-              )}
-            </Row>
-          </Column>
+          <Stub {...card} />
         </>
       )}
     </Card>
@@ -83,5 +120,8 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   part: { padding: space.lg },
   chevron: { position: 'absolute', top: space.lg, right: space.md },
+  hide: { position: 'absolute', top: 0, right: 0 },
   action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
+  // A quiet button brings its own white space.
+  last: { marginBottom: -space.md },
 });

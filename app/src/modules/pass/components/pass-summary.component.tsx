@@ -1,17 +1,24 @@
-import { daysBetween, validityOn } from '@railticket/rules';
+import {
+  REMINDER_DAYS,
+  daysBetween,
+  validityOn,
+  type HeldPass,
+} from '@railticket/rules';
 import { View } from 'react-native';
 import { Badge } from '../../../shared/components/badge.component';
 import { Column, Row } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
-import { useToday } from '../../../shared/hooks/clock.hook';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { radius, space } from '../../../shared/theme/theme';
 import { themedStyles, useColours } from '../../../shared/theme/theme.hook';
-import { REMINDER_DAYS, type HeldPass } from '../utils/held-pass.util';
 
-function useTimeLeft({ pass, renewedBy }: HeldPass) {
+interface Props {
+  held: Pick<HeldPass, 'pass' | 'last' | 'own'>;
+  today: string;
+}
+
+function useTimeLeft({ held: { pass, last }, today }: Props) {
   const { t, date } = useWording();
-  const today = useToday();
   const validity = validityOn(pass, today);
   if (validity === 'upcoming') {
     const label = t('pass.starts', { date: date(pass.validFrom, 'short') });
@@ -23,18 +30,18 @@ function useTimeLeft({ pass, renewedBy }: HeldPass) {
   const count = daysBetween(today, pass.validTo);
   return {
     label: count === 0 ? t('pass.lastDay') : t('pass.daysLeft', { count }),
-    tone: count <= REMINDER_DAYS[0] && !renewedBy ? 'warning' : 'accent',
+    tone: count <= REMINDER_DAYS[0] && last === pass ? 'warning' : 'accent',
     share: (count + 1) / (daysBetween(pass.validFrom, pass.validTo) + 1),
   } as const;
 }
 
 /** What a pass is, whose, and how long it still runs. */
-export function PassSummary({ held }: { held: HeldPass }) {
+export function PassSummary({ held, today }: Props) {
   const { t, name, scope, via, date } = useWording();
   const styles = useStyles();
   const colours = useColours();
-  const { label, tone, share } = useTimeLeft(held);
-  const { pass, own, renewedBy } = held;
+  const { label, tone, share } = useTimeLeft({ held, today });
+  const { pass, own, last } = held;
   const route = via(pass.item.section?.via ?? []);
   return (
     <Column>
@@ -77,12 +84,12 @@ export function PassSummary({ held }: { held: HeldPass }) {
           />
         </View>
       </Column>
-      {renewedBy && (
+      {last !== pass && (
         <Row>
           <Badge
             tone="success"
             icon="checkmark-circle"
-            label={t('pass.renewed', { date: date(renewedBy.validTo, 'full') })}
+            label={t('pass.renewed', { date: date(last.validTo, 'full') })}
           />
         </Row>
       )}
@@ -92,7 +99,7 @@ export function PassSummary({ held }: { held: HeldPass }) {
 
 const useStyles = themedStyles(colours => ({
   // Clear of the chevron of a card that can be opened.
-  inset: { paddingRight: space.lg },
+  inset: { paddingRight: space.xl },
   track: {
     height: 6,
     borderRadius: radius.pill,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useSelector } from 'react-redux';
+import { readClock } from '../../../core/clock.service';
 import { selectZone } from '../../../core/clock.slice';
 import { reportCrash } from '../../../core/crash-report.service';
 import { selectPreferences } from '../../../core/preferences.slice';
@@ -9,9 +9,9 @@ import { pushChannel } from '../../../core/push-channel.service';
 import { pushPermissionQuery } from '../../../core/push-permission.service';
 import { selectUser } from '../../../core/session.slice';
 import { select } from '../../../core/store-access.service';
+import { useAppSelector } from '../../../core/store.hook';
 import { showToast } from '../../../shared/components/toast.component';
 import { useWording } from '../../../shared/hooks/wording.hook';
-import { useRenewals } from '../repositories/pass.repository';
 import {
   dropAllMessages,
   remindersFor,
@@ -24,10 +24,14 @@ function useMessages() {
   useEffect(
     () =>
       pushChannel.onMessage(({ title, body, opens }, event) => {
+        const open =
+          opens &&
+          (() =>
+            navigation.navigate(opens.screen, { ticketId: opens.ticketId }));
         if (event === 'arrived') {
-          showToast(`${title}: ${body}`, 'accent');
-        } else if (opens) {
-          navigation.navigate(opens.screen, { ticketId: opens.ticketId });
+          showToast(`${title}: ${body}`, 'accent', open);
+        } else {
+          open?.();
         }
       }),
     [navigation],
@@ -35,7 +39,7 @@ function useMessages() {
 }
 
 function useDropAtSignOut() {
-  const userId = useSelector(selectUser)?.id;
+  const userId = useAppSelector(selectUser)?.id;
   useEffect(
     () => () => {
       // Android also unmounts the app when it is merely closed.
@@ -50,19 +54,20 @@ function useDropAtSignOut() {
 /** Keeps the scheduled reminders in step with the passes, and answers taps on any message. */
 export function usePassReminders() {
   const wording = useWording();
-  const zone = useSelector(selectZone);
-  const { notifications } = useSelector(selectPreferences);
+  const zone = useAppSelector(selectZone);
+  const { notifications } = useAppSelector(selectPreferences);
   // iOS takes no reminder before it has permission, so they are set again once it does.
   const permitted = useQuery(pushPermissionQuery).data;
-  const passes = useHeldPasses();
+  const { passes, renewals } = useHeldPasses();
   // Without the server's answer, the reminders of linked riders' passes would be dropped.
-  const complete = useRenewals().data !== undefined;
+  const complete = renewals !== undefined;
 
   useEffect(() => {
     if (!notifications) {
       dropAllMessages().catch(reportCrash);
     } else if (complete && permitted) {
-      setReminders(remindersFor(passes, zone, wording)).catch(reportCrash);
+      const clock = { zone, nowMs: readClock().nowMs };
+      setReminders(remindersFor(passes, clock, wording)).catch(reportCrash);
     }
   }, [notifications, permitted, complete, passes, zone, wording]);
 

@@ -6,24 +6,35 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import { send } from '../../../core/api.service';
+import { useAppSelector } from '../../../core/store.hook';
 import { useBriefPlaceholder } from '../../../shared/hooks/brief-placeholder.hook';
 import { useToday } from '../../../shared/hooks/clock.hook';
-import type { Traveller } from '../../../shared/routes/pass-routes.type';
+import { selectActivePasses } from '../store/active-passes.selector';
 
-interface Wish {
+export interface PassWish {
   validFrom: string;
-  traveller: Traveller;
+  ownerUserId?: string;
+  replacesTicketId?: string;
 }
 
-export const passOffersQuery = (routeId: string | undefined, wish: Wish) =>
+export const passKeys = {
+  offers: (routeId: string | undefined, wish: PassWish) =>
+    ['passOffers', routeId, wish] as const,
+  renewals: (today: string, passIds: string[]) =>
+    ['renewals', today, passIds] as const,
+};
+
+/** The offers tell of the passes held, so no answer outlives the screen that shows it. */
+export const passOffersQuery = (routeId: string | undefined, wish: PassWish) =>
   queryOptions({
-    queryKey: ['passOffers', routeId, wish],
+    queryKey: passKeys.offers(routeId, wish),
     queryFn: routeId
       ? () => send(getPassOffers, { query: { routeId, ...wish } })
       : skipToken,
+    gcTime: 0,
   });
 
-export const usePassOffers = (routeId: string, wish: Wish) =>
+export const usePassOffers = (routeId: string | undefined, wish: PassWish) =>
   useBriefPlaceholder(
     useQuery({
       ...passOffersQuery(routeId, wish),
@@ -31,9 +42,13 @@ export const usePassOffers = (routeId: string, wish: Wish) =>
     }),
   );
 
-/** Keyed by day, since the next pass's start and price are those of today. */
-export const useRenewals = () =>
-  useQuery({
-    queryKey: ['renewals', useToday()],
+/** Read again on a new day, and whenever a pass is bought or refunded on any phone. */
+export function useRenewals() {
+  const passIds = useAppSelector(selectActivePasses).map(({ id }) => id);
+  return useQuery({
+    queryKey: passKeys.renewals(useToday(), passIds.sort()),
     queryFn: async () => (await send(listRenewals)).renewals,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
   });
+}

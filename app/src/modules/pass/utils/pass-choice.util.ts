@@ -5,25 +5,6 @@ import type {
   Purpose,
   TermMonths,
 } from '@railticket/contract';
-import type {
-  Level,
-  PassWishes,
-  Traveller,
-} from '../../../shared/routes/pass-routes.type';
-
-export const LEVELS: Record<Traveller, Level[]> = {
-  adult: ['university', 'high', 'junior'],
-  child: ['elementary'],
-};
-
-/** A child's school pass is sold as a junior high one. */
-export const purposeOf = (level: Level): Purpose =>
-  level === 'elementary' ? 'junior' : level;
-
-export const levelOf = (purpose: Purpose, traveller: Traveller) =>
-  LEVELS[traveller].find(level => purposeOf(level) === purpose);
-
-export type PassChoices = PassWishes & { routeId: string; validFrom: string };
 
 export interface PricedProduct {
   offer: PassOffer;
@@ -61,9 +42,8 @@ export const isOverLimit = ({ refusal }: PassOffer) =>
  * limit rules out what they came for: another product is then theirs to choose.
  */
 export function chosenProduct(products: PricedProduct[], kind?: PassKind) {
-  const asked = products.find(
-    ({ offer }) => offer.kind === (kind ?? 'commuter'),
-  );
+  const asked =
+    products.find(({ offer }) => offer.kind === kind) ?? products[0];
   if (!asked || isOverLimit(asked.offer)) {
     return undefined;
   }

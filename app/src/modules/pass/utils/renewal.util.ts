@@ -1,12 +1,14 @@
 import type { PassSelection, RefusalCode, Renewal } from '@railticket/contract';
+import { schoolLevelOf } from '@railticket/rules';
 import type { PassWishes } from '../../../shared/routes/pass-routes.type';
-import { levelOf } from './pass-choice.util';
 
 /** Any other refusal is about the section or its route. */
 const KEEPS_ROUTE: RefusalCode[] = [
   'passLimitExceeded',
   'holderNotChild',
+  'holderIsChild',
   'schoolLevelMismatch',
+  'passOverlaps',
   'noPrice',
 ];
 
@@ -16,19 +18,19 @@ export const needsNewRoute = ({ refusal }: Renewal) =>
 export const isOnSale = ({ quote, refusal }: Renewal) =>
   quote !== undefined || refusal !== undefined;
 
-/** Nothing is left to choose, so only the payment remains. */
-export const isUnchanged = ({ quote, asksSchoolLevel }: Renewal) =>
-  quote !== undefined && !asksSchoolLevel;
+/** The price of the next pass, where nothing is left to choose. */
+export const readyQuote = ({ quote, asksSchoolLevel }: Renewal) =>
+  asksSchoolLevel ? undefined : quote;
 
-/** The choices of a pass that still hold for the next one. */
-export function wishesOf(
-  { kind, termMonths, purpose, childCount }: PassSelection,
-  { refusal, asksSchoolLevel }: Renewal,
-): PassWishes {
-  const grownUp = refusal?.code === 'holderNotChild';
-  const traveller = childCount > 0 && !grownUp ? 'child' : 'adult';
-  const level =
-    asksSchoolLevel || grownUp ? undefined : levelOf(purpose, traveller);
-  const use = purpose === 'work' ? 'work' : 'school';
-  return { kind, termMonths, use, traveller, level, enrolledAt: level };
+/** The choices of a pass, as the start of those for the one that follows or replaces it. */
+export function wishesOf(selection: PassSelection): PassWishes {
+  const level = schoolLevelOf(selection);
+  return {
+    kind: selection.kind,
+    termMonths: selection.termMonths,
+    use: level ? 'school' : 'work',
+    level,
+    enrolledAt: level,
+    holderSettled: true,
+  };
 }

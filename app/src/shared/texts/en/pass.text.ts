@@ -1,14 +1,14 @@
 export const pass = {
-  title: 'Commuter pass',
+  title: 'Choose a pass',
   forRider: 'For {{name}}',
-  kinds: { commuter: 'Standard pass', commuterPlus: 'Discounted pass' },
+  kinds: { commuter: 'Commuter pass', commuterPlus: 'Discounted pass' },
   product: 'Type of pass',
   upTo: 'For routes up to {{limit}}\u00a0km',
   cheaper: '{{saving}} cheaper',
-  overLimit: 'Too far for a standard pass',
+  overLimit: 'Too far for a commuter pass',
   overEveryLimit: 'Too far for a pass',
   overLimitText:
-    'This route is {{km}}. A standard pass covers up to {{limit}}\u00a0km.',
+    'This route is {{km}}. A commuter pass covers up to {{limit}}\u00a0km.',
   overEveryLimitText:
     'This route is {{km}}. No pass covers more than {{limit}}\u00a0km.',
   instead: 'What you can buy',
@@ -19,13 +19,18 @@ export const pass = {
   use: 'Purpose',
   uses: { work: 'Work', school: 'School' },
   traveller: 'Holder',
-  childHint: 'Child: until the end of primary school.',
+  myself: 'Myself',
+  pricedFor: {
+    adult: 'Priced for {{name}}, as an adult’s pass.',
+    child: 'Priced for {{name}}, as a child’s pass.',
+  },
+  linkHint: 'To buy for a child, link their account in Settings.',
   level: 'School level',
   levels: {
     university: 'University',
     high: 'High school',
-    junior: 'Junior high',
-    elementary: 'Primary school',
+    junior: 'Junior high school',
+    elementary: 'Elementary school',
   },
   enrolled: 'The holder is enrolled at this level',
   studentId: 'Carry the student ID when riding. Staff may ask to see it.',
@@ -39,6 +44,62 @@ export const pass = {
   missing: {
     level: 'Choose the school level',
     enrolment: 'Confirm enrolment',
+    freeDays: 'Choose days that have no pass yet',
+    difference: 'Choose another section, type, purpose or term',
+  },
+  school: {
+    runsPast: 'This term runs past leaving school',
+    ends: 'At the holder’s age, this school level usually ends on {{date}}.',
+    endsThenAsks:
+      'At the holder’s age, this school level usually ends on {{date}}. From {{from}} the pass asks staff to see a student ID.',
+    asksForId: 'Staff will ask for a student ID',
+    unusual:
+      'The holder is outside the usual years for this school level. From {{from}} the pass asks staff to see a student ID.',
+  },
+  overlap: {
+    title: 'These days are already paid for',
+    text: 'The holder has a pass for this route: {{period}}.',
+    startAfter: 'Start on {{date}}',
+  },
+  change: {
+    action: 'Change section or type',
+    hint: 'For a move or a new school. This pass is refunded when the new one is paid.',
+    replacing: 'In place of {{section}}',
+    today:
+      'The new pass starts today, and the old one ends as soon as you pay.',
+    upcoming: 'The old pass is refunded as soon as you pay.',
+    laterPass:
+      'Your next pass for the old section, from {{date}}, stays as it is. Change or refund it from its own details.',
+    oldPrice: 'Old pass',
+    months_one: 'Used: {{count}} month at {{price}}',
+    months_other: 'Used: {{count}} months at {{price}}',
+    tenDays_one: 'Used: {{count}} ten-day period at {{price}}',
+    tenDays_other: 'Used: {{count}} ten-day periods at {{price}}',
+    fee: 'Fee',
+    earlier: 'Returned earlier',
+    returns: 'Old pass returns',
+    costs: 'New pass costs',
+    returnsToYou:
+      'You pay the new pass in full. {{amount}} goes back the way you paid for the old one.',
+    returnsToPayer:
+      'You pay the new pass in full. {{amount}} goes back to the person who paid for the old one.',
+    returnsNothing:
+      'Nothing is left to return. To use the old pass to its end, buy the new one separately.',
+  },
+  gap: {
+    title: 'No pass for {{period}}',
+    text: 'The next pass starts on {{date}}.',
+    ways: 'Cover these days',
+    move: 'Start the next pass on {{date}}',
+    moveHint:
+      'It is exchanged for one that starts earlier, for the refund fee.',
+    holderMoves:
+      'No term is short enough. {{name}} can start the next pass earlier, on their own phone.',
+    tickets: 'Buy tickets for these days',
+  },
+  doubled: {
+    title: 'Paid twice',
+    text: 'Another pass for this route covers some of the same days. Refund one before it starts to get the most back.',
   },
   passes: 'Passes',
   show: 'Show pass',
@@ -55,11 +116,20 @@ export const pass = {
     next: 'Next pass',
     opensOn: 'The next pass is on sale from {{date}}.',
     newSchoolYear:
-      'The next pass starts in a new school year, so choose the school level again.',
+      'The next pass starts in a new school year, so confirm the school level.',
+    nextLevel: 'A new school year: the next pass is suggested for {{level}}.',
+    priceRise:
+      'From {{date}} it costs {{later}}. Renew before then to pay {{now}}.',
+    laterRise: 'From {{date}} this pass costs {{later}}, in place of {{now}}.',
+    otherTerm: 'Renew with another term or start',
+    summary: 'Next: {{period}} · {{price}}',
+    tomorrow: 'Start tomorrow',
+    dismiss: 'Hide this expired pass',
+    stillChild: 'The holder now gets a child’s pass.',
     changed: 'It cannot be renewed as it is',
     noLongerChild: 'The holder now needs an adult pass.',
     chooseAgain: 'Choose the next pass',
-    change: 'Change term or pass',
+    change: 'Change term or start',
     nothing: 'Nothing to renew',
     nothingText:
       'This pass has been renewed or refunded, or ended more than {{days}} days ago.',

@@ -1,4 +1,5 @@
 import { common } from './common.text';
+import { disruption } from './disruption.text';
 import { errors } from './errors.text';
 import { fields } from './fields.text';
 import { auth } from './auth.text';
@@ -14,6 +15,7 @@ import { settings } from './settings.text';
 
 export const ja = {
   common,
+  disruption,
   errors,
   fields,
   auth,

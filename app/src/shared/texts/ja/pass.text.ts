@@ -2,16 +2,15 @@ import type { pass as english } from '../en/pass.text';
 import type { Translation } from '../translation.type';
 
 export const pass: Translation<typeof english> = {
-  title: '定期券',
+  title: '定期券を選ぶ',
   forRider: '{{name}}さんの定期券',
-  kinds: { commuter: '通常の定期券', commuterPlus: '割引定期券' },
+  kinds: { commuter: '定期券', commuterPlus: '割引定期券' },
   product: '定期券の種類',
   upTo: '{{limit}}\u00a0kmまでの経路',
   cheaper: '{{saving}}おトク',
-  overLimit: '通常の定期券は購入できません',
+  overLimit: '定期券の距離の上限を超えています',
   overEveryLimit: 'この経路の定期券は発売していません',
-  overLimitText:
-    'この経路は{{km}}です。\n通常の定期券は{{limit}}\u00a0kmまでです。',
+  overLimitText: 'この経路は{{km}}です。\n定期券は{{limit}}\u00a0kmまでです。',
   overEveryLimitText:
     'この経路は{{km}}です。\n定期券は最長で{{limit}}\u00a0kmまでです。',
   instead: 'こちらは購入できます',
@@ -22,12 +21,17 @@ export const pass: Translation<typeof english> = {
   use: '用途',
   uses: { work: '通勤', school: '通学' },
   traveller: '利用する方',
-  childHint: '小児用は小学生までの方が対象です。',
+  myself: '自分',
+  pricedFor: {
+    adult: '{{name}}さんの大人用の金額です。',
+    child: '{{name}}さんの小児用の金額です。',
+  },
+  linkHint: 'お子さまの分は、設定でアカウントを連携すると購入できます。',
   level: '学校の種類',
   levels: {
-    university: '大学生',
-    high: '高校生',
-    junior: '中学生',
+    university: '大学',
+    high: '高校',
+    junior: '中学',
     elementary: '小学生',
   },
   enrolled: '利用する方は在学中です',
@@ -41,6 +45,59 @@ export const pass: Translation<typeof english> = {
   missing: {
     level: '学校の種類を選んでください',
     enrolment: '在学の確認が必要です',
+    freeDays: '定期券のない期間を選んでください',
+    difference: '区間・種類・用途・期間のいずれかを変更してください',
+  },
+  school: {
+    runsPast: '卒業後の期間を含みます',
+    ends: '利用する方の年齢では、通常{{date}}に卒業です。',
+    endsThenAsks:
+      '利用する方の年齢では、通常{{date}}に卒業です。{{from}}からは、係員に学生証の確認を求める表示が券面に出ます。',
+    asksForId: '係員が学生証を確認します',
+    unusual:
+      '利用する方は、この学校の通常の在学年齢ではありません。{{from}}から、係員に学生証の確認を求める表示が券面に出ます。',
+  },
+  overlap: {
+    title: 'この期間は購入済みです',
+    text: '同じ経路の定期券があります：{{period}}',
+    startAfter: '{{date}}から使う',
+  },
+  change: {
+    action: '区間・種類を変更',
+    hint: '引っ越しや進学のときに。新しい定期券のお支払いと同時に、この定期券を払い戻します。',
+    replacing: '{{section}}からの変更',
+    today:
+      '新しい定期券は本日から有効です。いまの定期券はお支払いと同時に使えなくなります。',
+    upcoming: '変更前の定期券は、お支払いと同時に払い戻します。',
+    laterPass:
+      '{{date}}からの継続分は変更されません。その定期券の詳細から変更または払い戻しをしてください。',
+    oldPrice: '変更前の定期券',
+    months_other: '使用分 {{price}} × {{count}}か月',
+    tenDays_other: '使用分 {{price}} × {{count}}旬（10日単位）',
+    fee: '手数料',
+    earlier: '返金済み',
+    returns: '払い戻し額',
+    costs: '新しい定期券',
+    returnsToYou:
+      '新しい定期券の全額をお支払いください。{{amount}}は変更前の定期券のお支払い方法へ返金します。',
+    returnsToPayer:
+      '新しい定期券の全額をお支払いください。{{amount}}は変更前の定期券を購入した方へ返金します。',
+    returnsNothing:
+      '払い戻し額はありません。いまの定期券を期限まで使う場合は、新しい定期券を別に購入してください。',
+  },
+  gap: {
+    title: '{{period}}は定期券がありません',
+    text: '次の定期券は{{date}}からです。',
+    ways: 'この期間に乗るには',
+    move: '次の定期券を{{date}}からにする',
+    moveHint: '払い戻し手数料で、開始日の早い定期券に買い替えます。',
+    holderMoves:
+      'この期間に収まる定期券はありません。{{name}}さんの端末で、次の定期券の開始日を早められます。',
+    tickets: 'この期間のきっぷを買う',
+  },
+  doubled: {
+    title: '期間が重複しています',
+    text: '同じ経路で期間の重なる定期券があります。使用開始前に払い戻すと、返金額が最も多くなります。',
   },
   passes: '定期券',
   show: '定期券を表示',
@@ -56,11 +113,20 @@ export const pass: Translation<typeof english> = {
     next: '次の定期券',
     opensOn: '次の定期券は{{date}}から購入できます。',
     newSchoolYear:
-      '次の定期券は新年度から始まるため、学校の種類をもう一度選んでください。',
+      '次の定期券は新年度から始まるため、学校の種類を確認してください。',
+    nextLevel: '新年度です。次の定期券は「{{level}}」をご案内します。',
+    priceRise:
+      '{{date}}から{{later}}に改定されます。前日までの購入なら{{now}}です。',
+    laterRise: 'この定期券は{{date}}に{{now}}から{{later}}へ改定されます。',
+    otherTerm: '期間・開始日を変えて継続購入',
+    summary: '次回：{{period}} · {{price}}',
+    tomorrow: '明日から使う',
+    dismiss: '期限切れの定期券を非表示にする',
+    stillChild: '次の定期券は小児用になります。',
     changed: '同じ内容では継続できません',
     noLongerChild: '次の定期券からは大人用になります。',
     chooseAgain: '次の定期券を選ぶ',
-    change: '期間や種類を変更',
+    change: '期間・開始日を変更',
     nothing: '継続する定期券はありません',
     nothingText:
       'この定期券は継続済みか払い戻し済み、または期限から{{days}}日を過ぎています。',

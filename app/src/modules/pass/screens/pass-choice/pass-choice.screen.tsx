@@ -1,27 +1,32 @@
+import { Button } from '../../../../shared/components/button.component';
 import { DateField } from '../../../../shared/components/date-field/date-field.component';
+import { ErrorNotice } from '../../../../shared/components/notice.component';
 import {
-  ErrorNotice,
-  Notice,
-} from '../../../../shared/components/notice.component';
+  ChangeSum,
+  OverlapNotice,
+  SchoolNotice,
+} from '../../../../shared/components/pass-notes.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { useWording } from '../../../../shared/hooks/wording.hook';
-import type { ScreenProps } from '../../../../shared/routes/routes.type';
 import { OnSale } from '../../../payment/components/on-sale.component';
 import { StepBar } from '../../../payment/components/step-bar.component';
 import { RouteHeading } from '../../../purchase/components/route-heading.component';
+import { ChangeNotice } from '../../components/change-notice.component';
 import { HolderChoices } from '../../components/holder-choices.component';
 import { OverLimit } from '../../components/over-limit.component';
 import { ProductChoices } from '../../components/product-choices.component';
 import { TermChoices } from '../../components/term-choices.component';
 import { usePassChoiceViewModel } from './pass-choice.view-model';
 
-export default function PassChoiceScreen({
-  route: { params },
-}: ScreenProps<'PassChoice'>) {
-  const { t, list } = useWording();
-  const { query, riderName, choices, choose, offer, missing, next } =
-    usePassChoiceViewModel(params);
+export default function PassChoiceScreen() {
+  const { t, list, date } = useWording();
+  const { query, holder, change, choices, start, offer, next } =
+    usePassChoiceViewModel();
   const { products, product, shorter } = offer;
+  const { termMonths, choose } = choices;
+  const { missing, ...onward } = next;
+  const { afterHeld } = start;
+  const term = product?.chosenTerm;
 
   const footer = product && (
     <StepBar
@@ -30,43 +35,65 @@ export default function PassChoiceScreen({
           ? t(`pass.missing.${missing}`)
           : list([
               t(`pass.kinds.${product.offer.kind}`),
-              t('common.months', { count: choices.termMonths }),
+              t('common.months', { count: termMonths }),
             ])
       }
-      {...next}
+      {...onward}
     />
   );
 
   return (
     <Screen footer={footer}>
-      {riderName ? (
-        <Notice icon="person" text={t('pass.forRider', { name: riderName })} />
-      ) : null}
       <OnSale query={query}>
-        {({ route }) => (
+        {({ route, traveller, replaces }) => (
           <>
             <RouteHeading route={route} />
+            {change && <ChangeNotice change={change} />}
             {product ? (
               <>
-                <HolderChoices choices={choices} onChoose={choose} />
-                <DateField
-                  label={t('purchase.date.start')}
-                  value={choices.validFrom}
-                  onChange={validFrom => choose({ validFrom })}
+                <HolderChoices
+                  holder={holder}
+                  traveller={traveller}
+                  choices={choices}
+                  onChoose={choose}
                 />
+                {!change?.startsToday && (
+                  <DateField
+                    label={t('purchase.date.start')}
+                    value={start.wanted}
+                    onChange={start.choose}
+                  />
+                )}
                 <ErrorNotice error={product.offer.refusal} />
+                <OverlapNotice overlappingPass={term?.overlappingPass}>
+                  {afterHeld && (
+                    <Button
+                      look="secondary"
+                      label={t('pass.overlap.startAfter', {
+                        date: date(afterHeld),
+                      })}
+                      onPress={() => start.choose(afterHeld)}
+                    />
+                  )}
+                </OverlapNotice>
                 <TermChoices
                   terms={product.terms}
-                  value={choices.termMonths}
-                  onChange={termMonths => choose({ termMonths })}
+                  value={termMonths}
+                  onChange={months => choose({ termMonths: months })}
                 />
-                <ProductChoices
-                  products={products}
-                  chosen={offer.ticked}
-                  shorterRoute={shorter?.route}
-                  onChoose={kind => choose({ kind })}
-                  onSwitchRoute={offer.switchRoute}
-                />
+                <SchoolNotice school={term?.school} />
+                {products.length > 1 && (
+                  <ProductChoices
+                    products={products}
+                    chosen={offer.ticked}
+                    shorterRoute={shorter?.route}
+                    onChoose={kind => choose({ kind })}
+                    onSwitchRoute={offer.switchRoute}
+                  />
+                )}
+                {replaces && (
+                  <ChangeSum replaces={replaces} priceYen={term?.priceYen} />
+                )}
               </>
             ) : (
               <OverLimit
@@ -75,7 +102,7 @@ export default function PassChoiceScreen({
                 products={products}
                 onChoose={kind => choose({ kind })}
                 onSwitchRoute={offer.switchRoute}
-                onBuyTickets={() => offer.buyTickets(route)}
+                onBuyTickets={offer.buyTickets}
               />
             )}
           </>

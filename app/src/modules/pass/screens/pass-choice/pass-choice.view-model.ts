@@ -1,102 +1,119 @@
-import type { Route } from '@railticket/contract';
-import { isChildOn } from '@railticket/rules';
+import type { PassKind, PassSelection, Route } from '@railticket/contract';
+import { addDays, levelsOnOffer, purposeOfLevel } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useSelector } from 'react-redux';
-import { selectUser } from '../../../../core/session.slice';
+import { useNetwork } from '../../../../shared/hooks/network.hook';
 import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
-import type { Routes } from '../../../../shared/routes/routes.type';
-import { useRiderName } from '../../../payment/hooks/rider-name.hook';
+import { changeDraft, useDraftSteps } from '../../../draft/hooks/draft.hook';
 import { stillOnSale } from '../../../payment/utils/sale-refusal.util';
-import { usePassChoices } from '../../hooks/pass-choices.hook';
+import { usePassChange } from '../../hooks/pass-change.hook';
+import { usePassHolder } from '../../hooks/pass-holder.hook';
+import { usePassWishes } from '../../hooks/pass-wishes.hook';
 import {
   passOffersQuery,
   usePassOffers,
 } from '../../repositories/pass.repository';
-import {
-  LEVELS,
-  chosenProduct,
-  priceProducts,
-  purposeOf,
-} from '../../utils/pass-choice.util';
+import { chosenProduct, priceProducts } from '../../utils/pass-choice.util';
 
-export function usePassChoiceViewModel(params: Routes['PassChoice']) {
+type Missing = 'level' | 'enrolment' | 'freeDays' | 'difference';
+
+export function usePassChoiceViewModel() {
   const navigation = useNavigation();
-  const user = useSelector(selectUser);
-  const riderName = useRiderName(params.renewal?.ownerUserId);
-  const { choices, choose, switchRoute, riderId } = usePassChoices(params);
-  const { routeId, termMonths, use } = choices;
-  const validFrom = useSaleDate(choices.validFrom).date;
+  const { checkOut } = useDraftSteps();
+  const { pass, routeId, start, choose, move } = usePassWishes();
+  const { termMonths = 1, use = 'work', replacesTicketId } = pass;
+  const holder = usePassHolder();
+  const change = usePassChange(replacesTicketId);
+  const wanted = change?.startsToday ? undefined : start;
+  const validFrom = useSaleDate(wanted).date;
 
-  const isChild = !!user?.birthDate && isChildOn(user.birthDate, validFrom);
-  const traveller = choices.traveller ?? (isChild ? 'child' : 'adult');
-  const level = LEVELS[traveller].find(open => open === choices.level);
-  const enrolled = level !== undefined && choices.enrolledAt === level;
-  const purpose = use === 'work' ? use : level && purposeOf(level);
-
-  const wish = { validFrom, traveller };
+  const wish = { validFrom, ownerUserId: holder.userId, replacesTicketId };
   const query = usePassOffers(routeId, wish);
-  const offers = stillOnSale(query)?.offers ?? [];
-  const products = priceProducts(offers, purpose, termMonths);
-  const product = chosenProduct(products, choices.kind);
-  const term = product?.chosenTerm;
+  const { offers: all = [], traveller } = stillOnSale(query) ?? {};
+  const pricedKinds = useNetwork().data?.passKinds;
+  const offers = all.filter(({ kind }) => pricedKinds?.includes(kind) ?? true);
 
-  const shorterRoute = products.find(({ offer }) => offer.shorterRoute)?.offer
-    .shorterRoute;
+  const levels = levelsOnOffer(traveller === 'child');
+  const level = levels.find(open => open === pass.level || levels.length === 1);
+  const enrolled = level !== undefined && pass.enrolledAt === level;
+  const purpose = use === 'work' ? use : level && purposeOfLevel(level);
+
+  const products = priceProducts(offers, purpose, termMonths);
+  const product = chosenProduct(products, pass.kind);
+  const term = product?.chosenTerm;
+  const selection: PassSelection | undefined =
+    routeId && product && term
+      ? {
+          kind: product.offer.kind,
+          routeId,
+          validFrom,
+          termMonths,
+          purpose: term.purpose,
+          travellers: 1,
+          childCount: Number(traveller === 'child'),
+        }
+      : undefined;
+
+  const shorterRoute = offers.find(offer => offer.shorterRoute)?.shorterRoute;
   const shorterOffers = useQuery(passOffersQuery(shorterRoute?.id, wish)).data
     ?.offers;
 
-  let missing: 'level' | 'enrolment' | undefined;
-  if (use === 'school' && !enrolled) {
-    missing = level ? 'enrolment' : 'level';
-  }
+  const held = term?.overlappingPass;
+  const afterHeld = useSaleDate(held && addDays(held.validTo, 1));
 
-  function proceed() {
-    if (!product || !term) {
-      return;
+  function whatIsMissing(): Missing | undefined {
+    if (use === 'school' && !enrolled) {
+      return level ? 'enrolment' : 'level';
     }
-    const selection = {
-      kind: product.offer.kind,
-      routeId,
-      validFrom,
-      termMonths,
-      purpose: term.purpose,
-      travellers: 1,
-      childCount: traveller === 'child' ? 1 : 0,
-    };
-    navigation.navigate(params.renewal ? 'Payment' : 'Recipient', {
-      selection,
-      ownerUserId: riderId(),
-    });
+    if (held) {
+      return 'freeDays';
+    }
+    return selection && change && !change.allows(selection)
+      ? 'difference'
+      : undefined;
   }
+  const missing = whatIsMissing();
 
   return {
     query,
-    riderName,
-    choices: { ...choices, traveller, level, enrolled },
-    choose,
+    holder,
+    change,
+    choices: { use, levels, level, enrolled, termMonths, choose },
+    start: {
+      wanted,
+      choose: (day: string) => move({ validFrom: day }),
+      afterHeld:
+        held && !afterHeld.moved && !change?.startsToday
+          ? afterHeld.date
+          : undefined,
+    },
     offer: {
       products,
-      // Until there are prices to compare, neither product is taken for the rider.
-      ticked: term || choices.kind ? product?.offer.kind : undefined,
       product,
+      // Until there are prices to compare, neither product is taken for the rider.
+      ticked: term || pass.kind ? product?.offer.kind : undefined,
       shorter: shorterRoute && {
         route: shorterRoute,
         products: priceProducts(shorterOffers ?? [], purpose, termMonths),
       },
-      switchRoute,
-      buyTickets: (route: Route) =>
-        navigation.navigate('BuyProduct', {
-          route,
-          validFrom,
-          ownerUserId: riderId(),
-        }),
+      switchRoute: (route: Route, kind?: PassKind) =>
+        move({ routeId: route.id }, { kind }),
+      buyTickets() {
+        changeDraft({ routeId, validFrom });
+        navigation.navigate('BuyProduct', undefined, { pop: true });
+      },
     },
-    missing,
     next: {
+      missing,
       priceYen: term?.priceYen,
-      ready: !!term && !missing && !query.isPlaceholderData,
-      onPress: proceed,
+      ready: !!selection && !missing && !query.isPlaceholderData,
+      onPress: () =>
+        selection &&
+        checkOut(pass.holderSettled ? 'Payment' : 'Recipient', {
+          selections: [selection],
+          ownerUserId: holder.id,
+          replacesTicketId,
+        }),
     },
   };
 }

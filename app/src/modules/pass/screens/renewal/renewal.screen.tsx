@@ -12,14 +12,17 @@ import { useWording } from '../../../../shared/hooks/wording.hook';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
 import { StepBar } from '../../../payment/components/step-bar.component';
 import { PassSummary } from '../../components/pass-summary.component';
-import { RenewalNotice } from '../../components/renewal-notice.component';
+import {
+  GapNotice,
+  RenewalNotices,
+} from '../../components/renewal-notices.component';
+import { WayOut } from '../../components/way-out.component';
 import { useRenewalViewModel } from './renewal.view-model';
 
 export default function RenewalScreen({ route }: ScreenProps<'Renewal'>) {
   const { t, date } = useWording();
-  const { query, online, offer, openTickets, buyNew } = useRenewalViewModel(
-    route.params.ticketId,
-  );
+  const { query, today, canBuy, offer, gap, openTickets, buyNew } =
+    useRenewalViewModel(route.params.ticketId);
 
   if (!offer) {
     return (
@@ -38,7 +41,7 @@ export default function RenewalScreen({ route }: ScreenProps<'Renewal'>) {
               <Button
                 look="quiet"
                 label={t('pass.renewal.buyNew')}
-                disabled={!online}
+                disabled={!canBuy}
                 onPress={buyNew}
               />
             </EmptyState>
@@ -48,10 +51,10 @@ export default function RenewalScreen({ route }: ScreenProps<'Renewal'>) {
     );
   }
 
-  const { renewal, own, onSale, quote } = offer;
-  const footer = onSale && (
+  const { renewal, held, fits, onSale, quote } = offer;
+  const footer = onSale && fits && (
     <StepBar
-      ready
+      ready={canBuy}
       priceYen={quote?.priceYen}
       note={quote && t('pass.renewal.next')}
       label={t(quote ? 'pass.renewal.renew' : 'pass.renewal.chooseAgain')}
@@ -62,30 +65,60 @@ export default function RenewalScreen({ route }: ScreenProps<'Renewal'>) {
   return (
     <Screen footer={footer}>
       <Card>
-        <PassSummary held={{ pass: renewal.pass, own }} />
+        <PassSummary held={held} today={today} />
       </Card>
-      <Group title={t('pass.renewal.next')}>
-        <RenewalNotice renewal={renewal} />
-        {!onSale && (
-          <Notice
-            icon="calendar"
-            text={t('pass.renewal.opensOn', { date: date(renewal.opensOn) })}
-          />
-        )}
-        {quote && (
-          <>
-            <Card>
-              <ItemSummary {...quote} selection={renewal.selection} />
-            </Card>
-            <Button
-              look="quiet"
-              label={t('pass.renewal.change')}
-              disabled={!online}
-              onPress={offer.change}
+      {gap && <GapNotice gap={gap} />}
+      {fits && (
+        <Group title={t('pass.renewal.next')}>
+          {!onSale && (
+            <Notice
+              icon="calendar"
+              text={t('pass.renewal.opensOn', { date: date(renewal.opensOn) })}
             />
-          </>
-        )}
-      </Group>
+          )}
+          <RenewalNotices renewal={renewal} />
+          {quote && (
+            <>
+              <Card>
+                <ItemSummary {...quote} selection={renewal.selection} />
+              </Card>
+              <Button
+                look="quiet"
+                label={t('pass.renewal.change')}
+                disabled={!canBuy}
+                onPress={offer.chooseAgain}
+              />
+            </>
+          )}
+        </Group>
+      )}
+      {gap && (
+        <Group title={t('pass.gap.ways')}>
+          {gap.startEarlier && (
+            <WayOut
+              icon="calendar-outline"
+              title={t('pass.gap.move', { date: date(gap.firstDate) })}
+              lines={[t('pass.gap.moveHint')]}
+              disabled={!canBuy}
+              onPress={gap.startEarlier}
+            />
+          )}
+          {!held.own && !fits && (
+            <Notice
+              text={t('pass.gap.holderMoves', {
+                name: held.pass.holder?.nameKanji,
+              })}
+            />
+          )}
+          <WayOut
+            icon="ticket-outline"
+            title={t('pass.gap.tickets')}
+            lines={[t('home.buyTicketHint')]}
+            disabled={!canBuy}
+            onPress={gap.buyTickets}
+          />
+        </Group>
+      )}
     </Screen>
   );
 }

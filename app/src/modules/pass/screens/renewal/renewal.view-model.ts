@@ -1,30 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
 import { selectUser } from '../../../../core/session.slice';
+import { useAppSelector } from '../../../../core/store.hook';
+import { useBriefPlaceholder } from '../../../../shared/hooks/brief-placeholder.hook';
+import { useToday } from '../../../../shared/hooks/clock.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
-import { useRenew } from '../../hooks/renew.hook';
+import { usePassSteps } from '../../hooks/pass-steps.hook';
 import { useRenewals } from '../../repositories/pass.repository';
-import { isOnSale, isUnchanged } from '../../utils/renewal.util';
+import { selectActivePasses } from '../../store/active-passes.selector';
+import { isOnSale, readyQuote } from '../../utils/renewal.util';
 
 export function useRenewalViewModel(ticketId: string) {
   const navigation = useNavigation();
-  const userId = useSelector(selectUser)?.id;
-  const query = useRenewals();
-  const { renew, chooseAgain } = useRenew();
+  const userId = useAppSelector(selectUser)?.id;
+  const passes = useAppSelector(selectActivePasses);
+  const query = useBriefPlaceholder(useRenewals());
+  const steps = usePassSteps();
   const renewal = query.data?.find(({ pass }) => pass.id === ticketId);
+  const own = renewal?.pass.ownerUserId === userId;
+  const gap = renewal?.gap;
+  const next = passes.find(({ id }) => id === gap?.nextTicketId);
   return {
     query,
-    online: useOnline(),
+    today: useToday(),
+    canBuy: useOnline() && !query.isPlaceholderData,
     offer: renewal && {
       renewal,
-      own: renewal.pass.ownerUserId === userId,
+      held: { pass: renewal.pass, last: renewal.pass, own },
+      fits: renewal.refusal?.code !== 'passOverlaps',
       onSale: isOnSale(renewal),
-      quote: isUnchanged(renewal) ? renewal.quote : undefined,
-      renew: () => renew(renewal),
-      change: () => chooseAgain(renewal),
+      quote: readyQuote(renewal),
+      renew: () => steps.renew(renewal),
+      chooseAgain: () => steps.chooseAgain(renewal),
+    },
+    gap: gap && {
+      ...gap,
+      // Only its holder can change a pass.
+      startEarlier:
+        own && next ? () => steps.startEarlier(next, gap.firstDate) : undefined,
+      buyTickets: () => steps.buyTickets(renewal.pass, gap.firstDate),
     },
     openTickets: () =>
       navigation.navigate('Tabs', { screen: 'MyTickets' }, { pop: true }),
-    buyNew: () => navigation.navigate('BuySection', { forPass: true }),
+    buyNew: steps.buyNew,
   };
 }

@@ -4,11 +4,13 @@ import {
   refundTicket,
   unlink,
 } from '@railticket/contract';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, onTestFinished } from 'vitest';
 import { WORK_PASS, buyTicket } from '../../../test/support/buy-ticket';
 import type { Rider } from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
+import { editedPack } from '../../../test/support/pack-copy';
 import { serverForSuite } from '../../../test/support/server';
+import { startTestServer } from '../../../test/support/test-server';
 
 const renewalsOf = async (rider: Rider) =>
   (await rider.call(listRenewals)).renewals;
@@ -53,6 +55,44 @@ describeOnDatabases('renewals', kind => {
     expect(await renewalsOf(rider)).toMatchObject([{ pass: { id: first.id } }]);
   });
 
+  it('do not come back for an ended pass once the next is refunded', async () => {
+    await buyTicket(rider, WORK_PASS);
+    await onDay('2030-04-05');
+    const { id } = await buyTicket(rider, WORK_PASS);
+    await rider.call(refundTicket, { params: { id } });
+    expect(await renewalsOf(rider)).toEqual([]);
+  });
+
+  it.each([
+    ['2030-04-19', '2030-04-18', { refusal: { code: 'passOverlaps' } }],
+    ['2030-05-01', '2030-04-30', { quote: { validTo: '2030-04-30' } }],
+  ])(
+    'offer the days missing before a pass from %s',
+    async (validFrom, lastDate, offer) => {
+      const { id } = await buyTicket(rider, WORK_PASS);
+      await onDay('2030-04-01');
+      const next = await buyTicket(rider, { ...WORK_PASS, validFrom });
+      expect(await renewalsOf(rider)).toMatchObject([
+        {
+          pass: { id },
+          gap: { firstDate: '2030-04-01', lastDate, nextTicketId: next.id },
+          ...offer,
+        },
+        { pass: { id: next.id } },
+      ]);
+    },
+  );
+
+  it('tell a payer nothing of a later pass that the holder bought alone', async () => {
+    const holder = await server.signUp();
+    await server.link(rider, holder);
+    await buyTicket(rider, { ...WORK_PASS, ownerUserId: holder.user.id });
+    await onDay('2030-03-20');
+    const before = await renewalsOf(rider);
+    await buyTicket(holder, { ...WORK_PASS, validFrom: '2030-04-10' });
+    expect(await renewalsOf(rider)).toEqual(before);
+  });
+
   it('say when the holder is no longer a child', async () => {
     const child = await server.signUp({ birthDate: '2017-06-01' });
     await server.link(rider, child);
@@ -64,7 +104,11 @@ describeOnDatabases('renewals', kind => {
     });
     await onDay('2030-03-20');
     expect(await renewalsOf(rider)).toMatchObject([
-      { refusal: { code: 'holderNotChild' }, asksSchoolLevel: true },
+      {
+        refusal: { code: 'holderNotChild' },
+        asksSchoolLevel: true,
+        suggestedLevel: 'junior',
+      },
     ]);
   });
 
@@ -99,4 +143,28 @@ describeOnDatabases('renewals', kind => {
     });
     expect(await overlapFrom('2030-04-01')).toBeUndefined();
   });
+});
+
+it('tells of a price that is about to rise, until it has', async () => {
+  const server = await startTestServer({
+    network: editedPack({
+      'revisions/2030-03-25/pass_fares.csv': rows =>
+        rows.replace(/\d{4,}/g, '$&0'),
+    }),
+  });
+  onTestFinished(server.close);
+  await server.setClock('2030-01-01T00:00+09:00');
+  const rider = await server.signUp();
+  const { priceYen } = await buyTicket(rider, WORK_PASS);
+  await server.setClock('2030-03-24T23:59+09:00');
+  expect(await renewalsOf(rider)).toMatchObject([
+    {
+      quote: { priceYen },
+      priceRise: { on: '2030-03-25', fromYen: priceYen, toYen: 10 * priceYen },
+    },
+  ]);
+  await server.setClock('2030-03-25T00:00+09:00');
+  const [risen] = await renewalsOf(rider);
+  expect(risen?.quote?.priceYen).toBe(10 * priceYen);
+  expect(risen).not.toHaveProperty('priceRise');
 });

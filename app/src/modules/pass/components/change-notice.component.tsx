@@ -1,0 +1,23 @@
+import { Notice } from '../../../shared/components/notice.component';
+import { useWording } from '../../../shared/hooks/wording.hook';
+import type { PassChange } from '../hooks/pass-change.hook';
+
+export function ChangeNotice({ change }: { change: PassChange }) {
+  const { t, scope, date } = useWording();
+  const { old, startsToday, later } = change;
+  return (
+    <>
+      <Notice
+        icon="swap-horizontal"
+        title={t('pass.change.replacing', { section: scope(old.item) })}
+        text={t(startsToday ? 'pass.change.today' : 'pass.change.upcoming')}
+      />
+      {later && (
+        <Notice
+          tone="warning"
+          text={t('pass.change.laterPass', { date: date(later.validFrom) })}
+        />
+      )}
+    </>
+  );
+}

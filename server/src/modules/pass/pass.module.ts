@@ -1,0 +1,26 @@
+import { createQuote, getPassOffers } from '@railticket/contract';
+import type { Context } from '../../core/context';
+import type { Links } from '../link/link.module';
+import type { Orders } from './neighbours.type';
+import type { Sales } from '../sales/sales.service';
+import type { Tickets } from './neighbours.type';
+import { createPassOfferService } from './pass-offer.service';
+import { createRenewalService } from './renewal.service';
+
+interface Needs {
+  sales: Sales;
+  links: Links;
+  tickets: Tickets;
+  orders: Orders;
+}
+
+/** Quotes are answered here, since a pass's depends on what its holder has already. */
+export function createPassModule(context: Context, needs: Needs) {
+  const { mount } = context;
+  const { quote, offers } = createPassOfferService(context, needs);
+  const renewalsOf = createRenewalService(context, needs);
+
+  mount(createQuote, ({ user, body }) => quote(user, body));
+  mount(getPassOffers, ({ user, query }) => offers(user, query));
+  return renewalsOf;
+}
