@@ -42,7 +42,11 @@ export async function createDisruptionModule(
       return undefined;
     }
     const item: SoldItem & Travel['item'] = JSON.parse(ticket.item);
-    item.lineIds ??= lineIdsOf(network, item, JSON.parse(ticket.selection));
+    item.lineIds ??= lineIdsOf(
+      network.at(ticket.createdAt),
+      item,
+      JSON.parse(ticket.selection),
+    );
     return disruptionCover({ ...ticket, item }, onItsDays, today());
   }
 

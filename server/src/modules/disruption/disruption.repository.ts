@@ -2,7 +2,7 @@ import type { PostedDisruption } from '@railticket/rules';
 import type { Db } from '../../core/database/tables';
 import type { DisruptionRow } from '../../core/database/tables/desk.tables';
 
-export const toPosted = (row: DisruptionRow) => ({
+const toPosted = (row: DisruptionRow) => ({
   ...row,
   lines: JSON.parse(row.lines) as PostedDisruption['lines'],
 });
@@ -19,3 +19,39 @@ export async function readInForce(db: Db, today: string) {
     .execute();
   return rows.map(toPosted);
 }
+
+const RECENT = 50;
+
+/** Withdrawn and ended ones too, last posted first. */
+export async function readRecent(db: Db) {
+  const rows = await db
+    .selectFrom('disruptions')
+    .selectAll()
+    .orderBy('postedAt', 'desc')
+    .limit(RECENT)
+    .execute();
+  return rows.map(toPosted);
+}
+
+export async function findDisruption(db: Db, id: string) {
+  const row = await db
+    .selectFrom('disruptions')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row && toPosted(row);
+}
+
+export type StoredDisruption = ReturnType<typeof toPosted>;
+
+export const insertDisruption = (db: Db, disruption: StoredDisruption) =>
+  db
+    .insertInto('disruptions')
+    .values({ ...disruption, lines: JSON.stringify(disruption.lines) })
+    .execute();
+
+export const changeDisruption = (
+  db: Db,
+  id: string,
+  changes: Partial<Pick<DisruptionRow, 'lastDate' | 'withdrawnAt'>>,
+) => db.updateTable('disruptions').set(changes).where('id', '=', id).execute();

@@ -2,7 +2,7 @@ import type { Selection, SoldItem } from '@railticket/contract';
 import { isRefusal } from '@railticket/rules';
 import { findRoutes, type Network } from '@railticket/rules/network';
 
-/** A ticket of the first release names no lines, so they are read from today's track. */
+/** A ticket of the first release names no lines, so they are read from the track. */
 export function lineIdsOf(
   network: Network,
   { section }: SoldItem,
