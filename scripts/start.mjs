@@ -3,5 +3,7 @@ import { installDependencies } from './install.mjs';
 
 installDependencies();
 await buildWeb();
+// A free port, unless one is given, so that two demos can run side by side.
+process.env.RAILTICKET_DESK_PORT ??= '0';
 process.argv.splice(2, 0, 'serve');
 await import('./railticket.mjs');

@@ -1,4 +1,5 @@
 // What the app needs too. Routes and prices are in ./network, which only the server loads.
+export * from './books/mistaken-pass.util';
 export * from './calendar/age.util';
 export * from './calendar/date.util';
 export * from './calendar/zone.util';

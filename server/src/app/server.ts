@@ -101,12 +101,18 @@ async function assemble(
     settings.metricsPort === undefined
       ? undefined
       : await serveMetrics(context, settings.metricsPort);
+  const desk =
+    settings.deskPort === undefined
+      ? undefined
+      : await (
+          await import('../modules/desk/desk.server')
+        ).serveDesk(context, modules, settings.deskPort);
 
   onClose(prepareDrain(http));
   await http.listen({ port: settings.port, host: settings.host });
   onClose(dueWork.stop);
   dueWork.start();
-  return { url: context.ownUrl(), metricsUrl, context, modules };
+  return { url: context.ownUrl(), metricsUrl, desk, context, modules };
 }
 
 /** Migrates, listens and starts the due work. `close` undoes it all, last step first. */

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { version } from '../../../package.json';
+import { addDeskCommands } from './desk.commands';
 import { addMoneyCommands } from './money.commands';
 import { addNetworkCommands } from './network.commands';
 import { serveOptions } from './serve.options';
@@ -17,6 +18,7 @@ serveOptions().forEach(option => serve.addOption(option));
 
 addNetworkCommands(program);
 addMoneyCommands(program);
+addDeskCommands(program);
 
 program.parseAsync().catch((error: Error) => {
   process.stderr.write(`${error.message}\n`);

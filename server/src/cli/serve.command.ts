@@ -14,6 +14,9 @@ export async function serve(settings: Settings) {
   const server = await startServer(settings, { print });
   const mode = server.context.demo ? ' (demo: tickets are not for travel)' : '';
   print(`Listening on ${server.url}${mode}`);
+  if (server.desk) {
+    print(`Staff desk at ${server.desk.url}`);
+  }
   if (server.metricsUrl) {
     print(`Metrics at ${server.metricsUrl}/metrics`);
   }

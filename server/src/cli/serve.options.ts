@@ -69,6 +69,13 @@ export const serveOptions = () => [
   setting('--metrics-host <host>', 'address for the metrics port')
     .argParser(parseNonEmpty)
     .default(LOOPBACK),
+  setting(
+    '--desk-port <number>',
+    'serve the staff desk on this port',
+  ).argParser(parsePort),
+  setting('--desk-host <host>', 'address for the desk port')
+    .argParser(parseNonEmpty)
+    .default(LOOPBACK),
   setting('--log-level <level>', 'least severe level to log')
     .choices(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),

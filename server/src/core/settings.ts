@@ -19,6 +19,8 @@ export interface Settings {
   sentryDsn?: string;
   metricsPort?: number;
   metricsHost: string;
+  deskPort?: number;
+  deskHost: string;
   logLevel: string;
   testControls: boolean;
 }

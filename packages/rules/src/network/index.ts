@@ -1,3 +1,4 @@
+export { refundParts, saleParts, type BookPart } from '../books/book-part.util';
 export { buildEditions, buildNetwork } from './build-network.util';
 export { comingRise, editionOn, nextRevisionOn } from './edition.util';
 export type {

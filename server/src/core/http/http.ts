@@ -28,6 +28,9 @@ const MAX_PARAM_LENGTH = 2000;
 const nearestPrivateProxy = (address: string, hop: number) =>
   hop === 0 && isPrivate(address);
 
+export const trustProxyOf = ({ trustProxy }: Settings) =>
+  trustProxy === true ? nearestPrivateProxy : trustProxy;
+
 function commonHeaders({ publicUrl }: Settings) {
   return Object.entries({
     'cache-control': 'no-store',
@@ -111,8 +114,7 @@ export function createHttp(settings: Settings, clock: Clock, log: Log) {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { maxParamLength: MAX_PARAM_LENGTH },
-    trustProxy:
-      settings.trustProxy === true ? nearestPrivateProxy : settings.trustProxy,
+    trustProxy: trustProxyOf(settings),
     return503OnClosing: false,
     frameworkErrors: fail,
     clientErrorHandler: refuseUnreadable,

@@ -79,7 +79,13 @@ export const saveUser = (
 ) =>
   db
     .updateTable('users')
-    .set({ nameKanji, nameKana, birthDate, autoShowPass: Number(autoShowPass) })
+    .set({
+      nameKanji,
+      nameKana,
+      nameKey: null,
+      birthDate,
+      autoShowPass: Number(autoShowPass),
+    })
     .where('id', '=', id)
     .execute();
 

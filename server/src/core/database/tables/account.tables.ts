@@ -12,6 +12,8 @@ export interface UserRow {
   displaySessionId: string | null;
   /** JSON: the days of the moves that count against the limit, oldest first. */
   displayMoves: string | null;
+  /** What the desk searches. Null asks the desk to work it out again. */
+  nameKey: string | null;
 }
 
 /** One phone of an account. Signing in again on it keeps the row and replaces the token. */

@@ -1,0 +1,133 @@
+import type {
+  PaymentMethod,
+  ProductKind,
+  ZoneOffsets,
+} from '@railticket/contract';
+import { addDays, startOfLocalDay } from '@railticket/rules';
+import {
+  refundParts,
+  saleParts,
+  type BookPart,
+} from '@railticket/rules/network';
+import type { Db } from '../../core/database/tables';
+import { pagesOf, readCharges, readRefunds } from './books.repository';
+
+/** A charge that bought no ticket: it came too late, or was of the wrong amount. */
+export const NO_TICKET = 'noTicket';
+
+/** Something that moved money, with each company's part of it. */
+export interface Booking {
+  date: string;
+  at: number;
+  number: string;
+  orderId: string;
+  kind: ProductKind | typeof NO_TICKET;
+  productId: string;
+  method: PaymentMethod | null;
+  taxPercent: number;
+  parts: BookPart[];
+}
+
+/** Days of the railway, both included. */
+export interface Days {
+  from: string;
+  to: string;
+}
+
+type Row = Omit<Booking, 'date' | 'parts'> & {
+  company: string;
+  shareYen: number;
+};
+
+/** Gathers the neighbouring rows of one ticket or refund, which differ only in their share. */
+function gather<Item extends Row>(rows: Item[], keyOf: (row: Item) => string) {
+  const groups: { row: Item; shares: { company: string; yen: number }[] }[] =
+    [];
+  for (const row of rows) {
+    const share = { company: row.company, yen: row.shareYen };
+    const last = groups.at(-1);
+    if (last && keyOf(last.row) === keyOf(row)) {
+      last.shares.push(share);
+    } else {
+      groups.push({ row, shares: [share] });
+    }
+  }
+  return groups;
+}
+
+function booking(date: string, row: Row, parts: BookPart[]): Booking {
+  const { at, number, orderId, kind, productId, method, taxPercent } = row;
+  return {
+    date,
+    at,
+    number,
+    orderId,
+    kind,
+    productId,
+    method,
+    taxPercent,
+    parts,
+  };
+}
+
+const withoutTicket = (
+  date: string,
+  row: Row,
+  event: BookPart['event'],
+  yen: number,
+): Booking => ({
+  ...booking(date, row, [{ event, company: 'main', yen, taxYen: 0 }]),
+  kind: NO_TICKET,
+  productId: '',
+  taxPercent: 0,
+});
+
+const chargesOn = (
+  date: string,
+  rows: Awaited<ReturnType<typeof readCharges>>,
+) =>
+  gather(rows, row => (row.status === 'paid' ? row.number : row.orderId)).map(
+    ({ row, shares }) =>
+      row.status === 'paid'
+        ? booking(date, row, saleParts({ shares, taxPercent: row.taxPercent }))
+        : withoutTicket(date, row, 'sale', row.chargedYen),
+  );
+
+const refundsOn = (
+  date: string,
+  rows: Awaited<ReturnType<typeof readRefunds>>,
+) =>
+  gather(rows, row => row.id).map(({ row, shares }) => {
+    const earlier = { yen: row.earlierYen, feeYen: row.earlierFeeYen };
+    return row.ticketId
+      ? booking(
+          date,
+          row,
+          refundParts({ shares, taxPercent: row.taxPercent }, row, earlier),
+        )
+      : withoutTicket(date, row, 'refund', -row.yen);
+  });
+
+/**
+ * The books, a page at a time: each day's charges, then its refunds. Each is dated when the
+ * server learned that the money had moved, so a day that has ended never changes.
+ */
+export async function* readBooks(
+  db: Db,
+  zone: ZoneOffsets,
+  { from, to }: Days,
+) {
+  for (let date = from; date <= to; date = addDays(date, 1)) {
+    const day = {
+      start: startOfLocalDay(date, zone),
+      end: startOfLocalDay(addDays(date, 1), zone),
+    };
+    for await (const page of pagesOf(db, 'orders', day)) {
+      yield chargesOn(date, await readCharges(db, page));
+    }
+    for await (const page of pagesOf(db, 'refunds', day)) {
+      yield refundsOn(date, await readRefunds(db, page));
+    }
+  }
+}
+export type Books = AsyncIterable<Booking[]>;
