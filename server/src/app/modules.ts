@@ -4,17 +4,16 @@ import { createAccountModule } from '../modules/account/account.module';
 import { createAuthModule } from '../modules/auth/auth.module';
 import type { Sessions } from '../modules/auth/session.service';
 import { createDisruptionModule } from '../modules/disruption/disruption.module';
+import { createFontModule } from '../modules/font/font.module';
 import { createOrderModule } from '../modules/order/order.module';
 import { createLinkModule } from '../modules/link/link.module';
 import { createNetworkModule } from '../modules/network/network.module';
+import { createPassModule } from '../modules/pass/pass.module';
 import { createPaymentModule } from '../modules/payment/payment.module';
 import { createSalesModule } from '../modules/sales/sales.module';
-import { activePassesOf } from '../modules/ticket/active-pass.service';
 import { createTicketModule } from '../modules/ticket/ticket.module';
 import { createTimetableModule } from '../modules/timetable/timetable.module';
 import { createTripModule } from '../modules/trip/trip.module';
-import { listRenewals } from '@railticket/contract';
-import { createPassModule } from '../modules/pass/pass.module';
 import { connectProvider } from './provider';
 
 /** Puts the modules together. Each is given the earlier ones that it needs. */
@@ -26,22 +25,17 @@ export async function createModules(context: Context, sessions: Sessions) {
     dayOf: time => localDate(time, network.zone),
   });
   const links = createLinkModule(context, accounts);
-  const sales = createSalesModule(context, {
-    network,
-    accounts,
-    links,
-    activePassesOf,
-  });
+  const sales = createSalesModule(context, { network, accounts, links });
   const provider = await connectProvider(context);
   const disruptions = await createDisruptionModule(context, network);
   const needs = { network, sales, accounts, links, disruptions, provider };
   const orders = await createOrderModule(context, needs);
   const tickets = await createTicketModule(context, { ...needs, orders });
-  const renewalsOf = createPassModule(context, { ...needs, orders, tickets });
-  context.mount(listRenewals, async ({user}) => ({renewals: await renewalsOf(user)}));
+  createPassModule(context, { ...needs, orders, tickets });
   createPaymentModule(context, { ...needs, orders });
   createAccountModule(context, network.zone);
   createTripModule(context, { network, sales });
   createTimetableModule(context, { network, accounts });
+  createFontModule(context);
   return { network, accounts, links, sales, orders, disruptions };
 }

@@ -82,7 +82,6 @@ function boot({ world, server, databases, provider, sabotage, ...site }: Site) {
       network,
       links,
       accounts,
-      activePassesOf: async () => [],
     });
     const disruptions = await createDisruptionModule(context, network);
     const needs = {

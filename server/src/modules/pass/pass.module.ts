@@ -1,4 +1,4 @@
-import { createQuote, getPassOffers } from '@railticket/contract';
+import { createQuote, getPassOffers, listRenewals } from '@railticket/contract';
 import type { Context } from '../../core/context';
 import type { Links } from '../link/link.module';
 import type { Orders } from './neighbours.type';
@@ -22,5 +22,7 @@ export function createPassModule(context: Context, needs: Needs) {
 
   mount(createQuote, ({ user, body }) => quote(user, body));
   mount(getPassOffers, ({ user, query }) => offers(user, query));
-  return renewalsOf;
+  mount(listRenewals, async ({ user }) => ({
+    renewals: await renewalsOf(user),
+  }));
 }

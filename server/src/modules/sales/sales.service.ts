@@ -22,7 +22,6 @@ export interface SalesNeeds {
   network: LoadedNetwork;
   accounts: Accounts;
   links: Links;
-  activePassesOf?: unknown;
 }
 
 function profileOf({ id, nameKanji, nameKana, birthDate }: User) {

@@ -3,7 +3,6 @@ import {
   createTicket,
   getTicket,
   listKeys,
-  listRenewals,
   listTickets,
   releaseDisplay,
   stampTicket,
@@ -15,9 +14,6 @@ import { createDayColours } from '../../core/signing/day-colour.service';
 import { createKeyRepository } from '../../core/signing/key.repository';
 import { createSigner } from '../../core/signing/signer.service';
 import type { Accounts } from '../auth/auth.module';
-import type { Links } from '../link/link.module';
-import type { Sales } from '../sales/sales.service';
-import { createRenewalService } from './renewal.service';
 import type { Disruptions } from '../disruption/disruption.module';
 import type { LoadedNetwork } from '../network/pack/load-network.service';
 import type { Orders } from '../order/order.module';
@@ -38,13 +34,11 @@ interface Needs {
   orders: Orders;
   disruptions: Disruptions;
   accounts: Accounts;
-  sales: Sales;
-  links: Links;
 }
 
 export async function createTicketModule(
   context: Context,
-  { network, orders, disruptions, accounts, sales, links }: Needs,
+  { network, orders, disruptions, accounts }: Needs,
 ) {
   const { zone } = network;
   const { db, clock, demo, mount, settings } = context;
