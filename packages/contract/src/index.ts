@@ -18,3 +18,4 @@ export * from './phone.schema';
 export * from './disruption.schema';
 export * from './trip.schema';
 export * from './pass-facts.schema';
+export * from './font.schema';
