@@ -10,6 +10,7 @@ import { draftSlice } from '../modules/draft/store/draft.slice';
 import { hiddenPassesSlice } from '../modules/pass/store/hidden-passes.slice';
 import { pendingPurchaseSlice } from '../modules/payment/store/pending-purchase.slice';
 import { recentStationsSlice } from '../modules/purchase/store/recent-stations.slice';
+import { recentTripsSlice } from '../modules/purchase/store/recent-trips.slice';
 import { stationCacheSlice } from '../modules/station/store/station-cache.slice';
 import { ticketCacheSlice } from '../modules/ticket/store/ticket-cache.slice';
 import { ticketOutboxSlice } from '../modules/ticket/store/ticket-outbox.slice';
@@ -35,6 +36,7 @@ const accountSlices = [
   hiddenPassesSlice,
   pendingPurchaseSlice,
   recentStationsSlice,
+  recentTripsSlice,
   stationCacheSlice,
 ] as const;
 
