@@ -22,7 +22,7 @@ async function mountTestProvider(context: Context) {
     await context.admitGuest(request);
     // Else anyone could fill the database with charges, or return their own.
     const route = request.routeOptions.url ?? '';
-    if (isPublished && route.startsWith(`${MOUNT_PATH}/charges/`)) {
+    if (isPublished && /\/(charges|cards)\//.test(route)) {
       throw new RefusalError('notFound');
     }
   }
@@ -32,6 +32,7 @@ async function mountTestProvider(context: Context) {
     await scope.register(testProvider, {
       prefix: MOUNT_PATH,
       db: ledgerTablesOf(context.db),
+      cardEntry: context.settings.testCardEntry,
     });
   });
   return { url: () => context.ownUrl() + MOUNT_PATH, secret };

@@ -42,6 +42,12 @@ export const serveOptions = () => [
   setting('--gtfs-trip-updates <location>', 'GTFS-Realtime trip updates'),
   providerUrlOption(),
   providerSecretOption(),
+  setting(
+    '--test-card-entry <where>',
+    "where a demo's riders type a card: in the app, or on the test provider's page",
+  )
+    .choices(['token', 'page'])
+    .default('token'),
   keySecretOption(),
   setting('--public-url <url>', 'the address that riders use').argParser(
     parseHttpUrl,

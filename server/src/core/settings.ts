@@ -10,6 +10,7 @@ export interface Settings {
   gtfsTripUpdates?: string;
   providerUrl?: string;
   providerSecret?: string;
+  testCardEntry: 'token' | 'page';
   keySecret?: string;
   publicUrl?: string;
   /** The proxies' addresses and ranges; true for one proxy on a private network. */

@@ -3,7 +3,8 @@ import { hasTable } from '../core/database/database';
 import { applyMigrations } from '../core/database/migrate';
 import { prepared } from '../core/database/prepared';
 import type { Db } from '../core/database/tables';
-import type { Charge } from '../core/provider/provider.schema';
+import type { Charge, ChargeOrder } from '../core/provider/provider.schema';
+import * as cardPage from './card-page.migration';
 import * as ledger from './ledger.migration';
 
 export interface ChargeRow {
@@ -12,8 +13,11 @@ export interface ChargeRow {
   amountYen: number;
   refundedYen: number;
   state: Charge['state'];
-  /** Null for the wallet. */
+  method: ChargeOrder['method'] | null;
+  /** A test card's own token. Null for the wallet, and until a card is entered. */
   cardToken: string | null;
+  /** The payer for whom this charge's card is kept. */
+  savedFor: string | null;
   returnUrl: string | null;
   createdAt: number;
 }
@@ -31,7 +35,11 @@ export const ledgerTablesOf = (db: Db) => db as unknown as LedgerDb;
 export const hasLedger = (db: Db) => hasTable(db, 'providerCharges');
 
 export const migrateLedger = (db: LedgerDb) =>
-  applyMigrations(db, { '001-ledger': ledger }, 'provider');
+  applyMigrations(
+    db,
+    { '001-ledger': ledger, '002-card-page': cardPage },
+    'provider',
+  );
 
 export const insertCharge = prepared((db: LedgerDb, charge: ChargeRow) =>
   db
@@ -45,16 +53,23 @@ export const selectCharge = prepared((db: LedgerDb, { key }: { key: string }) =>
   db.selectFrom('providerCharges').selectAll().where('key', '=', key),
 );
 
-export const endPendingCharge = (
+export const changePendingCharge = (
   db: LedgerDb,
   key: string,
-  state: Charge['state'],
+  changes: Partial<ChargeRow>,
 ) =>
   db
     .updateTable('providerCharges')
-    .set({ state })
+    .set(changes)
     .where('key', '=', key)
     .where('state', '=', 'pending')
+    .execute();
+
+export const forgetCard = (db: LedgerDb, key: string) =>
+  db
+    .updateTable('providerCharges')
+    .set({ savedFor: null })
+    .where('key', '=', key)
     .execute();
 
 /** False where the charge has not succeeded, or has less than `amountYen` left. */

@@ -72,7 +72,7 @@ describe('the test provider', () => {
   });
 
   it.each([
-    [APP_RETURN_URL, `<a href="${APP_RETURN_URL}">`],
+    [APP_RETURN_URL, `href="${APP_RETURN_URL}"`],
     ['"><script>', 'Close this page'],
   ])(
     'takes the approval form, and with returnUrl %s shows %s',
@@ -88,6 +88,40 @@ describe('the test provider', () => {
       expect(await chargesAt(url(), pending)).toEqual([[1410, 0]]);
     },
   );
+
+  const typed = { number: '4242 4242 4242 4242', expiry: '12/99', cvc: '123' };
+
+  async function enterCard(fields: object, order?: object) {
+    const { id, approvalUrl } = await chargeNew({ method: 'card', ...order });
+    const page = await fetch(approvalUrl!, {
+      method: 'POST',
+      headers: { accept: 'text/html' },
+      body: new URLSearchParams({ ...typed, ...fields }),
+    });
+    const after = charge.parse((await send('GET', `/charges/${id}`)).body);
+    return { ...after, page: await page.text() };
+  }
+
+  it.each([
+    [{ expiry: '１２９９' }, 'succeeded', 'Payment approved'],
+    [{ number: '4000-0000-0000-0002' }, 'failed', 'Nothing was charged'],
+    [{ number: '4000000000003220' }, 'pending', 'Approve this payment?'],
+    [{ number: '"><b>' }, 'pending', 'value="&quot;&gt;&lt;b&gt;"'],
+    [{ expiry: '01/20' }, 'pending', 'Give a future MM/YY'],
+  ])('takes %j on its card page as %s', async (fields, state, text) => {
+    expect(await enterCard(fields)).toMatchObject({
+      state,
+      page: expect.stringContaining(text),
+    });
+  });
+
+  it('charges a saved card only for the payer who saved it', async () => {
+    const saved = await enterCard({}, { saveCard: true, payerRef: 'hana' });
+    const by = (payerRef: string) =>
+      chargeNew({ method: 'card', cardToken: saved.card!.token, payerRef });
+    expect(await by('hana')).toMatchObject({ state: 'succeeded' });
+    expect(await by('taro')).toMatchObject({ state: 'failed' });
+  });
 
   it('lets an approval lapse after a week', async () => {
     const pending = await chargeNew({});

@@ -5,73 +5,60 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { chargeOrder, refundOrder } from '../core/provider/provider.schema';
 import { APPROVAL_PAGE_POLICY, approvalPage } from './approval-page.util';
+import { cardForm } from './card-form.schema';
 import {
   migrateLedger,
   type ChargeRow,
   type LedgerDb,
 } from './ledger.repository';
 import { chargeOf, createLedger } from './ledger.service';
-import { TEST_CARDS, tokenised } from './test-card.constant';
+import { Rejection, found, sendFailure } from './rejection.util';
+import { cardOfNumber, hasExpired, tokenised } from './test-card.constant';
 
 const key = z.string().regex(/^[\w-]{1,100}$/);
 const byKey = z.object({ key });
 const byRefundKey = z.object({ key, refundKey: key });
-const decision = z.object({ approve: z.union([z.boolean(), z.stringbool()]) });
+const savedCard = z.object({ token: z.string().max(200) });
+const pageAnswer = z.union([
+  z.object({ approve: z.union([z.boolean(), z.stringbool()]) }),
+  z.record(cardForm.keyof(), z.string().max(100)),
+]);
 const ledgerQuery = z
   .object({ cursor: key, limit: z.coerce.number().int().positive() })
   .partial();
 
-class Rejection extends Error {
-  constructor(
-    readonly statusCode: number,
-    readonly code: string,
-    why: string,
-  ) {
-    super(why);
-  }
-}
-
-function found(row: ChargeRow | undefined) {
-  if (!row) {
-    throw new Rejection(404, 'chargeNotFound', 'No charge has this key');
-  }
-  return row;
-}
-
-function sendFailure(
-  error: Error,
-  _request: FastifyRequest,
-  reply: FastifyReply,
-) {
-  const rejection =
-    error instanceof z.ZodError
-      ? new Rejection(400, 'invalidRequest', z.prettifyError(error))
-      : error;
-  if (!(rejection instanceof Rejection)) {
-    throw error;
-  }
-  const { statusCode, code, message } = rejection;
-  reply.code(statusCode).send({ error: { code, message } });
-}
-
 function tokenise({ number, expiryYear, expiryMonth }: CardDetails) {
-  const card = TEST_CARDS.find(testCard => testCard.number === number);
+  const card = cardOfNumber(number);
   if (!card) {
     throw new Rejection(422, 'refused', 'Only the test cards work here');
   }
-  if (Date.UTC(expiryYear, expiryMonth) <= Date.now()) {
+  if (hasExpired(expiryYear, expiryMonth)) {
     throw new Rejection(422, 'refused', 'The card has expired');
   }
   return tokenised(card);
 }
 
+const sendPage = (reply: FastifyReply, page: string) =>
+  reply
+    .header('content-security-policy', APPROVAL_PAGE_POLICY)
+    .header('cache-control', 'no-store')
+    .type('text/html; charset=utf-8')
+    .send(page);
+
+export interface Manner {
+  /** With `page` it names no `tokenUrl`. Its card page works either way. */
+  cardEntry?: 'token' | 'page';
+  /** As where 3-D Secure is required of every card. */
+  approveEveryCard?: boolean;
+}
+
 /** The test provider, as a Fastify plugin. */
 export async function testProvider(
   http: FastifyInstance,
-  { db }: { db: LedgerDb },
+  { db, cardEntry, approveEveryCard }: Manner & { db: LedgerDb },
 ) {
   await migrateLedger(db);
-  const ledger = createLedger(db);
+  const ledger = createLedger(db, { approveEveryCard });
   const baseUrl = ({ protocol, host }: FastifyRequest) =>
     `${protocol}://${host}${http.prefix}`;
   const keyOf = (request: FastifyRequest) => byKey.parse(request.params).key;
@@ -82,7 +69,8 @@ export async function testProvider(
 
   http.get('/info', request => ({
     test: true,
-    tokenUrl: `${baseUrl(request)}/tokens`,
+    protocol: 2,
+    tokenUrl: cardEntry === 'page' ? undefined : `${baseUrl(request)}/tokens`,
   }));
 
   http.put('/charges/:key', async (request, reply) => {
@@ -114,11 +102,16 @@ export async function testProvider(
     if (!isMade) {
       throw new Rejection(
         409,
-        'conflict',
+        'refundRefused',
         'The charge has less than that left',
       );
     }
     return charge;
+  });
+
+  http.post('/cards/remove', async request => {
+    await ledger.removeCard(savedCard.parse(request.body).token);
+    return {};
   });
 
   http.get('/ledger', request => {
@@ -135,17 +128,24 @@ export async function testProvider(
 
   await http.register(async approvals => {
     await approvals.register(formbody);
-    approvals.get('/approvals/:key', async (request, reply) => {
-      const page = approvalPage(found(await ledger.find(keyOf(request))));
-      return reply
-        .header('content-security-policy', APPROVAL_PAGE_POLICY)
-        .header('cache-control', 'no-store')
-        .type('text/html; charset=utf-8')
-        .send(page);
-    });
+    approvals.get('/approvals/:key', async (request, reply) =>
+      sendPage(reply, approvalPage(found(await ledger.find(keyOf(request))))),
+    );
     approvals.post('/approvals/:key', async (request, reply) => {
-      const { approve } = decision.parse(request.body);
-      const row = found(await ledger.decide(keyOf(request), approve));
+      const sent = pageAnswer.parse(request.body);
+      let row = found(await ledger.find(keyOf(request)));
+      if ('approve' in sent) {
+        row = found(await ledger.decide(row.key, sent.approve));
+      } else {
+        const { data, error } = cardForm.safeParse(sent);
+        if (error) {
+          const wrong = error.issues.map(({ path }) => path[0]);
+          return sendPage(reply.code(422), approvalPage(row, { sent, wrong }));
+        }
+        row = found(
+          await ledger.enterCard(row.key, cardOfNumber(data.number)!),
+        );
+      }
       return request.headers.accept?.includes('text/html')
         ? reply.redirect(row.key, 303)
         : answer(request, row);

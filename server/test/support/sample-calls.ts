@@ -16,6 +16,7 @@ export function sampleArgs(account: BusyAccount): {
 
   return {
     getHealth: {},
+    findFonts: { body: { codePoints: [0x141] } },
     requestCode: { body: { email } },
     verifyCode: { body: { email, code: '1234567' } },
     signOut: {},

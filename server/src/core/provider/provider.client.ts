@@ -1,98 +1,104 @@
-import { Agent, type Dispatcher } from 'undici';
-import type * as z from 'zod';
+import * as z from 'zod';
 import {
   charge,
-  chargeNotFound,
+  isFirstVersion,
   ledgerPage,
   providerInfo,
+  rejection,
   type PaymentProvider,
+  type ProviderInfo,
 } from './provider.schema';
+import {
+  ProviderError,
+  createTransport,
+  type Address,
+} from './provider.transport';
 
-/** A charge and one look after it must both fit in the app's 20 seconds. */
-const TIMEOUT_MS = 8000;
 const LEDGER_PAGE_SIZE = 5000;
 
-/** The provider gave no usable answer, so what it did is unknown. */
-export class ProviderError extends Error {
-  override readonly name = 'ProviderError';
-}
+export { ProviderError };
 
+/** The provider has said that it will never pay this refund. */
 export class RefundRefused extends ProviderError {}
 
-interface Address {
-  /** A function, since a mounted provider has no address until the server listens. */
-  url: () => string;
-  secret?: string;
-}
-
-export function createProviderClient({ url, secret }: Address) {
-  const agent = new Agent();
-  const plainHeaders = secret ? { authorization: `Bearer ${secret}` } : {};
-  const jsonHeaders = { ...plainHeaders, 'content-type': 'application/json' };
-  let base: URL | undefined;
-
-  async function call<Reply>(
-    method: Dispatcher.HttpMethod,
-    path: string,
-    read: (status: number, text: string) => Reply,
-    body?: object,
-  ) {
-    base ??= new URL(url().replace(/\/*$/, '/'));
-    const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
-    try {
-      const reply = await agent.request({
-        origin: base.origin,
-        path: base.pathname + path,
-        method,
-        headers: body ? jsonHeaders : plainHeaders,
-        body: body && JSON.stringify(body),
-        signal: timeout.signal,
-      });
-      return read(reply.statusCode, await reply.body.text());
-    } catch (cause) {
-      const reason = cause instanceof Error ? cause.message : String(cause);
-      throw new ProviderError(
-        `The payment provider at ${base.origin} gave no usable answer to ${method} /${path}: ${reason}`,
-      );
-    } finally {
-      clearTimeout(timer);
+const success =
+  <Reply>(schema: z.ZodType<Reply>) =>
+  (status: number, text: string) => {
+    if (status < 200 || status > 299) {
+      throw new Error(`status ${status}`);
     }
-  }
+    return schema.parse(JSON.parse(text || '{}'));
+  };
+const readCharge = success(charge);
+const codeOf = (text: string) =>
+  rejection.safeParse(JSON.parse(text)).data?.error.code;
 
-  const success =
-    <Reply>(schema: z.ZodType<Reply>) =>
-    (status: number, text: string) => {
-      if (status < 200 || status > 299) {
-        throw new Error(`status ${status}`);
-      }
-      return schema.parse(JSON.parse(text));
-    };
-  const readCharge = success(charge);
+export function createProviderClient(address: Address) {
+  const { call, close } = createTransport(address);
+  const post = (path: string) =>
+    call({ method: 'POST', path, body: {}, read: readCharge });
+  let info: ProviderInfo | undefined;
 
   const provider: PaymentProvider = {
-    describe: () => call('GET', 'info', success(providerInfo)),
-    charge: (key, order) => call('PUT', `charges/${key}`, readCharge, order),
+    describe: async () =>
+      (info ??= await call({
+        method: 'GET',
+        path: 'info',
+        read: success(providerInfo),
+      })),
+
+    charge: (key, body) =>
+      call({ method: 'PUT', path: `charges/${key}`, body, read: readCharge }),
+
     find: key =>
-      call('GET', `charges/${key}`, (status, text) =>
-        status === 404 && chargeNotFound.safeParse(JSON.parse(text)).success
-          ? undefined
-          : readCharge(status, text),
-      ),
-    closeUnused: key => call('POST', `charges/${key}/close`, readCharge, {}),
-    cancel: key => call('POST', `charges/${key}/cancel`, readCharge, {}),
-    removeCard: token =>
-      call('DELETE', `cards/${encodeURIComponent(token)}`, () => {}),
-    refund: (key, refundKey, amountYen) =>
-      call('PUT', `charges/${key}/refunds/${refundKey}`, readCharge, {
-        amountYen,
+      call({
+        method: 'GET',
+        path: `charges/${key}`,
+        read: (status, text) =>
+          status === 404 && codeOf(text) === 'chargeNotFound'
+            ? undefined
+            : readCharge(status, text),
       }),
+
+    closeUnused: key => post(`charges/${key}/close`),
+
+    // Closing a used key only reports its charge, which is all that a first-version adapter can do.
+    cancel: async key =>
+      isFirstVersion(await provider.describe())
+        ? provider.closeUnused(key)
+        : post(`charges/${key}/cancel`),
+
+    async removeCard(token) {
+      if (!isFirstVersion(await provider.describe())) {
+        await call({
+          method: 'POST',
+          path: 'cards/remove',
+          body: { token },
+          read: success(z.unknown()),
+        });
+      }
+    },
+
+    refund: (key, refundKey, amountYen) =>
+      call({
+        method: 'PUT',
+        path: `charges/${key}/refunds/${refundKey}`,
+        body: { amountYen },
+        read(status, text) {
+          if (status === 409 && codeOf(text) === 'refundRefused') {
+            throw new RefundRefused('The provider refuses the refund');
+          }
+          return readCharge(status, text);
+        },
+      }),
+
     ledger: cursor =>
-      call(
-        'GET',
-        `ledger?${new URLSearchParams({ limit: `${LEDGER_PAGE_SIZE}`, ...(cursor && { cursor }) })}`,
-        success(ledgerPage),
-      ),
+      call({
+        method: 'GET',
+        path: `ledger?${new URLSearchParams({ limit: `${LEDGER_PAGE_SIZE}`, ...(cursor && { cursor }) })}`,
+        isLong: true,
+        read: success(ledgerPage),
+      }),
   };
-  return { ...provider, close: () => agent.destroy() };
+  return { ...provider, close };
 }

@@ -1,25 +1,32 @@
 import { paymentMethod, tokenisedCard, yen } from '@railticket/contract';
 import * as z from 'zod';
 
-// The provider protocol; docs/payments.md describes it for adapter authors.
+// The provider protocol; docs/provider.md describes it for adapter authors.
 
 const webUrl = z.url({ protocol: /^https?$/ });
 
 export const providerInfo = z.object({
   /** A test provider moves no money, and makes the server a demo. */
   test: z.boolean(),
-  /** Where the app trades card details for a token. */
-  tokenUrl: webUrl,
+  /** Where the app trades card details for a token. Without it, cards are entered on the provider's page. */
+  tokenUrl: webUrl.optional(),
+  protocol: z.int().optional(),
 });
-type ProviderInfo = z.infer<typeof providerInfo>;
+export type ProviderInfo = z.infer<typeof providerInfo>;
+
+/** Such an adapter has no card page, and cannot cancel a charge or remove a card. */
+export const isFirstVersion = ({ tokenUrl, protocol = 1 }: ProviderInfo) =>
+  tokenUrl !== undefined && protocol < 2;
 
 export const chargeOrder = z.object({
   ticketId: z.string().min(1).max(200),
   amountYen: yen,
   method: paymentMethod,
+  /** A card charge without one is paid on the provider's own page. */
   cardToken: z.string().max(200).optional(),
   /** Where the approval page sends the rider afterwards. */
   returnUrl: z.string().max(200).optional(),
+  /** The same for all of one account's charges. */
   payerRef: z.string().max(200).optional(),
   email: z.string().max(320).optional(),
   saveCard: z.boolean().optional(),
@@ -33,7 +40,7 @@ export const charge = z.object({
   amountYen: yen,
   refundedYen: yen,
   approvalUrl: webUrl.optional(),
-  /** The charged card, with a token that can be charged again. */
+  /** The charged card, whose token can be charged again if it was to be saved. */
   card: tokenisedCard
     .extend({ fingerprint: z.string().max(200).optional() })
     .optional(),
@@ -55,10 +62,8 @@ export const ledgerPage = z.object({
 });
 export type LedgerPage = z.infer<typeof ledgerPage>;
 
-/** A bare 404 may come from a proxy, so only this body means "no such charge". */
-export const chargeNotFound = z.object({
-  error: z.object({ code: z.literal('chargeNotFound') }),
-});
+/** A bare status may come from a proxy, so only a code in this body is believed. */
+export const rejection = z.object({ error: z.object({ code: z.string() }) });
 
 /** Every call is safe to repeat. A rejection means "unknown", never "failed". */
 export interface PaymentProvider {
@@ -69,6 +74,7 @@ export interface PaymentProvider {
   closeUnused(key: string): Promise<Charge>;
   /** Resolves once the money is on its way back. */
   refund(key: string, refundKey: string, amountYen: number): Promise<Charge>;
+  /** Fails a pending charge, so that its page can no longer be approved. It may still be pending afterwards. */
   cancel(key: string): Promise<Charge>;
   removeCard(token: string): Promise<void>;
   ledger(cursor?: string): Promise<LedgerPage>;
