@@ -1,4 +1,3 @@
-import type { Selection } from '@railticket/contract';
 import type {
   NavigatorScreenParams,
   StaticScreenProps,
@@ -18,15 +17,6 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-/** A purchase on its way to Recipient and Payment. */
-export type Checkout = {
-  selection: Selection;
-  /** The rider, where that is not the payer. */
-  ownerUserId?: string;
-  /** Where an express ticket covers part of a journey: the whole journey's route. */
-  journeyRouteId?: string;
-};
-
 export type Routes = AccountRoutes &
   PurchaseRoutes &
   PassRoutes &
@@ -37,11 +27,9 @@ export type Routes = AccountRoutes &
     ProfileSetup: undefined;
     EditProfile: undefined;
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-    Recipient: Checkout;
+    Recipient: undefined;
     /** Pays for the draft's order, or with `ticketId` goes on with a purchase under way. */
-    Payment:
-      | (Partial<Checkout> & { ticketId?: string; selections?: unknown })
-      | undefined;
+    Payment: { ticketId: string } | undefined;
     Bought: undefined;
     Cards: undefined;
   };

@@ -26,9 +26,6 @@ export const payment = {
   usedOn: 'Used before that, on {{date}}',
   taxIncluded: 'Tax included',
   pay: 'Pay',
-  overlapTitle: 'There is already a pass for this section',
-  overlap:
-    'It is valid {{period}}. On the days that overlap, you would pay for two.',
   processing: 'Processing your payment…',
   checking: 'Checking the result of your payment…',
   checkingSlow:

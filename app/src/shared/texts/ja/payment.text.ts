@@ -28,8 +28,6 @@ export const payment: Translation<typeof english> = {
   usedOn: 'その前に使ったカード（{{date}}）',
   taxIncluded: '税込',
   pay: '支払う',
-  overlapTitle: '同じ区間の定期券があります',
-  overlap: '有効期間は{{period}}です。重なる期間は二重のお支払いになります。',
   processing: 'お支払いを処理しています…',
   checking: 'お支払いの結果を確認しています…',
   checkingSlow:

@@ -5,6 +5,7 @@ import {
   ErrorNotice,
   Notice,
 } from '../../../../shared/components/notice.component';
+import { PassNotes } from '../../../../shared/components/pass-notes.component';
 import { RailwayPages } from '../../../../shared/components/railway-pages.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { UpdateNotice } from '../../../../shared/components/update-notice.component';
@@ -13,6 +14,7 @@ import { useWording } from '../../../../shared/hooks/wording.hook';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
 import { SessionNotice } from '../../../auth/components/session-notice.component';
 import { DisruptionNotices } from '../../../disruption/components/disruption-notices.component';
+import { AlreadyHeldNotice } from '../../../draft/components/already-held-notice.component';
 import type { Checkout } from '../../../draft/store/draft.slice';
 import { EarlierNotice } from '../../components/earlier-notice.component';
 import { EndingNotice } from '../../components/ending-notice.component';
@@ -79,11 +81,15 @@ function PaymentForm(model: PaymentViewModel) {
           <>
             <ErrorNotice error={query.error} onRetry={query.refetch} />
             <DisruptionNotices buying disruptions={notes.disruptions} />
+            <AlreadyHeldNotice />
             <OrderCard
               selections={selections}
               quotes={quotes}
               riderName={riderName}
             />
+            {quotes.map((quote, index) => (
+              <PassNotes key={index} quote={quote} />
+            ))}
             <MethodChoices method={method} />
             <RailwayPages compact />
             <DiscardGuard active={method.cardUnsent} />
@@ -128,11 +134,6 @@ function Payment(props: { checkout: Checkout; resumedId?: string }) {
 export default function PaymentScreen({
   route: { params },
 }: ScreenProps<'Payment'>) {
-  const subject = useCheckoutToPay(
-    params?.ticketId,
-    params?.selection && !params.selections
-      ? { selections: [params.selection], ownerUserId: params.ownerUserId }
-      : undefined,
-  );
+  const subject = useCheckoutToPay(params?.ticketId);
   return subject ? <Payment {...subject} /> : null;
 }

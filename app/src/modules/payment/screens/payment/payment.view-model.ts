@@ -135,10 +135,10 @@ export function usePaymentViewModel(chosen: Checkout, resumedId?: string) {
 export type PaymentViewModel = ReturnType<typeof usePaymentViewModel>;
 
 /** What a Payment screen is about: the purchase that it resumes, or else the draft's order. */
-export function useCheckoutToPay(resumedId?: string, older?: Checkout) {
+export function useCheckoutToPay(resumedId?: string) {
   // Read once, since paying empties the draft while this screen is still closing.
   const [subject] = useState(() => {
-    const drafted = older ?? select(selectCheckout);
+    const drafted = select(selectCheckout);
     const last =
       select(selectPendingPurchase) ?? select(selectOutcome)?.purchase;
     return last && (resumedId || !drafted)

@@ -1,1 +1,0 @@
-export { DOUBLE_TAP_MS } from '../utils/double-tap.util';
