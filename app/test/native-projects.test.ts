@@ -69,7 +69,6 @@ it('accounts for each Android permission that a library asks for', () => {
   );
   expect([...kept].sort()).toEqual([
     'ACCESS_NETWORK_STATE',
-    'DETECT_SCREEN_CAPTURE',
     'INTERNET',
     'POST_NOTIFICATIONS',
     'WAKE_LOCK',
