@@ -4,7 +4,6 @@ const UNTRANSPILED = [
   '@react-native[^/]*',
   '@react-navigation',
   '@exodus',
-  '@gorhom',
   '@noble',
   '@notifee',
   '@reduxjs',

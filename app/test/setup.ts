@@ -1,8 +1,4 @@
 // Stand-ins for native code: each library's own where it publishes one.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
 jest.mock('@notifee/react-native', () => {
   const notifee = jest.requireActual('@notifee/react-native/jest-mock');
   // Otherwise every launch looks like a tap on a notification.

@@ -2,7 +2,7 @@ import { transformAsync } from '@babel/core';
 import type { Plugin } from 'vite';
 
 const ANIMATED_SOURCE =
-  /(app\/src|node_modules\/(react-native-(reanimated|worklets|gesture-handler)|@gorhom\/bottom-sheet))\/.*\.[jt]sx?$/;
+  /(app\/src|node_modules\/react-native-(reanimated|worklets|gesture-handler))\/.*\.[jt]sx?$/;
 const MAY_HOLD_WORKLETS =
   /['"](worklet|react-native-(reanimated|worklets|gesture-handler))['"]/;
 
