@@ -78,7 +78,7 @@ const renewal = z.object({
   asksSchoolLevel: z.boolean(),
   /** With `asksSchoolLevel`: the next level once its usual years begin, else the same. */
   suggestedLevel: schoolLevel.optional(),
-  /** `selection` costs more when it is bought from the day `on`. */
+  /** The next pass, at the holder's age and the suggested level, costs more when bought from the day `on`. */
   priceRise: z
     .object({ on: calendarDate, fromYen: yen, toYen: yen })
     .optional(),

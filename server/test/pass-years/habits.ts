@@ -7,6 +7,7 @@ import {
   addDays,
   daysBetween,
   isChildOn,
+  passAsSuggested,
   purposeOfLevel,
   usualLevelOn,
 } from '@railticket/rules';
@@ -63,11 +64,11 @@ export function createHabits(
     }
     expect(suggestedLevel).toBe(usualLevelOn(birthDate, selection.validFrom));
     count(`suggested ${suggestedLevel}`);
-    return {
-      ...selection,
-      purpose: purposeOfLevel(suggestedLevel),
-      childCount: Number(suggestedLevel === 'elementary'),
-    };
+    return passAsSuggested(
+      selection as PassSelection,
+      birthDate,
+      suggestedLevel,
+    );
   }
 
   async function renew(buyer: Phone, renewal: Renewal, today: string) {

@@ -1,5 +1,11 @@
-import type { PassSelection, Refusal } from '@railticket/contract';
+import type { PassSelection, Refusal, Ticket } from '@railticket/contract';
 import { isChildOn } from '../calendar/age.util';
+
+/** A payer never learns of a pass that its holder bought alone. */
+export const isKnownTo = (
+  userId: string,
+  pass: Pick<Ticket, 'ownerUserId' | 'payerUserId'>,
+) => userId === pass.ownerUserId || userId === pass.payerUserId;
 
 /** Without a date of birth, only what the choices say of themselves is checked. */
 export function passHolderRefusal(

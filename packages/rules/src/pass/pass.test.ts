@@ -43,13 +43,10 @@ function passFrom(validFrom: string, choices: Partial<PassSelection> = {}) {
     createdAt: '2027-01-01T00:00:00.000Z',
   };
 }
-const refunded = (pass: ReturnType<typeof passFrom>) => ({
-  ...pass,
-  status: 'refunded' as const,
-});
 
 const april = passFrom('2027-04-01');
 const may = passFrom('2027-05-01', { routeId: REVERSED });
+const mayRefunded = (refundedOn: string) => ({ ...may, refundedOn });
 
 it('continues a pass only for the same holder and route, from the next day', () => {
   const others = [
@@ -131,8 +128,9 @@ describe('renewal', () => {
       '2027-04-20',
       true,
     ],
-    ['a refunded one, in time', refunded(may), '2027-04-30', true],
-    ['a refunded one, once ended', refunded(may), '2027-05-01', false],
+    ['one refunded in time', mayRefunded('2027-04-30'), '2027-04-30', true],
+    ['that one, once ended', mayRefunded('2027-04-30'), '2027-05-01', true],
+    ['one refunded later', mayRefunded('2027-05-01'), '2027-05-01', false],
   ])('is still due beside %s', (_, later, today, due) => {
     expect(awaitsRenewal(april, [april, later], today)).toBe(due);
   });

@@ -3,10 +3,10 @@ import {
   type PassSelection,
   type Ticket,
 } from '@railticket/contract';
-import { schoolYearOf } from '../calendar/age.util';
 import { addDays, daysBetween, passEndDate } from '../calendar/date.util';
 import { isPass, type Period } from '../ticket/status.util';
 import type { HeldPeriod } from './pass.type';
+import { inOneSchoolYear } from './school.util';
 import { passAfter, sameHolderAndRoute } from './succession.util';
 
 /** How long after its last day a pass is still offered for renewal. */
@@ -15,9 +15,7 @@ export const RENEWAL_GRACE_DAYS = 30;
 /** Days before a pass's last day on which the rider is reminded. */
 export const REMINDER_DAYS = [14, 3, 1] as const;
 
-type Paid = HeldPeriod & Pick<Ticket, 'status'>;
-
-const stands = ({ status }: Paid) => status !== 'refunded';
+type Paid = HeldPeriod & { refundedOn?: string };
 
 /** The first day, from today on, that `pass` does not cover. */
 function firstDayAfter(pass: Period, today: string) {
@@ -27,14 +25,14 @@ function firstDayAfter(pass: Period, today: string) {
 
 /**
  * Whether the day after `pass` is still to be bought. `history` is all that its holder has
- * paid for, refunded passes too: one that has ended is done with once another has followed it.
+ * paid for, refunded passes too: a refund does not bring back a pass that had ended by then.
  */
 export function awaitsRenewal(
   pass: Paid,
   history: readonly Paid[],
   today: string,
 ) {
-  if (!stands(pass) || today > addDays(pass.validTo, RENEWAL_GRACE_DAYS)) {
+  if (pass.refundedOn || today > addDays(pass.validTo, RENEWAL_GRACE_DAYS)) {
     return false;
   }
   const firstDay = firstDayAfter(pass, today);
@@ -42,7 +40,9 @@ export function awaitsRenewal(
     later =>
       later.validTo > pass.validTo &&
       sameHolderAndRoute(later, pass) &&
-      (stands(later) ? later.validFrom <= firstDay : today > pass.validTo),
+      (later.refundedOn
+        ? later.refundedOn > pass.validTo
+        : later.validFrom <= firstDay),
   );
 }
 
@@ -96,7 +96,7 @@ export function renewalOf(
     opensOn: addDays(pass.validTo, 1 - advanceDays),
     asksSchoolLevel:
       selection.purpose !== 'work' &&
-      schoolYearOf(validFrom) > schoolYearOf(pass.validFrom),
+      !inOneSchoolYear(validFrom, pass.validFrom),
     fits: termMonths !== undefined,
   };
 }

@@ -33,6 +33,10 @@ export const purposeOfLevel = (level: SchoolLevel): Purpose =>
 export const levelsOnOffer = (isChild: boolean) =>
   SCHOOL_LEVELS.filter(level => (level === 'elementary') === isChild);
 
+/** Childhood and school levels end with a school year, so within one the same choices hold. */
+export const inOneSchoolYear = (a: string, b: string) =>
+  schoolYearOf(a) === schoolYearOf(b);
+
 /** Someone born on 1 April is in the year of those born before them. */
 const yearOfLeaving = (birthDate: string, lastYear: number) =>
   schoolYearOf(addDays(birthDate, -1)) + lastYear + 1;
@@ -100,3 +104,14 @@ export function nextLevelOf(
   const grownUp = level === 'elementary' && !isChildOn(birthDate, validFrom);
   return movesUp || grownUp ? usual : level;
 }
+
+/** What a renewal comes to, for a holder who may have outgrown its fare or its level. */
+export const passAsSuggested = (
+  selection: PassSelection,
+  birthDate: string,
+  level?: SchoolLevel,
+): PassSelection => ({
+  ...selection,
+  purpose: level ? purposeOfLevel(level) : selection.purpose,
+  childCount: Number(isChildOn(birthDate, selection.validFrom)),
+});

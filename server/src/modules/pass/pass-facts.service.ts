@@ -11,12 +11,9 @@ import {
   schoolNotesOf,
 } from '@railticket/rules';
 import type { Context } from '../../core/context';
-import type { Orders } from './neighbours.type';
-import {
-  selectPassesOf,
-  standingFor,
-  type StoredPass,
-} from './pass.repository';
+import type { Orders } from '../order/order.module';
+import { selectPaidPasses } from '../order/pass.repository';
+import { passesKnownTo, type StoredPass } from './pass.repository';
 
 export interface Holder {
   id: string;
@@ -71,9 +68,9 @@ export function createHoldingReader({ db }: Context, orders: Orders) {
     today: string,
     replacesTicketId?: string,
   ) => {
-    const passes = standingFor(
+    const passes = passesKnownTo(
       buyer.id,
-      await selectPassesOf(db, [holder.id], today),
+      await selectPaidPasses(db, holder.id, today),
     );
     const old = passes.find(
       pass => pass.id === replacesTicketId && pass.ownerUserId === buyer.id,

@@ -14,7 +14,7 @@ import {
 import { describeRoute, passOffers } from '@railticket/rules/network';
 import type * as z from 'zod';
 import type { Context } from '../../core/context';
-import type { Orders } from './neighbours.type';
+import type { Orders } from '../order/order.module';
 import type { Sales } from '../sales/sales.service';
 import { createHoldingReader, factsOf } from './pass-facts.service';
 

@@ -1,16 +1,10 @@
 import { createQuote, getPassOffers, listRenewals } from '@railticket/contract';
 import type { Context } from '../../core/context';
-import type { Links } from '../link/link.module';
-import type { Orders } from './neighbours.type';
-import type { Sales } from '../sales/sales.service';
-import type { Tickets } from './neighbours.type';
+import type { Orders } from '../order/order.module';
 import { createPassOfferService } from './pass-offer.service';
-import { createRenewalService } from './renewal.service';
+import { createRenewalService, type RenewalNeeds } from './renewal.service';
 
-interface Needs {
-  sales: Sales;
-  links: Links;
-  tickets: Tickets;
+interface Needs extends RenewalNeeds {
   orders: Orders;
 }
 

@@ -1,30 +1,43 @@
-import { PASS_KINDS, type PassSelection } from '@railticket/contract';
+import { PASS_KINDS, type ZoneOffsets } from '@railticket/contract';
+import { isKnownTo, isPassTicket, localDate } from '@railticket/rules';
 import type { Db } from '../../core/database/tables';
+import type { TicketRow } from '../../core/database/tables/order.tables';
+import { asPass } from '../order/pass.repository';
 
 const paidPasses = (db: Db, endingFrom: string) =>
   db
     .selectFrom('tickets')
-    .selectAll()
     .where('validTo', '>=', endingFrom)
     .where('status', 'in', ['active', 'refunded'])
     .where('kind', 'in', PASS_KINDS);
 
-/** The passes that these riders hold or held, refunded ones too, as the rules read them. */
-export async function selectPassesOf(
+/** The passes that these riders hold or held, refunded ones too. */
+export async function selectPassHistory(
   db: Db,
+  zone: ZoneOffsets,
   ownerUserIds: string[],
   endingFrom: string,
 ) {
   const rows = await paidPasses(db, endingFrom)
+    .selectAll()
+    .select(({ selectFrom }) =>
+      selectFrom('refunds')
+        .select(({ fn }) => fn.min('refunds.createdAt').as('at'))
+        .whereRef('refunds.orderId', '=', 'tickets.orderId')
+        .whereRef('refunds.ticketId', '=', 'tickets.id')
+        .where('refunds.sum', 'is not', null)
+        .as('refundedAt'),
+    )
     .where('ownerUserId', 'in', ownerUserIds)
     .execute();
-  return rows.map(row => ({
+  return rows.map(({ refundedAt, ...row }) => ({
     ...row,
-    row,
-    selection: JSON.parse(row.selection) as PassSelection,
+    refundedOn:
+      row.status === 'refunded'
+        ? localDate(refundedAt ?? row.createdAt, zone)
+        : undefined,
   }));
 }
-export type StoredPass = Awaited<ReturnType<typeof selectPassesOf>>[number];
 
 /** The other riders for whom this account has paid a pass. */
 export async function selectHoldersPaidBy(
@@ -33,7 +46,6 @@ export async function selectHoldersPaidBy(
   endingFrom: string,
 ) {
   const rows = await paidPasses(db, endingFrom)
-    .clearSelect()
     .select('ownerUserId')
     .distinct()
     .where('payerUserId', '=', payerUserId)
@@ -42,10 +54,10 @@ export async function selectHoldersPaidBy(
   return rows.map(row => row.ownerUserId);
 }
 
-/** A payer never learns of a pass that its holder bought alone. */
-export const standingFor = (userId: string, passes: StoredPass[]) =>
-  passes.filter(
-    pass =>
-      pass.status === 'active' &&
-      [pass.ownerUserId, pass.payerUserId].includes(userId),
-  );
+/** Of `rows`, the standing passes that this account may know of, as the rules read them. */
+export const passesKnownTo = (userId: string, rows: TicketRow[]) =>
+  rows
+    .filter(row => row.status === 'active' && isKnownTo(userId, row))
+    .map(row => ({ ...asPass(row), row }))
+    .filter(isPassTicket);
+export type StoredPass = ReturnType<typeof passesKnownTo>[number];

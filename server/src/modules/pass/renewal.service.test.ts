@@ -52,7 +52,12 @@ describeOnDatabases('renewals', kind => {
     });
     expect(await renewalsOf(rider)).toMatchObject([{ pass: { id: next.id } }]);
     await rider.call(refundTicket, { params: { id: next.id } });
-    expect(await renewalsOf(rider)).toMatchObject([{ pass: { id: first.id } }]);
+    for (const day of ['2030-03-20', '2030-04-02']) {
+      await onDay(day);
+      expect(await renewalsOf(rider)).toMatchObject([
+        { pass: { id: first.id } },
+      ]);
+    }
   });
 
   it('do not come back for an ended pass once the next is refunded', async () => {
@@ -156,7 +161,19 @@ it('tells of a price that is about to rise, until it has', async () => {
   await server.setClock('2030-01-01T00:00+09:00');
   const rider = await server.signUp();
   const { priceYen } = await buyTicket(rider, WORK_PASS);
+  const pupil = await server.signUp({ birthDate: '2017-06-01' });
+  const { selection } = await buyTicket(pupil, {
+    ...WORK_PASS,
+    purpose: 'junior',
+    childCount: 1,
+  });
   await server.setClock('2030-03-24T23:59+09:00');
+  const atNextSchool = await pupil.call(createQuote, {
+    body: { ...selection, validFrom: '2030-04-01', childCount: 0 },
+  });
+  expect(await renewalsOf(pupil)).toMatchObject([
+    { priceRise: { fromYen: atNextSchool.priceYen } },
+  ]);
   expect(await renewalsOf(rider)).toMatchObject([
     {
       quote: { priceYen },

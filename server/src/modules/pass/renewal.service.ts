@@ -6,22 +6,26 @@ import {
   awaitsRenewal,
   gapAfter,
   nextLevelOf,
+  passAsSuggested,
   renewalOf,
   schoolLevelOf,
 } from '@railticket/rules';
 import type { Context } from '../../core/context';
 import type { Links } from '../link/link.module';
+import type { LoadedNetwork } from '../network/pack/load-network.service';
+import { asPass } from '../order/pass.repository';
 import type { Sales } from '../sales/sales.service';
-import type { Tickets } from './neighbours.type';
+import type { Tickets } from '../ticket/ticket.module';
 import { factsOf } from './pass-facts.service';
 import {
+  passesKnownTo,
   selectHoldersPaidBy,
-  selectPassesOf,
-  standingFor,
+  selectPassHistory,
   type StoredPass,
 } from './pass.repository';
 
-interface Needs {
+export interface RenewalNeeds {
+  network: LoadedNetwork;
   sales: Sales;
   links: Links;
   tickets: Tickets;
@@ -29,7 +33,7 @@ interface Needs {
 
 export function createRenewalService(
   { db }: Context,
-  { sales, links, tickets }: Needs,
+  { network, sales, links, tickets }: RenewalNeeds,
 ) {
   async function renewalFor(
     buyer: User,
@@ -48,11 +52,14 @@ export function createRenewalService(
     const { selection, asksSchoolLevel } = terms;
     const holder = await sales.holderFor(buyer, pass.ownerUserId);
     const level = asksSchoolLevel ? schoolLevelOf(selection) : undefined;
+    const suggestedLevel =
+      level && nextLevelOf(level, holder.birthDate, selection.validFrom);
     const renewal = {
       ...terms,
-      suggestedLevel:
-        level && nextLevelOf(level, holder.birthDate, selection.validFrom),
-      priceRise: sales.comingRise(selection),
+      suggestedLevel,
+      priceRise: sales.comingRise(
+        passAsSuggested(selection, holder.birthDate, suggestedLevel),
+      ),
       gap: gap && {
         firstDate: gap.firstDate,
         lastDate: gap.lastDate,
@@ -95,8 +102,9 @@ export function createRenewalService(
     const now = sales.tariffNow();
     const endingFrom = addDays(now.today, -RENEWAL_GRACE_DAYS);
     const holders = await holdersFor(user.id, endingFrom);
-    const history = await selectPassesOf(db, holders, endingFrom);
-    const known = standingFor(user.id, history);
+    const rows = await selectPassHistory(db, network.zone, holders, endingFrom);
+    const history = rows.map(row => ({ ...row, ...asPass(row) }));
+    const known = passesKnownTo(user.id, rows);
     // A pass that its holder has renewed alone leaves the payer's list, and nothing says why.
     const due = known
       .filter(pass => awaitsRenewal(pass, history, now.today))

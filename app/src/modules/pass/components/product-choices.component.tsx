@@ -6,13 +6,13 @@ import { Group } from '../../../shared/components/screen.component';
 import { Column, Row } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
 import { useErrorText } from '../../../shared/hooks/error-text.hook';
-import { useNetwork } from '../../../shared/hooks/network.hook';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { formatKm, formatYen } from '../../../shared/utils/format.util';
 import type { PricedProduct } from '../utils/pass-choice.util';
 
 interface Props {
   products: PricedProduct[];
+  limitsKm?: Record<PassKind, number>;
   chosen?: PassKind;
   /** A route on which a product that is greyed here can be bought. */
   shorterRoute?: Route;
@@ -22,6 +22,7 @@ interface Props {
 
 export function ProductChoices({
   products,
+  limitsKm,
   chosen,
   shorterRoute,
   onChoose,
@@ -29,7 +30,6 @@ export function ProductChoices({
 }: Props) {
   const { t } = useWording();
   const errorText = useErrorText();
-  const limits = useNetwork().data?.passLimitKm;
   return (
     <Group title={t('pass.product')}>
       <Column role="radiogroup" aria-label={t('pass.product')}>
@@ -54,7 +54,7 @@ export function ProductChoices({
                 <Text size="caption" ink="muted">
                   {refusal
                     ? errorText(refusal)
-                    : limits && t('pass.upTo', { limit: limits[kind] })}
+                    : limitsKm && t('pass.upTo', { limit: limitsKm[kind] })}
                 </Text>
                 {cheaperByYen !== undefined && (
                   <Badge

@@ -59,6 +59,7 @@ export default function PassChoiceScreen() {
                 />
                 {!change?.startsToday && (
                   <DateField
+                    forPass
                     label={t('purchase.date.start')}
                     value={start.wanted}
                     onChange={start.choose}
@@ -85,6 +86,7 @@ export default function PassChoiceScreen() {
                 {products.length > 1 && (
                   <ProductChoices
                     products={products}
+                    limitsKm={offer.limitsKm}
                     chosen={offer.ticked}
                     shorterRoute={shorter?.route}
                     onChoose={kind => choose({ kind })}

@@ -25,13 +25,13 @@ export function usePassChoiceViewModel() {
   const holder = usePassHolder();
   const change = usePassChange(replacesTicketId);
   const wanted = change?.startsToday ? undefined : start;
-  const validFrom = useSaleDate(wanted).date;
+  const validFrom = useSaleDate(wanted, true).date;
 
   const wish = { validFrom, ownerUserId: holder.userId, replacesTicketId };
   const query = usePassOffers(routeId, wish);
   const { offers: all = [], traveller } = stillOnSale(query) ?? {};
-  const pricedKinds = useNetwork().data?.passKinds;
-  const offers = all.filter(({ kind }) => pricedKinds?.includes(kind) ?? true);
+  const { passKinds, passLimitKm } = useNetwork().data ?? {};
+  const offers = all.filter(({ kind }) => passKinds?.includes(kind) ?? true);
 
   const levels = levelsOnOffer(traveller === 'child');
   const level = levels.find(open => open === pass.level || levels.length === 1);
@@ -59,7 +59,7 @@ export function usePassChoiceViewModel() {
     ?.offers;
 
   const held = term?.overlappingPass;
-  const afterHeld = useSaleDate(held && addDays(held.validTo, 1));
+  const afterHeld = useSaleDate(held && addDays(held.validTo, 1), true);
 
   function whatIsMissing(): Missing | undefined {
     if (use === 'school' && !enrolled) {
@@ -90,6 +90,7 @@ export function usePassChoiceViewModel() {
     offer: {
       products,
       product,
+      limitsKm: passLimitKm,
       // Until there are prices to compare, neither product is taken for the rider.
       ticked: term || pass.kind ? product?.offer.kind : undefined,
       shorter: shorterRoute && {
