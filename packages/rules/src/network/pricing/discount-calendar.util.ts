@@ -1,10 +1,12 @@
+import japan from '@holiday-jp/holiday_jp';
 import type { Refusal } from '@railticket/contract';
 import { addDays, daysFrom, isWeekend } from '../../calendar/date.util';
 import type { DiscountCalendar, PackDiscount } from '../pack.type';
 
 type Product = Pick<PackDiscount, 'calendar' | 'days'>;
 
-const isHoliday = (date: string) => isWeekend(date);
+// The library's own `isHoliday` lists all its 1,300 days at each call.
+const isHoliday = (date: string) => isWeekend(date) || date in japan.holidays;
 
 const notOnSale = (reason: string, date: string): Refusal => ({
   code: 'notOnSale',
