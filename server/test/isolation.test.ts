@@ -67,6 +67,7 @@ const ANSWERS: Record<keyof Calls, string> = {
   setMyStations: 'ok',
   listDepartures: 'ok',
   listPositions: 'ok',
+  findFonts: 'ok',
 };
 
 const NAMES = Object.keys(CALLS) as (keyof Calls)[];
