@@ -1,17 +1,20 @@
 import { PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { DatabaseUnavailableError } from './database.error';
+import { watchLink } from './postgres-watch';
 
 const POOL_SIZE = 10;
-const CONNECT_TIMEOUT_MS = 5000;
+/** Includes the wait for a free connection. */
+const CONNECT_TIMEOUT_MS = 4000;
 const QUERY_TIMEOUT_MS = 60_000;
 const MAX_NAMED_STATEMENTS = 1000;
 
 /**
- * SQLSTATEs that a new connection may cure: connection lost, out of resources, shut down
- * by the operator, and a prepared statement outdated by another node's migration.
+ * SQLSTATEs that a new connection may cure: connection lost, read-only after a failover, out
+ * of disk or other resources, shut down by the operator, a failing disk, and a prepared
+ * statement outdated by another node's migration.
  */
-const OUTAGE = /^(08|53|57P|0A000)/;
+const OUTAGE = /^(08|25006|53|57P|58|0A000)/;
 
 const ignore = () => {};
 
@@ -40,32 +43,50 @@ export function postgresDialect(url: string) {
     return names.get(text);
   }
 
+  const link = watchLink(url);
+  const backends = new WeakMap<pg.PoolClient, number>();
+  /** Asked for, since a pooler puts a number of its own in the handshake. */
+  async function learnBackend(client: pg.PoolClient) {
+    const question = {
+      text: 'select pg_backend_pid() as pid',
+      query_timeout: CONNECT_TIMEOUT_MS,
+    };
+    const { pid } = (await client.query<{ pid: number }>(question)).rows[0]!;
+    backends.set(client, pid);
+    return pid;
+  }
+
   async function connect() {
     const client = await pool.connect().catch((cause: unknown) => {
       throw new DatabaseUnavailableError(cause);
     });
-    let lost = false;
-    const query = (text: string, values: unknown[]) =>
-      client
-        .query({
-          text,
-          values,
-          name: values.length > 0 ? statementName(text) : undefined,
-        })
-        .catch((error: unknown) => {
-          if (
-            error instanceof pg.DatabaseError &&
-            !OUTAGE.test(error.code ?? '')
-          ) {
-            throw error;
-          }
-          lost = true;
-          throw new DatabaseUnavailableError(error);
-        });
-    const release = (discard?: boolean) => client.release(discard || lost);
+    let outage: DatabaseUnavailableError | undefined;
+
+    async function query(text: string, values: unknown[]) {
+      // A rollback would wait as long again. Closing the connection does its work.
+      if (outage) {
+        throw outage;
+      }
+      try {
+        const backend = backends.get(client) ?? (await learnBackend(client));
+        const name = values.length > 0 ? statementName(text) : undefined;
+        return await link.guard(backend, client.query({ text, values, name }));
+      } catch (error) {
+        if (
+          error instanceof pg.DatabaseError &&
+          !OUTAGE.test(error.code ?? '')
+        ) {
+          throw error;
+        }
+        outage = new DatabaseUnavailableError(error);
+        throw outage;
+      }
+    }
+    const release = (discard?: boolean) => client.release(outage ?? discard);
     // Kysely's type also asks for cursors, which nothing here uses.
     return { query, release } as unknown as PostgresPoolClient;
   }
 
-  return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
+  const end = () => pool.end().finally(link.stop);
+  return new PostgresDialect({ pool: { connect, end } });
 }
