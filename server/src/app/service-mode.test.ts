@@ -6,8 +6,14 @@ import Fastify from 'fastify';
 import { expect, it, onTestFinished } from 'vitest';
 import { createDatabase } from '../../test/support/database';
 import { describeOnDatabases } from '../../test/support/databases';
+import { runCli, spawnServer } from '../../test/support/process';
 import { startTestServer } from '../../test/support/test-server';
+import { serveOptions } from '../cli/serve.options';
+import { SAMPLE_NETWORK_DIR } from '../core/paths';
 import type { Settings } from '../core/settings';
+import { refuseUnsafe } from './settings-check';
+
+const SERVE = ['serve', '--port', '0', '--database', ':memory:'];
 
 /** A provider that only says what it is. */
 async function startProvider(test: boolean) {
@@ -29,7 +35,9 @@ async function start(settings: Partial<Settings>) {
 
 const real = (providerUrl: string) => ({
   providerUrl,
+  providerSecret: 'a secret for the provider',
   testControls: false,
+  trustProxy: true,
   // No test here sends a mail.
   smtpUrl: providerUrl.replace('http:', 'smtp:'),
   publicUrl: 'https://tickets.example.com',
@@ -39,6 +47,9 @@ const real = (providerUrl: string) => ({
 it.each([
   [{ smtpUrl: undefined }, '--smtp-url'],
   [{ publicUrl: undefined }, '--public-url'],
+  [{ keySecret: undefined }, 'RAILTICKET_KEY_SECRET'],
+  [{ providerSecret: '' }, '--provider-secret'],
+  [{ trustProxy: undefined }, '--trust-proxy'],
   [{ smtpUrl: 'not a URL' }, '--smtp-url'],
   [{ testControls: true, publicUrl: 'http://localhost' }, '--test-controls'],
 ])('refuses a real provider with %j', async (change, flag) => {
@@ -50,6 +61,70 @@ it.each([{ host: '0.0.0.0' }, { publicUrl: 'https://demo.example.com' }])(
   'refuses the test controls with %j',
   async change => {
     await expect(start(change)).rejects.toThrow('--test-controls');
+  },
+);
+
+it('names all that a real service lacks, and starts once it is given', async () => {
+  const { providerUrl, smtpUrl, publicUrl, keySecret, providerSecret } = real(
+    (await startProvider(false)).url,
+  );
+  const env = {
+    RAILTICKET_PROVIDER_URL: providerUrl,
+    RAILTICKET_SMTP_URL: smtpUrl,
+    RAILTICKET_PUBLIC_URL: publicUrl,
+    RAILTICKET_KEY_SECRET: keySecret,
+  };
+  const { code, stderr } = await runCli(SERVE, env);
+  expect(code).toBe(1);
+  expect(stderr.split('\n')).toEqual(
+    ['--provider-secret', '--network', '--trust-proxy'].map(flag =>
+      expect.stringContaining(flag),
+    ),
+  );
+
+  const server = await spawnServer(
+    ['--network', SAMPLE_NETWORK_DIR, '--trust-proxy', 'false'],
+    { ...env, RAILTICKET_PROVIDER_SECRET: providerSecret },
+  );
+  expect(await server.kill()).toBe(0);
+  expect(server.logged.join()).toContain('paid tickets are lost');
+});
+
+it.each(['--provider-url', '--public-url'])(
+  'takes plain HTTP for %s only on loopback',
+  flag => {
+    const { parseArg } = serveOptions().find(({ long }) => long === flag)!;
+    for (const url of [
+      'https://a.example',
+      'http://localhost:9',
+      'http://[::1]',
+    ]) {
+      expect(parseArg!(url, '')).toBe(url);
+    }
+    for (const url of [
+      'http://a.example',
+      'http://10.0.0.1',
+      'http://localhost.example',
+    ]) {
+      expect(() => parseArg!(url, '')).toThrow('https://');
+    }
+  },
+);
+
+it('refuses a provider off loopback without a secret, before asking what it is', () => {
+  const settings = {
+    host: '127.0.0.1',
+    providerUrl: 'https://a.example',
+  } as Settings;
+  expect(() => refuseUnsafe(settings)).toThrow('--provider-secret');
+});
+
+it.each([{ host: '0.0.0.0' }, { publicUrl: 'https://demo.example.com' }])(
+  'refuses a demo with %j in which nobody could sign in',
+  async change => {
+    await expect(start({ ...change, testControls: false })).rejects.toThrow(
+      '--smtp-url',
+    );
   },
 );
 

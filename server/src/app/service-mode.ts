@@ -3,9 +3,7 @@ import { sha256 } from '../core/hash.util';
 import type { Log } from '../core/log';
 import { createProviderClient } from '../core/provider/provider.client';
 import type { Settings } from '../core/settings';
-import { isLocalOnly } from '../core/settings.util';
-
-type Mode = 'demo' | 'real';
+import { refuseUnsafe, warningsOf, type Mode } from './settings-check';
 
 async function readFact(db: Db, name: string) {
   const fact = await db
@@ -48,28 +46,12 @@ async function askProvider(db: Db, url: string, settings: Settings, log: Log) {
   }
 }
 
-function checkSettings(mode: Mode, settings: Settings) {
-  if (settings.testControls && !(mode === 'demo' && isLocalOnly(settings))) {
-    throw new Error(
-      '--test-controls lets anyone sign in as anyone, so it needs a test provider, and --host and --public-url on loopback.',
-    );
-  }
-  const missing = Object.entries({
-    'SMTP (--smtp-url)': settings.smtpUrl,
-    '--public-url': settings.publicUrl,
-    'RAILTICKET_KEY_SECRET, which encrypts the signing keys':
-      settings.keySecret,
-  }).flatMap(([name, value]) => (value ? [] : name));
-  if (mode === 'real' && missing.length > 0) {
-    throw new Error(`A real payment provider needs ${missing.join(' and ')}.`);
-  }
-}
-
 /** Finds out whether this is a demo, and binds the database to the answer for good. */
 export async function settleDemo(db: Db, settings: Settings, log: Log) {
+  refuseUnsafe(settings);
   const url = settings.providerUrl;
   const mode = url ? await askProvider(db, url, settings, log) : 'demo';
-  checkSettings(mode, settings);
+  refuseUnsafe(settings, mode);
   if ((await recordFact(db, 'mode', mode)) !== mode) {
     throw new Error(
       mode === 'real'
@@ -77,9 +59,7 @@ export async function settleDemo(db: Db, settings: Settings, log: Log) {
         : 'This database belongs to a real service. It cannot be used with a test provider.',
     );
   }
-  if (mode === 'real' && !settings.trustProxy) {
-    log.warn("Without --trust-proxy, all riders share the proxy's limits");
-  }
+  warningsOf(settings, mode).forEach(text => log.warn(text));
   if (url) {
     await recordFact(db, providerFact(url), mode);
   }

@@ -87,7 +87,7 @@ it('keeps the keys of a real service encrypted, under a secret that can change',
       testControls: false,
       providerUrl: provider.url,
       smtpUrl: 'smtp://127.0.0.1:1',
-      publicUrl: 'https://railway.invalid',
+      publicUrl: 'http://localhost',
     });
     return server.context.db
       .selectFrom('keys')
