@@ -8,7 +8,15 @@ function describeError(error: NodeJS.ErrnoException) {
   return { name, code, message, stack };
 }
 
+const dropLine = () => {};
+
+/** Unheard, a write to a full disk or a closed pipe ends the process. Later lines are tried anew. */
+function forgivingStandardError() {
+  process.stdout.on('error', dropLine);
+  return process.stderr.on('error', dropLine);
+}
+
 export const createLog = (
   level: string,
-  destination: DestinationStream = process.stderr,
+  destination: DestinationStream = forgivingStandardError(),
 ): Log => pino({ level, serializers: { err: describeError } }, destination);

@@ -1,4 +1,5 @@
-import { Kysely } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { Kysely, sql } from 'kysely';
 import type { Db, Tables } from './tables';
 
 export const isPostgresUrl = (target: string) =>
@@ -24,3 +25,18 @@ export const hasTable = async (db: Db, name: string) =>
 
 export const pingDatabase = (db: Db) =>
   db.selectNoFrom(select => select.lit(1).as('up')).execute();
+
+/** A write that has to reach the disk, and leaves nothing behind. */
+export const tryWriting = (db: Db) =>
+  db.transaction().execute(async trx => {
+    const name = randomUUID();
+    await trx.insertInto('serviceFacts').values({ name, value: '' }).execute();
+    await trx.deleteFrom('serviceFacts').where('name', '=', name).execute();
+  });
+
+/** Epoch milliseconds. */
+export async function readPostgresClock(db: Db) {
+  const { rows } = await sql<{ time: number }>`
+    select date_part('epoch', clock_timestamp()) * 1000 as time`.execute(db);
+  return rows[0]!.time;
+}

@@ -3,7 +3,7 @@ import { REFUSAL_STATUS, type RefusalCode } from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
 import type { FastifyError, FastifyReply } from 'fastify';
 import type * as z from 'zod';
-import { DatabaseUnavailableError } from '../database/database.error';
+import { isDatabaseOutage } from '../database/database.error';
 import { REFUSAL_MESSAGES } from './refusal-message.constant';
 
 const MAX_FIELDS_REPORTED = 20;
@@ -21,10 +21,7 @@ export const invalidShape = ({ issues }: z.ZodError) =>
   );
 
 function codeOf(error: FastifyError): RefusalCode {
-  if (
-    error instanceof DatabaseUnavailableError ||
-    error.code === 'SQLITE_BUSY'
-  ) {
+  if (isDatabaseOutage(error)) {
     return 'unavailable';
   }
   if (error.statusCode === REFUSAL_STATUS.bodyTooLarge) {

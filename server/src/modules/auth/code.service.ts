@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Language } from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
 import { lockHits } from '../../core/cap';
-import { MINUTE_MS } from '../../core/clock';
+import { HOUR_MS, MINUTE_MS } from '../../core/clock';
 import type { Context } from '../../core/context';
 import { forgetExpired } from '../../core/database/forget-expired';
 import type { Db } from '../../core/database/tables';
@@ -177,8 +177,13 @@ export function createCodes(
       codeSent = listener;
     },
 
+    /** An hour late, so that a clock which runs ahead deletes no live code. */
     forgetExpired: () =>
-      forgetExpired(db, { table: 'signInCodes', key: 'id' }, clock.now()),
+      forgetExpired(
+        db,
+        { table: 'signInCodes', key: 'id' },
+        clock.now() - HOUR_MS,
+      ),
   };
 }
 export type Codes = ReturnType<typeof createCodes>;
