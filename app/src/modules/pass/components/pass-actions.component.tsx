@@ -7,7 +7,8 @@ import { usePassActions } from '../hooks/pass-actions.hook';
 /** The ways on from a pass's details. Draws nothing for a ticket, or a pass that is done with. */
 export function PassActions({ pass }: { pass: Ticket }) {
   const { t, date } = useWording();
-  const { online, opensOn, renew, chooseAgain, change } = usePassActions(pass);
+  const { online, shownElsewhere, opensOn, renew, chooseAgain, change } =
+    usePassActions(pass);
   return renew || opensOn || change ? (
     <ListCard>
       {(renew || opensOn) && (
@@ -31,8 +32,10 @@ export function PassActions({ pass }: { pass: Ticket }) {
         <ListRow
           icon="swap-horizontal"
           label={t('pass.change.action')}
-          hint={t('pass.change.hint')}
-          disabled={!online}
+          hint={t(
+            shownElsewhere ? 'errors.notDisplayPhone' : 'pass.change.hint',
+          )}
+          disabled={!online || shownElsewhere}
           onPress={change}
         />
       )}

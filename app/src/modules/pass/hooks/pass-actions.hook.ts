@@ -1,6 +1,6 @@
 import type { Ticket } from '@railticket/contract';
 import { lastWithoutGap, statusOn } from '@railticket/rules';
-import { selectUser } from '../../../core/session.slice';
+import { selectPhone, selectUser } from '../../../core/session.slice';
 import { useAppSelector } from '../../../core/store.hook';
 import { useToday } from '../../../shared/hooks/clock.hook';
 import { useOnline } from '../../../shared/hooks/online.hook';
@@ -25,6 +25,7 @@ export function usePassActions(pass: Ticket) {
     active.some(({ id }) => id === pass.id);
   return {
     online: useOnline(),
+    shownElsewhere: useAppSelector(selectPhone)?.displays === false,
     opensOn: onSale ? undefined : renewal?.opensOn,
     renew:
       onSale &&

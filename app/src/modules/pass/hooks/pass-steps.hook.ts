@@ -1,5 +1,10 @@
 import type { Renewal, Selection, Ticket } from '@railticket/contract';
-import { addDays, isPass, schoolYearOf } from '@railticket/rules';
+import {
+  addDays,
+  changeStartsToday,
+  inOneSchoolYear,
+  isPass,
+} from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
 import { selectUser } from '../../../core/session.slice';
 import { useAppSelector } from '../../../core/store.hook';
@@ -57,10 +62,25 @@ export function usePassSteps() {
   function renewFromNextDay(renewal: Renewal) {
     const { pass, selection } = renewal;
     const validFrom = addDays(selection.validFrom, 1);
-    if (schoolYearOf(validFrom) === schoolYearOf(selection.validFrom)) {
+    if (inOneSchoolYear(validFrom, selection.validFrom)) {
       pay(pass, { ...selection, validFrom });
     } else {
       chooseAgain({ ...renewal, asksSchoolLevel: true }, validFrom);
+    }
+  }
+
+  function change(
+    step: 'BuySection' | 'PassChoice',
+    pass: Ticket,
+    validFrom?: string,
+  ) {
+    if (isPass(pass.selection)) {
+      start(step, {
+        ...sectionOf(pass),
+        forPass: true,
+        validFrom,
+        pass: { ...wishesOf(pass.selection), replacesTicketId: pass.id },
+      });
     }
   }
 
@@ -70,18 +90,16 @@ export function usePassSteps() {
     chooseAgain,
     openRenewal: ({ id }: Ticket) =>
       navigation.navigate('Renewal', { ticketId: id }),
-    change(pass: Ticket, today: string) {
-      if (isPass(pass.selection)) {
-        start('BuySection', {
-          ...sectionOf(pass),
-          forPass: true,
-          validFrom: pass.validFrom > today ? pass.validFrom : undefined,
-          pass: { ...wishesOf(pass.selection), replacesTicketId: pass.id },
-        });
-      }
-    },
+    change: (pass: Ticket, today: string) =>
+      change(
+        'BuySection',
+        pass,
+        changeStartsToday(pass, today) ? undefined : pass.validFrom,
+      ),
     startEarlier: (pass: Ticket, validFrom: string) =>
-      pay(pass, { ...pass.selection, validFrom }, pass.id),
+      inOneSchoolYear(validFrom, pass.validFrom)
+        ? pay(pass, { ...pass.selection, validFrom }, pass.id)
+        : change('PassChoice', pass, validFrom),
     buyTickets: (pass: Ticket, validFrom: string) =>
       start('BuySection', { ...sectionOf(pass), validFrom }),
     buyNew: () => start('BuySection', { forPass: true }),

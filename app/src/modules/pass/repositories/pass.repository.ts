@@ -10,19 +10,7 @@ import { useAppSelector } from '../../../core/store.hook';
 import { useBriefPlaceholder } from '../../../shared/hooks/brief-placeholder.hook';
 import { useToday } from '../../../shared/hooks/clock.hook';
 import { selectActivePasses } from '../store/active-passes.selector';
-
-export interface PassWish {
-  validFrom: string;
-  ownerUserId?: string;
-  replacesTicketId?: string;
-}
-
-export const passKeys = {
-  offers: (routeId: string | undefined, wish: PassWish) =>
-    ['passOffers', routeId, wish] as const,
-  renewals: (today: string, passIds: string[]) =>
-    ['renewals', today, passIds] as const,
-};
+import { passKeys, type PassWish } from './pass-keys.constant';
 
 /** The offers tell of the passes held, so no answer outlives the screen that shows it. */
 export const passOffersQuery = (routeId: string | undefined, wish: PassWish) =>

@@ -98,8 +98,14 @@ export default function RenewalScreen({ route }: ScreenProps<'Renewal'>) {
             <WayOut
               icon="calendar-outline"
               title={t('pass.gap.move', { date: date(gap.firstDate) })}
-              lines={[t('pass.gap.moveHint')]}
-              disabled={!canBuy}
+              lines={[
+                t(
+                  gap.shownElsewhere
+                    ? 'errors.notDisplayPhone'
+                    : 'pass.gap.moveHint',
+                ),
+              ]}
+              disabled={!canBuy || gap.shownElsewhere}
               onPress={gap.startEarlier}
             />
           )}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { selectUser } from '../../../../core/session.slice';
+import { selectPhone, selectUser } from '../../../../core/session.slice';
 import { useAppSelector } from '../../../../core/store.hook';
 import { useBriefPlaceholder } from '../../../../shared/hooks/brief-placeholder.hook';
 import { useToday } from '../../../../shared/hooks/clock.hook';
@@ -12,6 +12,7 @@ import { isOnSale, readyQuote } from '../../utils/renewal.util';
 export function useRenewalViewModel(ticketId: string) {
   const navigation = useNavigation();
   const userId = useAppSelector(selectUser)?.id;
+  const shownElsewhere = useAppSelector(selectPhone)?.displays === false;
   const passes = useAppSelector(selectActivePasses);
   const query = useBriefPlaceholder(useRenewals());
   const steps = usePassSteps();
@@ -34,7 +35,8 @@ export function useRenewalViewModel(ticketId: string) {
     },
     gap: gap && {
       ...gap,
-      // Only its holder can change a pass.
+      // Only its holder can change a pass, on the phone that shows it.
+      shownElsewhere,
       startEarlier:
         own && next ? () => steps.startEarlier(next, gap.firstDate) : undefined,
       buyTickets: () => steps.buyTickets(renewal.pass, gap.firstDate),
