@@ -11,6 +11,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { queryClient } from '../../../config/query-client';
 import { hasCode } from '../../../core/api-error.util';
 import { send } from '../../../core/api.service';
+import { passKeys } from '../../pass/repositories/pass-keys.constant';
 import { linkKeys } from './link.keys';
 
 export type ActiveLink = Link & Required<Pick<Link, 'other'>>;
@@ -35,7 +36,7 @@ export const useLinks = () => useQuery({ ...linksQuery, select: onlyActive });
 const thenReload = <Reply>(change: Promise<Reply>) =>
   change.finally(() => {
     // A payer renews a rider's pass only while they are linked.
-    queryClient.invalidateQueries({ queryKey: ['renewals'] });
+    queryClient.invalidateQueries({ queryKey: passKeys.allRenewals });
     return queryClient.invalidateQueries({ queryKey: linksQuery.queryKey });
   });
 
