@@ -51,6 +51,10 @@ const stationDay = z.object({
   departures: z.array(departure),
   directions: z.array(direction),
   strips: z.array(lineStrip),
+  /** The feed says nothing about this station on this date, as when its calendar has ended. */
+  noTimetable: z.boolean().optional(),
+  /** With `planned`: equal for dates with the same timetable, so a phone fetches it once. */
+  pattern: z.string().optional(),
 });
 export type StationDay = z.infer<typeof stationDay>;
 
@@ -80,6 +84,10 @@ const departureChange = z.object({
   departsAt: instant,
   delayMin: z.int(),
   cancelled: z.boolean(),
+  /** It is cancelled, and the railway asks that it is not shown at all. */
+  hidden: z.boolean().optional(),
+  /** It leaves from another platform; empty if that has no number. */
+  platform: z.string().optional(),
 });
 export type DepartureChange = z.infer<typeof departureChange>;
 
@@ -90,8 +98,33 @@ const stationLive = z.object({
   sample: z.boolean(),
   positions: z.array(vehiclePosition),
   changes: z.array(departureChange),
+  /** Trains that are not in the planned timetable. */
+  extra: stationDay.pick({ departures: true, directions: true }).optional(),
 });
 export type StationLive = z.infer<typeof stationLive>;
+
+const boardTrain = departure
+  .omit({ stationId: true })
+  .extend({ delayMin: z.int(), cancelled: z.boolean() });
+export type BoardTrain = z.infer<typeof boardTrain>;
+
+/** A station's next trains. Only a detailed board fills `directions`, `strips` and `positions`. */
+const board = z.object({
+  ...stationDay.pick({
+    station: true,
+    sample: true,
+    directions: true,
+    strips: true,
+  }).shape,
+  ...stationLive.pick({ live: true, positions: true }).shape,
+  /** `none` holds today; `unpublished` means no feed, and `unavailable` one not yet read. */
+  timetable: z.enum(['current', 'none', 'unpublished', 'unavailable']),
+  /** The `pattern` of today's planned timetable and of the next two days', by date. */
+  patterns: z.record(z.string(), z.string()),
+  /** In the order in which they are expected to leave. */
+  trains: z.array(boardTrain),
+});
+export type Board = z.infer<typeof board>;
 
 const stationIds = z.object({ stationIds: z.array(packId) });
 const myStations = stationIds.extend({
@@ -99,6 +132,14 @@ const myStations = stationIds.extend({
 });
 export type MyStations = z.infer<typeof myStations>;
 
+/** Each can be sent twice, and leaves alone what another phone has changed. */
+const stationsEdit = z.discriminatedUnion('action', [
+  z.object({ action: z.enum(['add', 'remove']), stationId: packId }),
+  z.object({ action: z.literal('move'), stationId: packId, beforeId: packId }),
+]);
+export type StationsEdit = z.infer<typeof stationsEdit>;
+
+const flag = z.stringbool().optional();
 const byStation = z.object({ id: packId });
 
 export const getMyStations = {
@@ -116,12 +157,28 @@ export const setMyStations = {
   reply: myStations,
 } as const satisfies Call;
 
+export const editMyStations = {
+  method: 'PATCH',
+  path: '/my-stations',
+  summary: "Add, remove or move one of the rider's stations",
+  body: stationsEdit,
+  reply: myStations,
+} as const satisfies Call;
+
+export const listBoards = {
+  method: 'GET',
+  path: '/my-stations/boards',
+  summary: "List the rider's stations with their next trains",
+  query: z.object({ detailed: flag }),
+  reply: z.object({ boards: z.array(board) }),
+} as const satisfies Call;
+
 export const listDepartures = {
   method: 'GET',
   path: '/stations/:id/departures',
   summary: "List a station's departures for a whole day",
   params: byStation,
-  query: z.object({ date: calendarDate.optional() }),
+  query: z.object({ date: calendarDate.optional(), planned: flag }),
   reply: stationDay,
 } as const satisfies Call;
 
