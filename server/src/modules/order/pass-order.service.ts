@@ -1,5 +1,6 @@
 import {
   RefusalError,
+  isKnownTo,
   isPass,
   localDate,
   passChangeRefusal,
@@ -41,10 +42,7 @@ function refuseOverlaps(order: Order, held: TicketRow[]) {
   for (const [index, ticket] of order.tickets.map(asPass).entries()) {
     const other = others.find(pass => passesOverlap(pass, ticket));
     if (other) {
-      // A payer learns nothing of a pass that the rider bought alone.
-      const mayKnow = [other.ownerUserId, other.payerUserId].includes(
-        order.payerUserId,
-      );
+      const mayKnow = isKnownTo(order.payerUserId, other);
       throw new RefusalError('passOverlaps', {
         ...placeIn(order.tickets, index),
         ...(mayKnow && { firstDate: other.validFrom, lastDate: other.validTo }),
@@ -65,7 +63,7 @@ export function createPassOrders({ zone, display }: Till) {
       return;
     }
     const old = await findTicket(trx, replacedId);
-    if (!old || ![old.ownerUserId, old.payerUserId].includes(session.userId)) {
+    if (!old || !isKnownTo(session.userId, old)) {
       throw new RefusalError('notFound');
     }
     if (old.ownerUserId !== session.userId) {
