@@ -4,6 +4,7 @@ import { buyTicket } from '../../test/support/buy-ticket';
 import { riderAt } from '../../test/support/client';
 import { chargesAt } from '../../test/support/provider';
 import { serverForSuite } from '../../test/support/server';
+import { startSmtp } from '../../test/support/smtp';
 import { startTestServer } from '../../test/support/test-server';
 import { CALLS_PER_SOURCE_MINUTE } from '../core/http/rate-limit';
 
@@ -13,6 +14,7 @@ it("lets no stranger move a published demo's money, nor flood its provider", asy
   const published = await startTestServer({
     database: local.context.settings.database,
     publicUrl: 'https://demo.example.com',
+    smtpUrl: (await startSmtp()).urlAt(),
     testControls: false,
   });
   onTestFinished(published.close);

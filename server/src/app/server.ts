@@ -1,11 +1,10 @@
 import type { AddressInfo } from 'node:net';
-import { getHealth } from '@railticket/contract';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
 import { Counter, Registry } from 'prom-client';
 import { createClock } from '../core/clock';
 import type { Context } from '../core/context';
-import { openDatabase, pingDatabase } from '../core/database/database';
+import { openDatabase } from '../core/database/database';
 import { forgetExpired } from '../core/database/forget-expired';
 import { migrate } from '../core/database/migrate';
 import { createDueWork } from '../core/due-work';
@@ -16,6 +15,7 @@ import { createMount } from '../core/http/mount';
 import { createLog } from '../core/log';
 import type { Settings } from '../core/settings';
 import { createSessions } from '../modules/auth/session.service';
+import { watchHealth } from './health';
 import { serveMetrics } from './metrics';
 import { createModules } from './modules';
 import { mountOpenApi } from './openapi';
@@ -83,10 +83,7 @@ async function assemble(
   };
 
   await mountOpenApi(http);
-  context.mount(getHealth, async () => {
-    await pingDatabase(db);
-    return { status: 'ok' as const };
-  });
+  await watchHealth(context, clock);
   const modules = await createModules(context, sessions);
   dueWork.register('forget caps', () =>
     forgetExpired(db, { table: 'caps', key: 'key' }, clock.now()),

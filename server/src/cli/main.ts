@@ -13,7 +13,12 @@ const program = new Command('railticket')
 const serve = program
   .command('serve')
   .description('Serve the API; migrates the database on start')
-  .action(async settings => (await import('./serve.command')).serve(settings));
+  .action(async (options, command: Command) =>
+    (await import('./serve.command')).serve({
+      ...options,
+      networkIsDefault: command.getOptionValueSource('network') === 'default',
+    }),
+  );
 serveOptions().forEach(option => serve.addOption(option));
 
 addNetworkCommands(program);

@@ -1,4 +1,5 @@
 import { InvalidArgumentError, Option } from 'commander';
+import { isLoopback } from '../core/http/address.util';
 import { SAMPLE_NETWORK_DIR } from '../core/paths';
 
 /** A flag that also reads the environment: `--provider-url` from RAILTICKET_PROVIDER_URL. */
@@ -20,6 +21,15 @@ export function parseHttpUrl(text: string) {
     throw new InvalidArgumentError('Give an http:// or https:// address.');
   }
   return new URL(text).href.replace(/\/+$/, '');
+}
+
+/** For an address that secrets or session tokens are sent to. */
+export function parseSecureUrl(text: string) {
+  const url = parseHttpUrl(text);
+  if (url.startsWith('http:') && !isLoopback(new URL(url).hostname)) {
+    throw new InvalidArgumentError('Off loopback, give an https:// address.');
+  }
+  return url;
 }
 
 export function parseNonEmpty(text: string) {
@@ -48,7 +58,7 @@ export const providerUrlOption = () =>
   setting(
     '--provider-url <url>',
     'the payment provider (default: the test provider, at /test-provider)',
-  ).argParser(parseHttpUrl);
+  ).argParser(parseSecureUrl);
 
 export const providerSecretOption = () =>
   setting('--provider-secret <secret>', 'bearer token for the provider');

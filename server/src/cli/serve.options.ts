@@ -7,6 +7,7 @@ import {
   parseHttpUrl,
   parseNonEmpty,
   parsePort,
+  parseSecureUrl,
   portOption,
   providerSecretOption,
   providerUrlOption,
@@ -50,15 +51,14 @@ export const serveOptions = () => [
     .default('token'),
   keySecretOption(),
   setting('--public-url <url>', 'the address that riders use').argParser(
-    parseHttpUrl,
+    parseSecureUrl,
   ),
   setting(
     '--trust-proxy [addresses]',
-    'believe X-Forwarded-For from these comma-separated addresses or ranges (alone: from one proxy on a private network)',
+    'believe X-Forwarded-For from these comma-separated addresses or ranges (alone: from one proxy on a private network; false: from nobody)',
   )
     .preset('true')
-    .argParser(parseProxies)
-    .default(false),
+    .argParser(parseProxies),
   setting('--smtp-url <url>', 'smtp:// or smtps:// server for sign-in codes'),
   setting(
     '--mail-from <address>',

@@ -4,6 +4,8 @@ export interface Settings {
   host: string;
   database: string;
   network: string;
+  /** Neither `--network` nor its variable was given. */
+  networkIsDefault?: boolean;
   web: string;
   gtfs?: string;
   gtfsPositions?: string;
@@ -14,7 +16,7 @@ export interface Settings {
   keySecret?: string;
   publicUrl?: string;
   /** The proxies' addresses and ranges; true for one proxy on a private network. */
-  trustProxy: boolean | string;
+  trustProxy?: boolean | string;
   smtpUrl?: string;
   mailFrom?: string;
   sentryDsn?: string;
