@@ -4,7 +4,6 @@ export * from './calendar/age.util';
 export * from './calendar/date.util';
 export * from './calendar/zone.util';
 export * from './refusal.util';
-export * from './ticket/pass.util';
 export * from './ticket/refund.util';
 export * from './ticket/status.util';
 export * from './display/display.util';
