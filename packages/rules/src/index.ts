@@ -10,3 +10,4 @@ export * from './display/display.util';
 export * from './disruption/disruption.util';
 export * from './pass/index';
 export * from './trip/index';
+export * from './board.util';

@@ -75,6 +75,8 @@ export function sampleArgs(account: BusyAccount): {
     },
     getMyStations: {},
     setMyStations: { body: { stationIds: [section.destId] } },
+    editMyStations: { body: { action: 'add', stationId: section.originId } },
+    listBoards: { query: { detailed: true } },
     listDepartures: { ...station, query: { date: validFrom } },
     listPositions: station,
   };

@@ -6,6 +6,7 @@ import * as orders from './migrations/004-orders.migration';
 import * as phones from './migrations/005-phones.migration';
 import * as desk from './migrations/006-desk.migration';
 import * as node from './migrations/007-node.migration';
+import * as feeds from './migrations/008-feeds.migration';
 import type { Db } from './tables';
 
 const migrations = {
@@ -16,6 +17,7 @@ const migrations = {
   '005-phones': phones,
   '006-desk': desk,
   '007-node': node,
+  '008-feeds': feeds,
 };
 
 /** Brings one owner's tables up to date, in one transaction. Nodes that start at once take turns. */
