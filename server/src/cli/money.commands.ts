@@ -3,9 +3,7 @@ import {
   databaseOption,
   keySecretOption,
   networkOption,
-  parseHttpUrl,
   parseNonEmpty,
-  parsePort,
   parseSecret,
   providerSecretOption,
   providerUrlOption,
@@ -91,39 +89,4 @@ export function addMoneyCommands(program: Command) {
   addKeyCommands(
     program.command('keys').description('Manage the ticket signing keys'),
   );
-
-  program
-    .command('check-provider')
-    .description("Test a provider adapter's sandbox; exits 1 if a check fails")
-    .argument('<url>', 'the adapter', parseHttpUrl)
-    .addOption(providerSecretOption())
-    .option('--ok-token <token>', 'a card that is charged', 'tok_ok')
-    .option('--decline-token <token>', 'a card that is declined', 'tok_decline')
-    .option('--approval-token <token>', 'a 3-D Secure card', 'tok_approval')
-    .action(async (url, options) =>
-      (await import('./check-provider.command')).checkProviderCommand(
-        url,
-        options,
-      ),
-    );
-
-  // No variables here: RAILTICKET_PORT in a shared environment is the server's.
-  program
-    .command('test-provider')
-    .description('Run the test payment provider as a process of its own')
-    .addOption(
-      new Option('--port <number>', 'port to listen on; 0 picks a free one')
-        .argParser(parsePort)
-        .default(8081),
-    )
-    .option('--host <host>', 'address to listen on', parseNonEmpty, '127.0.0.1')
-    .option(
-      '--data <file>',
-      'its ledger: a SQLite file, :memory: or a postgres:// URL',
-      parseNonEmpty,
-      'data/test-provider.db',
-    )
-    .action(async options =>
-      (await import('./test-provider.command')).testProviderCommand(options),
-    );
 }
