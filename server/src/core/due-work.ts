@@ -2,28 +2,44 @@ import {
   setImmediate as nextTurn,
   setTimeout as sleep,
 } from 'node:timers/promises';
-import fastq from 'fastq';
+import PQueue from 'p-queue';
 import type { Log } from './log';
 
 const INTERVAL_MS = 5000;
-/** Also the most calls that one sweep has open at the provider. */
+/** Also the most calls that one backlog has open at the provider. */
 const POOL_SIZE = 64;
+const BATCH_SIZE = 1000;
 
 /** Does work that has fallen due. Resolves true when it made progress and more may be left. */
 export type Sweep = (stopping: AbortSignal) => Promise<boolean | void>;
 
-/** Works through `items` side by side, so that one which hangs holds only its own place. */
-export async function inPool<Item>(
-  items: Item[],
-  stopping: AbortSignal,
-  work: (item: Item) => Promise<unknown>,
-) {
-  const pool = fastq.promise(async (item: Item) => {
-    // SQLite answers without yielding, so a long backlog would starve requests.
-    await nextTurn();
-    return stopping.aborted || work(item);
-  }, POOL_SIZE);
-  await Promise.all(items.map(item => pool.push(item))).finally(pool.drained);
+/** Due work whose items each wait for another service. */
+export interface Backlog {
+  selectDue(limit: number): Promise<string[]>;
+  /** Claims the item first, since it may be selected again before that, here or on another node. */
+  work(id: string): Promise<unknown>;
+}
+
+/** Its sweep ends once the last item has started, so one that hangs holds only its own place. */
+export function createPool(backlog: Backlog, onError: (err: unknown) => void) {
+  const queue = new PQueue({ concurrency: POOL_SIZE });
+
+  async function sweep(stopping: AbortSignal) {
+    const due = await backlog.selectDue(BATCH_SIZE);
+    let done = 0;
+    for (const id of due) {
+      queue.add(async () => {
+        // SQLite answers without yielding, so a long backlog would starve requests.
+        await nextTurn();
+        if (!stopping.aborted) {
+          await backlog.work(id).then(() => done++, onError);
+        }
+      });
+    }
+    await queue.onEmpty();
+    return due.length === BATCH_SIZE && done > 0;
+  }
+  return { sweep, finished: () => queue.onIdle() };
 }
 
 export function createDueWork(
@@ -32,22 +48,32 @@ export function createDueWork(
 ) {
   const stopper = new AbortController();
   const { signal } = stopper;
-  /** Each runs its sweep once, after any run of it that is under way. */
-  const turns: (() => Promise<boolean>)[] = [];
+  /** A turn runs its sweep once, after any run of it that is under way. */
+  const jobs: { turn(): Promise<boolean>; finished?(): Promise<void> }[] = [];
 
-  async function attempt(name: string, sweep: Sweep) {
-    try {
-      const more = !signal.aborted && (await sweep(signal)) === true;
-      await nextTurn();
-      return more;
-    } catch (err) {
+  function register(name: string, work: Sweep | Backlog) {
+    function fail(err: unknown) {
       log.error({ err, sweep: name }, 'A sweep failed');
       onFailure(name);
       return false;
     }
+    const { sweep, finished } =
+      typeof work === 'function'
+        ? { sweep: work, finished: undefined }
+        : createPool(work, fail);
+    async function attempt() {
+      const more = !signal.aborted && (await sweep(signal)) === true;
+      await nextTurn();
+      return more;
+    }
+    let last = Promise.resolve(false);
+    jobs.push({
+      turn: () => (last = last.then(attempt).catch(fail)),
+      finished,
+    });
   }
 
-  async function keepTurning(turn: () => Promise<boolean>) {
+  async function keepTurning({ turn }: (typeof jobs)[number]) {
     while (!signal.aborted) {
       if (!(await turn())) {
         await sleep(INTERVAL_MS, undefined, { ref: false });
@@ -59,20 +85,21 @@ export function createDueWork(
   async function run() {
     for (let more = true; more;) {
       more = false;
-      for (const turn of turns) {
-        more = (await turn()) || more;
+      for (const { turn, finished } of jobs) {
+        await finished?.();
+        while (await turn()) {
+          more = true;
+        }
+        await finished?.();
       }
     }
   }
 
   return {
-    register(name: string, sweep: Sweep) {
-      let last = Promise.resolve(false);
-      turns.push(() => (last = last.then(() => attempt(name, sweep))));
-    },
+    register,
     run,
     /** Each sweep keeps its own pace, so one that waits for a provider holds up no other. */
-    start: () => turns.forEach(keepTurning),
+    start: () => jobs.forEach(keepTurning),
     stop() {
       stopper.abort();
       return run();

@@ -2,7 +2,7 @@ import type { Call, ReplyOf } from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
 import { Registry } from 'prom-client';
 import type { Context } from '../../src/core/context';
-import type { Sweep } from '../../src/core/due-work';
+import { createPool, type Backlog, type Sweep } from '../../src/core/due-work';
 import type { PaymentProvider } from '../../src/core/provider/provider.schema';
 import { createDisruptionModule } from '../../src/modules/disruption/disruption.module';
 import {
@@ -43,13 +43,16 @@ type Handler = (input: object) => Promise<unknown>;
 const REQUEST = { ip: '127.0.0.1' };
 const NEVER_STOPS = new AbortController().signal;
 
+const isCrash = (error: unknown) =>
+  error instanceof Crash || (error as Error).cause instanceof Crash;
+
 /** The real order, ticket and payment modules, with nothing in memory from an earlier life. */
 function boot({ world, server, databases, provider, sabotage, ...site }: Site) {
   const life = createProcess(world, site.crashPoints, sabotage.sql ?? String);
   const handlers = new Map<Call, Handler>();
-  const sweeps: Sweep[] = [];
+  const sweeps: (Sweep | Backlog)[] = [];
   const report = (error: unknown) =>
-    void (error instanceof Crash || site.errors.push(error));
+    void (isCrash(error) || site.errors.push(error));
   const context = {
     ...server.context,
     db: databases.behind(life.gate),
@@ -58,7 +61,9 @@ function boot({ world, server, databases, provider, sabotage, ...site }: Site) {
     log: { warn() {}, error: ({ err }: { err: unknown }) => report(err) },
     publicUrl: () => 'https://railway.invalid',
     mount: (call: Call, handler: Handler) => handlers.set(call, handler),
-    dueWork: { register: (_: string, sweep: Sweep) => sweeps.push(sweep) },
+    dueWork: {
+      register: (_: string, sweep: Sweep | Backlog) => sweeps.push(sweep),
+    },
   } as unknown as Context;
 
   const direct = sabotage.provider?.(provider) ?? provider;
@@ -72,12 +77,7 @@ function boot({ world, server, databases, provider, sabotage, ...site }: Site) {
   });
 
   const ready = life.run('start', async () => {
-    const { network, links } = server.modules;
-    const accounts = {
-      ...server.modules.accounts,
-      onDelete() {},
-      onBirthDateChange() {},
-    };
+    const { network, links, accounts } = server.modules;
     const sales = createSalesService(context, {
       network,
       links,
@@ -150,10 +150,16 @@ export function createNode(site: Site) {
       answer(name, async ({ ready }) => task(await ready)),
 
     sweep: () =>
-      work('sweep', async ({ sweeps }) => {
+      work('sweep', async ({ sweeps, report }) => {
         for (const sweep of sweeps) {
-          while (await sweep(NEVER_STOPS)) {
-            site.world.count('full sweep batches');
+          if (typeof sweep === 'function') {
+            await sweep(NEVER_STOPS);
+          } else {
+            const pool = createPool(sweep, report);
+            while (await pool.sweep(NEVER_STOPS)) {
+              site.world.count('full sweep batches');
+            }
+            await pool.finished();
           }
         }
       }),

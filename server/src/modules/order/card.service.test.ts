@@ -31,9 +31,10 @@ describeOnDatabases('saved cards', kind => {
       clock: { now: () => now },
       provider: { removeCard: removeAtProvider },
     } as unknown as Till);
-    function sweepAfter(minutes: number) {
+    async function sweepAfter(minutes: number) {
       now += minutes * MINUTE_MS;
-      return service.sweep(new AbortController().signal);
+      const { selectDue, work } = service.dueRemovals;
+      await Promise.all((await selectDue(100)).map(work));
     }
     return { service, removeAtProvider, sweepAfter };
   }

@@ -1,11 +1,10 @@
-import { toInstant } from '../../core/clock';
-import { inPool } from '../../core/due-work';
+import { MINUTE_MS, toInstant } from '../../core/clock';
+import type { Backlog } from '../../core/due-work';
 import { ProviderError } from '../../core/provider/provider.client';
 import { deleteCards, selectCards } from './card.repository';
-import { retryAt } from './due-time.util';
 import type { Till } from './order.type';
 
-const BATCH_SIZE = 1000;
+const RETRY_MS = MINUTE_MS;
 
 export function createCards({ db, clock, log, provider }: Till) {
   async function removeAtProvider(token: string) {
@@ -28,18 +27,32 @@ export function createCards({ db, clock, log, provider }: Till) {
     }
   }
 
-  async function retry(removal: { token: string; createdAt: number }) {
-    const now = clock.now();
-    const { numUpdatedRows } = await db
-      .updateTable('cardRemovals')
-      .set({ dueAt: retryAt(removal.createdAt, now) })
-      .where('token', '=', removal.token)
-      .where('dueAt', '<=', now)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows) {
-      await removeAtProvider(removal.token);
-    }
-  }
+  const dueRemovals: Backlog = {
+    async selectDue(limit) {
+      const due = await db
+        .selectFrom('cardRemovals')
+        .select('token')
+        .where('dueAt', '<=', clock.now())
+        .orderBy('dueAt')
+        .orderBy('token')
+        .limit(limit)
+        .execute();
+      return due.map(({ token }) => token);
+    },
+
+    async work(token) {
+      const now = clock.now();
+      const { numUpdatedRows } = await db
+        .updateTable('cardRemovals')
+        .set({ dueAt: now + RETRY_MS })
+        .where('token', '=', token)
+        .where('dueAt', '<=', now)
+        .executeTakeFirstOrThrow();
+      if (numUpdatedRows) {
+        await removeAtProvider(token);
+      }
+    },
+  };
 
   return {
     list: async (userId: string) =>
@@ -58,16 +71,6 @@ export function createCards({ db, clock, log, provider }: Till) {
       return token !== undefined;
     },
 
-    async sweep(stopping: AbortSignal) {
-      const due = await db
-        .selectFrom('cardRemovals')
-        .selectAll()
-        .where('dueAt', '<=', clock.now())
-        .orderBy('dueAt')
-        .limit(BATCH_SIZE)
-        .execute();
-      await inPool(due, stopping, retry);
-      return due.length === BATCH_SIZE;
-    },
+    dueRemovals,
   };
 }

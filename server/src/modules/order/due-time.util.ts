@@ -17,7 +17,7 @@ const waitOf = (ms: number) =>
   Math.min(Math.max(FIRST_RETRY_MS, ms), LONGEST_WAIT_MS);
 
 /** Every 30 seconds for the first hour, then ever more slowly. It needs no count of tries. */
-export const retryAt = (openSince: number, now: number) =>
+const retryAt = (openSince: number, now: number) =>
   now + waitOf(Math.floor(((now - openSince) / HOUR_MS) * FIRST_RETRY_MS));
 
 /** When the sweep must next look at an order: always after `now`, and null once it is at rest. */

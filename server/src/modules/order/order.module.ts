@@ -20,7 +20,7 @@ import { reconcile } from './reconcile.service';
 import { createRefunds } from './refund.service';
 import { createStaffRefunds, type Alongside } from './staff-refund.service';
 import { undoStamp } from './stamp.repository';
-import { createSweep } from './sweep.service';
+import { dueOrders } from './sweep.service';
 
 interface Needs {
   network: LoadedNetwork;
@@ -55,8 +55,8 @@ export async function createOrderModule(
       },
     }),
   );
-  dueWork.register('advance orders', createSweep(till, advance));
-  dueWork.register('remove cards at the provider', cards.sweep);
+  dueWork.register('advance orders', dueOrders(till, advance));
+  dueWork.register('remove cards at the provider', cards.dueRemovals);
 
   return {
     place: createPlacing(till, sales, passOrders),
