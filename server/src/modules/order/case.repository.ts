@@ -9,8 +9,14 @@ export interface LedgerAmounts {
 }
 
 export interface CaseFacts {
-  /** `refundedYen` is what the provider had returned of the charge by then. */
-  refundUnpaid: { yen: number; chargedYen: number; refundedYen: number };
+  refundUnpaid: {
+    yen: number;
+    chargedYen: number;
+    /** What the provider was known to have returned of the charge by then. */
+    refundedYen: number;
+    /** The provider took the refund's key and paid too little, so that key can pay no more. */
+    isKeySpent?: boolean;
+  };
   wrongAmount: { totalYen: number; chargedYen: number };
   lateStamp: { usedAt: number };
   ledgerDifference: {

@@ -113,6 +113,35 @@ describeOnDatabases('a case for staff', async kind => {
     expect(await chargesAt(provider.url, ticket)).toEqual([[1410, 1190]]);
   });
 
+  it('opens for a refund of which the provider has said nothing for a week', async () => {
+    const ticket = await buyTicket(rider);
+    provider.set('down');
+    await rider.call(refundTicket, byId(ticket));
+    await server.setClock('2030-04-08T08:15+09:00');
+    expect(await refundOf(ticket)).toMatchObject({ state: 'withStaff' });
+
+    provider.set('up');
+    await closeAll(true);
+    expect(await chargesAt(provider.url, ticket)).toEqual([[1410, 1190]]);
+  });
+
+  it('pays two stuck refunds in full when the first is credited with the money of the second', async () => {
+    const [first, second] = await buyAll(rider, [{}, {}]);
+    provider.set('down');
+    await rider.call(refundTicket, byId(first!));
+    await server.setClock('2030-04-01T09:00+09:00');
+    await rider.call(refundTicket, byId(second!));
+    await server.setClock('2030-04-08T08:30+09:00');
+    provider.set('mute');
+    await server.setClock('2030-04-08T09:30+09:00');
+
+    provider.set('up');
+    await closeAll(true);
+    await server.setClock('2030-04-09T10:00+09:00');
+    await closeAll(true);
+    expect(await chargesAt(provider.url, first!)).toEqual([[2820, 2380]]);
+  });
+
   it('opens for a charge of another amount, which gives no ticket', async () => {
     const ticket = await orderTicket(rider);
     provider.set('down');

@@ -1,7 +1,8 @@
 import { RefusalError } from '@railticket/rules';
 import type { Db } from '../../core/database/tables';
+import type { CaseRow } from '../../core/database/tables/order.tables';
 import { ProviderError } from '../../core/provider/provider.client';
-import { findCase, markClosed } from './case.repository';
+import { findCase, markClosed, matterOf } from './case.repository';
 import { firstOwed } from './due-time.util';
 import { lockOrder, readOrder } from './order.repository';
 import type { Order, Till } from './order.type';
@@ -21,11 +22,13 @@ export interface Closing {
 async function releaseRefund(
   trx: Db,
   order: Order,
-  refundId: string,
+  matter: CaseRow,
   found: Closing & { outsideYen: number; now: number },
 ) {
   const { outsideYen, payRest, staffId, now } = found;
-  const stuck = order.refunds.find(({ id }) => id === refundId)!;
+  const stuck = order.refunds.find(({ id }) => id === matter.refundId)!;
+  const { kind, facts } = matterOf(matter);
+  const isKeySpent = kind === 'refundUnpaid' && facts.isKeySpent;
   const yen = Math.min(stuck.yen, outsideYen);
   const paid = { state: 'returned', yen } as const;
   const released = await changeRefund(trx, order, stuck, paid, now);
@@ -35,7 +38,7 @@ async function releaseRefund(
     staffId,
     yen: stuck.yen - yen,
     // The same sum goes under the same key, in case the first request is still on its way.
-    providerKey: yen === 0 ? stuck.providerKey : undefined,
+    providerKey: yen === 0 && !isKeySpent ? stuck.providerKey : undefined,
     state: payRest ? 'owed' : 'settledByStaff',
   } as const;
   return rest.yen > 0 ? addRefund(trx, released, rest, now) : released;
@@ -127,12 +130,7 @@ export function createCaseClosing({
         ),
       });
       if (order && matter.refundId) {
-        order = await releaseRefund(
-          trx,
-          order,
-          matter.refundId,
-          foundIn(order),
-        );
+        order = await releaseRefund(trx, order, matter, foundIn(order));
       }
       if (order && inState(order.refunds, 'needsStaff').length === 0) {
         order = await recordOutside(trx, order, foundIn(order));
