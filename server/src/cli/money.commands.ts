@@ -68,6 +68,27 @@ export function addMoneyCommands(program: Command) {
     );
 
   program
+    .command('backup <file>')
+    .description('Copy the database to a new file; safe while the service runs')
+    .addOption(databaseOption())
+    .action(async (file, options) =>
+      (await import('./backup.command')).backupCommand(file, options),
+    );
+
+  program
+    .command('restore <file>')
+    .description(
+      "Put a backup in place, rotate the signing key, and open a case for each difference from the provider's ledger",
+    )
+    .addOption(databaseOption())
+    .addOption(keySecretOption())
+    .addOption(providerUrlOption())
+    .addOption(providerSecretOption())
+    .action(async (file, options) =>
+      (await import('./backup.command')).restoreCommand(file, options),
+    );
+
+  program
     .command('ticket <number...>')
     .description("Print a ticket's status, payment and refund")
     .addOption(databaseOption())

@@ -1,3 +1,4 @@
+import { RefusalError } from '@railticket/rules';
 import { createClock } from '../core/clock';
 import type { Db } from '../core/database/tables';
 import { createProviderClient } from '../core/provider/provider.client';
@@ -10,7 +11,10 @@ import { hasLedger, ledgerTablesOf } from '../test-provider/ledger.repository';
 import { chargeOf, createLedger } from '../test-provider/ledger.service';
 import { withServerDatabase } from './database.util';
 
-type Options = Pick<Settings, 'database' | 'providerUrl' | 'providerSecret'>;
+export type LedgerOptions = Pick<
+  Settings,
+  'database' | 'providerUrl' | 'providerSecret'
+>;
 type Reader = Pick<PaymentProvider, 'ledger' | 'find'>;
 
 async function testLedgerIn(db: Db): Promise<Reader> {
@@ -27,7 +31,7 @@ async function testLedgerIn(db: Db): Promise<Reader> {
 }
 
 const withProvider = (
-  { database, providerUrl, providerSecret: secret }: Options,
+  { database, providerUrl, providerSecret: secret }: LedgerOptions,
   work: (db: Db, provider: Reader) => Promise<void>,
 ) =>
   withServerDatabase(database, async db => {
@@ -38,21 +42,28 @@ const withProvider = (
     await work(db, client).finally(client.close);
   });
 
-export const reconcileCommand = (options: Options) =>
-  withProvider(options, async (db, provider) => {
+/** Opens a case for each difference, and answers with how many lines need attention. */
+export async function printDifferences(options: LedgerOptions) {
+  const lines: string[] = [];
+  await withProvider(options, async (db, provider) => {
     const found = await reconcile(db, provider, Date.now());
-    const lines = [
+    lines.push(
       ...found.cases.map(row => `${describeCase(row)} (case ${row.id})`),
       ...found.unfinished,
-    ];
+    );
     const summary = `Payments checked: ${found.payments}. Differences: ${lines.length || 'none'}.`;
     process.stdout.write([...lines, summary, ''].join('\n'));
-    process.exitCode = lines.length > 0 ? 1 : 0;
   });
+  return lines.length;
+}
+
+export async function reconcileCommand(options: LedgerOptions) {
+  process.exitCode = (await printDifferences(options)) > 0 ? 1 : 0;
+}
 
 export const closeCaseCommand = (
   id: string,
-  { note, rest, ...options }: Options & { note: string; rest?: string },
+  { note, rest, ...options }: LedgerOptions & { note: string; rest?: string },
 ) =>
   withProvider(options, async (db, provider) => {
     const matter = await findCase(db, id);
@@ -67,6 +78,9 @@ export const closeCaseCommand = (
     const close = createCaseClosing({ db, clock: createClock(), provider });
     await close({ id, note, staffId: 'cli', payRest: rest === 'send' }).catch(
       (cause: unknown) => {
+        if (!(cause instanceof RefusalError)) {
+          throw cause;
+        }
         throw new Error(
           'The provider did not answer, or a refund of this order is on its way. Try again shortly.',
           { cause },

@@ -101,7 +101,9 @@ async function compare(db: Db, provider: Ledger) {
       // Closing the refund's own case brings such an order in line.
       if (!row.isWithStaff) {
         const facts = { ledgerId: id, ours, theirs };
-        check({ facts, orderId: id, isUnfinished: row.dueAt !== null });
+        // Without a key, as in a backup from before the payment, the sweep never finds the charge.
+        const isUnfinished = row.dueAt !== null && row.chargeKey !== null;
+        check({ facts, orderId: id, isUnfinished });
       }
     }
   }
