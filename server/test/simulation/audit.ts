@@ -10,8 +10,13 @@ import type { Told, ToldOfTicket } from './told';
 
 // The promises, stated apart from the product's own code: each is true when kept.
 
-export const total = (amounts: number[]) => amounts.reduce((a, b) => a + b, 0);
+const total = (amounts: number[]) => amounts.reduce((a, b) => a + b, 0);
 const yenOf = (refunds: RefundRow[]) => total(refunds.map(({ yen }) => yen));
+
+export const brokenOf = (id: string, promises: Record<string, unknown>) =>
+  Object.entries(promises).flatMap(([promise, isKept]) =>
+    isKept ? [] : `${promise}: ${id}`,
+  );
 
 function promisesOfTicket(
   row: TicketRow,
@@ -19,7 +24,7 @@ function promisesOfTicket(
   told: ToldOfTicket,
   order: Told,
 ) {
-  const byRider = refunds.filter(({ reason }) => reason === 'rider');
+  const by = (who: string) => refunds.filter(({ reason }) => reason === who);
   const endings = refunds.filter(({ sum }) => sum !== null);
   return {
     'an acknowledged payment stands':
@@ -38,9 +43,13 @@ function promisesOfTicket(
       [...told.staffYen.keys()].every(key =>
         refunds.some(({ id }) => id === key),
       ) && yenOf(refunds) >= total([...told.staffYen.values()]),
+    'a rider pays the fee':
+      yenOf(by('rider')) <= Math.max(0, row.priceYen - row.refundFeeYen),
+    'staff return only what they asked for':
+      yenOf(by('staff')) <= total([...told.staffYen.values()]),
     'an acknowledged stamp stands': !told.stamped || row.usedAt !== null,
     'no ticket is both ridden and refunded by its rider':
-      row.usedAt === null || byRider.length === 0,
+      row.usedAt === null || by('rider').length === 0,
   };
 }
 
@@ -120,11 +129,7 @@ export async function audit(db: Db, ledger: LedgerRow[], orders: Told[]) {
   const passes: HeldPass[] = [];
   const count = (what: string) => (outcomes[what] = (outcomes[what] ?? 0) + 1);
   const hold = (id: string, promises: Record<string, unknown>) =>
-    Object.entries(promises).forEach(([promise, isKept]) => {
-      if (!isKept) {
-        broken.push(`${promise}: ${id}`);
-      }
-    });
+    broken.push(...brokenOf(id, promises));
 
   for (const told of orders) {
     const order = await readOrder(db, told.id);
@@ -134,6 +139,7 @@ export async function audit(db: Db, ledger: LedgerRow[], orders: Told[]) {
         ? `${order.status}, charge ${order.chargeState ?? 'not started'}`
         : 'never made',
     );
+    count(`tickets in the order: ${told.tickets.length}`);
     order?.refunds.forEach(({ reason }) => count(`refund: ${reason}`));
     order?.tickets.forEach((row, index) => {
       const refunds = order.refunds.filter(

@@ -62,6 +62,11 @@ export async function playOrder(stage: Stage, wish: Wish) {
       const key = payment?.approvalUrl?.split('/').at(-1);
       if (key && !decided) {
         decided = true;
+        world.count(
+          body.method === 'card' && !body.cardToken
+            ? 'card pages'
+            : 'approval pages',
+        );
         const wait = world.chance(0.2) ? 30 * MINUTE_MS : POLL_MS;
         const approve = world.chance(0.8);
         world.after(world.upTo(wait), () => ledger.decide(key, approve));

@@ -9,6 +9,7 @@ import type { World } from './world';
 const LINK = { name: 'provider', timeoutMs: 8000 };
 const OUTAGE_EVERY_MS = 12 * HOUR_MS;
 const OUTAGE_MS = 18 * MINUTE_MS;
+const WRONG_AMOUNT_ODDS = 0.01;
 const FIRST_OUTAGE_AFTER_MS = 40 * MINUTE_MS;
 
 /** The test provider's real ledger, behind a faulty network and regular outages. */
@@ -43,8 +44,14 @@ export function faultyProvider(world: World, ledger: Ledger): PaymentProvider {
       test: true,
       tokenUrl: 'https://provider.invalid',
     }),
-    charge: (key, order) =>
-      call(async () => view((await ledger.charge(key, order)).row)),
+    charge(key, order) {
+      const isWrong = world.strikes('wrong amounts', WRONG_AMOUNT_ODDS);
+      const charged = {
+        ...order,
+        amountYen: order.amountYen + Number(isWrong),
+      };
+      return call(async () => view((await ledger.charge(key, charged)).row));
+    },
     find: key => call(() => find(key)),
     closeUnused: key => call(async () => view(await ledger.closeUnused(key))),
     async refund(key, refundKey, amountYen) {

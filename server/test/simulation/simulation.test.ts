@@ -33,8 +33,10 @@ describeOnDatabases('the fault simulation', kind => {
           reason => `refund: ${reason}`,
         ),
         'case: lateStamp',
+        'tickets in the order: 4',
       ]),
     );
+    expect(report.faults['card pages']).toBeGreaterThan(0);
     for (const link of ['app', 'provider']) {
       for (const message of ['requests', 'replies']) {
         for (const fault of ['dropped', 'delayed', 'repeated']) {
@@ -97,6 +99,28 @@ const REMOVED_GUARDS: [string, Sabotage, string][] = [
         sql.replace('"chargeKey" is not null', '"orders"."paidAt" is not null'),
     },
     'no day of a pass is paid twice',
+  ],
+  [
+    "a staff refund that overlooks the rider's own",
+    {
+      sql: sql =>
+        sql.replace(
+          'select * from "refunds"',
+          `select *, iif(reason = 'rider' and state = 'returned', 0, yen) as yen from "refunds"`,
+        ),
+    },
+    'no ticket returns more than its price',
+  ],
+  [
+    "a sale that drops the partner's share",
+    {
+      sql: sql =>
+        sql.replace(
+          /^(insert into "shares" .*?) (values .*)/,
+          `$1 select * from ($2) where column2 = 'main'`,
+        ),
+    },
+    'the books equal the ledger',
   ],
 ];
 

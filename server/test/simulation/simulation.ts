@@ -1,6 +1,8 @@
+import { addDays, localDate } from '@railticket/rules';
 import { DAY_MS } from '../../src/core/clock';
 import { openDialect, openDatabase } from '../../src/core/database/database';
 import type { Db } from '../../src/core/database/tables';
+import { readBooks } from '../../src/modules/books/books.service';
 import { selectOpenCases } from '../../src/modules/order/case.repository';
 import { reconcile } from '../../src/modules/order/reconcile.service';
 import {
@@ -8,7 +10,8 @@ import {
   migrateLedger,
 } from '../../src/test-provider/ledger.repository';
 import { createLedger } from '../../src/test-provider/ledger.service';
-import { audit } from './audit';
+import { audit, brokenOf } from './audit';
+import { brokenByBooks, digestOf } from './books-audit';
 import { createCaller } from './caller';
 import { gatedDatabases } from './gated-database';
 import { createNode, type Node, type Sabotage, type Site } from './node';
@@ -93,7 +96,7 @@ export async function simulate({
   purchases,
   sabotage = {},
 }: Plan) {
-  const { server, cast } = await prepareCast(database);
+  const { server, cast } = await prepareCast(database, purchases);
   const world = createWorld(seed, START);
   const ledgerDb = ledgerTablesOf(await openDatabase(':memory:'));
   await migrateLedger(ledgerDb);
@@ -136,12 +139,21 @@ export async function simulate({
     .where('state', '=', 'pending')
     .execute();
   const db = await openDatabase(database);
+  const today = () => localDate(world.now(), cast.zone);
+  const booksUntil = (to: string) =>
+    readBooks(db, cast.zone, { from: localDate(START, cast.zone), to });
+  const lastClosedDay = addDays(today(), -1);
+  const closedBooks = await digestOf(booksUntil(lastClosedDay));
   const cases = await closeUp(stage, nodes, db);
 
-  const { broken, outcomes } = await audit(
-    db,
-    (await ledger.page()).charges,
-    told,
+  const { charges } = await ledger.page();
+  const { broken, outcomes } = await audit(db, charges, told);
+  broken.push(
+    ...(await brokenByBooks(booksUntil(today()), charges, told)),
+    ...brokenOf(lastClosedDay, {
+      'a day that has ended never changes':
+        closedBooks === (await digestOf(booksUntil(lastClosedDay))),
+    }),
   );
   const left = await reconcile(db, site.provider, world.now());
   await Promise.all([db.destroy(), ledgerDb.destroy(), site.databases.close()]);

@@ -8,7 +8,8 @@ import type { Product } from './payer';
 import type { Told } from './told';
 import type { World } from './world';
 
-const FAMILIES = 5;
+const MIN_FAMILIES = 5;
+const ORDERS_PER_FAMILY = 500;
 const FARES: Order[] = [{}, { travellers: 2 }, { to: '入明', childCount: 1 }];
 const PASSES: Order[] = ['奈半利', '佐川', '後免', '伊野', '須崎'].map(to => ({
   ...WORK_PASS,
@@ -32,7 +33,7 @@ export interface Stage extends Cast, Caller {
 }
 
 /** Signs riders up on a real server, which is then stopped: the nodes take over its database. */
-export async function prepareCast(database: string) {
+export async function prepareCast(database: string, orders: number) {
   const server = await startTestServer({ database });
   async function personOf({ user }: Rider): Promise<Person> {
     const { id } = await server.context.db
@@ -44,7 +45,7 @@ export async function prepareCast(database: string) {
     return { user, session };
   }
   const families = [];
-  for (let count = 0; count < FAMILIES; count++) {
+  while (families.length < Math.max(MIN_FAMILIES, orders / ORDERS_PER_FAMILY)) {
     const [parent, child] = [await server.signUp(), await server.signUp()];
     await server.link(parent, child);
     families.push({
