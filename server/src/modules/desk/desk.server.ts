@@ -37,6 +37,7 @@ import { commonText } from './view/common.text';
 import { STYLE_PATH, layout } from './view/layout.view';
 import { heading, linkButton, notice } from './view/parts.view';
 import { STYLE } from './view/style.constant';
+import { serveTypeface } from './view/typeface.service';
 import { wordingIn } from './view/wording.util';
 
 const MAX_FORM_BYTES = 64_000;
@@ -46,7 +47,7 @@ const LANGUAGE_KEPT_MS = 400 * DAY_MS;
 const HEADERS = {
   'cache-control': 'no-store',
   'content-security-policy':
-    "default-src 'none'; style-src 'self'; img-src data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
+    "default-src 'none'; style-src 'self'; font-src 'self'; img-src data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
   // With no-referrer, a browser would send `Origin: null` with the desk's own forms.
   'referrer-policy': 'same-origin',
   'x-content-type-options': 'nosniff',
@@ -126,7 +127,7 @@ export async function serveDesk(
     return visit.reply
       .code(page.status ?? 200)
       .type('text/html; charset=utf-8')
-      .send(`${layout(visit, page, { railway, demo, openCases })}`);
+      .send(`${layout(visit, page, { railway, demo, openCases, typeface })}`);
   }
 
   function refuse(
@@ -189,6 +190,7 @@ export async function serveDesk(
     return refuse(request, reply, code, REFUSAL_STATUS[code]);
   });
 
+  const typeface = await serveTypeface(http, settings.web);
   http.get(STYLE_PATH, (_request, reply) =>
     reply.type('text/css; charset=utf-8').send(STYLE),
   );

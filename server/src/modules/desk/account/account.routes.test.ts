@@ -6,6 +6,7 @@ import { newEmail } from '../../../../test/support/client';
 import { describeOnDatabases } from '../../../../test/support/databases';
 import { dumpRows } from '../../../../test/support/dump';
 import { serverForSuite } from '../../../../test/support/server';
+import { MINUTE_MS } from '../../../core/clock';
 import { record } from '../audit/audit.repository';
 
 describeOnDatabases('putting an account right', kind => {
@@ -107,6 +108,21 @@ describeOnDatabases('putting an account right', kind => {
     expect((await clerk.get(`/riders/${id}`)).text).toMatch(
       /was deleted.*Refunded/,
     );
+  });
+
+  it('records a look by way of a form too, once for the pages of one call', async () => {
+    const rider = await server.signUp();
+    const { id } = rider.user;
+    const ticket = await buyTicket(rider);
+    const looks = async () =>
+      (await clerk.get(`/audit?rider=${id}`)).text.match(/Looked at a rider/g);
+    await clerk.get(`/riders/${id}/email`);
+    expect(await looks()).toHaveLength(1);
+    await clerk.get(`/riders/${id}`);
+    expect(await looks()).toHaveLength(1);
+    await server.setClock(server.context.clock.now() + 11 * MINUTE_MS);
+    await clerk.get(`/tickets/${ticket.id}/refund`);
+    expect(await looks()).toHaveLength(2);
   });
 
   it('pages through a trail whose entries share an instant', async () => {

@@ -1,6 +1,7 @@
 import { typedEmail } from '@railticket/contract';
 import { html } from 'hono/html';
 import * as z from 'zod';
+import { recordLook } from '../audit/audit.repository';
 import type { Desk, Visit } from '../desk.type';
 import { changeRoutes, type ChangeForm } from '../form/change.routes';
 import { textField } from '../form/field.view';
@@ -15,11 +16,12 @@ const { ja, en } = accountText;
 const newAddress = z.object({ email: typedEmail });
 
 export function accountRoutes(desk: Desk) {
-  const { db, accounts } = desk;
+  const { db, clock, accounts } = desk;
 
   async function riderOf(visit: Visit) {
     const { language, words } = visit;
     const user = found(await accounts.find(db, idOf(visit)));
+    await recordLook(db, clock.now(), visit.clerk, user.id);
     const t = accountText[language];
     const about: Fact[] = [
       [commonText[language].rider, riderName(language, user)],

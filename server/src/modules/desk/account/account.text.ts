@@ -21,7 +21,7 @@ export const accountText = bilingual(
     allowMove: {
       title: 'Allow another move',
       explanation:
-        'Tickets can move to another phone 3 times in 30 days. This allows one more, which the rider makes with “Show tickets on this phone”.',
+        'Tickets can move to another phone 3 times in 30 days. If those are used up, this allows one more, which the rider makes with “Show tickets on this phone”.',
       mail: {
         title: 'You can move your tickets again',
         text: 'Our staff have allowed your tickets to move once more. On the phone that should show them, tap “Show tickets on this phone”.',
@@ -58,10 +58,10 @@ export const accountText = bilingual(
     allowMove: {
       title: '表示端末の変更を許可',
       explanation:
-        '表示端末の変更は30日間に3回までです。もう1回の変更を許可します。変更はお客さまが「この端末できっぷを表示」から行います。',
+        '表示端末の変更は30日間に3回までです。上限に達している場合に、もう1回の変更を許可します。変更はお客さまが「この端末にきっぷを表示」から行います。',
       mail: {
         title: '表示端末を変更できます',
-        text: '係員が表示端末の変更をもう1回許可しました。きっぷを表示したい端末で「この端末できっぷを表示」を押してください。',
+        text: '係員が表示端末の変更をもう1回許可しました。きっぷを表示したい端末で「この端末にきっぷを表示」を押してください。',
       },
     },
     signOutPhone: {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '../../../core/clock';
 import type { Db } from '../../../core/database/tables';
 import type { AuditRow } from '../../../core/database/tables/desk.tables';
 import type { Change } from '../view/common.text';
@@ -8,7 +9,6 @@ const LOOKS = [
   'search',
   'viewRider',
   'viewCases',
-  'reconcile',
   'viewBooks',
   'exportBooks',
   'viewAudit',
@@ -31,6 +31,27 @@ export async function record(db: Db, at: number, entry: Entry) {
     .returning('id')
     .execute();
   return added.length > 0;
+}
+
+const ONE_LOOK_MS = 10 * MINUTE_MS;
+
+/** For every page that is about one rider. The pages of one call make one entry. */
+export async function recordLook(
+  db: Db,
+  at: number,
+  clerk: string,
+  userId: string,
+) {
+  const look = { clerk, action: 'viewRider', userId } as const;
+  const recent = await db
+    .selectFrom('auditTrail')
+    .select('id')
+    .where(({ and }) => and(look))
+    .where('at', '>', at - ONE_LOOK_MS)
+    .executeTakeFirst();
+  if (!recent) {
+    await record(db, at, look);
+  }
 }
 
 export const isRecorded = async (db: Db, id: string) =>

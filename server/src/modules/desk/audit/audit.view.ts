@@ -9,11 +9,16 @@ import {
   pathWith,
   table,
   typed,
+  type Column,
 } from '../view/parts.view';
 import type { Action, TrailEntry } from './audit.repository';
 import { auditText } from './audit.text';
 
-export function trailTable({ language, words }: Visit, entries: TrailEntry[]) {
+export function trailTable(
+  { language, words }: Visit,
+  entries: TrailEntry[],
+  { ofOneRider = false } = {},
+) {
   const t = auditText[language];
   const common = commonText[language];
   const what = ({ action, subject, yen, detail }: TrailEntry) => {
@@ -30,6 +35,11 @@ export function trailTable({ language, words }: Visit, entries: TrailEntry[]) {
   const why = ({ action, reason, userId }: TrailEntry) =>
     reason ? typed(reason) : userId && action in common.done && aside(t.erased);
 
+  const rider: Column<TrailEntry> = {
+    title: common.rider,
+    look: 'phrases',
+    cell: entry => entry.userId && riderLink(language, entry.userId, entry),
+  };
   return entries.length === 0
     ? emptyState(t.none)
     : table<TrailEntry>(
@@ -40,14 +50,9 @@ export function trailTable({ language, words }: Visit, entries: TrailEntry[]) {
             look: 'tight',
             cell: ({ clerk }) => link(pathWith('/audit', { clerk }), clerk),
           },
-          { title: t.action, cell: what },
-          {
-            title: common.rider,
-            look: 'tight',
-            cell: entry =>
-              entry.userId && riderLink(language, entry.userId, entry),
-          },
-          { title: common.reason, cell: why },
+          { title: t.action, look: 'prose', cell: what },
+          ...(ofOneRider ? [] : [rider]),
+          { title: common.reason, look: 'prose', cell: why },
         ],
         entries,
       );

@@ -176,6 +176,8 @@ export function booksPage(
         ${SUMS.map(sum => html`<p class="card">${aside(t[sum])}<strong>${words.yen(summary.total[sum])}</strong></p>`)}
       </div>
       ${aside(t.basis)}
-      ${summary.byDay.size > 0 ? breakdowns(visit, period, summary, network) : html`<div class="card">${emptyState(t.none)}</div>`}`,
+      <div class="stack sums">
+        ${summary.byDay.size > 0 ? breakdowns(visit, period, summary, network) : html`<div class="card">${emptyState(t.none)}</div>`}
+      </div>`,
   };
 }

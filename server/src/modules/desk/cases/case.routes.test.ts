@@ -57,7 +57,7 @@ describeOnDatabases('the cases at the desk', async kind => {
     });
     await rider.call(getPayment, byId(mischarged));
 
-    await clerk.post('/cases/reconcile');
+    await server.modules.orders.reconcile();
     const { text, body } = await clerk.get('/cases');
     expect(text).toMatch(
       /Cases 4.*would not return ¥1,190.*only after it was refunded.*charged ¥7 for an order of ¥1,410.*The provider has ¥1,410 charged and ¥450 returned/,
@@ -73,7 +73,7 @@ describeOnDatabases('the cases at the desk', async kind => {
       });
     }
 
-    await clerk.post('/cases/reconcile');
+    await server.modules.orders.reconcile();
     expect((await clerk.get('/cases')).text).toContain('Nothing needs staff');
     expect(
       (await clerk.get('/cases?closed=1')).text.match(/Called the provider/g),

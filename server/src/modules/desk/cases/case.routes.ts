@@ -20,12 +20,6 @@ export function caseRoutes(desk: Desk): DeskRoute[] {
     return casesPage(visit, await readCases(db, closed), closed);
   }
 
-  async function reconcile({ clerk, reply }: Visit) {
-    await record(db, clock.now(), { clerk, action: 'reconcile' });
-    await orders.reconcile();
-    await reply.redirect(`${CASES_PATH}?done=reconcile`, 303);
-  }
-
   async function close(visit: Visit): Promise<ChangeForm> {
     const t = caseText[visit.language];
     const row = found(await findCase(db, idOf(visit)));
@@ -35,8 +29,7 @@ export function caseRoutes(desk: Desk): DeskRoute[] {
       back: CASES_PATH,
       about: caseColumns(visit).map(({ title, cell }) => [title, cell(row)]),
       blocked: row.closedAt !== null && t.closedAlready,
-      explanation:
-        row.orderId && row.kind !== 'lateStamp' ? t.syncs : undefined,
+      explanation: row.orderId !== null && row.kind !== 'lateStamp' && t.syncs,
       reasonLabel: t.note,
       fields: form =>
         refundId &&
@@ -72,7 +65,6 @@ export function caseRoutes(desk: Desk): DeskRoute[] {
 
   return [
     { method: 'GET', path: CASES_PATH, answer: list },
-    { method: 'POST', path: `${CASES_PATH}/reconcile`, answer: reconcile },
     ...changeRoutes(desk, {
       name: 'closeCase',
       path: `${CASES_PATH}/:id/close`,

@@ -4,11 +4,11 @@ export const caseText = bilingual(
   {
     open: 'Open',
     closed: 'Closed',
-    reconcile: 'Compare with the ledger',
+    gone: 'A later comparison found no difference.',
     opened: 'Opened',
     matter: 'What happened',
     actions: 'Actions',
-    close: 'Close',
+    close: 'Close case',
     closeTitle: 'Close a case',
     note: 'Note',
     closedAlready: 'This case is closed already.',
@@ -50,7 +50,7 @@ export const caseText = bilingual(
   {
     open: '未対応',
     closed: '対応済み',
-    reconcile: '台帳と照合する',
+    gone: 'その後の照合で差異が解消しました。',
     opened: '発生日時',
     matter: '内容',
     actions: '操作',

@@ -69,6 +69,7 @@ export function caseColumns(visit: Visit): Column<Case>[] {
     },
     {
       title: t.matter,
+      look: 'prose',
       cell: row =>
         html`${badge(t.kinds[row.kind], row.closedAt === null ? 'danger' : 'muted')}
           <p>${storyOf(visit, row)}</p>`,
@@ -83,9 +84,11 @@ export function casesPage(visit: Visit, cases: Case[], closed: boolean): Page {
   const last: Column<Case> = closed
     ? {
         title: t.note,
-        cell: row => [
-          row.note && typed(row.note),
-          aside(`${words.time(row.closedAt!)} · ${row.closedBy}`),
+        look: 'prose',
+        cell: ({ note, closedAt, closedBy }) => [
+          closedBy ? note && typed(note) : t.gone,
+          aside(words.time(closedAt!)),
+          aside(closedBy),
         ],
       }
     : {
@@ -103,12 +106,7 @@ export function casesPage(visit: Visit, cases: Case[], closed: boolean): Page {
   return {
     title,
     section: 'cases',
-    body: html`${heading(
-        title,
-        html`<form method="post" action="${CASES_PATH}/reconcile">
-          <button class="button secondary">${t.reconcile}</button>
-        </form>`,
-      )}
+    body: html`${heading(title)}
       ${pills([
         { href: CASES_PATH, text: t.open, chosen: !closed },
         { href: `${CASES_PATH}?closed=1`, text: t.closed, chosen: closed },

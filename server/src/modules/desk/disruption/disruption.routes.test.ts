@@ -4,7 +4,6 @@ import {
   refundTicket,
   stampTicket,
 } from '@railticket/contract';
-import { sql } from 'kysely';
 import { beforeEach, expect, it } from 'vitest';
 import {
   WORK_PASS,
@@ -79,14 +78,34 @@ describeOnDatabases('a disruption', kind => {
       await buyTicket(rider),
       await buyTicket(rider, { to: '後免' }),
     ];
-    await sql`update tickets set item = replace(item, '"lineIds"', '"unknown"')`.execute(
-      server.context.db,
-    );
+    for (const { id, item } of tickets) {
+      await server.context.db
+        .updateTable('tickets')
+        .set({ item: JSON.stringify({ ...item, lineIds: undefined }) })
+        .where('id', '=', id)
+        .execute();
+    }
     await post();
     expect(await Promise.all(tickets.map(coverOf))).toEqual([
       '2030-10-11',
       undefined,
     ]);
+  });
+
+  it('takes all lines with one tick, and tells the clerk which tickets it frees', async () => {
+    const ticket = await buyTicket(rider, { from: '高松', to: '坂出' });
+    await clerk.confirm('/disruptions/new', { ...TYPHOON, lineIds: '*' });
+    expect((await listed())[0]!.lines).toHaveLength(
+      server.modules.network.lines.length,
+    );
+    for (const path of [
+      `/riders/${rider.user.id}`,
+      `/tickets/${ticket.id}/refund`,
+    ]) {
+      expect((await clerk.get(path)).text).toContain(
+        'no fee until 11 Oct 2030',
+      );
+    }
   });
 
   it('can be ended today, and withdrawn', async () => {
@@ -114,7 +133,7 @@ describeOnDatabases('a disruption', kind => {
     [{ firstDate: '' }, 'Give a date'],
     [{ notice: '\u0000 ' }, 'Fill this in'],
     [{ notice: '長'.repeat(501) }, 'too long'],
-  ])('refuses %j', async (change, error) => {
+  ])('refuses wrong form %#', async (change, error) => {
     const { status, text } = await clerk.post('/disruptions/new', {
       ...TYPHOON,
       reason: 'x',

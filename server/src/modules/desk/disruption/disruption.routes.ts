@@ -24,6 +24,7 @@ import {
 } from '../form/form.util';
 import { disruptionText } from './disruption.text';
 import {
+  ALL_LINES,
   DISRUPTIONS_PATH as PATH,
   canEnd,
   disruptionFacts,
@@ -82,7 +83,7 @@ export function disruptionRoutes(desk: Desk): DeskRoute[] {
     const allLines = network.at(clock.now()).lines;
     function plan(fields: Fields): Plan {
       const chosen = allLines.filter(({ id }) =>
-        listOf(fields.lineIds).includes(id),
+        listOf(fields.lineIds).some(ticked => [id, ALL_LINES].includes(ticked)),
       );
       const { lineIds: _, ...typed } = parseForm(postingSchema(today()), {
         ...fields,

@@ -6,6 +6,8 @@ export const disruptionText = bilingual(
     explanation:
       'Riders see the notice on Home and before buying on these lines. Unused tickets that were bought before it refund in full from the app for 30 days. Passes are refunded at the desk.',
     lines: 'Lines',
+    allLines: 'All lines',
+    allLinesHint: 'Partner lines too',
     days: 'Days',
     firstDate: 'First day',
     lastDate: 'Last day',
@@ -42,6 +44,8 @@ export const disruptionText = bilingual(
     explanation:
       'アプリのホームと、対象路線のきっぷの購入前に表示されます。掲載前に購入された未使用のきっぷは、30日間アプリから無手数料で払い戻せます。定期券はデスクで対応します。',
     lines: '路線',
+    allLines: '全線',
+    allLinesHint: '連絡会社線を含む',
     days: '期間',
     firstDate: '開始日',
     lastDate: '終了日',

@@ -20,6 +20,9 @@ import { disruptionText } from './disruption.text';
 
 export const DISRUPTIONS_PATH = '/disruptions';
 
+/** Stands for a line's id. */
+export const ALL_LINES = '*';
+
 const TONES = {
   shown: 'warning',
   refunding: 'accent',
@@ -75,7 +78,7 @@ export function disruptionFields(
       .map(({ station }) => words.name(station))
       .join(' – '),
   }));
-  return html`${choiceField(form, { name: 'lineIds', label: t.lines, many: true }, choices)}
+  return html`${choiceField(form, { name: 'lineIds', label: t.lines, many: true }, [{ value: ALL_LINES, label: html`<strong>${t.allLines}</strong>`, hint: t.allLinesHint }, ...choices])}
     <div class="row top">
       ${dateField(form, { name: 'firstDate', label: t.firstDate })}
       ${dateField(form, { name: 'lastDate', label: t.lastDate })}
@@ -107,6 +110,7 @@ export function disruptionsPage(
       },
       {
         title: t.lines,
+        look: 'prose',
         cell: one => [
           words.names(one.lines),
           aside(typed(language === 'ja' ? one.notice : one.noticeEn)),
@@ -114,7 +118,7 @@ export function disruptionsPage(
       },
       {
         title: t.days,
-        look: 'tight',
+        look: 'phrases',
         cell: one => words.period(one.firstDate, one.lastDate),
       },
       {

@@ -55,7 +55,7 @@ export interface ChangeForm {
   about?: Fact[];
   /** Why it cannot be done now. */
   blocked?: string | false;
-  explanation?: string;
+  explanation?: string | false;
   reasonLabel?: string;
   defaults?: Fields;
   fields?(form: Form): Content;
@@ -109,7 +109,11 @@ function reviewBody(
       ${summary} ${plan.warning && notice(plan.warning, 'warning')} ${carried}
       ${hiddenField('key', randomUUID())} ${hiddenField('seen', seen)}
       <div class="row">
-        <button class="button danger" name="step" value="confirm">
+        <button
+          class="button ${plan.warning && 'danger'}"
+          name="step"
+          value="confirm"
+        >
           ${plan.button}
         </button>
         <button class="button secondary" name="step" value="edit">

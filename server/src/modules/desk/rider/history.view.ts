@@ -6,7 +6,7 @@ import type {
 } from '../../../core/database/tables/order.tables';
 import { groupedNumber } from '../../books/ticket-number.util';
 import { leftOf } from '../../order/refund-sum.util';
-import type { Visit } from '../desk.type';
+import type { Desk, Visit } from '../desk.type';
 import { ticketText } from '../ticket/ticket.text';
 import { ticketState, ticketSummary } from '../ticket/ticket.view';
 import { commonText } from '../view/common.text';
@@ -30,10 +30,10 @@ const REFUND_TONES = {
 
 /** The tables of a rider's page. */
 export function historyTables(
+  desk: Desk,
   visit: Visit,
   userId: string,
   history: History,
-  today: string,
 ) {
   const { language, words } = visit;
   const t = riderText[language];
@@ -57,8 +57,16 @@ export function historyTables(
       (status === 'refunded' && leftOf(ticket, history.refunds) > 0);
     return html`<div class="row">
       ${status === 'active' && usedAt !== null && linkButton(`/tickets/${id}/undo-stamp`, t.undoStamp)}
-      ${isRefundable && linkButton(`/tickets/${id}/refund`, t.refund)}
+      ${isRefundable && linkButton(`/tickets/${id}/refund`, status === 'active' ? t.refund : t.refundRest)}
     </div>`;
+  }
+
+  function price(ticket: TicketRow) {
+    const refundedYen = ticket.priceYen - leftOf(ticket, history.refunds);
+    return [
+      words.yen(ticket.priceYen),
+      refundedYen > 0 && aside(words.yen(-refundedYen)),
+    ];
   }
 
   const numbersOf = (belongs: (ticket: TicketRow) => boolean) =>
@@ -85,22 +93,23 @@ export function historyTables(
           },
           {
             title: labels.ticket,
+            look: 'prose',
             cell: ticket => [ticketSummary(visit, ticket), otherParty(ticket)],
           },
           {
             title: labels.valid,
-            look: 'tight',
+            look: 'phrases',
             cell: ticket => words.period(ticket.validFrom, ticket.validTo),
           },
           {
             title: labels.state,
-            look: 'tight',
-            cell: ticket => ticketState(visit, ticket, today),
+            look: 'phrases',
+            cell: ticket => ticketState(desk, visit, ticket),
           },
           {
             title: labels.price,
             look: 'figure',
-            cell: ({ priceYen }) => words.yen(priceYen),
+            cell: price,
           },
           { title: t.actions, look: 'figure', cell: actions },
         ],

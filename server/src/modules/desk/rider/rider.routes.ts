@@ -3,7 +3,7 @@ import { RefusalError } from '@railticket/rules';
 import { html } from 'hono/html';
 import * as z from 'zod';
 import { accountText } from '../account/account.text';
-import { readTrail, record } from '../audit/audit.repository';
+import { readTrail, recordLook } from '../audit/audit.repository';
 import { trailTable } from '../audit/audit.view';
 import type { Desk, DeskRoute, Page, Visit } from '../desk.type';
 import { idOf, textOf } from '../form/form.util';
@@ -80,7 +80,9 @@ function accountCards(
   </div>`;
 }
 
-export function riderRoutes({ db, clock, accounts, today }: Desk): DeskRoute[] {
+export function riderRoutes(desk: Desk): DeskRoute[] {
+  const { db, clock, accounts, today } = desk;
+
   async function showRider(visit: Visit): Promise<Page> {
     const { clerk, language, fields } = visit;
     const t = riderText[language];
@@ -97,14 +99,14 @@ export function riderRoutes({ db, clock, accounts, today }: Desk): DeskRoute[] {
     if (!user && tickets.length === 0) {
       throw new RefusalError('notFound');
     }
-    await record(db, clock.now(), { clerk, action: 'viewRider', userId });
+    await recordLook(db, clock.now(), clerk, userId);
 
     const changes = await readTrail(
       db,
       { userId, changesOnly: true },
       CHANGES_SHOWN,
     );
-    const tables = historyTables(visit, userId, history, today());
+    const tables = historyTables(desk, visit, userId, history);
     const searched = tickets.filter(ticket => ticket.number === number);
     const path = riderPath(userId);
     return {
@@ -124,7 +126,7 @@ export function riderRoutes({ db, clock, accounts, today }: Desk): DeskRoute[] {
       ])}
       ${orders.length > 0 && card(t.payments, tables.payments())}
       ${refunds.length > 0 && card(t.refunds, tables.refunds())}
-      ${changes.length > 0 && card(t.changes, trailTable(visit, changes))}`,
+      ${changes.length > 0 && card(t.changes, trailTable(visit, changes, { ofOneRider: true }))}`,
     };
   }
   return [{ method: 'GET', path: '/riders/:id', answer: showRider }];

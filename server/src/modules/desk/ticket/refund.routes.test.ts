@@ -1,4 +1,9 @@
-import { getTicket, refundTicket, stampTicket } from '@railticket/contract';
+import {
+  getTicket,
+  refundTicket,
+  stampTicket,
+  takeDisplay,
+} from '@railticket/contract';
 import { beforeEach, expect, it } from 'vitest';
 import {
   WORK_PASS,
@@ -147,6 +152,16 @@ describeOnDatabases('putting a ticket right', kind => {
     );
     await clerk.confirm(refundPath(gift), { way: 'full' });
     expect([await mailsTo(payer), await mailsTo(rider)].flat()).toHaveLength(2);
+  });
+
+  it('refunds a ticket that an old phone may still show, and says so first', async () => {
+    const ticket = await buyTicket(rider);
+    const form = async () => (await clerk.get(refundPath(ticket))).text;
+    expect(await form()).not.toContain('still show it offline');
+    await (await server.signIn(rider.user.email)).call(takeDisplay);
+    expect(await form()).toContain('still show it offline');
+    await clerk.confirm(refundPath(ticket), { way: 'rules' });
+    expect(await charges(ticket)).toEqual([[1410, 1190]]);
   });
 
   it('offers no refund of an unpaid ticket', async () => {

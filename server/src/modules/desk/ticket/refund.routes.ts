@@ -3,6 +3,7 @@ import { html } from 'hono/html';
 import * as z from 'zod';
 import type { Db } from '../../../core/database/tables';
 import { yenText } from '../../../core/yen.util';
+import { readCopies } from '../../auth/display.repository';
 import type { Desk, Fields, Visit } from '../desk.type';
 import { changeRoutes, type ChangeForm } from '../form/change.routes';
 import { choiceField, textField } from '../form/field.view';
@@ -73,6 +74,9 @@ export function refundRoutes(desk: Desk) {
       ? await refundWays(desk, visit, ticket)
       : { leftYen: 0, ways: [] };
     const payer = await desk.accounts.find(desk.db, ticket.payerUserId);
+    const mayShow = (await readCopies(desk.db, ticket.ownerUserId)).some(
+      copy => copy.ticketId === ticket.id && copy.lastDay >= desk.today(),
+    );
 
     async function tellOwnerAndPayer(trx: Db, yen: number, ends: boolean) {
       const mailIn = (one: Language) =>
@@ -97,6 +101,7 @@ export function refundRoutes(desk: Desk) {
         [left, leftYen < ticket.priceYen && words.yen(leftYen)],
       ],
       blocked: isPaid ? leftYen === 0 && !isActive && t.nothingLeft : t.unpaid,
+      explanation: isActive && mayShow && t.mayShow,
       fields: form => amountFields(visit, form, ways, isActive),
       plan(fields) {
         const { way, yen, feeYen, hint } = chosenSum(fields, ways, leftYen);

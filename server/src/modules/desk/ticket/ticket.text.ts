@@ -13,6 +13,7 @@ export const ticketText = bilingual(
     children: (count: number) =>
       count === 1 ? '1 child' : `${count} children`,
     stamped: (time: string) => `Stamped ${time}`,
+    disrupted: (date: string) => `Disruption: no fee until ${date}`,
     statuses: {
       pendingPayment: 'Awaiting payment',
       active: 'Active',
@@ -40,6 +41,8 @@ export const ticketText = bilingual(
       title: 'Refund a ticket',
       unpaid: 'This ticket was never paid for.',
       nothingLeft: 'All of this ticket has gone back already.',
+      mayShow:
+        'A phone that used to show this ticket has not reached the server since, and can still show it offline. That is why the rider cannot refund it in the app.',
       how: 'Amount',
       ways: {
         rules: 'By the rules',
@@ -55,7 +58,7 @@ export const ticketText = bilingual(
       fee: (yen: string) => `the fee of ${yen}`,
       noFee: 'No fee',
       statedField: 'Another amount, in yen',
-      keep: 'With another amount',
+      keep: 'After the refund',
       keepValid: 'Leave the ticket valid',
       returned: 'Goes back',
       to: 'To',
@@ -79,6 +82,7 @@ export const ticketText = bilingual(
     adults: count => `おとな${count}名`,
     children: count => `こども${count}名`,
     stamped: time => `使用開始 ${time}`,
+    disrupted: date => `運行不能 ${date}まで 無手数料`,
     statuses: {
       pendingPayment: '支払い待ち',
       active: '有効',
@@ -106,6 +110,8 @@ export const ticketText = bilingual(
       title: 'きっぷの払い戻し',
       unpaid: 'このきっぷは支払われていません。',
       nothingLeft: 'このきっぷは全額払い戻し済みです。',
+      mayShow:
+        '以前の表示端末がその後サーバーと通信しておらず、このきっぷをオフラインで表示できる状態です。そのため、お客さまはアプリから払い戻せません。',
       how: '払い戻し額',
       ways: {
         rules: '規則どおり',
@@ -119,7 +125,7 @@ export const ticketText = bilingual(
       fee: yen => `手数料${yen}`,
       noFee: '手数料なし',
       statedField: '指定する金額（円）',
-      keep: '金額を指定する場合',
+      keep: '払い戻し後',
       keepValid: 'きっぷは有効のままにする',
       returned: '返金額',
       to: '返金先',

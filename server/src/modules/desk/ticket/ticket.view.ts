@@ -3,7 +3,7 @@ import { statusOn, validityOn } from '@railticket/rules';
 import type { TicketRow } from '../../../core/database/tables/order.tables';
 import { groupedNumber } from '../../books/ticket-number.util';
 import { itemOf, selectionOf } from '../../order/order.type';
-import type { Visit } from '../desk.type';
+import type { Desk, Visit } from '../desk.type';
 import {
   aside,
   badge,
@@ -47,10 +47,12 @@ export function ticketSummary(
 }
 
 export function ticketState(
+  desk: Desk,
   { language, words }: Visit,
   ticket: TicketRow,
-  today: string,
 ): Content {
+  const today = desk.today();
+  const freeUntil = desk.disruptions.coverOf(ticket);
   const t = ticketText[language];
   const status = statusOn(ticket, today);
   const shown =
@@ -60,20 +62,21 @@ export function ticketState(
   return [
     badge(t.statuses[shown], TONES[shown]),
     ticket.usedAt !== null && aside(t.stamped(words.time(ticket.usedAt))),
+    freeUntil && aside(t.disrupted(words.date(freeUntil))),
   ];
 }
 
 export function ticketFacts(
+  desk: Desk,
   visit: Visit,
   ticket: TicketRow,
-  today: string,
 ): Fact[] {
   const t = ticketText[visit.language];
   return [
     [t.number, groupedNumber(ticket.number)],
     [t.ticket, ticketSummary(visit, ticket)],
     [t.valid, visit.words.period(ticket.validFrom, ticket.validTo)],
-    [t.state, ticketState(visit, ticket, today)],
+    [t.state, ticketState(desk, visit, ticket)],
     [t.price, visit.words.yen(ticket.priceYen)],
   ];
 }

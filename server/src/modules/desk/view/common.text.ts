@@ -23,8 +23,6 @@ export const commonText = bilingual(
       endDisruption: 'The notice now ends today.',
       withdrawDisruption: 'The notice is withdrawn.',
       closeCase: 'The case is closed.',
-      reconcile:
-        'Every payment was compared with the provider’s ledger. Any difference is a case below.',
     },
     reason: 'Reason',
     reasonHint: 'Kept in the audit trail. The rider does not see it.',
@@ -45,7 +43,8 @@ export const commonText = bilingual(
       chooseSome: 'Choose at least one.',
       tooLong: 'This is too long.',
       emailInvalid: 'This is not an email address.',
-      emailTaken: 'Another account has this address.',
+      emailTaken:
+        'Another account has this address. If the rider has just made that account, ask them to delete it in the app’s Settings first.',
       emailSame: 'The account has this address already.',
       codeInvalid: 'This code is wrong or has expired.',
       dateInvalid: 'Give a date.',
@@ -93,8 +92,6 @@ export const commonText = bilingual(
       endDisruption: '運行情報を本日までとしました。',
       withdrawDisruption: '運行情報を取り下げました。',
       closeCase: '対応済みにしました。',
-      reconcile:
-        'すべての支払いを決済会社の台帳と照合しました。差異があれば下に表示されます。',
     },
     reason: '理由',
     reasonHint: '操作記録に残ります。お客さまには表示されません。',
@@ -115,7 +112,8 @@ export const commonText = bilingual(
       chooseSome: '1つ以上選択してください。',
       tooLong: '長すぎます。',
       emailInvalid: 'メールアドレスの形式が正しくありません。',
-      emailTaken: 'このアドレスは別のアカウントで使われています。',
+      emailTaken:
+        'このアドレスは別のアカウントで使われています。お客さまが新しく作ったアカウントであれば、先にアプリの設定から削除していただいてください。',
       emailSame: '現在のアドレスと同じです。',
       codeInvalid: 'コードが違うか、有効期限が切れています。',
       dateInvalid: '日付を入力してください。',
@@ -143,5 +141,5 @@ export const commonText = bilingual(
   },
 );
 
-export type Change = Exclude<keyof typeof commonText.en.done, 'reconcile'>;
+export type Change = keyof typeof commonText.en.done;
 export type FieldError = keyof typeof commonText.en.errors;

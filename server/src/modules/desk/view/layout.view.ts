@@ -17,6 +17,8 @@ interface Frame {
   railway: string;
   demo: boolean;
   openCases: number;
+  /** The path of a style sheet. */
+  typeface?: string;
 }
 
 function navigation({ language }: Visit, page: Page, openCases: number) {
@@ -54,6 +56,7 @@ export function layout(visit: Visit, page: Page, frame: Frame) {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${page.title} · ${t.desk}</title>
         <link rel="stylesheet" href="${STYLE_PATH}" />
+        ${frame.typeface && html`<link rel="stylesheet" href="${frame.typeface}" />`}
         <link rel="icon" href="data:," />
       </head>
       <body>

@@ -71,8 +71,8 @@ export const facts = (all: Fact[]) =>
 export interface Column<Row> {
   title: string;
   cell(row: Row): Content;
-  /** `figure` is set to the right; neither it nor `tight` wraps. */
-  look?: 'figure' | 'tight';
+  /** `figure` and `tight` never wrap, `phrases` wraps only at spaces, and `prose` keeps room to be read. */
+  look?: 'figure' | 'tight' | 'phrases' | 'prose';
 }
 
 export function table<Row>(columns: Column<Row>[], rows: Row[], total?: Row) {

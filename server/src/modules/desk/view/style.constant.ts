@@ -74,7 +74,8 @@ main.narrow { max-width: 680px; }
 .button.secondary { background: var(--accent-soft); color: var(--accent); }
 .button.danger { background: var(--danger); }
 td .button { min-height: 34px; padding: 0 12px; }
-td .row { flex-wrap: nowrap; justify-content: end; }
+td .row { justify-content: end; }
+@media (min-width: 1100px) { td .row { flex-wrap: nowrap; } }
 .pill { min-height: 36px; border-radius: 999px; background: var(--muted-soft); color: var(--text); }
 .pill[aria-current='true'] { background: var(--accent); color: var(--on-accent); }
 .button:hover, .pill:hover { filter: brightness(0.95); }
@@ -103,13 +104,16 @@ dl { display: grid; grid-template-columns: max-content 1fr; gap: 8px 28px; align
 dt { color: var(--muted); font-size: 14px; }
 table { width: 100%; border-collapse: collapse; font-size: 14px; }
 th { color: var(--muted); font-size: 12px; white-space: nowrap; }
-th, td { padding: 10px 8px; text-align: left; vertical-align: top; }
+th, td { padding: 10px 8px; text-align: left; vertical-align: baseline; }
 :is(th, td):first-child { padding-left: 0; }
 :is(th, td):last-child { padding-right: 0; }
 td { border-top: 1px solid var(--hairline); }
 tfoot td { border-top-color: var(--outline); font-weight: 700; }
 .tight, .figure { white-space: nowrap; font-variant-numeric: tabular-nums; }
 .figure { text-align: right; }
+.phrases { word-break: keep-all; overflow-wrap: normal; }
+.prose { min-width: 190px; }
+.sums .figure { width: 12%; }
 
 .totals { display: grid; grid-template-columns: repeat(auto-fit, minmax(190px, 1fr)); gap: 20px; }
 .totals .card { gap: 2px; }

@@ -1,0 +1,40 @@
+import type { ZoneOffsets } from '@railticket/contract';
+import type { Network } from '@railticket/rules/network';
+import type { Db } from '../../core/database/tables';
+import type { LoadedNetwork } from '../network/pack/load-network.service';
+
+const FACT = 'railway';
+
+/** What the books need of the pack. */
+export interface Railway {
+  zone: ZoneOffsets;
+  editions: (Pick<Network, 'firstDay'> & {
+    settings: Pick<Network['settings'], 'operators'>;
+  })[];
+}
+
+/** At each start, so that the database alone gives the books, on the railway's own days. */
+export async function storeRailway(db: Db, { zone, editions }: LoadedNetwork) {
+  const railway: Railway = {
+    zone,
+    editions: editions.map(({ firstDay, settings: { operators } }) => ({
+      firstDay,
+      settings: { operators },
+    })),
+  };
+  const value = JSON.stringify(railway);
+  await db
+    .insertInto('serviceFacts')
+    .values({ name: FACT, value })
+    .onConflict(conflict => conflict.column('name').doUpdateSet({ value }))
+    .execute();
+}
+
+export async function readRailway(db: Db) {
+  const fact = await db
+    .selectFrom('serviceFacts')
+    .select('value')
+    .where('name', '=', FACT)
+    .executeTakeFirst();
+  return fact && (JSON.parse(fact.value) as Railway);
+}
