@@ -23,3 +23,16 @@ export function lowest<T>(
   }
   return best;
 }
+
+/** Gives the same result for as long as it is called with the same arguments. */
+export function rememberLast<Args extends unknown[], Result>(
+  make: (...args: Args) => Result,
+) {
+  let last: { args: Args; result: Result } | undefined;
+  return (...args: Args) => {
+    if (!last?.args.every((arg, index) => arg === args[index])) {
+      last = { args, result: make(...args) };
+    }
+    return last.result;
+  };
+}

@@ -1,17 +1,30 @@
-import type {
-  Departure,
-  Direction,
-  StationDay,
-  ZoneOffsets,
-} from '@railticket/contract';
-import { localDate, localTime, startOfLocalDay } from '@railticket/rules';
+import type { Departure, StationDay, ZoneOffsets } from '@railticket/contract';
+import {
+  localDate,
+  localTime,
+  RefusalError,
+  startOfLocalDay,
+} from '@railticket/rules';
 import type { NetworkStation } from '@railticket/rules/network';
 import { HOUR_MS, toInstant } from '../../core/clock';
 import { addTo, lowest } from './collection.util';
-import { serviceDaysAround } from './gtfs/service-day.util';
-import { describeTrain, hopsBetween, type Timetable } from './timetable.index';
+import type { Editions } from './editions.util';
+import { MAX_DEPARTURES } from './gtfs/stop-time.reader';
+import { type Boarding, hopsBetween, type Timetable } from './timetable.index';
+import type { Hop } from './track-map.util';
+import { describeTrain } from './train-name.util';
 
+const SHORTEST_DAY_MS = 23 * HOUR_MS;
 const LONGEST_DAY_MS = 25 * HOUR_MS;
+
+/** One train leaving one station, `at` in epoch milliseconds. */
+export interface Leaving {
+  timetable: Timetable;
+  boarding: Boarding;
+  at: number;
+}
+
+type Listing = Pick<StationDay, 'departures' | 'directions'>;
 
 function commonestDestination(departures: Departure[]) {
   const byDestination = new Map<string, Departure[]>();
@@ -22,58 +35,87 @@ function commonestDestination(departures: Departure[]) {
   return { name: first?.destination ?? '', nameEn: first?.destinationEn ?? '' };
 }
 
-/** The trains that leave a station on a calendar date, whichever service day they belong to. */
-export function departuresOn(
-  timetable: Timetable,
-  station: NetworkStation,
-  date: string,
-  zone: ZoneOffsets,
-): Pick<StationDay, 'departures' | 'directions'> {
-  const { schedule, boardings } = timetable;
-  const dayStart = startOfLocalDay(date, zone);
-  const serviceDays = serviceDaysAround(dayStart, schedule.timeZone);
-  const byDirection = new Map<string, Departure[]>();
-  const lineOf = new Map<string, Direction['line']>();
+export const byTime = (a: Departure, b: Departure) =>
+  Number(a.departsAt > b.departsAt) - Number(a.departsAt < b.departsAt);
 
-  for (const { trip, stopTime, next } of boardings.get(station) ?? []) {
+/** Trains as the API lists them, with the directions that they take. */
+export function listingOf(leavings: Leaving[], zone: ZoneOffsets): Listing {
+  const byDirection = new Map<string, Departure[]>();
+  const lineOf = new Map<string, Hop['line'] | undefined>();
+  for (const { timetable, boarding, at } of leavings) {
+    const { station, trip, stopTime, next } = boarding;
     const [hop] = hopsBetween(timetable, stopTime.stop, next.stop);
     const directionId = hop?.to.id ?? (next.stop.parent ?? next.stop).id;
-    lineOf.set(
+    lineOf.set(directionId, hop?.line);
+    addTo(byDirection, directionId, {
+      stationId: station.id,
+      tripId: trip.id,
+      time: localTime(at, zone).slice(0, 'HH:mm'.length),
+      departsAt: toInstant(at),
+      ...describeTrain(timetable, trip, stopTime),
       directionId,
-      hop ? { name: hop.line.name, nameEn: hop.line.nameEn } : null,
-    );
-    for (const day of serviceDays) {
-      for (const shift of trip.shifts) {
-        const at = day.start + (shift + stopTime.departure) * 1000;
-        if (
-          at >= dayStart &&
-          at < dayStart + LONGEST_DAY_MS &&
-          schedule.runsOn(trip.serviceId, day.date) &&
-          localDate(at, zone) === date
-        ) {
-          addTo(byDirection, directionId, {
-            stationId: station.id,
-            tripId: trip.id,
-            time: localTime(at, zone).slice(0, 'HH:mm'.length),
-            departsAt: toInstant(at),
-            ...describeTrain(timetable, trip, stopTime),
-            directionId,
-            platform: stopTime.stop.platform || undefined,
-          });
+      platform: stopTime.stop.platform || undefined,
+    });
+  }
+  return {
+    departures: [...byDirection.values()].flat().sort(byTime),
+    // By id, so that they keep their places from one day to the next.
+    directions: [...byDirection.keys()].sort().map(id => {
+      const line = lineOf.get(id);
+      return {
+        id,
+        line: line ? { name: line.name, nameEn: line.nameEn } : null,
+        toward: commonestDestination(byDirection.get(id) ?? []),
+      };
+    }),
+  };
+}
+
+function* leavingsAround(
+  editions: Editions,
+  station: NetworkStation,
+  dayStart: number,
+): Generator<Leaving> {
+  for (const { timetable, date, start } of editions.daysAround(dayStart)) {
+    const services = timetable.stations.get(station)?.byService ?? [];
+    for (const [serviceId, { boardings, lastTime }] of services) {
+      if (
+        start < dayStart + LONGEST_DAY_MS &&
+        start + lastTime * 1000 >= dayStart &&
+        timetable.schedule.runsOn(serviceId, date)
+      ) {
+        for (const boarding of boardings) {
+          for (const shift of boarding.trip.shifts) {
+            const at = start + (shift + boarding.stopTime.departure) * 1000;
+            yield { timetable, boarding, at };
+          }
         }
       }
     }
   }
+}
 
+/** The trains planned to leave a station on a calendar date, whichever service day they belong to. */
+export function departuresOn(
+  editions: Editions,
+  station: NetworkStation,
+  date: string,
+  zone: ZoneOffsets,
+): Listing & Pick<StationDay, 'noTimetable'> {
+  const dayStart = startOfLocalDay(date, zone);
+  const isThatDay = (at: number) =>
+    at >= dayStart &&
+    (at < dayStart + SHORTEST_DAY_MS ||
+      (at < dayStart + LONGEST_DAY_MS && localDate(at, zone) === date));
+  const leavings: Leaving[] = [];
+  for (const leaving of leavingsAround(editions, station, dayStart)) {
+    if (isThatDay(leaving.at) && leavings.push(leaving) > MAX_DEPARTURES) {
+      throw new RefusalError('unavailable');
+    }
+  }
+  const lastDate = editions.on(date)?.stations.get(station)?.span.to;
   return {
-    departures: [...byDirection.values()]
-      .flat()
-      .sort((a, b) => Date.parse(a.departsAt) - Date.parse(b.departsAt)),
-    directions: [...lineOf].flatMap(([id, line]) => {
-      const departures = byDirection.get(id);
-      return departures
-        ? [{ id, line, toward: commonestDestination(departures) }]
-        : [];
-    }),
+    ...listingOf(leavings, zone),
+    noTimetable: lastDate === undefined || lastDate < date || undefined,
   };
 }

@@ -1,15 +1,15 @@
 import type { Network } from '@railticket/rules/network';
 import type { Settings } from '../../core/settings';
+import type { Editions } from './editions.util';
 import { MEGABYTE, readLocation } from './feed-location.util';
 import { type FeedFiles, openFeed } from './gtfs/feed-files.util';
 import { sampleFeed } from './sample/sample-schedule.util';
 import { sampleTraffic } from './sample/sample-traffic.util';
-import type { Timetable } from './timetable.index';
 
 const MAX_REALTIME_BYTES = 5 * MEGABYTE;
 
 export type RealtimeSource = (
-  timetable: Timetable,
+  editions: Editions,
   now: number,
   signal: AbortSignal,
 ) => Promise<Uint8Array>;
@@ -24,7 +24,7 @@ export interface FeedSources {
 
 const realtimeAt = (location?: string): RealtimeSource | undefined =>
   location
-    ? (_timetable, _now, signal) =>
+    ? (_editions, _now, signal) =>
         readLocation(location, { maxBytes: MAX_REALTIME_BYTES, signal })
     : undefined;
 
@@ -49,8 +49,8 @@ export function chooseFeedSources(
   if (!network.settings.sample) {
     return { sample: false };
   }
-  const simulate: RealtimeSource = async (timetable, now) =>
-    sampleTraffic(timetable, now);
+  const simulate: RealtimeSource = async ({ latest }, now) =>
+    sampleTraffic(latest, now);
   return {
     sample: true,
     schedule: () => sampleFeed(network, network.settings.timeZone),

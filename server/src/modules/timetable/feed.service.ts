@@ -1,11 +1,12 @@
-import type { Network } from '@railticket/rules/network';
 import type { Context } from '../../core/context';
+import type { LoadedNetwork } from '../network/pack/load-network.service';
+import { createEditionReader } from './edition.service';
+import type { Editions } from './editions.util';
 import { createFeedCache } from './feed-cache.util';
 import type { FeedSources, RealtimeSource } from './feed-source.service';
-import { readSchedule } from './gtfs/schedule.reader';
+import { matchForecasts } from './realtime/forecasts.util';
 import { readRealtime, type RealtimeFeed } from './realtime/realtime.reader';
-import { matchForecasts, matchTrains } from './realtime/traffic.util';
-import { indexTimetable, type Timetable } from './timetable.index';
+import { matchTrains } from './realtime/trains.util';
 
 const SCHEDULE = {
   refreshMs: 3_600_000,
@@ -37,10 +38,11 @@ function loggable(error: unknown): string {
 
 /** The latest good reading of each feed; undefined while there is none. */
 export function createFeeds(
-  { clock, log, onClose }: Pick<Context, 'clock' | 'log' | 'onClose'>,
-  network: Network,
+  context: Pick<Context, 'clock' | 'db' | 'log' | 'onClose'>,
+  network: LoadedNetwork,
   sources: FeedSources,
 ) {
+  const { clock, log, onClose } = context;
   const running = new Set<AbortController>();
   onClose(() => running.forEach(read => read.abort()));
 
@@ -72,45 +74,41 @@ export function createFeeds(
   }
 
   const scheduleTiming = sources.sample ? SAMPLE_SCHEDULE : SCHEDULE;
-  const timetable = cached('gtfs', scheduleTiming, async signal => {
-    if (!sources.schedule) {
-      return undefined;
-    }
-    const schedule = await readSchedule(await sources.schedule(signal), signal);
-    const index = await indexTimetable(schedule, network);
-    const stationsWithoutTrains = network.stations
-      .filter(station => !index.boardings.has(station))
-      .map(station => station.id);
-    log.info(
-      { trips: schedule.trips.size, stationsWithoutTrains },
-      'timetable read',
-    );
-    return index;
-  });
+  const reader = createEditionReader(context, network);
+  const readEditions = sources.sample ? reader.readSample : reader.read;
+  const editions = cached(
+    'gtfs',
+    scheduleTiming,
+    async signal =>
+      sources.schedule && readEditions(await sources.schedule(signal), signal),
+  );
 
   const realtimeFeed = <T>(
     feed: string,
     source: RealtimeSource | undefined,
-    match: (index: Timetable, message: RealtimeFeed, now: number) => Promise<T>,
+    match: (known: Editions, message: RealtimeFeed, now: number) => Promise<T>,
   ) =>
     cached(feed, REALTIME, async signal => {
-      const index = await timetable();
-      if (!index || !source) {
+      const known = await editions();
+      if (!known || !source) {
         return undefined;
       }
-      const bytes = await source(index, clock.now(), signal);
-      return match(index, readRealtime(bytes), clock.now());
+      const bytes = await source(known, clock.now(), signal);
+      return match(known, readRealtime(bytes), clock.now());
     });
 
+  const forecasts = realtimeFeed(
+    'gtfs-trip-updates',
+    sources.tripUpdates,
+    matchForecasts,
+  );
   return {
     sample: sources.sample,
     hasTimetable: sources.schedule !== undefined,
-    timetable,
-    trains: realtimeFeed('gtfs-positions', sources.positions, matchTrains),
-    forecasts: realtimeFeed(
-      'gtfs-trip-updates',
-      sources.tripUpdates,
-      matchForecasts,
+    editions,
+    forecasts,
+    trains: realtimeFeed('gtfs-positions', sources.positions, (...reading) =>
+      matchTrains(...reading, forecasts),
     ),
   };
 }

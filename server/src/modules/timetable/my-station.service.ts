@@ -1,5 +1,9 @@
-import { MAX_MY_STATIONS, type MyStations } from '@railticket/contract';
-import { RefusalError } from '@railticket/rules';
+import {
+  MAX_MY_STATIONS,
+  type MyStations,
+  type StationsEdit,
+} from '@railticket/contract';
+import { editedStations, RefusalError } from '@railticket/rules';
 import type { Network } from '@railticket/rules/network';
 import type { Db } from '../../core/database/tables';
 import type { Accounts } from '../auth/auth.module';
@@ -18,11 +22,15 @@ export function createMyStationService(
     return { stationIds: stations.map(station => station.id), stations };
   }
 
-  return {
-    get: async (userId: string) => describe(await findStationIds(db, userId)),
-
-    async set(userId: string, chosen: string[]) {
-      const ids = [...new Set(chosen)];
+  /** Saves what `choose` makes of the list as it stands. */
+  const change = (userId: string, choose: (ids: string[]) => string[]) =>
+    db.transaction().execute(async trx => {
+      // The lock puts saves from two devices, and account deletion, in turn.
+      if (!(await accounts.lock(trx, userId))) {
+        throw new RefusalError('unauthenticated');
+      }
+      const { stationIds } = describe(await findStationIds(trx, userId));
+      const ids = [...new Set(choose(stationIds))];
       if (ids.length > MAX_MY_STATIONS) {
         throw new RefusalError('tooManyStations', { max: MAX_MY_STATIONS });
       }
@@ -30,14 +38,14 @@ export function createMyStationService(
       if (unknown !== undefined) {
         throw new RefusalError('notFound', { stationId: unknown });
       }
-      await db.transaction().execute(async trx => {
-        // The lock puts saves from two devices, and account deletion, in turn.
-        if (!(await accounts.lock(trx, userId))) {
-          throw new RefusalError('unauthenticated');
-        }
-        await replaceStationIds(trx, userId, ids);
-      });
+      await replaceStationIds(trx, userId, ids);
       return describe(ids);
-    },
+    });
+
+  return {
+    get: async (userId: string) => describe(await findStationIds(db, userId)),
+    set: (userId: string, chosen: string[]) => change(userId, () => chosen),
+    edit: (userId: string, edit: StationsEdit) =>
+      change(userId, ids => editedStations(ids, edit)),
   };
 }

@@ -9,10 +9,10 @@ const MAX_MATCH_KM = 2;
 const plainCode = (code: string) =>
   code.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
 
-const plainName = (name: string) =>
+export const plainName = (name: string) =>
   name
     .normalize('NFKC')
-    .replace(/\s|\(.*\)/g, '')
+    .replace(/\s|\([^()]*\)/g, '')
     .replace(/駅$/, '')
     .replaceAll('ヶ', 'ケ');
 

@@ -1,5 +1,7 @@
 import {
+  editMyStations,
   getMyStations,
+  listBoards,
   listDepartures,
   listPositions,
   setMyStations,
@@ -34,15 +36,22 @@ export function createTimetableModule(
   mount(setMyStations, ({ user, body }) =>
     myStations.set(user.id, body.stationIds),
   );
+  mount(editMyStations, ({ user, body }) => myStations.edit(user.id, body));
+  mount(listBoards, async ({ user, query }) => {
+    const { stationIds } = await myStations.get(user.id);
+    return timetable.boards(stationIds, query.detailed ?? false);
+  });
   mount(listDepartures, ({ params, query }) =>
-    timetable.day(params.id, query.date),
+    query.planned
+      ? timetable.plannedDay(params.id, query.date)
+      : timetable.day(params.id, query.date),
   );
   mount(listPositions, ({ params }) => timetable.live(params.id));
 
   if (settings.gtfs) {
     // Begun now so that a fault is logged at once; start-up does not wait for it.
     context.http.addHook('onListen', done => {
-      void feeds.timetable();
+      void feeds.editions();
       done();
     });
   }

@@ -1,31 +1,32 @@
+import type { BoardTrain } from '@railticket/contract';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../shared/components/badge.component';
 import { Column, Row } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
 import { useWording } from '../../../shared/hooks/wording.hook';
-import type { BoardRow } from '../utils/board.util';
-import { trainWords } from '../utils/train-wording.util';
+import { platformWords, trainWords } from '../utils/train-wording.util';
 
 interface Props {
-  row: BoardRow;
-  tomorrow?: boolean;
+  train: BoardTrain;
+  /** Says that it leaves on a later date than the list's. */
+  dayLabel?: string;
   gone?: boolean;
 }
 
-export function DepartureRow({ row, tomorrow, gone }: Props) {
+export function DepartureRow({ train, dayLabel, gone }: Props) {
   const wording = useWording();
   const { t, list } = wording;
-  const { type, bound } = trainWords(row, wording);
-  const ink = gone || row.cancelled ? 'muted' : 'text';
+  const { type, bound } = trainWords(train, wording);
+  const ink = gone || train.cancelled ? 'muted' : 'text';
   return (
     <Row wrap gap="md" style={styles.row} accessible>
       <Text
         size="heading"
         ink={ink}
         maxScale={1.5}
-        style={[styles.time, row.cancelled && styles.struck]}
+        style={[styles.time, train.cancelled && styles.struck]}
       >
-        {row.time}
+        {train.time}
       </Text>
 
       <Column gap="none" style={styles.train}>
@@ -34,21 +35,21 @@ export function DepartureRow({ row, tomorrow, gone }: Props) {
           <Text size="label" bold ink={ink}>
             {bound}
           </Text>
-          {row.cancelled ? (
+          {train.cancelled ? (
             <Badge tone="danger" label={t('station.cancelled')} />
-          ) : row.delayMin > 0 ? (
+          ) : train.delayMin > 0 ? (
             <Badge
               tone="warning"
-              label={t('station.late', { minutes: row.delayMin })}
+              label={t('station.late', { minutes: train.delayMin })}
             />
           ) : (
-            tomorrow && <Badge label={t('station.tomorrow')} />
+            dayLabel !== undefined && <Badge label={dayLabel} />
           )}
         </Row>
         <Text size="caption" ink="muted">
           {list([
             type,
-            row.platform && t('station.platform', { platform: row.platform }),
+            train.platform && platformWords(train.platform, wording),
           ])}
         </Text>
       </Column>

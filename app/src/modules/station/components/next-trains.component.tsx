@@ -1,64 +1,88 @@
+import type { BoardTrain } from '@railticket/contract';
+import { departureKey } from '@railticket/rules';
 import { ActivityIndicator } from 'react-native';
 import { Column } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { useColours } from '../../../shared/theme/theme.hook';
-import type { NextTrainsView } from '../hooks/station-board.hook';
-import { byLeaving, type BoardRow } from '../utils/board.util';
+import type { BoardView } from '../hooks/boards.hook';
+import { directionWords } from '../utils/train-wording.util';
 import { BoardNotes } from './board-notes.component';
 import { DepartureRow } from './departure-row.component';
 
+const NO_TRAINS = {
+  current: 'station.noMoreTrains',
+  none: 'station.noCurrent',
+  unpublished: 'station.unpublished',
+  unavailable: 'station.noTimetable',
+} as const;
+
 interface Props {
-  view: NextTrainsView;
+  view: BoardView;
   /** Groups the trains by direction, in place of one list by time. */
   headed?: boolean;
 }
 
-export function NextTrains({ view: { days, live, board }, headed }: Props) {
-  const { t, name, list } = useWording();
+export function NextTrains({ view, headed }: Props) {
+  const wording = useWording();
+  const { t, name, list } = wording;
   const colours = useColours();
+  const { board, link, tomorrowStartsAt } = view;
   if (!board) {
-    const failure = days.unpublished ? 'unpublished' : 'noTimetable';
-    return days.isFetching ? (
+    return link === 'awaited' ? (
       <ActivityIndicator
         color={colours.accent}
         aria-label={t('common.loading')}
       />
     ) : (
       <Text size="label" ink="muted">
-        {t(days.isPaused ? 'common.offlineWait' : `station.${failure}`)}
+        {t(link === 'offline' ? 'common.offlineWait' : NO_TRAINS.unavailable)}
       </Text>
     );
   }
-  const draw = (row: BoardRow) => (
-    <DepartureRow key={row.key} row={row} tomorrow={row.date > board.today} />
+  const { trains, timetable } = board;
+  const draw = (train: BoardTrain) => (
+    <DepartureRow
+      key={departureKey(train)}
+      train={train}
+      dayLabel={
+        Date.parse(train.departsAt) >= tomorrowStartsAt
+          ? t('station.tomorrow')
+          : undefined
+      }
+    />
   );
+  const groups = board.directions
+    .map(direction => ({
+      direction,
+      rows: trains.filter(train => train.directionId === direction.id),
+    }))
+    .filter(({ rows }) => rows.length > 0);
   return (
     <>
+      {(trains.length === 0 || timetable === 'none') && (
+        <Text size="label" ink="muted">
+          {t(NO_TRAINS[timetable])}
+        </Text>
+      )}
       {headed
-        ? board.next.map(({ direction, rows }) => (
+        ? groups.map(({ direction, rows }) => (
             <Column key={direction.id} gap="xs">
               <Text size="caption" bold ink="muted">
                 {list([
                   direction.line !== null && name(direction.line),
-                  t('station.toward', { station: name(direction.toward) }),
+                  directionWords(direction, wording),
                 ])}
               </Text>
               {rows.map(draw)}
             </Column>
           ))
-        : board.next
-            .flatMap(({ rows }) => rows)
-            .sort(byLeaving)
-            .map(draw)}
-      {board.next.length === 0 && (
-        <Text size="label" ink="muted">
-          {t('station.noMoreTrains')}
-        </Text>
-      )}
+        : trains.map(draw)}
       <BoardNotes
         sample={board.sample}
-        liveUnavailable={live.unavailable}
+        liveUnavailable={
+          timetable === 'current' && !board.live && link !== 'awaited'
+        }
         savedDate={board.savedDate}
       />
     </>

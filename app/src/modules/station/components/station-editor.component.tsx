@@ -10,16 +10,22 @@ import { space } from '../../../shared/theme/theme';
 interface Props {
   stations: StationLabel[];
   disabled: boolean;
-  onMove: (station: StationLabel, by: -1 | 1) => void;
+  onPutBefore: (station: StationLabel, next: StationLabel) => void;
   onRemove: (station: StationLabel) => void;
 }
 
-export function StationEditor({ stations, disabled, onMove, onRemove }: Props) {
+export function StationEditor({
+  stations,
+  disabled,
+  onPutBefore,
+  onRemove,
+}: Props) {
   const { t, name } = useWording();
   return (
     <ListCard>
       {stations.map((station, index) => {
         const names = { station: name(station) };
+        const [above, below] = [stations[index - 1], stations[index + 1]];
         return (
           <Row key={station.id} wrap gap="none" style={styles.row}>
             <Text bold>{names.station}</Text>
@@ -27,14 +33,14 @@ export function StationEditor({ stations, disabled, onMove, onRemove }: Props) {
               <IconButton
                 icon="arrow-up"
                 label={t('station.moveUp', names)}
-                disabled={disabled || index === 0}
-                onPress={() => onMove(station, -1)}
+                disabled={disabled || !above}
+                onPress={() => above && onPutBefore(station, above)}
               />
               <IconButton
                 icon="arrow-down"
                 label={t('station.moveDown', names)}
-                disabled={disabled || index === stations.length - 1}
-                onPress={() => onMove(station, 1)}
+                disabled={disabled || !below}
+                onPress={() => below && onPutBefore(below, station)}
               />
               <IconButton
                 icon="trash-outline"

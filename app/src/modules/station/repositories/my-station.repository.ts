@@ -1,49 +1,48 @@
+import { editMyStations, type StationsEdit } from '@railticket/contract';
+import { editedStations } from '@railticket/rules';
 import {
-  getMyStations,
-  setMyStations,
-  type StationLabel,
-} from '@railticket/contract';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useSelector } from 'react-redux';
+  useMutation,
+  useMutationState,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { send } from '../../../core/api.service';
 import { dispatch } from '../../../core/store-access.service';
+import { useAppSelector } from '../../../core/store.hook';
 import { selectMyStations, stationsLoaded } from '../store/station-cache.slice';
+import { stationKeys } from './station-keys.constant';
 
-const queryKey = ['station', 'mine'];
-
-async function loadMyStations({ signal }: { signal: AbortSignal }) {
-  const { stations } = await send(getMyStations);
-  // A read that a save has overtaken would bring the old list back.
-  if (!signal.aborted) {
-    dispatch(stationsLoaded(stations));
-  }
-  return stations;
-}
-
-/** The rider's stations as last known, also offline. */
+/** The rider's stations as last known, with the moves and removals that are on their way. */
 export function useMyStations() {
-  const data = useSelector(selectMyStations) ?? undefined;
-  const { error, isPaused, isFetching, refetch } = useQuery({
-    queryKey,
-    queryFn: loadMyStations,
+  const stations = useAppSelector(selectMyStations);
+  const edits = useMutationState({
+    filters: { mutationKey: stationKeys.edit, status: 'pending' },
+    select: ({ state }) => state.variables as StationsEdit,
   });
-  return { data, error, isPaused, isFetching, refetch };
+  if (!stations) {
+    return undefined;
+  }
+  const ids = stations.map(({ id }) => id);
+  return edits
+    .reduce(editedStations, ids)
+    .flatMap(id => stations.find(station => station.id === id) ?? []);
 }
 
-export function useSaveMyStations() {
+/** Sends only the change, so that it cannot undo one made on another phone. */
+export function useEditMyStations() {
   const queries = useQueryClient();
+  const boards = { queryKey: stationKeys.anyBoards };
   return useMutation({
-    // Quick taps are saved one after another, so the last one stands.
+    mutationKey: stationKeys.edit,
+    // Quick taps are saved one after another.
     scope: { id: 'my-stations' },
-    async mutationFn(stations: StationLabel[]) {
-      const stationIds = stations.map(station => station.id);
-      const saved = await send(setMyStations, { body: { stationIds } });
-      await queries.cancelQueries({ queryKey });
-      dispatch(stationsLoaded(saved.stations));
+    async mutationFn(edit: StationsEdit) {
+      const { stations } = await send(editMyStations, { body: edit });
+      await queries.cancelQueries(boards);
+      dispatch(stationsLoaded(stations));
     },
-    // After a lost reply, the list may have been saved all the same.
-    onError() {
-      queries.invalidateQueries({ queryKey });
+    // Also after a lost reply, when the change may have been saved all the same.
+    onSettled() {
+      queries.invalidateQueries(boards);
     },
   });
 }

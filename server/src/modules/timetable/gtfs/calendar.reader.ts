@@ -1,6 +1,6 @@
 import type { FeedTables } from './feed-table.util';
-import { dateCell, idCell } from './feed-value.util';
-import type { Schedule } from './schedule.types';
+import { dateCell, idCell, parseFeedDate } from './feed-value.util';
+import type { Calendar, DateSpan } from './schedule.types';
 
 const WEEKDAYS = [
   'sunday',
@@ -12,21 +12,43 @@ const WEEKDAYS = [
   'saturday',
 ];
 
+/** The span that holds both. */
+export const widened = (
+  span: DateSpan,
+  { from = span.from, to = span.to }: Partial<DateSpan> = {},
+): DateSpan => ({
+  from: from < span.from ? from : span.from,
+  to: to > span.to ? to : span.to,
+});
+
+async function readDeclaredSpan(tables: FeedTables) {
+  const declared: Calendar['declared'] = {};
+  if (tables.has('feed_info.txt')) {
+    await tables.read('feed_info.txt', cell => {
+      declared.from ??= parseFeedDate(cell('feed_start_date'));
+      declared.to ??= parseFeedDate(cell('feed_end_date'));
+    });
+  }
+  return declared;
+}
+
 /** Reads the weekly patterns and their exceptions. A feed may have either or both. */
-export async function readCalendar(
-  tables: FeedTables,
-): Promise<Schedule['runsOn']> {
-  const weekly = new Map<string, { from: string; to: string; on: boolean[] }>();
+export async function readCalendar(tables: FeedTables): Promise<Calendar> {
+  const weekly = new Map<string, DateSpan & { on: boolean[] }>();
   const exceptions = new Map<string, boolean>();
+  const spans: Calendar['spans'] = new Map();
   const hasExceptions = tables.has('calendar_dates.txt');
 
   if (tables.has('calendar.txt') || !hasExceptions) {
     await tables.read('calendar.txt', cell => {
-      weekly.set(idCell(cell, 'service_id'), {
-        from: dateCell(cell, 'start_date'),
-        to: dateCell(cell, 'end_date'),
-        on: WEEKDAYS.map(day => cell(day) === '1'),
-      });
+      const id = idCell(cell, 'service_id');
+      const from = dateCell(cell, 'start_date');
+      const to = dateCell(cell, 'end_date');
+      const on = WEEKDAYS.map(day => cell(day) === '1');
+      weekly.set(id, { from, to, on });
+      if (on.includes(true)) {
+        spans.set(id, { from, to });
+      }
     });
   }
   if (hasExceptions) {
@@ -35,21 +57,26 @@ export async function readCalendar(
       if (type !== '1' && type !== '2') {
         throw new Error(`exception_type "${type}" is not 1 or 2`);
       }
-      exceptions.set(
-        dateCell(cell, 'date') + idCell(cell, 'service_id'),
-        type === '1',
-      );
+      const [date, id] = [dateCell(cell, 'date'), idCell(cell, 'service_id')];
+      exceptions.set(date + id, type === '1');
+      if (type === '1') {
+        spans.set(id, widened({ from: date, to: date }, spans.get(id)));
+      }
     });
   }
 
-  return (serviceId, date) => {
-    const week = weekly.get(serviceId);
-    return (
-      exceptions.get(date + serviceId) ??
-      (week !== undefined &&
-        week.from <= date &&
-        date <= week.to &&
-        week.on[new Date(date).getUTCDay()] === true)
-    );
+  return {
+    spans,
+    declared: await readDeclaredSpan(tables),
+    runsOn(serviceId, date) {
+      const week = weekly.get(serviceId);
+      return (
+        exceptions.get(date + serviceId) ??
+        (week !== undefined &&
+          week.from <= date &&
+          date <= week.to &&
+          week.on[new Date(date).getUTCDay()] === true)
+      );
+    },
   };
 }

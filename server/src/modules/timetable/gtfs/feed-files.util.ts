@@ -3,8 +3,10 @@ import { readdir, stat } from 'node:fs/promises';
 import { join, posix } from 'node:path';
 import yauzl from 'yauzl';
 import { isUrl, MEGABYTE, readLocation } from '../feed-location.util';
+import { bareZip } from './zip.util';
 
 const MAX_ZIP_BYTES = 100 * MEGABYTE;
+const MAX_ZIP_ENTRIES = 1_000;
 
 export interface FeedFile {
   size: number;
@@ -27,14 +29,28 @@ async function folderFiles(folder: string): Promise<FeedFiles> {
 }
 
 async function zipFiles(bytes: Buffer): Promise<FeedFiles> {
-  const zip = await yauzl.fromBufferPromise(bytes);
-  const files: FeedFiles = new Map();
+  const zip = await yauzl.fromBufferPromise(bareZip(bytes));
+  if (zip.entryCount > MAX_ZIP_ENTRIES) {
+    throw new Error(`a zip may hold at most ${MAX_ZIP_ENTRIES} files`);
+  }
+  const entries: yauzl.Entry[] = [];
   for await (const entry of zip.eachEntry()) {
-    // By base name: zipping a folder puts the tables one level down.
-    files.set(posix.basename(entry.fileName), {
-      size: entry.uncompressedSize,
-      open: () => zip.openReadStreamPromise(entry),
-    });
+    entries.push(entry);
+  }
+  // Zipping a folder puts the tables one level down, and a deeper one may hold an old copy.
+  const [folder = ''] = entries
+    .map(entry => posix.parse(entry.fileName))
+    .flatMap(({ dir, base }) => (base === 'agency.txt' ? dir : []))
+    .sort((a, b) => a.length - b.length);
+  const files: FeedFiles = new Map();
+  for (const entry of entries) {
+    const { dir, base } = posix.parse(entry.fileName);
+    if (dir === folder) {
+      files.set(base, {
+        size: entry.uncompressedSize,
+        open: () => zip.openReadStreamPromise(entry),
+      });
+    }
   }
   return files;
 }

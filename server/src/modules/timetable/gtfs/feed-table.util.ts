@@ -9,13 +9,28 @@ const MAX_ROWS = 1_000_000;
 const MAX_ROW_LENGTH = 100_000;
 const SLICE_BYTES = 32 * 1024;
 
+/** The tables that are read. Fares and shapes, often the largest, are never unpacked. */
+export const TABLE_NAMES = [
+  'agency.txt',
+  'calendar.txt',
+  'calendar_dates.txt',
+  'feed_info.txt',
+  'frequencies.txt',
+  'routes.txt',
+  'stop_times.txt',
+  'stops.txt',
+  'translations.txt',
+  'trips.txt',
+] as const;
+type TableName = (typeof TABLE_NAMES)[number];
+
 /** Reads a cell of the current row by column name; an absent column reads as empty. */
 export type Cell = (column: string) => string;
 
 export interface FeedTables {
-  has(name: string): boolean;
+  has(name: TableName): boolean;
   /** Visits each row. A fault, or a throw from `visit`, is reported with file and row. */
-  read(name: string, visit: (cell: Cell) => void): Promise<void>;
+  read(name: TableName, visit: (cell: Cell) => void): Promise<void>;
 }
 
 /** Small pieces, one per turn of the event loop, so that no request waits on a large table. */
@@ -85,20 +100,23 @@ async function readTable(
   }
 }
 
+export function tableFile(files: FeedFiles, name: TableName) {
+  const file = files.get(name);
+  if (!file) {
+    throw new Error(`${name} is missing`);
+  }
+  if (file.size > MAX_TABLE_BYTES) {
+    throw new Error(`${name} is larger than ${MAX_TABLE_BYTES / MEGABYTE} MB`);
+  }
+  return file;
+}
+
 export function feedTables(files: FeedFiles, signal: AbortSignal): FeedTables {
   return {
     has: name => files.has(name),
     async read(name, visit) {
-      const file = files.get(name);
-      if (!file) {
-        throw new Error(`${name} is missing`);
-      }
-      if (file.size > MAX_TABLE_BYTES) {
-        throw new Error(
-          `${name} is larger than ${MAX_TABLE_BYTES / MEGABYTE} MB`,
-        );
-      }
-      await readTable(name, Readable.from(textSlices(file, signal)), visit);
+      const text = Readable.from(textSlices(tableFile(files, name), signal));
+      await readTable(name, text, visit);
     },
   };
 }

@@ -59,13 +59,16 @@ async function readTrips(tables: FeedTables, translate: Translate) {
     trips.set(id, {
       id,
       serviceId: idCell(cell, 'service_id'),
+      routeId: cell('route_id'),
+      directionId: cell('direction_id'),
       routeName: referenceCell(cell, 'route_id', routeNames),
       headsign: headsign ? translate('trip_headsign', headsign, id) : undefined,
       stopTimes: [],
       shifts: [0],
+      byHeadway: false,
     });
   });
-  return trips;
+  return { routeNames, trips };
 }
 
 /** Reads a GTFS feed. One with a fault is refused whole, with file, row and cause. */
@@ -75,10 +78,10 @@ export async function readSchedule(
 ): Promise<Schedule> {
   const tables = feedTables(files, signal);
   const timeZone = await readTimeZone(tables);
-  const runsOn = await readCalendar(tables);
+  const calendar = await readCalendar(tables);
   const translate = await readTranslations(tables);
   const stops = await readStops(tables, translate);
-  const trips = await readTrips(tables, translate);
+  const { routeNames, trips } = await readTrips(tables, translate);
   await readStopTimes(tables, { stops, trips }, translate);
-  return { timeZone, stops, trips, runsOn };
+  return { ...calendar, timeZone, stops, routeNames, trips };
 }

@@ -1,36 +1,66 @@
 import { forEachPaced } from '../pace.util';
 import type { Cell, FeedTables } from './feed-table.util';
 import { countCell, referenceCell, timeCell } from './feed-value.util';
-import type { Schedule, Trip } from './schedule.types';
+import type { Schedule, StopTime, Trip } from './schedule.types';
 import type { Translate } from './translation.reader';
 
 const MAX_CALLS = 1_000_000;
+export const MAX_TRIP_STOPS = 1_000;
+/** At one station in a day. It bounds the work and the size of every answer. */
+export const MAX_DEPARTURES = 5_000;
 const UNTIMED = -1;
+const DAY = 24 * 3600;
 
 const optionalTime = (cell: Cell, column: string) =>
   cell(column) ? timeCell(cell, column) : undefined;
 
-/** Sorts a trip's stops, and spaces the untimed ones evenly between their timed neighbours. */
-function completeTimes({ id, stopTimes }: Trip) {
-  stopTimes.sort((a, b) => a.sequence - b.sequence);
-  stopTimes.forEach((stopTime, index) => {
-    if (stopTime.departure !== UNTIMED) {
-      return;
+/** A GTFS-Flex row: a service to be booked, in a zone or a time window. */
+const isOnDemand = (cell: Cell) =>
+  [
+    'location_id',
+    'location_group_id',
+    'start_pickup_drop_off_window',
+    'end_pickup_drop_off_window',
+  ].some(column => cell(column));
+
+const isTimed = ({ departure }: StopTime) => departure !== UNTIMED;
+
+/** Some feeds write 00:05 after 23:55, where 24:05 is meant. */
+const pastMidnight = (time: number, earlier: number) =>
+  time < earlier - DAY / 2 ? time + DAY : time;
+
+/** Spaces the untimed stops evenly between their timed neighbours. */
+function completeTimes(stopTimes: StopTime[]) {
+  let left = 0;
+  let untimed: StopTime[] = [];
+  for (const stopTime of stopTimes) {
+    if (!isTimed(stopTime)) {
+      untimed.push(stopTime);
+      continue;
     }
-    const before = stopTimes[index - 1];
-    let afterIndex = index + 1;
-    while (stopTimes[afterIndex]?.departure === UNTIMED) {
-      afterIndex++;
+    stopTime.arrival = pastMidnight(stopTime.arrival, left);
+    stopTime.departure = pastMidnight(stopTime.departure, stopTime.arrival);
+    const step = (stopTime.arrival - left) / (untimed.length + 1);
+    for (const [index, one] of untimed.entries()) {
+      one.arrival = one.departure = left + Math.round(step * (index + 1));
     }
-    const after = stopTimes[afterIndex];
-    if (!before || !after) {
-      throw new Error(
-        `stop_times.txt: trip "${id}" has no time at its first or last stop`,
-      );
-    }
-    const step = (after.arrival - before.departure) / (afterIndex - index + 1);
-    stopTime.arrival = stopTime.departure = before.departure + Math.round(step);
-  });
+    left = stopTime.departure;
+    untimed = [];
+  }
+}
+
+function orderStops(trip: Trip, partlyOnDemand: boolean) {
+  const all = trip.stopTimes.sort((a, b) => a.sequence - b.sequence);
+  trip.stopTimes = all.slice(
+    all.findIndex(isTimed),
+    all.findLastIndex(isTimed) + 1,
+  );
+  if (trip.stopTimes.length < all.length && !partlyOnDemand) {
+    throw new Error(
+      `stop_times.txt: trip "${trip.id}" has no time at its first or last stop`,
+    );
+  }
+  completeTimes(trip.stopTimes);
 }
 
 async function readFrequencies(tables: FeedTables, trips: Schedule['trips']) {
@@ -49,6 +79,10 @@ async function readFrequencies(tables: FeedTables, trips: Schedule['trips']) {
       repeated.add(trip);
       trip.shifts = [];
     }
+    if (trip.shifts.length + runs > MAX_DEPARTURES) {
+      throw new Error(`a trip may run at most ${MAX_DEPARTURES} times a day`);
+    }
+    trip.byHeadway ||= cell('exact_times') !== '1';
     const firstShift = start - (trip.stopTimes[0]?.departure ?? 0);
     for (let run = 0; run < runs; run++) {
       trip.shifts.push(firstShift + run * headway);
@@ -62,23 +96,36 @@ export async function readStopTimes(
   { stops, trips }: Pick<Schedule, 'stops' | 'trips'>,
   translate: Translate,
 ): Promise<void> {
+  const onDemand = new Set<Trip>();
   await tables.read('stop_times.txt', cell => {
     const trip = referenceCell(cell, 'trip_id', trips);
+    if (isOnDemand(cell)) {
+      onDemand.add(trip);
+      return;
+    }
+    if (trip.stopTimes.length === MAX_TRIP_STOPS) {
+      throw new Error(`a trip may have at most ${MAX_TRIP_STOPS} stops`);
+    }
+    const sequence = countCell(cell, 'stop_sequence');
     const arrival = optionalTime(cell, 'arrival_time');
     const departure = optionalTime(cell, 'departure_time');
     const headsign = cell('stop_headsign');
     trip.stopTimes.push({
       stop: referenceCell(cell, 'stop_id', stops),
-      sequence: countCell(cell, 'stop_sequence'),
+      sequence,
+      firstSequence: sequence,
       arrival: arrival ?? departure ?? UNTIMED,
       departure: departure ?? arrival ?? UNTIMED,
       picksUp: cell('pickup_type') !== '1',
+      dropsOff: cell('drop_off_type') !== '1',
       headsign: headsign
         ? translate('stop_headsign', headsign, trip.id, cell('stop_sequence'))
         : undefined,
     });
   });
-  await forEachPaced(trips.values(), completeTimes);
+  await forEachPaced(trips.values(), trip =>
+    orderStops(trip, onDemand.has(trip)),
+  );
   if (tables.has('frequencies.txt')) {
     await readFrequencies(tables, trips);
   }

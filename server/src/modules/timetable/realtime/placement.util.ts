@@ -4,7 +4,7 @@ import type { Point, StopTime, Trip } from '../gtfs/schedule.types';
 import { hopsBetween, type Timetable } from '../timetable.index';
 import type { Hop } from '../track-map.util';
 import { realtime, sent, type Vehicle } from './realtime.reader';
-import { stopIndex } from './run.util';
+import { namedStops } from './stop-update.util';
 
 const { STOPPED_AT, INCOMING_AT } = realtime.VehiclePosition.VehicleStopStatus;
 
@@ -41,10 +41,14 @@ export function placeVehicle(
 ): Placement | undefined {
   const { position, currentStatus, stopId } = vehicle;
   const point =
-    position && Number.isFinite(position.latitude + position.longitude)
+    // A receiver without a fix reports 0, 0.
+    position?.latitude &&
+    Number.isFinite(position.latitude + position.longitude)
       ? { lat: position.latitude, lon: position.longitude }
       : undefined;
-  const index = stopIndex(trip, sent(vehicle, 'currentStopSequence'), stopId);
+  const sequence = sent(vehicle, 'currentStopSequence');
+  const { indexes } = namedStops(timetable, trip, sequence, stopId);
+  const [index = -1] = indexes.length === 1 ? indexes : [];
   const named = trip.stopTimes[index];
   const coming = approach(timetable, trip, index);
 

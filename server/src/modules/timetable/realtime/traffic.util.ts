@@ -1,151 +1,62 @@
 import {
-  type DepartureChange,
   LIVE_MAX_AGE_MS,
   type StationLive,
-  type VehiclePosition,
+  type ZoneOffsets,
 } from '@railticket/contract';
-import type { NetworkLine, NetworkStation } from '@railticket/rules/network';
-import { toInstant } from '../../../core/clock';
-import { addTo } from '../collection.util';
-import { forEachPaced } from '../pace.util';
-import { describeTrain, type Timetable } from '../timetable.index';
-import { forecastRun, type StopForecast } from './forecast.util';
-import { placeVehicle } from './placement.util';
-import { epochMs, type RealtimeFeed } from './realtime.reader';
-import { createRunFinder, runKey } from './run.util';
+import type { NetworkStation } from '@railticket/rules/network';
+import { listingOf } from '../departure.util';
+import type { Editions } from '../editions.util';
+import type { Forecasts, StationChange } from './forecasts.util';
+import type { Trains } from './trains.util';
 
-/** The delays and cancellations of one trip updates feed. */
-interface Forecasts {
-  issuedAt: number;
-  byRun: Map<string, StopForecast[]>;
-  byStation: Map<NetworkStation, DepartureChange[]>;
-}
-
-interface Train {
-  run: string;
-  line: NetworkLine;
-  observedAt: number;
-  position: Omit<VehiclePosition, 'delayMin' | 'observedAt'>;
-}
-
-/** The trains of one vehicle positions feed. */
-interface Trains {
-  issuedAt: number;
-  trains: Train[];
-  /** Vehicles on a trip that the timetable does not have. */
-  unknown: number;
-}
-
-const entitiesOf = (feed: RealtimeFeed) =>
-  feed.entity?.filter(entity => !entity.isDeleted) ?? [];
-
-export async function matchForecasts(
-  timetable: Timetable,
-  feed: RealtimeFeed,
-  now: number,
-): Promise<Forecasts> {
-  const findRun = createRunFinder(timetable.schedule, now);
-  const byRun: Forecasts['byRun'] = new Map();
-  const byStation: Forecasts['byStation'] = new Map();
-  await forEachPaced(entitiesOf(feed), ({ tripUpdate }) => {
-    const run = tripUpdate && findRun(tripUpdate.trip);
-    if (!run) {
-      return;
-    }
-    const forecasts = forecastRun(run, tripUpdate);
-    byRun.set(runKey(run), forecasts);
-    for (const { stopTime, delayMin, cancelled } of forecasts.slice(0, -1)) {
-      const station = timetable.stationOf.get(stopTime.stop);
-      if (station && (delayMin > 0 || cancelled)) {
-        addTo(byStation, station, {
-          tripId: run.trip.id,
-          departsAt: toInstant(run.origin + stopTime.departure * 1000),
-          delayMin,
-          cancelled,
-        });
-      }
-    }
-  });
-  return { issuedAt: epochMs(feed.header.timestamp) ?? 0, byRun, byStation };
-}
-
-export async function matchTrains(
-  timetable: Timetable,
-  feed: RealtimeFeed,
-  now: number,
-): Promise<Trains> {
-  const findRun = createRunFinder(timetable.schedule, now);
-  const issuedAt = epochMs(feed.header.timestamp) ?? 0;
-  const trains: Train[] = [];
-  let unknown = 0;
-  await forEachPaced(entitiesOf(feed), ({ vehicle }) => {
-    if (!vehicle?.trip) {
-      return;
-    }
-    const run = findRun(vehicle.trip);
-    if (!run) {
-      unknown++;
-      return;
-    }
-    const place = placeVehicle(timetable, run.trip, vehicle);
-    if (place) {
-      const { hop, stopTime, standing, point } = place;
-      trains.push({
-        run: runKey(run),
-        line: hop.line,
-        observedAt: epochMs(vehicle.timestamp) ?? issuedAt,
-        position: {
-          tripId: run.trip.id,
-          lat: point.lat,
-          lon: point.lon,
-          stopSeq: stopTime.sequence,
-          fromStationId: hop.from.id,
-          toStationId: hop.to.id,
-          atStationId: standing
-            ? timetable.stationOf.get(stopTime.stop)?.id
-            : undefined,
-          ...describeTrain(timetable, run.trip, stopTime),
-        },
-      });
-    }
-  });
-  return { issuedAt, trains, unknown };
+/** The latest good reading of each feed. */
+export interface Readings {
+  editions?: Editions;
+  trains?: Trains;
+  forecasts?: Forecasts;
 }
 
 /** What is known to be true now on a station's lines. Anything stale is left out. */
 export function trafficAt(
-  { station, lines }: { station: NetworkStation; lines: NetworkLine[] },
-  feeds: { trains?: Trains; forecasts?: Forecasts },
+  station: NetworkStation,
+  readings: Readings,
   now: number,
+  zone: ZoneOffsets,
 ): Omit<StationLive, 'sample'> {
   const isFresh = (at: number) => Math.abs(now - at) <= LIVE_MAX_AGE_MS;
   const ifFresh = <T extends { issuedAt: number }>(feed: T | undefined) =>
     feed && isFresh(feed.issuedAt) ? feed : undefined;
-  const forecasts = ifFresh(feeds.forecasts);
-  const feed = ifFresh(feeds.trains);
+  const forecasts = ifFresh(readings.forecasts);
+  const feed = ifFresh(readings.trains);
 
-  const near = feed?.trains.filter(train => lines.includes(train.line)) ?? [];
+  const lines = readings.editions?.latest.tracks.linesAt(station) ?? [];
+  const near = [...(feed?.byRun ?? [])].filter(
+    ([run, { line }]) => lines.includes(line) && !forecasts?.withdrawn.has(run),
+  );
   const positions = near
-    .filter(train => isFresh(train.observedAt))
-    .map(({ run, position, observedAt }) => ({
-      ...position,
-      observedAt: toInstant(observedAt),
-      delayMin:
-        forecasts?.byRun
-          .get(run)
-          ?.find(({ stopTime }) => stopTime.sequence === position.stopSeq)
-          ?.delayMin ?? 0,
-    }));
+    .filter(([, train]) => isFresh(train.observedAt))
+    .map(([run, { position, stopTime }]) => {
+      const stop = forecasts?.byRun.get(run)?.get(stopTime);
+      const delay = position.atStationId ? 'delayMin' : 'arrivalDelayMin';
+      return { ...position, delayMin: stop?.[delay] ?? 0 };
+    });
+
+  const stillHolds = ({ until }: StationChange) =>
+    !until ||
+    (feed?.byRun.get(until.run)?.stopTime.sequence ?? 0) <= until.sequence;
+  const changes = forecasts?.changes.get(station) ?? [];
+  const extras = forecasts?.extras.get(station);
 
   // An empty line is live only if it is known to be empty: not when its trains
   // have gone quiet, nor when the feed belongs to another timetable.
   const knownEmpty =
     feed !== undefined &&
     near.length === 0 &&
-    (feed.unknown === 0 || feed.trains.length > 0);
+    (feed.unknown === 0 || feed.byRun.size > 0);
   return {
     live: positions.length > 0 || knownEmpty,
     positions,
-    changes: forecasts?.byStation.get(station) ?? [],
+    changes: changes.filter(stillHolds).map(({ change }) => change),
+    extra: extras && listingOf(extras, zone),
   };
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../core/clock';
 import { kmBetween } from '../geo.util';
 import type { Point, StopTime } from '../gtfs/schedule.types';
 import { serviceDaysAround } from '../gtfs/service-day.util';
@@ -59,8 +60,13 @@ function vehicleAt(
 export function sampleTraffic(timetable: Timetable, now: number): Uint8Array {
   const { trips, timeZone, runsOn } = timetable.schedule;
   const timestamp = Math.floor(now / 1000);
-  const entity = serviceDaysAround(now, timeZone).flatMap(day =>
-    [...trips.values()].flatMap(({ id, serviceId, stopTimes }, index) => {
+  const all = [...trips.values()];
+  // The last sample train ends a few hours into the next day.
+  const days = serviceDaysAround(now, timeZone).filter(
+    ({ start }) => start <= now && now < start + 1.25 * DAY_MS,
+  );
+  const entity = days.flatMap(day =>
+    all.flatMap(({ id, serviceId, stopTimes }, index) => {
       const delay = (DELAY_MINUTES[index % DELAY_MINUTES.length] ?? 0) * 60;
       const seconds = (now - day.start) / 1000 - delay;
       const vehicle = vehicleAt(timetable, stopTimes, seconds);

@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ErrorNotice } from '../../../../shared/components/notice.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { LoadingState } from '../../../../shared/components/state.component';
 import { StationSearch } from '../../../../shared/components/station-search/station-search.component';
-import { space } from '../../../../shared/theme/theme';
+import { styles } from './add-station.style';
 import { useAddStationViewModel } from './add-station.view-model';
 
 export default function AddStationScreen() {
@@ -19,7 +19,3 @@ export default function AddStationScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  error: { paddingTop: space.md, paddingHorizontal: space.gutter },
-});

@@ -3,15 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { showToast } from '../../../../shared/components/toast.component';
 import { useWording } from '../../../../shared/hooks/wording.hook';
 import {
+  useEditMyStations,
   useMyStations,
-  useSaveMyStations,
 } from '../../repositories/my-station.repository';
 
 export function useAddStationViewModel() {
   const { t, name } = useWording();
   const navigation = useNavigation();
-  const stations = useMyStations().data;
-  const save = useSaveMyStations();
+  const stations = useMyStations();
+  const save = useEditMyStations();
 
   return {
     error: save.error,
@@ -22,10 +22,13 @@ export function useAddStationViewModel() {
           t('station.alreadyAdded', { station: name(station) }),
           'accent',
         );
-      } else if (stations && !save.isPending) {
-        save.mutate([...stations, station], {
-          onSuccess: () => navigation.goBack(),
-        });
+      } else if (!save.isPending) {
+        save.mutate(
+          { action: 'add', stationId: station.id },
+          {
+            onSuccess: () => navigation.goBack(),
+          },
+        );
       }
     },
   };

@@ -16,15 +16,16 @@ import {
 } from '../../../../shared/components/state.component';
 import { StationCard } from '../../components/station-card.component';
 import { StationEditor } from '../../components/station-editor.component';
+import type { BoardView } from '../../hooks/boards.hook';
 import { useMyStationViewModel } from './my-station.view-model';
 
 export default function MyStationScreen() {
   const { t } = useTranslation();
-  const { query, stations, online, error, refresh, add, editor } =
+  const { boards, stations, online, error, refresh, add, editor } =
     useMyStationViewModel();
   const empty = stations.length === 0;
 
-  const content = () => {
+  const content = (views: BoardView[]) => {
     if (empty) {
       return (
         <EmptyState
@@ -45,13 +46,11 @@ export default function MyStationScreen() {
       <StationEditor
         stations={stations}
         disabled={!online}
-        onMove={editor.move}
+        onPutBefore={editor.putBefore}
         onRemove={editor.remove}
       />
     ) : (
-      stations.map(station => (
-        <StationCard key={station.id} station={station} />
-      ))
+      views.map(view => <StationCard key={view.station.id} view={view} />)
     );
   };
 
@@ -78,14 +77,14 @@ export default function MyStationScreen() {
       }
     >
       <ErrorNotice error={error} />
-      {!online && query.data && (empty || editor.open) && (
+      {!online && boards.data && (empty || editor.open) && (
         <Notice
           tone="muted"
           icon="cloud-offline-outline"
           text={t('station.editOffline')}
         />
       )}
-      <Loaded query={query}>{content}</Loaded>
+      <Loaded query={boards}>{content}</Loaded>
     </Screen>
   );
 }

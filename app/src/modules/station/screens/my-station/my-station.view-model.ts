@@ -2,15 +2,15 @@ import {
   MAX_MY_STATIONS,
   type Refusal,
   type StationLabel,
+  type StationsEdit,
 } from '@railticket/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useOnline } from '../../../../shared/hooks/online.hook';
-import {
-  useMyStations,
-  useSaveMyStations,
-} from '../../repositories/my-station.repository';
+import { useBoards } from '../../hooks/boards.hook';
+import { useEditMyStations } from '../../repositories/my-station.repository';
+import { stationKeys } from '../../repositories/station-keys.constant';
 
 const FULL: Refusal = {
   code: 'tooManyStations',
@@ -21,27 +21,25 @@ export function useMyStationViewModel() {
   const navigation = useNavigation();
   const queries = useQueryClient();
   const online = useOnline();
-  const query = useMyStations();
-  const save = useSaveMyStations();
+  const boards = useBoards({ detailed: true });
+  const save = useEditMyStations();
   const [editing, setEditing] = useState(false);
   const [refusal, setRefusal] = useState<Refusal>();
-  const stations = save.isPending ? save.variables : (query.data ?? []);
+  const stations = boards.data?.map(({ station }) => station) ?? [];
 
-  function change(next: StationLabel[]) {
+  function change(edit: StationsEdit) {
     setRefusal(undefined);
-    setEditing(next.length > 0);
-    save.mutate(next);
+    setEditing(edit.action !== 'remove' || stations.length > 1);
+    save.mutate(edit);
   }
-  const without = ({ id }: StationLabel) =>
-    stations.filter(one => one.id !== id);
 
   return {
-    query,
+    boards,
     stations,
     online,
     error: refusal ?? save.error,
     refresh: () =>
-      queries.refetchQueries({ queryKey: ['station'], type: 'active' }),
+      queries.refetchQueries({ queryKey: stationKeys.all, type: 'active' }),
     add() {
       // Said here, it spares the rider a search that the server would refuse.
       const full = stations.length >= MAX_MY_STATIONS;
@@ -56,12 +54,10 @@ export function useMyStationViewModel() {
         setRefusal(undefined);
         setEditing(!editing);
       },
-      remove: (station: StationLabel) => change(without(station)),
-      move(station: StationLabel, by: -1 | 1) {
-        const next = without(station);
-        next.splice(stations.indexOf(station) + by, 0, station);
-        change(next);
-      },
+      remove: ({ id }: StationLabel) =>
+        change({ action: 'remove', stationId: id }),
+      putBefore: ({ id }: StationLabel, next: StationLabel) =>
+        change({ action: 'move', stationId: id, beforeId: next.id }),
     },
   };
 }

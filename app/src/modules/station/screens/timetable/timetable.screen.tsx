@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { departureKey } from '@railticket/rules';
+import { View } from 'react-native';
 import { Button } from '../../../../shared/components/button.component';
 import { ListCard } from '../../../../shared/components/card.component';
 import { Pills } from '../../../../shared/components/pills.component';
@@ -11,20 +12,28 @@ import {
 import { StationSign } from '../../../../shared/components/station-sign.component';
 import { useWording } from '../../../../shared/hooks/wording.hook';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
-import { space } from '../../../../shared/theme/theme';
 import { BoardNotes } from '../../components/board-notes.component';
 import { DepartureRow } from '../../components/departure-row.component';
-import type { SavedDays } from '../../store/station-cache.slice';
+import type { TimetablePage } from '../../utils/timetable-page.util';
+import { directionWords } from '../../utils/train-wording.util';
+import { styles } from './timetable.style';
 import { useTimetableViewModel } from './timetable.view-model';
 
 export default function TimetableScreen({ route }: ScreenProps<'Timetable'>) {
   const { station } = route.params;
-  const { t, name, date, list } = useWording();
-  const { days, pageOf, dates, chooseDirection, showEarlier } =
-    useTimetableViewModel(station.id);
+  const wording = useWording();
+  const { t, name, date, list } = wording;
+  const {
+    page,
+    unpublished,
+    liveUnavailable,
+    dates,
+    chooseDirection,
+    showEarlier,
+  } = useTimetableViewModel(station.id);
 
-  const page = (saved: SavedDays) => {
-    const { directions, direction, rows, hidesEarlier, notes } = pageOf(saved);
+  const draw = (day: TimetablePage) => {
+    const { directions, direction, rows, hidesEarlier, noTimetable } = day;
     return (
       <>
         <Column gap="lg">
@@ -42,9 +51,9 @@ export default function TimetableScreen({ route }: ScreenProps<'Timetable'>) {
               label={t('station.direction')}
               value={direction.id}
               onChange={chooseDirection}
-              options={directions.map(({ id, toward }) => ({
-                value: id,
-                label: t('station.toward', { station: name(toward) }),
+              options={directions.map(one => ({
+                value: one.id,
+                label: directionWords(one, wording),
               }))}
             />
           )}
@@ -55,7 +64,11 @@ export default function TimetableScreen({ route }: ScreenProps<'Timetable'>) {
             direction?.line ? name(direction.line) : undefined,
           ])}
         >
-          <BoardNotes {...notes} />
+          <BoardNotes
+            sample={day.sample}
+            savedDate={day.savedDate}
+            liveUnavailable={liveUnavailable && !noTimetable}
+          />
           {hidesEarlier && (
             <Button
               look="quiet"
@@ -66,12 +79,22 @@ export default function TimetableScreen({ route }: ScreenProps<'Timetable'>) {
           )}
           {rows.length > 0 ? (
             <ListCard>
-              {rows.map(({ row, gone }) => (
-                <View key={row.key} style={styles.row}>
-                  <DepartureRow row={row} gone={gone} />
+              {rows.map(({ train, nextDay, gone }) => (
+                <View key={departureKey(train)} style={styles.row}>
+                  <DepartureRow
+                    train={train}
+                    dayLabel={nextDay ? t('station.nextDay') : undefined}
+                    gone={gone}
+                  />
                 </View>
               ))}
             </ListCard>
+          ) : noTimetable ? (
+            <EmptyState
+              icon="time-outline"
+              title={t('station.noCurrent')}
+              text={t('station.noCurrentHint')}
+            />
           ) : (
             <EmptyState
               icon="moon-outline"
@@ -88,15 +111,11 @@ export default function TimetableScreen({ route }: ScreenProps<'Timetable'>) {
   return (
     <Screen>
       <StationSign station={station} size="heading" />
-      {days.unpublished ? (
+      {unpublished ? (
         <EmptyState icon="time-outline" title={t('station.unpublished')} />
       ) : (
-        <Loaded query={days}>{page}</Loaded>
+        <Loaded query={page}>{draw}</Loaded>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingVertical: space.sm, paddingHorizontal: space.lg },
-});

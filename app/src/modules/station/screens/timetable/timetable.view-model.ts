@@ -1,43 +1,49 @@
+import { addDays, startOfLocalDay } from '@railticket/rules';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useStationBoard } from '../../hooks/station-board.hook';
-import type { SavedDays } from '../../store/station-cache.slice';
-import { boardRows, dayFor, isToCome } from '../../utils/board.util';
+import { hasCode } from '../../../../core/api-error.util';
+import { useBoardClock } from '../../hooks/board-clock.hook';
+import { useLiveQuery } from '../../hooks/live-query.hook';
+import { useSavedTimetables } from '../../hooks/saved-timetables.hook';
+import { stationKeys } from '../../repositories/station-keys.constant';
+import {
+  loadLive,
+  loadPlannedDay,
+} from '../../repositories/timetable.repository';
+import { timetablePage } from '../../utils/timetable-page.util';
 
 export function useTimetableViewModel(stationId: string) {
-  const { today, tomorrow, minuteMs, days, live, overdue } =
-    useStationBoard(stationId);
+  const { today, minuteMs, zone } = useBoardClock();
+  const [yesterday, tomorrow] = [addDays(today, -1), addDays(today, 1)];
   const [chosenDate, setDate] = useState(today);
-  const [chosenDirectionId, setDirectionId] = useState<string>();
+  const [directionId, setDirectionId] = useState<string>();
   const [withEarlier, setWithEarlier] = useState(false);
   const date = chosenDate === tomorrow ? tomorrow : today;
 
-  function pageOf(saved: SavedDays) {
-    const { directions, sample, date: savedDate } = dayFor(saved, date);
-    const direction =
-      directions.find(({ id }) => id === chosenDirectionId) ?? directions[0];
-    const all = [
-      ...(date === today ? overdue : []),
-      ...boardRows(saved, date, live.changes),
-    ]
-      .filter(row => row.directionId === direction?.id)
-      .map(row => ({ row, gone: !isToCome(row, minuteMs) }));
-    const rows = withEarlier ? all : all.filter(({ gone }) => !gone);
-    return {
-      directions,
-      direction,
-      rows,
-      hidesEarlier: rows.length < all.length,
-      notes: {
-        sample,
-        liveUnavailable: live.unavailable,
-        savedDate: savedDate === date ? undefined : savedDate,
-      },
-    };
-  }
+  const { saved, saving } = useSavedTimetables([
+    { stationId, dates: [date, addDays(date, 1)] },
+  ])[0]!;
+  const { reply: news, awaited } = useLiveQuery(
+    stationKeys.live(stationId),
+    () => loadLive(stationId),
+  );
+  const { data: dayBefore } = useQuery({
+    queryKey: stationKeys.day(stationId, yesterday),
+    queryFn: () => loadPlannedDay(stationId, yesterday),
+    enabled: (news?.changes ?? []).some(
+      ({ departsAt }) => Date.parse(departsAt) < startOfLocalDay(today, zone),
+    ),
+  });
 
+  const { error, isPaused, isFetching, refetch } = saving;
+  const data = timetablePage(
+    { saved, news, dayBefore, minuteMs, zone },
+    { date, directionId, withEarlier },
+  );
   return {
-    days,
-    pageOf,
+    page: { data, error, isPaused, isFetching, refetch },
+    unpublished: hasCode(error, 'notFound'),
+    liveUnavailable: news ? !news.live : !awaited,
     dates: { today, tomorrow, chosen: date, choose: setDate },
     chooseDirection: setDirectionId,
     showEarlier: () => setWithEarlier(true),
