@@ -17,3 +17,6 @@ export type ReplyOf<C extends Call> = z.output<C['reply']>;
 
 /** Every reply carries the server's clock here, in epoch milliseconds. */
 export const SERVER_TIME_HEADER = 'server-time';
+export const APP_VERSION_HEADER = 'app-version';
+/** On replies to an app that is too old to buy, with the least version that may. */
+export const UPDATE_REQUIRED_HEADER = 'update-required';

@@ -1,8 +1,12 @@
 import { getPayment } from '@railticket/contract';
-import { expect, it, onTestFinished } from 'vitest';
-import { buyTicket } from '../../test/support/buy-ticket';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import {
+  buyTicket,
+  orderTicket,
+  payByCard,
+} from '../../test/support/buy-ticket';
 import { riderAt } from '../../test/support/client';
-import { chargesAt } from '../../test/support/provider';
+import { chargesAt, startFlakyProvider } from '../../test/support/provider';
 import { serverForSuite } from '../../test/support/server';
 import { startSmtp } from '../../test/support/smtp';
 import { startTestServer } from '../../test/support/test-server';
@@ -37,4 +41,22 @@ it("lets no stranger move a published demo's money, nor flood its provider", asy
   );
   expect(flood.at(-1)!.statusCode).toBe(429);
   expect(await buyTicket(rider)).toMatchObject({ status: 'active' });
+});
+
+it('on closing takes no more payments, and leaves pending one that the provider holds up', async () => {
+  const provider = await startFlakyProvider();
+  onTestFinished(provider.close);
+  const server = await startTestServer({ providerUrl: provider.url });
+  const rider = await server.signUp();
+  const [first, second] = [await orderTicket(rider), await orderTicket(rider)];
+  provider.set('hung');
+  const held = payByCard(rider, first);
+  await vi.waitUntil(provider.hungCalls, 10_000);
+
+  const closed = server.close();
+  await expect(payByCard(rider, second)).rejects.toThrow();
+  expect(await held).toMatchObject({ state: 'pending' });
+  await closed;
+  // Waiting for the charge to time out would have been followed by a look at it.
+  expect(provider.hungCalls()).toBe(1);
 });

@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
 import { Counter, Registry } from 'prom-client';
@@ -28,6 +29,9 @@ interface Output {
   /** Standard error unless given. */
   log?: DestinationStream;
 }
+
+/** How long a closing node waits for calls under way before it hangs up on the provider. Their payments stay pending. */
+const GRACE_MS = 5000;
 
 const ANY_ADDRESS: Record<string, string> = {
   '0.0.0.0': '127.0.0.1',
@@ -59,7 +63,10 @@ async function assemble(
     registers: [metrics],
   });
   const dueWork = createDueWork(log, sweep => failedSweeps.inc({ sweep }));
-  const http = createHttp(settings, clock, log);
+  const http = await createHttp(settings, clock, log);
+  const drain = prepareDrain(http);
+  let stopped: Promise<unknown> | undefined;
+  onClose(() => stopped);
   const sessions = createSessions(db, clock);
   let url: string | undefined;
   const context: Context = {
@@ -105,9 +112,12 @@ async function assemble(
           await import('../modules/desk/desk.server')
         ).serveDesk(context, modules, settings.deskPort);
 
-  onClose(prepareDrain(http));
   await http.listen({ port: settings.port, host: settings.host });
-  onClose(dueWork.stop);
+  onClose(() => {
+    const drained = drain();
+    stopped = Promise.all([drained, dueWork.stop()]);
+    return Promise.race([drained, sleep(GRACE_MS, undefined, { ref: false })]);
+  });
   dueWork.start();
   return { url: context.ownUrl(), metricsUrl, desk, context, modules };
 }

@@ -24,6 +24,13 @@ function parseSwitch(text: string) {
   return /^(true|1)$/i.test(text);
 }
 
+function parseVersion(text: string) {
+  if (!/^(\d+\.\d+\.\d+)?$/.test(text)) {
+    throw new InvalidArgumentError('Give a version such as 2.1.0.');
+  }
+  return text;
+}
+
 const parseProxies = (text: string) =>
   /[.:]/.test(text) ? text : parseSwitch(text);
 
@@ -59,6 +66,10 @@ export const serveOptions = () => [
   )
     .preset('true')
     .argParser(parseProxies),
+  setting(
+    '--min-app-version <version>',
+    'ask older apps to update before they buy',
+  ).argParser(parseVersion),
   setting('--smtp-url <url>', 'smtp:// or smtps:// server for sign-in codes'),
   setting(
     '--mail-from <address>',

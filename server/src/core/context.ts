@@ -27,6 +27,6 @@ export interface Context {
   ownUrl(): string;
   /** The origin by which a rider reaches the service. */
   publicUrl(request: FastifyRequest): string;
-  /** Runs after the last request and sweep, before the database closes. */
+  /** Runs once calls have had their time to finish. Sweeps end, and the database closes, after it. */
   onClose(cleanUp: () => unknown): void;
 }

@@ -17,6 +17,7 @@ export interface Settings {
   publicUrl?: string;
   /** The proxies' addresses and ranges; true for one proxy on a private network. */
   trustProxy?: boolean | string;
+  minAppVersion?: string;
   smtpUrl?: string;
   mailFrom?: string;
   sentryDsn?: string;

@@ -52,6 +52,7 @@ export async function startFlakyProvider({
   const http = Fastify({ forceCloseConnections: true });
   const held: InjectOptions[] = [];
   let condition: Condition = 'up';
+  let hungCalls = 0;
   const now = (path: string) =>
     path.startsWith('/charges') ? condition : 'up';
 
@@ -60,6 +61,7 @@ export async function startFlakyProvider({
       return reply.code(404).send({});
     }
     if (now(url) === 'hung') {
+      hungCalls++;
       return reply.hijack();
     }
     const holds = now(url) === 'slowWrites' && method === 'PUT';
@@ -85,6 +87,7 @@ export async function startFlakyProvider({
 
   return {
     url,
+    hungCalls: () => hungCalls,
     set(next: Condition) {
       condition = next;
     },

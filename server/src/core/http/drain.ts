@@ -1,11 +1,12 @@
 import type { Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
+import { tooBusy } from './turns';
 
-/** Longer than the slowest call, shorter than a supervisor's usual 30 seconds. */
-const DEADLINE_MS = 20_000;
+/** Shorter than the 10 seconds that Docker allows. */
+const DEADLINE_MS = 8000;
 const POLL_MS = 20;
 
-/** Gives a function that stops listening, lets calls under way finish, then hangs up. */
+/** Gives a function that refuses new calls, lets those under way finish, then hangs up. */
 export function prepareDrain(http: FastifyInstance) {
   const { server } = http;
   const sockets = new Set<Socket>();
@@ -13,6 +14,11 @@ export function prepareDrain(http: FastifyInstance) {
     sockets.add(socket);
     socket.once('close', () => sockets.delete(socket));
   });
+
+  let isClosing = false;
+  http.addHook('onRequest', (_request, _reply, done) =>
+    done(isClosing ? tooBusy() : undefined),
+  );
 
   function closeIdle() {
     server.closeIdleConnections();
@@ -25,6 +31,7 @@ export function prepareDrain(http: FastifyInstance) {
   }
 
   return async () => {
+    isClosing = true;
     const poll = setInterval(closeIdle, POLL_MS);
     const deadline = setTimeout(
       () => server.closeAllConnections(),

@@ -1,3 +1,5 @@
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
 import { SERVER_TIME_HEADER } from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
 import Fastify, {
@@ -11,6 +13,8 @@ import type { Clock } from '../clock';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
 import { isPrivate } from './address.util';
+import { askForUpdateBelow } from './app-version';
+import { limitUnfinishedBodies } from './body-budget';
 import {
   invalidFields,
   invalidShape,
@@ -86,7 +90,7 @@ function useZod(http: FastifyInstance) {
 }
 
 /** Fastify with this API's manners: limits, headers, parsing and the shape of a failure. */
-export function createHttp(settings: Settings, clock: Clock, log: Log) {
+export async function createHttp(settings: Settings, clock: Clock, log: Log) {
   const headers = commonHeaders(settings);
   function addHeaders(reply: FastifyReply) {
     for (const [name, value] of headers) {
@@ -128,6 +132,12 @@ export function createHttp(settings: Settings, clock: Clock, log: Log) {
     sendRefusal(reply, new RefusalError('notFound')),
   );
   acceptEmptyBodies(http);
+  limitUnfinishedBodies(http);
   useZod(http);
+  if (settings.minAppVersion) {
+    askForUpdateBelow(http, settings.minAppVersion);
+  }
+  await http.register(etag, { weak: true });
+  await http.register(compress, { globalDecompression: false });
   return http;
 }

@@ -1,6 +1,11 @@
 import {
+  cancelTicket,
+  createTicket,
   failure,
   getHealth,
+  getPayment,
+  listCards,
+  payTicket,
   releaseDisplay,
   type Call,
   type ReplyOf,
@@ -8,7 +13,11 @@ import {
   type User,
 } from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type {
+  FastifyInstance,
+  FastifyRequest,
+  onRequestHookHandler,
+} from 'fastify';
 import type * as z from 'zod';
 import { sourceOf } from './address.util';
 import {
@@ -17,6 +26,15 @@ import {
   createRateLimit,
   noRateLimit,
 } from './rate-limit';
+import { createTurns } from './turns';
+
+const PAYMENT_CALLS = new Set<Call>([
+  listCards,
+  createTicket,
+  payTicket,
+  getPayment,
+  cancelTicket,
+]);
 
 /** The phone that a call comes from. */
 export interface CallerSession {
@@ -90,6 +108,7 @@ export function createMount(
     limited ? createRateLimit(calls, 60) : noRateLimit;
   const limitAccount = perMinute(CALLS_PER_ACCOUNT_MINUTE);
   const limitSource = perMinute(CALLS_PER_SOURCE_MINUTE);
+  const awaitTurn = createTurns(http.server);
   http.decorateRequest('user', null);
   http.decorateRequest('session', null);
 
@@ -115,7 +134,10 @@ export function createMount(
     if (call === getHealth) {
       return [];
     }
-    return call.open ? admitGuest : admitUser(call);
+    const rank = PAYMENT_CALLS.has(call) ? 'payment' : 'other';
+    const queue: onRequestHookHandler = (_request, _reply, done) =>
+      awaitTurn(rank, done);
+    return [queue, call.open ? admitGuest : admitUser(call)];
   }
 
   const mount: Mount = <C extends Call>(

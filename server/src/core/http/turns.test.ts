@@ -1,0 +1,70 @@
+import { EventEmitter } from 'node:events';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { expect, it } from 'vitest';
+import { BURST_MS, PATIENCE_MS, createTurns, type Rank } from './turns';
+
+const WORK_MS = 10;
+
+/** Each call that is served takes WORK_MS of a clock that only work moves. */
+function busyNode() {
+  let time = 0;
+  const server = new EventEmitter();
+  const awaitTurn = createTurns(server, () => time);
+  const answers: { rank: Rank; at: number; waited: number; retry?: number }[] =
+    [];
+  function call(rank: Rank) {
+    const at = time;
+    return new Promise<void>(resolve =>
+      awaitTurn(rank, refusal => {
+        const retry = refusal?.details?.retryAfterSeconds;
+        answers.push({ rank, at, waited: time - at, retry });
+        time += refusal ? 0 : WORK_MS;
+        resolve();
+      }),
+    );
+  }
+  return { server, call, answers };
+}
+
+it('serves burst after burst whole, payments first', async () => {
+  const { call, answers } = busyNode();
+  const size = (3 * BURST_MS) / WORK_MS;
+  for (const _ of [1, 2]) {
+    const others = Array.from({ length: size - 1 }, () => call('other'));
+    await Promise.all([...others, call('payment')]);
+  }
+  expect(answers.filter(({ retry }) => retry)).toEqual([]);
+  expect([answers[0]!.rank, answers[size]!.rank]).toEqual([
+    'payment',
+    'payment',
+  ]);
+});
+
+it('at twice its limit, stays busy, refuses quickly and refuses no payment', async () => {
+  const { call, answers } = busyNode();
+  const calls = [];
+  for (let step = 0; step < 1000; step++) {
+    calls.push(call('other'), call(step % 5 ? 'other' : 'payment'));
+    await nextTurn();
+  }
+  await Promise.all(calls);
+
+  const refused = answers.filter(({ retry }) => retry);
+  expect(refused.length / answers.length).toBeCloseTo(0.5, 1);
+  expect(new Set(refused.map(({ rank }) => rank))).toEqual(new Set(['other']));
+  const settled = answers.filter(({ at }) => at > BURST_MS);
+  expect(Math.max(...settled.map(({ waited }) => waited))).toBe(
+    PATIENCE_MS.other + WORK_MS,
+  );
+});
+
+it('takes in waiting connections before it serves, and is not starved by them', async () => {
+  const { server, call, answers } = busyNode();
+  call('other');
+  let accepted = 0;
+  for (; answers.length === 0; accepted++) {
+    server.emit('connection');
+    await nextTurn();
+  }
+  expect(accepted).toBeGreaterThan(30);
+});

@@ -1,0 +1,74 @@
+import type { EventEmitter } from 'node:events';
+import { RefusalError } from '@railticket/rules';
+
+/** Calls that have kept the queue from emptying for this long are overload, not a burst. */
+export const BURST_MS = 2000;
+/** How long a call may wait under overload. */
+export const PATIENCE_MS = { payment: 5000, other: 200 };
+
+/** Node accepts one connection a turn, so up to this many turns in a row go to accepting alone. */
+const ACCEPTING_TURNS = 32;
+
+export type Rank = keyof typeof PATIENCE_MS;
+type Answer = (refusal?: RefusalError) => void;
+
+/** The wait varies, so that those who were refused together do not return together. */
+export const tooBusy = () =>
+  new RefusalError('unavailable', {
+    retryAfterSeconds: 2 + Math.floor(Math.random() * 5),
+  });
+
+/**
+ * Starts one call for each turn of the event loop, payments first. Calls then wait here, where
+ * they can be ranked and refused, and not unseen in the sockets.
+ */
+export function createTurns(
+  server: EventEmitter,
+  now = () => performance.now(),
+) {
+  const queues: Record<Rank, { since: number; answer: Answer }[]> = {
+    payment: [],
+    other: [],
+  };
+  let busySince: number | undefined;
+  let lastArrival = 0;
+  let hasAccepted = false;
+  let skipped = 0;
+  server.on('connection', () => (hasAccepted = true));
+
+  function refuseLate(rank: Rank, time: number) {
+    const queue = queues[rank];
+    while (queue[0] && time - queue[0].since > PATIENCE_MS[rank]) {
+      queue.shift()!.answer(tooBusy());
+    }
+  }
+
+  function turn() {
+    skipped = hasAccepted && skipped < ACCEPTING_TURNS ? skipped + 1 : 0;
+    hasAccepted = false;
+    if (skipped > 0) {
+      setImmediate(turn);
+      return;
+    }
+    if (lastArrival - busySince! > BURST_MS) {
+      refuseLate('payment', now());
+      refuseLate('other', now());
+    }
+    const next = queues.payment.shift() ?? queues.other.shift();
+    if (queues.payment.length + queues.other.length > 0) {
+      setImmediate(turn);
+    } else {
+      busySince = undefined;
+    }
+    next?.answer();
+  }
+
+  return (rank: Rank, answer: Answer) => {
+    const since = (lastArrival = now());
+    queues[rank].push({ since, answer });
+    if (busySince === undefined) {
+      busySince = since;
+      setImmediate(turn);
+    }
+  };
+}
