@@ -76,7 +76,7 @@ export function sampleArgs(account: BusyAccount): {
     getMyStations: {},
     setMyStations: { body: { stationIds: [section.destId] } },
     editMyStations: { body: { action: 'add', stationId: section.originId } },
-    listBoards: { query: { detailed: true } },
+    listBoards: { query: { detailed: 'true' } },
     listDepartures: { ...station, query: { date: validFrom } },
     listPositions: station,
   };
