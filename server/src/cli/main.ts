@@ -3,6 +3,7 @@ import { version } from '../../../package.json';
 import { addDeskCommands } from './desk.commands';
 import { addMoneyCommands } from './money.commands';
 import { addNetworkCommands } from './network.commands';
+import { addProviderCommands } from './provider.commands';
 import { serveOptions } from './serve.options';
 
 // Each action imports its command, so that no command waits for another's libraries.
@@ -23,6 +24,7 @@ serveOptions().forEach(option => serve.addOption(option));
 
 addNetworkCommands(program);
 addMoneyCommands(program);
+addProviderCommands(program);
 addDeskCommands(program);
 
 program.parseAsync().catch((error: Error) => {
