@@ -84,7 +84,7 @@ test('the terms and products stand side by side, and going back keeps the choice
   await expect(page.getByRole('checkbox')).toBeChecked();
 });
 
-test('the holder’s age decides the price and the levels, and the buyer is told of the student ID', async ({
+test('the holder’s age decides the price and the levels, and the buyer is told of the student ID @en', async ({
   page,
   t,
   server,
@@ -130,7 +130,7 @@ test('the holder’s age decides the price and the levels, and the buyer is told
 
   await expect(shownById(page, 'bought')).toContainText(name);
   expect(await ticketsOf(child)).toMatchObject([
-    { status: 'active', item: { name: '通学定期（小学生） 1か月' } },
+    { status: 'active', item: { name: '割引通学定期（小学生） 1か月' } },
   ]);
 });
 

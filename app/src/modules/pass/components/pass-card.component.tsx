@@ -24,7 +24,7 @@ function Stub({ held, online, renewing, onShow }: PassCardProps) {
   const quote = renewal && readyQuote(renewal);
   const sale = { disabled: !online, style: styles.action };
   return (
-    <Column style={styles.part}>
+    <Column style={[styles.part, chooseAgain && styles.endsQuietly]}>
       {held.doubled && (
         <Notice
           tone="warning"
@@ -75,7 +75,6 @@ function Stub({ held, online, renewing, onShow }: PassCardProps) {
             look="quiet"
             label={t('pass.renewal.change')}
             disabled={!online}
-            style={styles.last}
             onPress={chooseAgain}
           />
         )}
@@ -123,5 +122,5 @@ const styles = StyleSheet.create({
   hide: { position: 'absolute', top: 0, right: 0 },
   action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
   // A quiet button brings its own white space.
-  last: { marginBottom: -space.md },
+  endsQuietly: { paddingBottom: space.xs },
 });
