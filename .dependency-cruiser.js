@@ -2,7 +2,8 @@
 const APP_LAYERS = [
   ['navigation', 'store'],
   ['modules'],
-  ['shared', 'core', 'config'],
+  ['shared'],
+  ['core', 'config'],
 ];
 const APP_MODULES = [
   ['home', 'settings'],
@@ -10,6 +11,7 @@ const APP_MODULES = [
   ['purchase'],
   ['payment'],
   ['ticket', 'link', 'station'],
+  ['draft', 'disruption'],
   ['auth'],
 ];
 const SERVER_LAYERS = [

@@ -9,12 +9,15 @@ const server = serverForSuite('sqlite', { minAppVersion: '2.9.0' });
 
 it('compresses a long reply, and sends nothing where the caller has it already', async () => {
   const url = `${server.url}/network`;
-  const first = await fetch(url, { headers: { 'accept-encoding': 'gzip' } });
+  const authorization = `Bearer ${(await server.signUp()).token}`;
+  const first = await fetch(url, {
+    headers: { authorization, 'accept-encoding': 'gzip' },
+  });
   expect(first.headers.get('content-encoding')).toBe('gzip');
   expect(await first.text()).toContain('timeZone');
 
   const again = await fetch(url, {
-    headers: { 'if-none-match': first.headers.get('etag')! },
+    headers: { authorization, 'if-none-match': first.headers.get('etag')! },
   });
   expect([again.status, await again.text()]).toEqual([304, '']);
 });
