@@ -49,7 +49,18 @@ export const errors = {
     'You have an active pass. Refund it, or wait until it ends.',
   paymentInProgress: 'A payment is in progress. Wait until it finishes.',
   notOnSale: 'This ticket is not on sale for that date.',
+  notOnSale_saleNotStarted: 'This ticket goes on sale on {{day}}.',
+  notOnSale_saleEnded: 'This ticket was on sale until {{day}}.',
+  notOnSale_buyAhead:
+    'This ticket must be bought ahead. Its earliest start is {{day}}.',
   notValidThatDay: 'This ticket cannot be used on one of those days.',
+  notValidThatDay_outsideTravelPeriod:
+    '{{day}} is outside this ticket’s travel period.',
+  notValidThatDay_blackout: 'This ticket is not valid on {{day}}.',
+  notValidThatDay_weekdaysOnly:
+    'This ticket is for weekdays only, so not for {{day}}.',
+  notValidThatDay_holidaysOnly:
+    'This ticket is for weekends and public holidays only, so not for {{day}}.',
   holderIsChild: 'This holder is a child, and needs a child pass.',
   passOverlaps:
     'The holder already has a pass for this route on some of those days.',

@@ -52,7 +52,17 @@ export const errors: Translation<typeof english> = {
     '有効な定期券があります。払い戻すか、期限が過ぎてからお手続きください。',
   paymentInProgress: 'お支払いの処理中です。完了までお待ちください。',
   notOnSale: 'このきっぷは、その日付では現在発売していません。',
+  notOnSale_saleNotStarted: 'このきっぷは{{day}}から発売します。',
+  notOnSale_saleEnded: 'このきっぷの発売は{{day}}で終了しました。',
+  notOnSale_buyAhead:
+    '前売り限定のきっぷです。{{day}}以降の日付をお選びください。',
   notValidThatDay: 'このきっぷを利用できない日が含まれています。',
+  notValidThatDay_outsideTravelPeriod: '{{day}}はこのきっぷの利用期間外です。',
+  notValidThatDay_blackout: '{{day}}はこのきっぷの利用除外日です。',
+  notValidThatDay_weekdaysOnly:
+    '平日限定のきっぷのため、{{day}}は利用できません。',
+  notValidThatDay_holidaysOnly:
+    '土・日・祝日限定のきっぷのため、{{day}}は利用できません。',
   holderIsChild: 'この方は小児のため、小児用の定期券をお選びください。',
   passOverlaps: 'この経路の定期券をすでにお持ちで、期間が重なっています。',
   notDisplayPhone: 'この操作は、きっぷを表示している端末でのみ行えます。',
