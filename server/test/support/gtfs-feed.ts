@@ -1,8 +1,23 @@
 import { strToU8, zipSync } from 'fflate';
+import { SAMPLE_NETWORK_DIR } from '../../src/core/paths';
+import { loadNetwork } from '../../src/modules/network/pack/load-network.service';
 import {
+  type Editions,
+  editionsOf,
+} from '../../src/modules/timetable/editions.util';
+import { feedOfTexts } from '../../src/modules/timetable/gtfs/feed-files.util';
+import { readSchedule } from '../../src/modules/timetable/gtfs/schedule.reader';
+import { matchForecasts } from '../../src/modules/timetable/realtime/forecasts.util';
+import {
+  readRealtime,
   realtime,
   type RealtimeFeed,
+  type TripUpdate,
+  type Vehicle,
 } from '../../src/modules/timetable/realtime/realtime.reader';
+import { trafficAt } from '../../src/modules/timetable/realtime/traffic.util';
+import { matchTrains } from '../../src/modules/timetable/realtime/trains.util';
+import { indexTimetable } from '../../src/modules/timetable/timetable.index';
 
 export type FeedTexts = Record<string, string>;
 
@@ -77,3 +92,74 @@ export const realtimeBytes = (
     header: { gtfsRealtimeVersion: '2.0', timestamp: Math.floor(at / 1000) },
     entity: entities.map((entity, index) => ({ id: `${index}`, ...entity })),
   }).finish();
+
+/**
+ * One daily train, `noon`, from rows of arrival, departure and stop. Kōzai has two
+ * platforms. Further columns are `pickup_type`, `drop_off_type` and `location_id`.
+ */
+export const noonFeed = (
+  rows = [
+    '12:00,12:00,takamatsu',
+    '12:05,12:05,k1',
+    '12:10,12:15,kinashi',
+    '12:20,12:20,hashioka',
+  ],
+  dates = '20300401,20300430',
+): FeedTexts => ({
+  'agency.txt': 'agency_timezone\nAsia/Tokyo',
+  'calendar.txt': `service_id,monday,tuesday,wednesday,thursday,friday,saturday,sunday,start_date,end_date
+daily,1,1,1,1,1,1,1,${dates}`,
+  'stops.txt': `stop_id,stop_name,parent_station,platform_code
+takamatsu,高松
+kozai,香西
+k1,香西,kozai,1
+k2,香西,kozai,2
+kinashi,鬼無
+hashioka,端岡`,
+  'routes.txt': 'route_id,route_short_name\nlocal,普通',
+  'trips.txt':
+    'route_id,service_id,trip_id,direction_id,trip_headsign\nlocal,daily,noon,0,',
+  'stop_times.txt': [
+    'trip_id,stop_sequence,arrival_time,departure_time,stop_id,pickup_type,drop_off_type,location_id',
+    ...rows.map((row, index) => `noon,${index + 1},${row}`),
+  ].join('\n'),
+});
+
+export const sampleNetwork = loadNetwork(SAMPLE_NETWORK_DIR);
+
+/** Feeds laid onto the sample network, the published one first. */
+export async function editionsFrom(...feeds: FeedTexts[]) {
+  const { signal } = new AbortController();
+  const [latest, ...earlier] = await Promise.all(
+    feeds.map(async texts =>
+      indexTimetable(
+        await readSchedule(feedOfTexts(texts), signal),
+        sampleNetwork,
+      ),
+    ),
+  );
+  return editionsOf(latest!, ...earlier);
+}
+
+export interface TrafficScene {
+  vehicles?: Vehicle[];
+  updates?: TripUpdate[];
+  now: number;
+  issuedAt?: number;
+}
+
+/** Sends a scene through the realtime readers, and gives what each station then knows. */
+export async function readTraffic(editions: Editions, scene: TrafficScene) {
+  const { vehicles = [], updates = [], now, issuedAt = now } = scene;
+  const feed = readRealtime(
+    realtimeBytes(issuedAt, [
+      ...vehicles.map(vehicle => ({ vehicle })),
+      ...updates.map(tripUpdate => ({ tripUpdate })),
+    ]),
+  );
+  const forecasts = await matchForecasts(editions, feed, now);
+  const trains = await matchTrains(editions, feed, now, async () => forecasts);
+  const { stationById, zone } = sampleNetwork;
+  return (id: string) =>
+    trafficAt(stationById.get(id)!, { editions, trains, forecasts }, now, zone);
+}

@@ -1,20 +1,23 @@
 import { describe, expect, it } from 'vitest';
-import { type FeedTexts, SMALL_FEED } from '../../../test/support/gtfs-feed';
-import { SAMPLE_NETWORK_DIR } from '../../core/paths';
-import { loadNetwork } from '../network/pack/load-network.service';
+import {
+  editionsFrom,
+  type FeedTexts,
+  noonFeed,
+  sampleNetwork as network,
+  SMALL_FEED,
+} from '../../../test/support/gtfs-feed';
 import { departuresOn } from './departure.util';
-import { feedOfTexts } from './gtfs/feed-files.util';
-import { readSchedule } from './gtfs/schedule.reader';
-import { indexTimetable } from './timetable.index';
 
-const network = loadNetwork(SAMPLE_NETWORK_DIR);
+const day = (stationId: string, date: string, changes: FeedTexts = {}) =>
+  dayOf([{ ...SMALL_FEED, ...changes }], stationId, date);
 
-async function day(stationId: string, date: string, changes: FeedTexts = {}) {
-  const files = feedOfTexts({ ...SMALL_FEED, ...changes });
-  const schedule = await readSchedule(files, new AbortController().signal);
-  const timetable = await indexTimetable(schedule, network);
+async function dayOf(
+  feeds: FeedTexts[],
+  stationId: string,
+  date = '2030-04-02',
+) {
   return departuresOn(
-    timetable,
+    await editionsFrom(...feeds),
     network.stationById.get(stationId)!,
     date,
     network.zone,
@@ -105,5 +108,145 @@ describe("a station's departures", () => {
       '08:55 night',
       '17:00 morning',
     ]);
+  });
+});
+
+const listed = async (...request: Parameters<typeof dayOf>) => {
+  const { departures, noTimetable } = await dayOf(...request);
+  return [
+    ...departures.map(({ time }) => time),
+    ...(noTimetable ? ['none'] : []),
+  ].join(' ');
+};
+
+describe('the rows of a trip', () => {
+  const start = '12:00,12:00,takamatsu';
+  const end = '12:20,12:20,hashioka';
+
+  it.each([
+    [
+      'a wait in two rows',
+      [start, '12:10,12:10,k1', '12:15,12:15,k1', end],
+      '12:15',
+    ],
+    [
+      'a move between platforms',
+      [start, '12:10,12:10,k1,1', ',,kozai', '12:15,12:15,k2,0,1', end],
+      '12:15',
+    ],
+    [
+      'a terminus in two rows',
+      [start, '12:10,12:10,k1', '12:15,12:15,k2'],
+      'none',
+    ],
+    [
+      'an empty run to the depot',
+      [start, '12:10,12:10,k1', `${end},1,1`],
+      'none',
+    ],
+    [
+      'a loop',
+      ['12:00,12:00,k1', '12:05,12:05,kinashi', '12:10,12:10,k2', end],
+      '12:00 12:10',
+    ],
+    [
+      'an on-demand zone on the way',
+      [start, '12:05,12:05,k1', ',,,2,2,zone', end],
+      '12:05',
+    ],
+    [
+      'on-demand zones at both ends',
+      [',,,2,1,zone', ',,takamatsu', '12:05,12:05,k1', end, ',,,1,2,zone'],
+      '12:05',
+    ],
+  ])('lists %s as a rider meets it', async (_, rows, expected) => {
+    expect(await listed([noonFeed(rows)], 'kozai')).toBe(expected);
+  });
+
+  it('reads 00:05 after 23:55 as the next day', async () => {
+    const feed = noonFeed([
+      '23:55,23:55,takamatsu',
+      '0:05,0:05,k1',
+      '0:10,0:10,kinashi',
+    ]);
+    expect(await listed([feed], 'kozai', '2030-04-01')).toBe('');
+    expect(await listed([feed], 'kozai', '2030-05-01')).toBe('00:05 none');
+  });
+
+  it.each(['香西行き', '香西行', '香西方面', '香西駅'])(
+    'keeps the headsign %s as written, and finds its English',
+    async sign => {
+      const feed = noonFeed();
+      feed['trips.txt'] += sign;
+      expect((await dayOf([feed], 'takamatsu')).departures).toMatchObject([
+        { destination: sign, destinationEn: 'Kōzai' },
+      ]);
+    },
+  );
+
+  it('refuses a day that many services fill past the limit', async () => {
+    const feed = noonFeed();
+    feed['calendar.txt'] += '\nother,1,1,1,1,1,1,1,20300401,20300430';
+    feed['trips.txt'] += '\nlocal,other,twin';
+    feed['stop_times.txt'] += '\ntwin,1,1:00,1:00,k1\ntwin,2,1:05,1:05,kinashi';
+    feed['frequencies.txt'] =
+      'trip_id,start_time,end_time,headway_secs\nnoon,1:00,2:00,1\ntwin,1:00,2:00,1';
+    await expect(dayOf([feed], 'kozai')).rejects.toMatchObject({
+      code: 'unavailable',
+    });
+  });
+});
+
+describe('the dates of a feed', () => {
+  const at = (time: string, dates: string, declared?: string) => ({
+    ...noonFeed([`${time},${time},k1`, '25:00,25:00,kinashi'], dates),
+    ...(declared && {
+      'feed_info.txt': `feed_start_date,feed_end_date\n${declared}`,
+    }),
+  });
+  const old = at('12:05', '20300301,20301231');
+
+  it.each([
+    ['has ended', [at('12:05', '20300301,20300401')], 'none'],
+    ['has not begun', [at('12:05', '20300403,20300430')], 'none'],
+    [
+      'says that no train runs',
+      [at('12:05', '20300301,20300401', ',20300430')],
+      '',
+    ],
+    ['starts tomorrow', [at('12:07', '20300403,20300430'), old], '12:05'],
+    ['starts today', [at('12:07', '20300402,20300430'), old], '12:07'],
+    [
+      'is declared from tomorrow',
+      [at('12:07', '20300301,20300430', '20300403,'), old],
+      '12:05',
+    ],
+    [
+      'is declared from tomorrow, with no other',
+      [at('12:07', '20300301,20300430', '20300403,')],
+      '12:07',
+    ],
+    [
+      'has ended sooner than the one before',
+      [at('12:07', '20300315,20300401'), old],
+      'none',
+    ],
+    [
+      "follows a feed's last night",
+      [at('12:07', '20300402,20300430'), at('24:07', '20300301,20301231')],
+      '00:07 12:07',
+    ],
+  ])('when it %s', async (_, feeds, expected) => {
+    expect(await listed(feeds, 'kozai')).toBe(expected);
+  });
+
+  it("ends for one company's stations while another's go on", async () => {
+    const feed = noonFeed(undefined, '20300301,20300401');
+    feed['calendar.txt'] += '\nother,1,1,1,1,1,1,1,20300301,20300430';
+    feed['trips.txt'] += '\nlocal,other,short';
+    feed['stop_times.txt'] +=
+      '\nshort,1,9:00,9:00,kinashi\nshort,2,9:05,9:05,hashioka';
+    expect(await listed([feed], 'kozai')).toBe('none');
+    expect(await listed([feed], 'kinashi')).toBe('09:00');
   });
 });

@@ -113,9 +113,9 @@ export function departuresOn(
       throw new RefusalError('unavailable');
     }
   }
-  const lastDate = editions.on(date)?.stations.get(station)?.span.to;
+  const span = editions.on(date)?.stations.get(station)?.span;
   return {
     ...listingOf(leavings, zone),
-    noTimetable: lastDate === undefined || lastDate < date || undefined,
+    noTimetable: !span || date < span.from || span.to < date || undefined,
   };
 }

@@ -1,4 +1,9 @@
-import { getMyStations, setMyStations } from '@railticket/contract';
+import {
+  editMyStations,
+  getMyStations,
+  setMyStations,
+  type StationsEdit,
+} from '@railticket/contract';
 import { expect, it } from 'vitest';
 import { describeOnDatabases } from '../../../test/support/databases';
 import { serverForSuite } from '../../../test/support/server';
@@ -50,6 +55,33 @@ describeOnDatabases('My station', kind => {
       lists.map(list => rider.call(setMyStations, saving(list))),
     );
     expect(lists).toContainEqual((await rider.call(getMyStations)).stationIds);
+  });
+
+  it('keeps the edits of two phones, also sent at once or twice', async () => {
+    const rider = await server.signUp();
+    const edit = async (body: StationsEdit) =>
+      (await rider.call(editMyStations, { body })).stationIds;
+    await rider.call(setMyStations, saving(['kochi', 'nahari', 'kojima']));
+    const edits: StationsEdit[] = [
+      { action: 'add', stationId: 'kozai' },
+      { action: 'remove', stationId: 'nahari' },
+      { action: 'move', stationId: 'kojima', beforeId: 'kochi' },
+    ];
+    await Promise.all([...edits, ...edits].map(edit));
+    expect(
+      await edit({ action: 'move', stationId: 'nahari', beforeId: 'kochi' }),
+    ).toEqual(['kojima', 'kochi', 'kozai']);
+  });
+
+  it('gives the fifth place to only one of two phones', async () => {
+    const rider = await server.signUp();
+    await rider.call(setMyStations, saving(FIVE.slice(1)));
+    const replies = await Promise.all(
+      ['kozai', 'kinashi'].map(stationId =>
+        rider.attempt(editMyStations, { body: { action: 'add', stationId } }),
+      ),
+    );
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 422]);
   });
 
   it('erases them with the account', async () => {

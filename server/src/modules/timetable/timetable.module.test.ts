@@ -3,11 +3,14 @@ import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import {
   getNetwork,
+  listBoards,
   listDepartures,
   listPositions,
   listRoutes,
   searchStations,
+  setMyStations,
 } from '@railticket/contract';
+import { boardTrains, nextTrains } from '@railticket/rules';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import {
   realtimeBytes,
@@ -60,6 +63,54 @@ describe('the sample timetable', () => {
     expect((await rider.call(listDepartures, kozaiToday)).date).toBe(
       '2030-04-02',
     );
+  });
+
+  it.each([MORNING, '2030-04-02T14:55:00Z', '2030-04-02T15:01:00Z'])(
+    'gives boards at %s that agree with the whole timetables',
+    async now => {
+      const rider = await server.signUp();
+      const stationIds = ['tadotsu', 'kochi', 'takamatsu', 'gomen', 'kozai'];
+      await rider.call(setMyStations, { body: { stationIds } });
+      await server.setClock(now);
+      const home = await rider.call(listBoards, { query: {} });
+      const tab = await rider.call(listBoards, { query: { detailed: 'true' } });
+      for (const [index, id] of stationIds.entries()) {
+        const params = { id };
+        const days = await Promise.all(
+          ['2030-04-02', '2030-04-03'].map(date =>
+            rider.call(listDepartures, {
+              params,
+              query: { date, planned: 'true' },
+            }),
+          ),
+        );
+        const all = boardTrains(
+          days.flatMap(day => day.departures),
+          await rider.call(listPositions, { params }),
+        );
+        expect(home.boards[index]).toMatchObject({
+          trains: nextTrains(all, Date.parse(now), 1),
+          patterns: { '2030-04-03': days[1]?.pattern },
+          positions: [],
+        });
+        expect(tab.boards[index]?.trains).toEqual(
+          nextTrains(all, Date.parse(now), 2),
+        );
+      }
+    },
+  );
+
+  it('names one pattern for days with the same trains', async () => {
+    const rider = await server.signUp();
+    const pattern = async (date: string) =>
+      (
+        await rider.call(listDepartures, {
+          ...kozai,
+          query: { date, planned: 'true' },
+        })
+      ).pattern;
+    expect(await pattern('2030-04-02')).toBe(await pattern('2030-04-11'));
+    expect(await pattern('2030-04-02')).not.toBe(await pattern('2030-04-06'));
   });
 
   it('refuses an unknown station and an impossible date', async () => {

@@ -32,9 +32,9 @@ const without = (...names: string[]) =>
     ),
   );
 
-async function openZip(tables: FeedTexts) {
+async function openZip(tables: FeedTexts, before = '', after = '') {
   const path = join(folder, 'feed.zip');
-  await writeFile(path, zipFeed(tables));
+  await writeFile(path, [before, zipFeed(tables), after]);
   return openFeed(path, signal);
 }
 
@@ -49,6 +49,21 @@ describe('reading a GTFS feed', () => {
     expect(await tripsOf(await openFeed(folder, signal))).toEqual(trips);
     expect(await tripsOf(await openZip(SMALL_FEED))).toEqual(trips);
     expect(await tripsOf(await openZip(nested))).toEqual(trips);
+  });
+
+  it.each([
+    ['a line break after it', '', '\n'],
+    ['a page of errors around it', '<b>Warning</b>', '</html>'.repeat(20_000)],
+    ['a false end after it', '', `PK\x05\x06${' '.repeat(40)}`],
+  ])('reads a zip with %s', async (_, before, after) => {
+    const withOldCopy = {
+      ...SMALL_FEED,
+      'old/agency.txt': '',
+      'old/trips.txt': '',
+    };
+    expect(await tripsOf(await openZip(withOldCopy, before, after))).toEqual(
+      (await read()).trips,
+    );
   });
 
   it('reads tables as a spreadsheet saves them', async () => {
@@ -149,6 +164,21 @@ describe('reading a GTFS feed', () => {
           'trip_id,start_time,end_time,headway_secs\nrapid,09:00:00,10:00:00,0',
       },
       'frequencies.txt, row 2: repeats may add at most',
+    ],
+    [
+      {
+        'frequencies.txt':
+          'trip_id,start_time,end_time,headway_secs\nrapid,00:00:00,24:00:00,1',
+      },
+      'frequencies.txt, row 2: a trip may run at most 5000 times a day',
+    ],
+    [
+      edited(
+        'stop_times.txt',
+        'back,,,101,2,\n',
+        'back,,,101,2,\n'.repeat(100_000),
+      ),
+      'a trip may have at most 1000 stops',
     ],
   ])(
     'refuses a faulty feed with file, row and cause (%#)',

@@ -1,28 +1,18 @@
 import { describe, expect, it } from 'vitest';
-import { realtimeBytes, SMALL_FEED } from '../../../../test/support/gtfs-feed';
-import { SAMPLE_NETWORK_DIR } from '../../../core/paths';
-import { loadNetwork } from '../../network/pack/load-network.service';
-import { feedOfTexts } from '../gtfs/feed-files.util';
-import { readSchedule } from '../gtfs/schedule.reader';
-import { indexTimetable } from '../timetable.index';
 import {
-  readRealtime,
-  realtime,
-  type TripUpdate,
-  type Vehicle,
-} from './realtime.reader';
-import { matchForecasts, matchTrains, trafficAt } from './traffic.util';
+  editionsFrom,
+  readTraffic,
+  SMALL_FEED,
+  type TrafficScene,
+} from '../../../../test/support/gtfs-feed';
+import { realtime, type TripUpdate, type Vehicle } from './realtime.reader';
 
 const { STOPPED_AT } = realtime.VehiclePosition.VehicleStopStatus;
 const { CANCELED } = realtime.TripDescriptor.ScheduleRelationship;
 const { SKIPPED, NO_DATA } =
   realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
 
-const network = loadNetwork(SAMPLE_NETWORK_DIR);
-const timetable = await indexTimetable(
-  await readSchedule(feedOfTexts(SMALL_FEED), new AbortController().signal),
-  network,
-);
+const editions = await editionsFrom(SMALL_FEED);
 const NOW = Date.parse('2030-04-02T08:03:00+09:00');
 const morning = { tripId: 'morning' };
 const nearKozai = { latitude: 34.3445, longitude: 134.0234 };
@@ -33,37 +23,10 @@ const running: Vehicle = {
   position: nearKozai,
 };
 
-interface Scene {
-  vehicles?: Vehicle[];
-  updates?: TripUpdate[];
-  stationId?: string;
-  now?: number;
-  issuedAt?: number;
-}
+type Scene = Partial<TrafficScene> & { stationId?: string };
 
-async function traffic({
-  vehicles = [],
-  updates = [],
-  stationId = 'kozai',
-  now = NOW,
-  issuedAt = now,
-}: Scene) {
-  const feed = readRealtime(
-    realtimeBytes(issuedAt, [
-      ...vehicles.map(vehicle => ({ vehicle })),
-      ...updates.map(tripUpdate => ({ tripUpdate })),
-    ]),
-  );
-  const station = network.stationById.get(stationId)!;
-  return trafficAt(
-    { station, lines: timetable.tracks.linesAt(station) },
-    {
-      trains: await matchTrains(timetable, feed, now),
-      forecasts: await matchForecasts(timetable, feed, now),
-    },
-    now,
-  );
-}
+const traffic = async ({ stationId = 'kozai', ...scene }: Scene) =>
+  (await readTraffic(editions, { now: NOW, ...scene }))(stationId);
 
 describe('train positions', () => {
   it('matches a vehicle to its trip and its delay', async () => {
@@ -91,6 +54,16 @@ describe('train positions', () => {
       'without coordinates',
       { trip: morning, stopId: 'kinashi' },
       'kozai kinashi',
+    ],
+    [
+      'at another platform',
+      { trip: morning, stopId: '100_2' },
+      'takamatsu kozai takamatsu',
+    ],
+    [
+      'nowhere when its receiver has no fix',
+      { trip: morning, position: { latitude: 0, longitude: 0 } },
+      '',
     ],
     [
       'by coordinates alone',
@@ -128,6 +101,13 @@ describe('train positions', () => {
         .join(' ')
         .trim(),
     ).toBe(place);
+  });
+
+  it('draws coupled units as one train, and a cancelled one not at all', async () => {
+    const vehicles = [running, running];
+    const updates = [{ trip: { ...morning, scheduleRelationship: CANCELED } }];
+    expect((await traffic({ vehicles })).positions).toHaveLength(1);
+    expect((await traffic({ vehicles, updates })).positions).toEqual([]);
   });
 
   it('keeps to the lines of the station', async () => {
