@@ -3,6 +3,7 @@ import type { Context } from '../core/context';
 import { createAccountModule } from '../modules/account/account.module';
 import { createAuthModule } from '../modules/auth/auth.module';
 import type { Sessions } from '../modules/auth/session.service';
+import { storeRailway } from '../modules/books/railway.repository';
 import { createDisruptionModule } from '../modules/disruption/disruption.module';
 import { createFontModule } from '../modules/font/font.module';
 import { createOrderModule } from '../modules/order/order.module';
@@ -30,6 +31,7 @@ export async function createModules(context: Context, sessions: Sessions) {
   const disruptions = await createDisruptionModule(context, network);
   const needs = { network, sales, accounts, links, disruptions, provider };
   const orders = await createOrderModule(context, needs);
+  await storeRailway(context.db, network);
   const tickets = await createTicketModule(context, { ...needs, orders });
   createPassModule(context, { ...needs, orders, tickets });
   createPaymentModule(context, { ...needs, orders });
