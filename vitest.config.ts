@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{server,packages,scripts}/**/*.test.ts'],
-    globalSetup: 'server/test/support/global-setup.ts',
+    globalSetup: ['scripts/fonts.mjs', 'server/test/support/global-setup.ts'],
     // Most tests wait on a server, so the default of one spare core is wasted.
     maxWorkers: '100%',
     // Loading the server anew for each file would take a third of the run.

@@ -7,6 +7,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
+import buildFonts from './fonts.mjs';
 import { licencesOf } from './licences.mjs';
 import { ROOT, whenChanged } from './sources.mjs';
 
@@ -31,10 +32,11 @@ const REQUIRE_FOR_COMMONJS =
 export const buildCli = () =>
   whenChanged(
     {
-      sources: ['server/src', ...SHARED_SOURCES],
+      sources: ['server/src', 'scripts/fonts.mjs', ...SHARED_SOURCES],
       stampFile: CLI_STAMP,
     },
     async () => {
+      await buildFonts();
       const { build } = await import('esbuild');
       const { dependencies } = JSON.parse(
         readFileSync(join(ROOT, 'package.json'), 'utf8'),

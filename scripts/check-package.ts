@@ -12,6 +12,7 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { findFonts } from '@railticket/contract';
 import { buyTicket } from '../server/test/support/buy-ticket';
 import { createCaller, createClient } from '../server/test/support/client';
 import { ROOT } from './sources.mjs';
@@ -52,12 +53,15 @@ async function sellTicket(url: string) {
     );
     return (body as { code: string }).code;
   });
-  const ticket = await buyTicket(await client.signUp(), {
+  const rider = await client.signUp();
+  const ticket = await buyTicket(rider, {
     from: '高知',
     to: '奈半利',
   });
   equal(ticket.status, 'active');
   equal(ticket.priceYen, 1410);
+  const body = { codePoints: ['김'.codePointAt(0)!] };
+  equal((await rider.call(findFonts, { body })).fonts.length, 1);
   match(String((await guest.send('GET', '/')).body), /<script type="module"/);
 }
 
