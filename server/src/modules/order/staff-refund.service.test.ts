@@ -47,6 +47,12 @@ describeOnDatabases('a refund by staff', kind => {
     });
   });
 
+  it('pays one of two clerks who settle the same complaint at once', async () => {
+    const apology = { yen: 300, endsTicket: false, seenLeftYen: 1410 };
+    await Promise.allSettled([refund(apology), refund(apology)]);
+    expect(await charges()).toEqual([[1410, 300]]);
+  });
+
   it('moves nothing if the work beside it fails', async () => {
     const audit = () => Promise.reject(new Error('no audit'));
     await expect(refund({}, audit)).rejects.toThrow('no audit');

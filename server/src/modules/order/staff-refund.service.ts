@@ -17,6 +17,8 @@ export interface StaffRefund {
   staffId: string;
   /** False leaves the ticket valid, as when a part is returned by way of apology. */
   endsTicket: boolean;
+  /** What the clerk saw was left. If another refund has come since, this one is refused. */
+  seenLeftYen?: number;
 }
 
 /** Work that must commit with a move of money, such as its audit entry. A repeat skips it. */
@@ -40,7 +42,7 @@ export function createStaffRefunds(
     const { key: id, ticketId, yen, feeYen, note, staffId } = wanted;
     const ticket = ticketOf(order, ticketId);
     const leftYen = leftOf(ticket, order.refunds);
-    if (yen > leftYen) {
+    if (yen > leftYen || leftYen !== (wanted.seenLeftYen ?? leftYen)) {
       throw new RefusalError('priceChanged', { priceYen: leftYen });
     }
     const cause = { id, reason: 'staff', staffId, note } as const;
