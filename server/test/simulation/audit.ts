@@ -6,6 +6,8 @@ import type {
 import type { LedgerRow } from '../../src/core/provider/provider.schema';
 import { readOrder } from '../../src/modules/order/order.repository';
 import type { Order } from '../../src/modules/order/order.type';
+import type { LedgerDb } from '../../src/test-provider/ledger.repository';
+import { chargeOf } from '../../src/test-provider/ledger.service';
 import type { Told, ToldOfTicket } from './told';
 
 // The promises, stated apart from the product's own code: each is true when kept.
@@ -118,6 +120,24 @@ function* brokenByPasses(passes: HeldPass[]) {
       yield `only a paid change ends the old pass: ${row.id}`;
     }
   }
+}
+
+export async function brokenByCards(db: Db, ledgerDb: LedgerDb) {
+  const cards = await db.selectFrom('cards').select('token').execute();
+  const savers = await ledgerDb
+    .selectFrom('providerCharges')
+    .selectAll()
+    .where('state', '=', 'succeeded')
+    .where('savedFor', 'is not', null)
+    .execute();
+  const ours = new Set(cards.map(({ token }) => token));
+  const theirs = new Set(savers.map(row => chargeOf(row, '').card!.token));
+  return [...ours, ...theirs].flatMap(token =>
+    brokenOf(token, {
+      'the provider keeps just the cards that riders have saved':
+        ours.has(token) && theirs.has(token),
+    }),
+  );
 }
 
 export async function audit(db: Db, ledger: LedgerRow[], orders: Told[]) {

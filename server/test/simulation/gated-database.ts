@@ -1,4 +1,10 @@
-import { Kysely, type CompiledQuery, type Dialect, type Driver } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  type Dialect,
+  type Driver,
+} from 'kysely';
 import type { Tables } from '../../src/core/database/tables';
 
 export interface Gate {
@@ -23,6 +29,12 @@ export async function gatedDatabases(dialect: Dialect) {
   const connection = await real.acquireConnection();
   // Shared, so that queries stay compiled from one life of a node to the next.
   const adapter = dialect.createAdapter();
+  if (adapter instanceof SqliteAdapter) {
+    // Nodes crash here, never the machine, so a commit need not wait for the disk.
+    await connection.executeQuery(
+      CompiledQuery.raw('pragma synchronous = off'),
+    );
+  }
 
   const driverBehind = (gate: Gate): Driver => ({
     init: async () => {},

@@ -2,13 +2,16 @@ import {
   cancelTicket,
   createTicket,
   getPayment,
+  listCards,
   payTicket,
+  removeCard,
   type Payment,
   type PaymentRequest,
   type Selection,
 } from '@railticket/contract';
 import { localDate } from '@railticket/rules';
 import { MINUTE_MS } from '../../src/core/clock';
+import { awaitsCard } from '../../src/test-provider/ledger.service';
 import type { Person } from './caller';
 import type { Stage } from './stage';
 import type { Told } from './told';
@@ -43,6 +46,18 @@ function hear(told: Told, payment: Payment | undefined) {
   return payment;
 }
 
+async function answerPage(
+  { world, ledger }: Stage,
+  key: string,
+  approve: boolean,
+) {
+  const charge = (await ledger.find(key))!;
+  if (charge.state === 'pending') {
+    world.count(awaitsCard(charge) ? 'card pages' : 'approval pages');
+    await ledger.decide(key, approve);
+  }
+}
+
 /** One order by a payer who retries, taps twice, approves late and walks away. */
 export async function playOrder(stage: Stage, wish: Wish) {
   const { world, ledger, asRider } = stage;
@@ -50,8 +65,20 @@ export async function playOrder(stage: Stage, wish: Wish) {
   const told = stage.newOrder(products.length);
   const anyTicket = () => ({ id: world.pick(told.tickets).id });
 
+  /** A saved card is now and then removed while it pays. */
+  async function savedCard(): Promise<PaymentRequest | undefined> {
+    const { cards = [] } = (await asRider(payer, listCards, {})) ?? {};
+    // By its digits, since the ids are not seeded.
+    const card = cards.find(({ last4 }) => last4 === '4242');
+    if (card && world.chance(0.3)) {
+      asRider(payer, removeCard, { params: card });
+    }
+    return card && { method: 'card', cardId: card.id };
+  }
+
   async function pay() {
-    const body = world.pick(WAYS_TO_PAY);
+    const body =
+      (world.chance(0.1) && (await savedCard())) || world.pick(WAYS_TO_PAY);
     const params = anyTicket();
     let payment = hear(told, await asRider(payer, payTicket, { params, body }));
     let decided = false;
@@ -62,14 +89,9 @@ export async function playOrder(stage: Stage, wish: Wish) {
       const key = payment?.approvalUrl?.split('/').at(-1);
       if (key && !decided) {
         decided = true;
-        world.count(
-          body.method === 'card' && !body.cardToken
-            ? 'card pages'
-            : 'approval pages',
-        );
         const wait = world.chance(0.2) ? 30 * MINUTE_MS : POLL_MS;
         const approve = world.chance(0.8);
-        world.after(world.upTo(wait), () => ledger.decide(key, approve));
+        world.after(world.upTo(wait), () => answerPage(stage, key, approve));
       }
       await world.sleep(POLL_MS);
       payment = hear(told, await asRider(payer, getPayment, { params }));

@@ -1,5 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '../../src/core/clock';
-import { ProviderError } from '../../src/core/provider/provider.client';
+import {
+  ProviderError,
+  RefundRefused,
+} from '../../src/core/provider/provider.client';
 import type { PaymentProvider } from '../../src/core/provider/provider.schema';
 import type { ChargeRow } from '../../src/test-provider/ledger.repository';
 import { chargeOf, type Ledger } from '../../src/test-provider/ledger.service';
@@ -60,13 +63,13 @@ export function faultyProvider(world: World, ledger: Ledger): PaymentProvider {
           (await ledger.refund(key, refundKey, amountYen)) && find(key),
       );
       if (!charge) {
-        // As an adapter of the first release does, which names no reason.
-        throw new ProviderError('status 409');
+        // An adapter of the first protocol names no reason.
+        throw new (world.chance(0.5) ? RefundRefused : ProviderError)('409');
       }
       return charge;
     },
     cancel: key => call(async () => view((await ledger.decide(key, false))!)),
-    removeCard: () => call(async () => {}),
+    removeCard: token => call(() => ledger.removeCard(token)),
     ledger: ledger.page,
   };
 }

@@ -93,6 +93,11 @@ const REMOVED_GUARDS: [string, Sabotage, string][] = [
     'no money is returned unasked',
   ],
   [
+    'a card that is removed only here',
+    { provider: provider => ({ ...provider, removeCard: async () => {} }) },
+    'the provider keeps just the cards that riders have saved',
+  ],
+  [
     'a payment that overlooks a pass which is being paid for',
     {
       sql: sql =>

@@ -10,7 +10,7 @@ import {
   migrateLedger,
 } from '../../src/test-provider/ledger.repository';
 import { createLedger } from '../../src/test-provider/ledger.service';
-import { audit, brokenOf } from './audit';
+import { audit, brokenByCards, brokenOf } from './audit';
 import { brokenByBooks, digestOf } from './books-audit';
 import { createCaller } from './caller';
 import { gatedDatabases } from './gated-database';
@@ -62,8 +62,9 @@ async function closeUp(stage: Stage, nodes: Node[], db: Db) {
   for (let round = 0; round < CLOSING_ROUNDS; round++) {
     const due = await db
       .selectFrom('orders')
-      .select('id')
+      .select('dueAt')
       .where('dueAt', 'is not', null)
+      .unionAll(db.selectFrom('cardRemovals').select('dueAt'))
       .limit(1)
       .executeTakeFirst();
     const open = due
@@ -150,6 +151,7 @@ export async function simulate({
   const { broken, outcomes } = await audit(db, charges, told);
   broken.push(
     ...(await brokenByBooks(booksUntil(today()), charges, told)),
+    ...(await brokenByCards(db, ledgerDb)),
     ...brokenOf(lastClosedDay, {
       'a day that has ended never changes':
         closedBooks === (await digestOf(booksUntil(lastClosedDay))),
