@@ -31,7 +31,7 @@ export async function releaseTokens(trx: Db, tokens: string[], now: number) {
   if (tokens.length > 0) {
     await trx
       .insertInto('cardRemovals')
-      .values(tokens.map(token => ({ token, createdAt: now, dueAt: now })))
+      .values(tokens.map(token => ({ token, dueAt: now })))
       .onConflict(conflict => conflict.doNothing())
       .execute();
   }

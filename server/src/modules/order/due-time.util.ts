@@ -25,10 +25,9 @@ export function nextDueAt(order: Order, now: number) {
   if (order.status === 'pendingPayment') {
     const wait = order.chargeKey ? OPEN_PAYMENT_LOOK_MS : PAYMENT_WINDOW_MS;
     const untilDeadline = paymentDeadline(order) - now;
-    return (
-      now +
-      (untilDeadline > 0 ? Math.min(wait, untilDeadline) : OPEN_PAYMENT_LOOK_MS)
-    );
+    return untilDeadline > 0
+      ? now + Math.min(wait, untilDeadline)
+      : retryAt(order.createdAt, now);
   }
   if (order.chargeState === 'pending') {
     // A late approval is likeliest just after the deadline, so the waits grow from there.

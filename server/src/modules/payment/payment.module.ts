@@ -40,14 +40,11 @@ export function createPaymentModule(
     return payment;
   }
 
-  let info: { tokenUrl?: string } | undefined;
   async function tokenUrlFor(request: FastifyRequest) {
-    try {
-      info ??= await provider.describe();
-    } catch {
+    const { tokenUrl } = await provider.describe().catch(() => {
       throw new RefusalError('unavailable');
-    }
-    return info.tokenUrl && forRider(info.tokenUrl, request);
+    });
+    return tokenUrl && forRider(tokenUrl, request);
   }
 
   mount(payTicket, async ({ user, session, params: { id }, body, request }) => {

@@ -143,7 +143,6 @@ const cardRemovals = ({ schema }: Kysely<unknown>) =>
   schema
     .createTable('cardRemovals')
     .addColumn('token', 'text', c => c.notNull().primaryKey())
-    .addColumn('createdAt', 'bigint', required)
     .addColumn('dueAt', 'bigint', required);
 
 export async function createTables(db: Kysely<unknown>) {

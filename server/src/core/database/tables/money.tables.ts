@@ -24,6 +24,6 @@ export interface KeyRow {
 export interface MoneyTables extends OrderTables {
   cards: CardRow;
   /** Tokens that the provider has yet to forget. */
-  cardRemovals: { token: string; createdAt: number; dueAt: number };
+  cardRemovals: { token: string; dueAt: number };
   keys: KeyRow;
 }
