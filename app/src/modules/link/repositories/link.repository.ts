@@ -11,7 +11,6 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { queryClient } from '../../../config/query-client';
 import { hasCode } from '../../../core/api-error.util';
 import { send } from '../../../core/api.service';
-import { passKeys } from '../../pass/repositories/pass-keys.constant';
 import { linkKeys } from './link.keys';
 
 export type ActiveLink = Link & Required<Pick<Link, 'other'>>;
@@ -35,9 +34,10 @@ export const useLinks = () => useQuery({ ...linksQuery, select: onlyActive });
 /** After a failure too, since a lost reply may have changed the links. */
 const thenReload = <Reply>(change: Promise<Reply>) =>
   change.finally(() => {
-    // A payer renews a rider's pass only while they are linked.
-    queryClient.invalidateQueries({ queryKey: passKeys.allRenewals });
-    return queryClient.invalidateQueries({ queryKey: linksQuery.queryKey });
+    const links = queryClient.invalidateQueries({ queryKey: linkKeys.all });
+    // Renewals, offers and trip options for another rider all depend on the link.
+    queryClient.invalidateQueries({}, { cancelRefetch: false });
+    return links;
   });
 
 export const invite = () => thenReload(send(createInvite));
