@@ -2,15 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/button.component';
 import { Notice } from '../../../shared/components/notice.component';
 import { ConfirmSheet } from '../../../shared/components/sheet.component';
-import { useSignOut } from '../hooks/sign-out.hook';
+import type { SignOut } from '../hooks/sign-out.hook';
 
-export function SignOutSheet({ onClose }: { onClose: () => void }) {
+export function SignOutSheet({
+  open,
+  online,
+  busy,
+  heldUp,
+  error,
+  confirm,
+  close,
+  signInAgain,
+  checkPayment,
+}: SignOut) {
   const { t } = useTranslation();
-  const { online, busy, heldUp, error, confirm, signInAgain, checkPayment } =
-    useSignOut(onClose);
   return (
     <ConfirmSheet
-      open
+      open={open}
       danger
       title={t('settings.signOut.title')}
       text={t('settings.signOut.text')}
@@ -18,7 +26,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
       busy={busy}
       error={error}
       onConfirm={confirm}
-      onClose={onClose}
+      onClose={close}
     >
       {!online && !heldUp && (
         <Notice tone="warning" text={t('settings.signOut.offline')} />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { ApiError, hasCode } from '../../../core/api-error.util';
 import { useAppSelector } from '../../../core/store.hook';
 import { useOnline } from '../../../shared/hooks/online.hook';
@@ -14,12 +15,16 @@ async function signOut() {
   await leaveAccount();
 }
 
-export function useSignOut(close: () => void) {
+export function useSignOut() {
+  const [open, setOpen] = useState(false);
   const navigation = useNavigation();
   const purchase = useAppSelector(selectPendingPurchase);
   const waiting = useAppSelector(selectWaiting).length > 0;
-  const { mutate, isPending, error } = useMutation({ mutationFn: signOut });
+  const { mutate, isPending, error, reset } = useMutation({
+    mutationFn: signOut,
+  });
   const heldUp = waiting && error !== null;
+  const close = () => setOpen(false);
 
   function signInAgain() {
     close();
@@ -27,6 +32,12 @@ export function useSignOut(close: () => void) {
   }
 
   return {
+    open,
+    ask() {
+      reset();
+      setOpen(true);
+    },
+    close,
     online: useOnline(),
     busy: isPending,
     heldUp,
@@ -42,3 +53,4 @@ export function useSignOut(close: () => void) {
       }),
   };
 }
+export type SignOut = ReturnType<typeof useSignOut>;

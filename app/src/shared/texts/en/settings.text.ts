@@ -14,6 +14,7 @@ export const settings = {
   languages: { device: 'Same as the device', ja: '日本語', en: 'English' },
   cards: 'Payment methods',
   checkPayment: 'Check the payment',
+  version: 'Version {{version}}',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

@@ -16,6 +16,7 @@ export const settings: Translation<typeof english> = {
   languages: { device: '端末の設定に合わせる', ja: '日本語', en: 'English' },
   cards: 'お支払い方法',
   checkPayment: 'お支払いを確認',
+  version: 'バージョン {{version}}',
   signOut: {
     action: 'ログアウト',
     title: 'ログアウトしますか？',

@@ -53,7 +53,7 @@ export default function DeleteAccountScreen() {
       )}
       {passes.length > 0 && (
         <Group title={t('settings.deletion.passes')}>
-          <HoldingList tickets={passes} />
+          <HoldingList holdings={passes} />
         </Group>
       )}
       {tickets.length > 0 && (
@@ -61,7 +61,7 @@ export default function DeleteAccountScreen() {
           <Text size="label" ink="muted">
             {t('settings.deletion.ticketsText')}
           </Text>
-          <HoldingList tickets={tickets} />
+          <HoldingList holdings={tickets} />
         </Group>
       )}
       <ConfirmSheet

@@ -1,9 +1,11 @@
-import { isPass } from '@railticket/rules';
+import type { Ticket } from '@railticket/contract';
+import { isPass, refundRefusal } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { selectUser } from '../../../../core/session.slice';
 import { useAppSelector } from '../../../../core/store.hook';
+import { useToday } from '../../../../shared/hooks/clock.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
 import { deleteAccount } from '../../../auth/repositories/account.repository';
 import { selectPendingPurchase } from '../../../payment/store/pending-purchase.slice';
@@ -14,6 +16,7 @@ import { sendWaiting } from '../../../ticket/services/ticket-outbox.service';
 export function useDeleteAccountViewModel() {
   const navigation = useNavigation();
   const online = useOnline();
+  const today = useToday();
   const email = useAppSelector(selectUser)?.email;
   const purchase = useAppSelector(selectPendingPurchase);
   const own = useOwnTickets();
@@ -34,7 +37,14 @@ export function useDeleteAccountViewModel() {
     onError: () => refetch(),
   });
 
-  const passes = own.filter(ticket => isPass(ticket));
+  const toHolding = (ticket: Ticket) => ({
+    ticket,
+    refusal: refundRefusal(ticket, today),
+    refund: online
+      ? () => navigation.navigate('Refund', { ticketId: ticket.id })
+      : undefined,
+  });
+  const passes = own.filter(ticket => isPass(ticket)).map(toHolding);
   let obstacle: 'activePassExists' | 'paymentInProgress' | undefined;
   if (passes.length > 0) {
     obstacle = 'activePassExists';
@@ -57,7 +67,7 @@ export function useDeleteAccountViewModel() {
       purchase &&
       navigation.navigate('Payment', { ticketId: purchase.ticketIds[0]! }),
     passes,
-    tickets: own.filter(ticket => !isPass(ticket)),
+    tickets: own.filter(ticket => !isPass(ticket)).map(toHolding),
     deletion: {
       email,
       ready: !waitingFor && !obstacle && sync.isSuccess,

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { APP_VERSION } from '../../../../config/version';
 import { Button } from '../../../../shared/components/button.component';
 import {
   ChoiceCard,
@@ -29,16 +29,12 @@ const LANGUAGES = [null, 'ja', 'en'] as const;
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { user, sheet, autoShow, notifications, language } =
+  const { user, open, signOut, autoShow, notifications, language } =
     useSettingsViewModel();
   return (
     <Screen title={t('common.tabs.Settings')}>
       <SessionNotice />
-      <TappableCard
-        testID="profile"
-        onPress={() => navigation.navigate('EditProfile')}
-      >
+      <TappableCard testID="profile" onPress={() => open('EditProfile')}>
         <Row>
           <Person
             nameKanji={user?.nameKanji ?? ''}
@@ -69,7 +65,7 @@ export default function SettingsScreen() {
             icon="language-outline"
             label={t('settings.language')}
             hint={t(`settings.languages.${language.chosen ?? 'device'}`)}
-            onPress={() => sheet.show('language')}
+            onPress={language.ask}
           />
         </ListCard>
         <ErrorNotice error={notifications.error} />
@@ -89,43 +85,46 @@ export default function SettingsScreen() {
           <ListRow
             icon="card-outline"
             label={t('settings.cards')}
-            onPress={() => navigation.navigate('Cards')}
+            onPress={() => open('Cards')}
           />
           <ListRow
             icon="people-outline"
             label={t('link.title')}
-            onPress={() => navigation.navigate('Links')}
+            onPress={() => open('Links')}
           />
           <ListRow
             icon="phone-portrait-outline"
             label={t('auth.phones.title')}
-            onPress={() => navigation.navigate('Phones')}
+            onPress={() => open('Phones')}
           />
           <ListRow
             icon="mail-outline"
             label={t('auth.newEmail.title')}
-            onPress={() => navigation.navigate('ChangeEmail')}
+            onPress={() => open('ChangeEmail')}
           />
           <ListRow
             icon="log-out-outline"
             label={t('settings.signOut.action')}
-            onPress={() => sheet.show('signOut')}
+            onPress={signOut.ask}
           />
           <ListRow
             danger
             icon="trash-outline"
             label={t('settings.deletion.action')}
-            onPress={() => navigation.navigate('DeleteAccount')}
+            onPress={() => open('DeleteAccount')}
           />
         </ListCard>
       </Group>
 
       <RailwayPages />
+      <Text size="label" ink="muted">
+        {t('settings.version', { version: APP_VERSION })}
+      </Text>
 
       <Sheet
-        open={sheet.open === 'language'}
+        open={language.choosing}
         title={t('settings.language')}
-        onClose={sheet.close}
+        onClose={language.close}
       >
         <Column role="radiogroup" aria-label={t('settings.language')}>
           {LANGUAGES.map(option => (
@@ -139,7 +138,7 @@ export default function SettingsScreen() {
           ))}
         </Column>
       </Sheet>
-      {sheet.open === 'signOut' && <SignOutSheet onClose={sheet.close} />}
+      <SignOutSheet {...signOut} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type { Language } from '@railticket/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Linking } from 'react-native';
@@ -12,19 +13,30 @@ import {
 } from '../../../../core/push-permission.service';
 import { autoShowChosen, selectUser } from '../../../../core/session.slice';
 import { useAppDispatch, useAppSelector } from '../../../../core/store.hook';
+import { useSignOut } from '../../hooks/sign-out.hook';
+
+type Page =
+  | 'EditProfile'
+  | 'Cards'
+  | 'Links'
+  | 'Phones'
+  | 'ChangeEmail'
+  | 'DeleteAccount';
 
 export function useSettingsViewModel() {
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
   const preferences = useAppSelector(selectPreferences);
-  const [sheet, setSheet] = useState<'language' | 'signOut'>();
+  const [choosingLanguage, setChoosingLanguage] = useState(false);
 
   const permitted = useQuery(pushPermissionQuery).data;
   const turnOn = useMutation({ mutationFn: turnOnNotifications });
 
   return {
     user,
-    sheet: { open: sheet, show: setSheet, close: () => setSheet(undefined) },
+    open: (page: Page) => navigation.navigate(page),
+    signOut: useSignOut(),
     autoShow: {
       on: Boolean(user?.autoShowPass),
       change: (on: boolean) => dispatch(autoShowChosen(on)),
@@ -45,9 +57,12 @@ export function useSettingsViewModel() {
     },
     language: {
       chosen: preferences.language,
+      choosing: choosingLanguage,
+      ask: () => setChoosingLanguage(true),
+      close: () => setChoosingLanguage(false),
       change(language: Language | null) {
         dispatch(preferencesChanged({ language }));
-        setSheet(undefined);
+        setChoosingLanguage(false);
       },
     },
   };
