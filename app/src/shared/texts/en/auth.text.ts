@@ -39,7 +39,7 @@ export const auth = {
   },
   unnamedPhone: 'Unnamed phone',
   display: {
-    elsewhere: 'Your tickets show on {{name}}',
+    elsewhere: 'Your tickets show on another phone: {{name}}',
     notHere: 'Your tickets do not show on this phone yet',
     text: 'Tickets show on one phone at a time. You can move them 3 times in 30 days.',
     offline: 'Tickets show on one phone at a time. Connect to move them here.',

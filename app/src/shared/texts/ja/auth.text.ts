@@ -41,7 +41,7 @@ export const auth: Translation<typeof english> = {
   },
   unnamedPhone: '名前のない端末',
   display: {
-    elsewhere: 'きっぷは「{{name}}」に表示されています',
+    elsewhere: 'きっぷは別の端末「{{name}}」に表示されています',
     notHere: 'この端末にはまだきっぷを表示できません',
     text: 'きっぷを表示できる端末は1台だけです。30日間に3回まで切り替えられます。',
     offline:
