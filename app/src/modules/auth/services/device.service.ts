@@ -16,9 +16,9 @@ async function keychainHalf() {
   if (known) {
     return known;
   }
-  const made = uuid.v4();
-  await replaceSecret(DEVICE, made);
-  return made;
+  await replaceSecret(DEVICE, uuid.v4());
+  // Read back, or a keychain that never answers would make each sign-in a new phone, and use up the moves.
+  return (await readSecretOrNull(DEVICE)) ?? 'unreadable';
 }
 
 async function storeHalf() {
