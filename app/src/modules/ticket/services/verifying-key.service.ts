@@ -1,10 +1,7 @@
 import { listKeys, type Ticket } from '@railticket/contract';
 import { send } from '../../../core/api.service';
-import {
-  readSecret,
-  removeSecret,
-  writeSecret,
-} from '../../../core/keychain.service';
+import { readSecret, removeSecret } from '../../../core/keychain.service';
+import { readSecretOrNull, replaceSecret } from '../../../core/session.service';
 import { retry } from '../../../core/wait.util';
 
 const KEYCHAIN_TRIES = 4;
@@ -22,13 +19,16 @@ export const readKey = (keyId: string) =>
 const listedKey = async (keyId: string) =>
   (await send(listKeys)).keys.find(({ id }) => id === keyId)?.publicKey;
 
-const writeKey = (keyId: string, publicKey: string) =>
-  retry(() => writeSecret(entryName(keyId), publicKey), KEYCHAIN_TRIES);
+/** An entry that keeps throwing counts as missing, so that it is fetched again. */
+const soundKey = (keyId: string) => readSecretOrNull(entryName(keyId));
 
-/** Never rewrites a key: iOS deletes before it adds, and a crash between the two would lose it. */
+const writeKey = (keyId: string, publicKey: string) =>
+  retry(() => replaceSecret(entryName(keyId), publicKey), KEYCHAIN_TRIES);
+
+/** Never rewrites a sound key: iOS deletes before it adds, and a crash between the two would lose it. */
 export async function storeKeysOf(tickets: Ticket[]) {
   for (const keyId of keyIdsOf(tickets)) {
-    if ((await readKey(keyId)) === null) {
+    if ((await soundKey(keyId)) === null) {
       const publicKey = await listedKey(keyId);
       if (!publicKey) {
         throw new Error('The server signed a ticket with an unlisted key');
@@ -41,7 +41,7 @@ export async function storeKeysOf(tickets: Ticket[]) {
 /** Replaces a stored key that is not the server's, and says whether it did. */
 export async function mendKey(keyId: string) {
   const publicKey = await listedKey(keyId);
-  if (!publicKey || publicKey === (await readKey(keyId))) {
+  if (!publicKey || publicKey === (await soundKey(keyId))) {
     return false;
   }
   await writeKey(keyId, publicKey);
