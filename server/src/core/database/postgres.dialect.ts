@@ -7,6 +7,8 @@ const POOL_SIZE = 10;
 /** Includes the wait for a free connection. */
 const CONNECT_TIMEOUT_MS = 4000;
 const QUERY_TIMEOUT_MS = 60_000;
+/** A node that froze or lost its link inside a transaction holds up the others for this long. */
+const ABANDONED_AFTER_MS = 10_000;
 const MAX_NAMED_STATEMENTS = 1000;
 
 /**
@@ -26,8 +28,7 @@ export function postgresDialect(url: string) {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
-    // A node that froze inside a transaction must not hold its locks for ever.
-    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: ABANDONED_AFTER_MS,
     keepAlive: true,
     types,
   });
