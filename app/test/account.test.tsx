@@ -24,7 +24,7 @@ import {
 import { answerInvite } from '../src/modules/link/repositories/link.repository';
 import { i18n } from '../src/shared/texts/i18n';
 import { launchApp, relaunchApp, withStandIn } from './harness';
-import { getGenericPassword } from './native/keychain';
+import { entries, getGenericPassword } from './native/keychain';
 
 const server = withStandIn();
 const { t } = i18n;
@@ -116,6 +116,31 @@ it('offers "Sign in again" when the session\'s keychain entry always throws, and
     }),
   );
   await screen.findByRole('button', { name: t('ticket.show') });
+});
+
+it('gets back to the ticket after the keychain has lost the key to all its entries', async () => {
+  const rider = await server.signUp();
+  await buyTicket(rider);
+  await launchAs(rider);
+  await screen.findByRole('button', { name: t('ticket.show') });
+  await waitFor(() => expect(entries.has('railticket.device')).toBe(true));
+  const damaged = new Map(entries);
+  await act(endSession);
+  await waitFor(() => expect(entries.size).toBe(1));
+  damaged.forEach((entry, service) => entries.set(service, entry));
+  getGenericPassword.mockImplementation(async ({ service }) => {
+    if (entries.has(service) && entries.get(service) === damaged.get(service)) {
+      throw new Error('Decryption failed');
+    }
+    return readEntry({ service });
+  });
+  act(() => dispatch(userConfirmed(rider.user)));
+
+  await press(t('auth.signInAgain'));
+  await enterCode(await askForCode(rider.user.email));
+  await press(t('auth.display.move'));
+  await press(t('ticket.show'));
+  await screen.findByTestId('ticket-face');
 });
 
 it.each(['signedOut', 'deleted'] as const)(
