@@ -1,8 +1,13 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { buyTicket } from '../../test/support/buy-ticket';
 import { CLERK, clerkOf } from '../../test/support/clerk';
+import { createDatabase } from '../../test/support/database';
+import { describeOnDatabases } from '../../test/support/databases';
+import { editedPack } from '../../test/support/pack-copy';
 import { runCli } from '../../test/support/process';
 import { serverForSuite } from '../../test/support/server';
+import { startTestServer } from '../../test/support/test-server';
+import { listStaff } from '../modules/desk/staff/staff.repository';
 
 describe('the commands of the desk', () => {
   const server = serverForSuite('sqlite', { deskPort: 0 });
@@ -50,5 +55,30 @@ describe('the commands of the desk', () => {
       stdout: '',
       stderr: expect.stringContaining('no later than'),
     });
+  });
+});
+
+describeOnDatabases('a new railway in another time zone', kind => {
+  it('names its staff before the first start, and reports its own days from the database alone', async () => {
+    const { target: database, drop } = await createDatabase(kind);
+    onTestFinished(drop);
+    const run = (line: string) =>
+      runCli([...line.split(' '), '--database', database]);
+    expect((await run(`staff add ${CLERK}`)).stdout).toContain('new database');
+
+    const network = editedPack({
+      'network.json': text => text.replace('Asia/Tokyo', 'Europe/Lisbon'),
+    });
+    const server = await startTestServer({ database, network });
+    onTestFinished(server.close);
+    expect(await listStaff(server.context.db)).toEqual([CLERK]);
+    await server.setClock('2030-04-30T23:30+01:00');
+    await buyTicket(await server.signUp());
+    const { stdout } = await run(
+      'report sales --from 2030-04-30 --to 2030-04-30',
+    );
+    expect(stdout).toMatch(
+      /^2030-04-30,23:30.*,partner,1080,.*連絡サンプル鉄道/m,
+    );
   });
 });

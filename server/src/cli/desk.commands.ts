@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { databaseOption, networkOption } from './options';
+import { databaseOption } from './options';
 
 export function addDeskCommands(program: Command) {
   const staff = program
@@ -36,7 +36,6 @@ export function addDeskCommands(program: Command) {
     .requiredOption('--from <date>', 'the first day, as 2027-04-01')
     .requiredOption('--to <date>', 'the last day, which is included')
     .addOption(databaseOption())
-    .addOption(networkOption())
     .action(async options =>
       (await import('./report.command')).reportSales(options),
     );

@@ -1,4 +1,7 @@
 import { typedEmail } from '@railticket/contract';
+import { hasTable, openDatabase } from '../core/database/database';
+import { migrate } from '../core/database/migrate';
+import type { Db } from '../core/database/tables';
 import {
   addStaff,
   listStaff,
@@ -16,15 +19,40 @@ function emailOf(typed: string) {
   return data;
 }
 
-export const add = (typed: string, database: string) =>
+const withStaffList = (database: string, work: (db: Db) => Promise<void>) =>
   withServerDatabase(database, async db => {
-    const email = emailOf(typed);
+    if (!(await hasTable(db, 'staff'))) {
+      throw new Error(
+        "This database has no staff list yet. Start this release's server on it once.",
+      );
+    }
+    await work(db);
+  });
+
+/** Staff can be named before the first start. Upgrades are left to the server. */
+async function setUpIfEmpty(database: string) {
+  const db = await openDatabase(database);
+  try {
+    if ((await db.introspection.getTables()).length === 0) {
+      await migrate(db);
+      print('Set up a new database. Give the server the same --database.');
+    }
+  } finally {
+    await db.destroy();
+  }
+}
+
+export async function add(typed: string, database: string) {
+  const email = emailOf(typed);
+  await setUpIfEmpty(database);
+  await withStaffList(database, async db => {
     const isNew = await addStaff(db, email, Date.now());
     print(`${email} ${isNew ? 'may now use' : 'may already use'} the desk.`);
   });
+}
 
 export const remove = (typed: string, database: string) =>
-  withServerDatabase(database, async db => {
+  withStaffList(database, async db => {
     const email = emailOf(typed);
     if (!(await removeStaff(db, email, Date.now()))) {
       throw new Error(`${email} is not on the staff list.`);
@@ -33,7 +61,7 @@ export const remove = (typed: string, database: string) =>
   });
 
 export const list = (database: string) =>
-  withServerDatabase(database, async db => {
+  withStaffList(database, async db => {
     for (const email of await listStaff(db)) {
       print(email);
     }

@@ -1,8 +1,9 @@
 import { localTime } from '@railticket/rules';
+import { editionOn } from '@railticket/rules/network';
 import Papa from 'papaparse';
-import { groupedNumber } from './ticket-number.util';
-import type { LoadedNetwork } from '../network/pack/load-network.service';
 import type { Booking, Books } from './books.service';
+import type { Railway } from './railway.repository';
+import { groupedNumber } from './ticket-number.util';
 
 const COLUMNS = [
   'date',
@@ -27,9 +28,10 @@ const NEWLINE = '\r\n';
 /** Japanese Excel takes the full-width signs for formulas too. */
 const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
 
-export async function* booksCsv(books: Books, network: LoadedNetwork) {
+export async function* booksCsv(books: Books, { zone, editions }: Railway) {
   const rowsOf = (booking: Booking) => {
-    const time = localTime(booking.at, network.zone);
+    const time = localTime(booking.at, zone);
+    const { operators } = editionOn(editions, booking.date).settings;
     // Excel shows a 12-digit number as 1.23457E+11, and this as it is.
     const label = groupedNumber(booking.number);
     return booking.parts.map(part => [
@@ -44,7 +46,7 @@ export async function* booksCsv(books: Books, network: LoadedNetwork) {
       booking.taxPercent,
       booking.method,
       booking.productId,
-      network.on(booking.date).settings.operators[part.company]?.name,
+      operators[part.company]?.name,
       label,
       booking.orderId,
     ]);

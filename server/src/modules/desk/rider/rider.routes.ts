@@ -108,6 +108,7 @@ export function riderRoutes(desk: Desk): DeskRoute[] {
     );
     const tables = historyTables(desk, visit, userId, history);
     const searched = tickets.filter(ticket => ticket.number === number);
+    const others = tickets.filter(ticket => ticket.number !== number);
     const path = riderPath(userId);
     return {
       // Not the name, which would stay in the browser's history.
@@ -117,7 +118,9 @@ export function riderRoutes(desk: Desk): DeskRoute[] {
       ${searched.length > 0 && card(t.searched, tables.tickets(searched))}
       ${user ? accountCards(visit, user, await accounts.phones.list(userId)) : notice(t.deleted, 'warning')}
       ${card(t.tickets, [
-        tickets.length > 0 ? tables.tickets(tickets) : emptyState(t.noTickets),
+        others.length > 0
+          ? tables.tickets(others)
+          : emptyState(searched.length > 0 ? t.noOthers : t.noTickets),
         (page > 0 || hasOlder) &&
           html`<div class="row">
             ${page > 0 && linkButton(path, t.newest)}

@@ -130,6 +130,7 @@ export function refundRoutes(desk: Desk) {
                 yen,
                 feeYen,
                 endsTicket,
+                seenLeftYen: leftYen,
                 note: reason,
                 staffId: clerk,
               },
