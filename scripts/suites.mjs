@@ -3,15 +3,10 @@ const tsc = project => ({
   command: `tsc -p ${project}`,
   quick: true,
 });
-const bundle = platform => ({
-  name: `${platform} bundle`,
-  command: `node scripts/bundle-phone.mjs ${platform}`,
-});
 
 /** Each passes or fails as a whole. They run side by side, the slowest first. */
 export const CHECKS = [
-  bundle('android'),
-  bundle('ios'),
+  { name: 'phone bundles', command: 'npm run bundle:phones' },
   { name: 'package', command: 'tsx scripts/check-package.ts' },
   { name: 'lint', command: 'eslint . --max-warnings 0', quick: true },
   ...[
@@ -56,6 +51,12 @@ export const SUITES = [
       'jest --config app/jest.config.js --maxWorkers 100% --json --outputFile "$REPORT"',
     quickCommand:
       'jest --config app/jest.config.js app/src --json --outputFile "$REPORT"',
+    counts: jestCounts,
+  },
+  {
+    name: 'release bundles',
+    command:
+      'vitest run --config e2e/release/vitest.config.ts --reporter dot --reporter json --outputFile "$REPORT"',
     counts: jestCounts,
   },
   {
