@@ -29,7 +29,7 @@ const LANGUAGES = [null, 'ja', 'en'] as const;
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
-  const { user, open, signOut, autoShow, notifications, language } =
+  const { user, support, open, signOut, autoShow, notifications, language } =
     useSettingsViewModel();
   return (
     <Screen title={t('common.tabs.Settings')}>
@@ -116,7 +116,7 @@ export default function SettingsScreen() {
         </ListCard>
       </Group>
 
-      <RailwayPages />
+      <RailwayPages support={support} />
       <Text size="label" ink="muted">
         {t('settings.version', { version: APP_VERSION })}
       </Text>

@@ -13,6 +13,7 @@ import {
 } from '../../../../core/push-permission.service';
 import { autoShowChosen, selectUser } from '../../../../core/session.slice';
 import { useAppDispatch, useAppSelector } from '../../../../core/store.hook';
+import { useNetwork } from '../../../../shared/hooks/network.hook';
 import { useSignOut } from '../../hooks/sign-out.hook';
 
 type Page =
@@ -35,6 +36,7 @@ export function useSettingsViewModel() {
 
   return {
     user,
+    support: useNetwork().data?.support,
     open: (page: Page) => navigation.navigate(page),
     signOut: useSignOut(),
     autoShow: {
