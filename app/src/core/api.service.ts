@@ -1,16 +1,14 @@
 import {
+  APP_VERSION_HEADER,
   NETWORK_VERSION_HEADER,
   SERVER_TIME_HEADER,
+  UPDATE_REQUIRED_HEADER,
   type Call,
   type ReplyOf,
 } from '@railticket/contract';
 import type * as z from 'zod';
 import { APP_VERSION } from '../config/version';
 import { ApiError } from './api-error.util';
-import {
-  APP_VERSION_HEADER,
-  UPDATE_REQUIRED_HEADER,
-} from './api-header.constant';
 import { readFailure, readReply } from './api-reply.util';
 import { replyNotUnderstood, versionJudged } from './app-update.slice';
 import { noteServerTime } from './clock.service';

@@ -29,5 +29,7 @@ export const appUpdateSlice = createSlice({
   },
 });
 
+export type UpdateNeed = ReturnType<typeof selectUpdateNeed>;
+
 export const { versionJudged, replyNotUnderstood } = appUpdateSlice.actions;
 export const { selectUpdateNeed } = appUpdateSlice.selectors;

@@ -15,7 +15,6 @@ import { stationCacheSlice } from '../modules/station/store/station-cache.slice'
 import { ticketCacheSlice } from '../modules/ticket/store/ticket-cache.slice';
 import { ticketOutboxSlice } from '../modules/ticket/store/ticket-outbox.slice';
 import { ticketRefusalSlice } from '../modules/ticket/store/ticket-refusal.slice';
-import { storedFields } from './stored-field.schema';
 
 /** These outlast a sign-out. */
 const deviceSlices = [
@@ -64,7 +63,4 @@ const clearedWithAccount = (slice: AnySlice): AnySlice => ({
 export const slices: AnySlice[] = [
   ...deviceSlices,
   ...accountSlices.map(clearedWithAccount),
-].map((slice: AnySlice) => {
-  const fields = storedFields[slice.name];
-  return { ...slice, storage: slice.storage ?? (fields && { fields }) };
-});
+];

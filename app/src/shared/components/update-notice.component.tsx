@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { selectUpdateNeed } from '../../core/app-update.slice';
-import { useAppSelector } from '../../core/store.hook';
+import type { UpdateNeed } from '../../core/app-update.slice';
 import { Notice } from './notice.component';
 
 /** Says that the app is too old for its server. It is a notice, so it hides no ticket. */
-export function UpdateNotice() {
+export function UpdateNotice({ need }: { need?: UpdateNeed }) {
   const { t } = useTranslation();
-  const need = useAppSelector(selectUpdateNeed);
   return need ? (
     <Notice
       tone="warning"

@@ -1,30 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch, useAppSelector } from '../../../core/store.hook';
 import { Button } from '../../../shared/components/button.component';
 import { Notice } from '../../../shared/components/notice.component';
 import { Row } from '../../../shared/components/stack.component';
+import type { LeftPurchase } from '../hooks/left-purchase.hook';
 import { useOrderName } from '../hooks/order-name.hook';
-import { useShowPaidOrder } from '../hooks/paid-order.hook';
-import {
-  outcomeTold,
-  selectPendingPurchase,
-  selectUntoldOutcome,
-} from '../store/pending-purchase.slice';
 import { EndingNotice } from './ending-notice.component';
 
-/** For Home: a purchase whose screen the rider has left, and then how it ended, until they close it. */
-export function PendingPurchaseNotice() {
+export function PendingPurchaseNotice({ left }: { left?: LeftPurchase }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const nameOf = useOrderName();
-  const showPaid = useShowPaidOrder();
-  const purchase = useAppSelector(selectPendingPurchase);
-  const outcome = useAppSelector(selectUntoldOutcome);
-
-  if (purchase) {
-    const [ticketId] = purchase.ticketIds;
+  if (!left) {
+    return null;
+  }
+  const { purchase, ending } = left;
+  if (!ending) {
     return (
       <Notice
         tone="warning"
@@ -34,40 +23,26 @@ export function PendingPurchaseNotice() {
         )}
         text={nameOf(purchase)}
       >
-        <Button
-          label={t('payment.resume')}
-          onPress={() => navigation.navigate('Payment', { ticketId })}
-        />
+        <Button label={t('payment.resume')} onPress={left.resume} />
       </Notice>
     );
   }
-  if (!outcome) {
-    return null;
-  }
   const close = (
-    <Button
-      look="quiet"
-      label={t('common.close')}
-      onPress={() => dispatch(outcomeTold())}
-    />
+    <Button look="quiet" label={t('common.close')} onPress={left.dismiss} />
   );
-  return outcome.ending.reason === 'paid' ? (
-    <Notice
-      tone="success"
-      title={t('payment.done')}
-      text={nameOf(outcome.purchase)}
-    >
+  return ending.reason === 'paid' ? (
+    <Notice tone="success" title={t('payment.done')} text={nameOf(purchase)}>
       <Row wrap spread>
         <Button
           look="secondary"
           label={t('payment.viewPurchase')}
-          onPress={() => showPaid(outcome.purchase)}
+          onPress={left.showPaid}
         />
         {close}
       </Row>
     </Notice>
   ) : (
-    <EndingNotice ending={outcome.ending} orderName={nameOf(outcome.purchase)}>
+    <EndingNotice ending={ending} orderName={nameOf(purchase)}>
       {close}
     </EndingNotice>
   );

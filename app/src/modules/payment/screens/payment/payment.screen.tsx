@@ -63,7 +63,7 @@ function PaymentForm(model: PaymentViewModel) {
   const explainedBelow = notes.ending?.reason === 'refused' && !pay;
   return (
     <Screen key={notes.key} footer={<PayBar {...model} />}>
-      <UpdateNotice />
+      <UpdateNotice need={notes.updateNeed} />
       {notes.earlier && <EarlierNotice {...notes.earlier} />}
       {notes.ending && !explainedBelow && (
         <EndingNotice ending={notes.ending} />
@@ -91,7 +91,7 @@ function PaymentForm(model: PaymentViewModel) {
               <PassNotes key={index} quote={quote} />
             ))}
             <MethodChoices method={method} />
-            <RailwayPages compact />
+            <RailwayPages compact support={model.support} />
             <DiscardGuard active={method.cardUnsent} />
           </>
         )}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Linking, Platform } from 'react-native';
+import { selectUpdateNeed } from '../../../../core/app-update.slice';
 import { reportCrash } from '../../../../core/crash-report.service';
 import {
   selectSessionExpired,
@@ -9,6 +10,7 @@ import {
 import { select } from '../../../../core/store-access.service';
 import { useAppSelector } from '../../../../core/store.hook';
 import { useToday } from '../../../../shared/hooks/clock.hook';
+import { useNetwork } from '../../../../shared/hooks/network.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useCurrentDisruptions } from '../../../disruption/hooks/disruptions.hook';
 import {
@@ -97,6 +99,7 @@ export function usePaymentViewModel(chosen: Checkout, resumedId?: string) {
           ? undefined
           : own?.ending,
       earlier,
+      updateNeed: useAppSelector(selectUpdateNeed),
       movedFrom:
         chosen.selections[0].validFrom === checkout.selections[0].validFrom
           ? undefined
@@ -105,6 +108,7 @@ export function usePaymentViewModel(chosen: Checkout, resumedId?: string) {
     },
     order: { query, selections: checkout.selections },
     method,
+    support: useNetwork().data?.support,
     pay: quotes && {
       priceYen: totalOf(quotes),
       savesCard: newCard?.saveCard ?? false,
