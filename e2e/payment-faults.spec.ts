@@ -1,5 +1,4 @@
 import type { Page, Route } from '@playwright/test';
-import { signOut } from '@railticket/contract';
 import { decide } from '../server/test/support/provider';
 import { signIn } from './steps/account.steps';
 import { button, press } from './steps/locators';
@@ -55,7 +54,7 @@ test('repeated taps, the provider’s lost reply and 20 silent seconds end in on
   expect(posts).toBe(1);
 });
 
-test('closed or signed out while payment is pending, the app comes back to it and then to the ticket @ja', async ({
+test('closed or with its session lapsed while payment is pending, the app comes back to it and then to the ticket @ja', async ({
   page,
   t,
   server,
@@ -66,7 +65,8 @@ test('closed or signed out while payment is pending, the app comes back to it an
   await page.reload();
   await expect(page.getByText(t('payment.approveTitle'))).toBeVisible();
 
-  await rider.call(signOut);
+  await page.evaluate(() => localStorage.setItem('keychain:session', 'lapsed'));
+  await page.reload();
   await press(page, t('auth.signInAgain'));
   await signIn(page, t, server, rider.user.email);
   await expect(shownText(page, t('payment.approveTitle'))).toBeVisible();
