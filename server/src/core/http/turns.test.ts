@@ -1,12 +1,18 @@
 import { EventEmitter } from 'node:events';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, it } from 'vitest';
-import { BURST_MS, PATIENCE_MS, createTurns, type Rank } from './turns';
+import {
+  BURST_MS,
+  PATIENCE_MS,
+  SHORT_QUEUE,
+  createTurns,
+  type Rank,
+} from './turns';
 
-const WORK_MS = 10;
+const WORK_MS = 0.5;
 
-/** Each call that is served takes WORK_MS of a clock that only work moves. */
-function busyNode() {
+/** Each call that is served takes `workMs` of a clock that only work moves. */
+function busyNode(workMs = WORK_MS) {
   let time = 0;
   const server = new EventEmitter();
   const awaitTurn = createTurns(server, () => time);
@@ -18,7 +24,7 @@ function busyNode() {
       awaitTurn(rank, refusal => {
         const retry = refusal?.details?.retryAfterSeconds;
         answers.push({ rank, at, waited: time - at, retry });
-        time += refusal ? 0 : WORK_MS;
+        time += refusal ? 0 : workMs;
         resolve();
       }),
     );
@@ -43,7 +49,7 @@ it('serves burst after burst whole, payments first', async () => {
 it('at twice its limit, stays busy, refuses quickly and refuses no payment', async () => {
   const { call, answers } = busyNode();
   const calls = [];
-  for (let step = 0; step < 1000; step++) {
+  for (let step = 0; step < 20_000; step++) {
     calls.push(call('other'), call(step % 5 ? 'other' : 'payment'));
     await nextTurn();
   }
@@ -56,6 +62,16 @@ it('at twice its limit, stays busy, refuses quickly and refuses no payment', asy
   expect(Math.max(...settled.map(({ waited }) => waited))).toBe(
     PATIENCE_MS.other + WORK_MS,
   );
+});
+
+it('refuses none of a few callers, however slow it is', async () => {
+  const { call, answers } = busyNode(100);
+  await Promise.all(
+    Array.from({ length: SHORT_QUEUE }, () =>
+      call('other').then(() => call('other')),
+    ),
+  );
+  expect(answers.filter(({ retry }) => !retry)).toHaveLength(2 * SHORT_QUEUE);
 });
 
 it('takes in waiting connections before it serves, and is not starved by them', async () => {

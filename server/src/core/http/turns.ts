@@ -6,6 +6,8 @@ export const BURST_MS = 2000;
 /** How long a call may wait under overload. */
 export const PATIENCE_MS = { payment: 5000, other: 200 };
 
+/** A queue this short refuses nobody, so a node that stalls for a moment only answers late. */
+export const SHORT_QUEUE = 256;
 /** Node accepts one connection a turn, so up to this many turns in a row go to accepting alone. */
 const ACCEPTING_TURNS = 32;
 
@@ -38,7 +40,10 @@ export function createTurns(
 
   function refuseLate(rank: Rank, time: number) {
     const queue = queues[rank];
-    while (queue[0] && time - queue[0].since > PATIENCE_MS[rank]) {
+    while (
+      queue.length > SHORT_QUEUE &&
+      time - queue[0]!.since > PATIENCE_MS[rank]
+    ) {
       queue.shift()!.answer(tooBusy());
     }
   }
