@@ -49,7 +49,7 @@ describeOnDatabases('the upgrade to one display phone', kind => {
     expect((await second.call(getMe)).phone.mustRelease).toBe(true);
     expect(await rider.refusal(refundTicket, { params })).toMatchObject({
       code: 'otherPhoneMayShow',
-      details: { date: addDays(params.validTo, 1) },
+      details: { reason: 'untilItEnds' },
     });
 
     await second.call(releaseDisplay, { body: { stamps: [] } });

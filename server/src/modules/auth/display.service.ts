@@ -204,7 +204,13 @@ export function createDisplay(
         .at(-1);
       if (lastDay && lastDay >= today()) {
         const date = addDays(lastDay, 1);
-        throw new RefusalError('otherPhoneMayShow', { date });
+        const activeThen = await readActiveTickets(trx, user.id, date);
+        throw new RefusalError(
+          'otherPhoneMayShow',
+          activeThen.some(({ id }) => id === ticketId)
+            ? { date }
+            : { reason: 'untilItEnds' },
+        );
       }
     },
 
