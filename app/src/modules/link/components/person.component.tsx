@@ -15,17 +15,24 @@ export function Person({
 }: PersonName & { email?: string }) {
   const { t } = useTranslation();
   return (
-    <Row wrap style={styles.part}>
-      <Icon name="person-circle" size={44} />
-      <Column gap="none" style={styles.part}>
-        <Text bold>{nameKanji || t('link.unnamed')}</Text>
-        {[nameKana, email && wrapsAtSign(email)].filter(Boolean).map(line => (
-          <Text key={line} size="label" ink="muted">
-            {line}
-          </Text>
-        ))}
-      </Column>
-    </Row>
+    <Column gap="xs" style={styles.part}>
+      <Row wrap>
+        <Icon name="person-circle" size={44} />
+        <Column gap="none" style={styles.part}>
+          <Text bold>{nameKanji || t('link.unnamed')}</Text>
+          {nameKana !== '' && (
+            <Text size="label" ink="muted">
+              {nameKana}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      {email !== undefined && (
+        <Text size="label" ink="muted">
+          {wrapsAtSign(email)}
+        </Text>
+      )}
+    </Column>
   );
 }
 
