@@ -1,15 +1,19 @@
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { Page } from '@playwright/test';
+import { getMyStations, setMyStations } from '@railticket/contract';
 import {
-  getMyStations,
-  listDepartures,
-  setMyStations,
-} from '@railticket/contract';
+  noonFeed,
+  realtimeBytes,
+  zipFeed,
+} from '../server/test/support/gtfs-feed';
 import { openTab } from './steps/account.steps';
-import { press } from './steps/locators';
+import { button, press } from './steps/locators';
 import {
+  doubleTap,
   expect,
-  expectAccessible,
-  expectTextFits,
+  expectPresentable,
   goOffline,
   test,
 } from './support';
@@ -43,7 +47,7 @@ test('acceptance 12: the sixth station is refused with "maximum 5"', async ({
   await openApp(rider);
   await openTab(page, t, 'MyStation');
   await expect(page.getByText(t('station.emptyTitle'))).toBeVisible();
-  await expectTextFits(page);
+  await expectPresentable(page);
 
   const five = Object.entries(STATIONS);
   for (const [id, names] of five) {
@@ -51,8 +55,7 @@ test('acceptance 12: the sixth station is refused with "maximum 5"', async ({
     await page.getByRole('textbox').fill(names[language]);
     if (id === 'kojima') {
       await expect(page.getByTestId(`station-${id}`)).toBeVisible();
-      await expectAccessible(page);
-      await expectTextFits(page);
+      await expectPresentable(page);
     }
     await page.getByTestId(`station-${id}`).click();
     await expect(
@@ -71,11 +74,10 @@ test('acceptance 12: the sixth station is refused with "maximum 5"', async ({
   expect((await rider.call(getMyStations)).stationIds).toEqual(
     five.map(([id]) => id),
   );
-  await expectAccessible(page);
-  await expectTextFits(page);
+  await expectPresentable(page);
 });
 
-test('stations are reordered and removed, and a failed save changes nothing @en', async ({
+test("edits keep another phone's change, and a double tap or a failed save removes nothing more @en", async ({
   page,
   t,
   server,
@@ -86,11 +88,18 @@ test('stations are reordered and removed, and a failed save changes nothing @en'
     body: { stationIds: ['marugame', 'takamatsu', 'nahari'] },
   });
   const saved = async () => (await rider.call(getMyStations)).stationIds;
+  await server.addFault({ path: '/my-stations/boards', mode: 'fail' });
   await openApp(rider);
+  await expect(shown(page, t('common.loadFailed'))).toBeVisible();
+  await press(page, t('common.retry'));
+  await expect(page.getByRole('button', { name: 'Marugame' })).toBeVisible();
   await openTab(page, t, 'MyStation');
+  await expect(page.getByRole('img').first()).toBeVisible();
   await press(page, t('station.edit'));
-  await expectAccessible(page);
-  await expectTextFits(page);
+  await rider.call(setMyStations, {
+    body: { stationIds: [...(await saved()), 'kojima'] },
+  });
+  await expectPresentable(page);
 
   await server.addFault({
     path: '/my-stations',
@@ -99,8 +108,8 @@ test('stations are reordered and removed, and a failed save changes nothing @en'
   });
   await press(page, 'Move Nahari up');
   await press(page, 'Move Nahari up');
-  await press(page, 'Remove Marugame');
-  await expect.poll(saved).toEqual(['nahari', 'takamatsu']);
+  await doubleTap(button(page, 'Remove Marugame'));
+  await expect.poll(saved).toEqual(['nahari', 'takamatsu', 'kojima']);
 
   await server.addFault({
     path: '/my-stations',
@@ -109,20 +118,21 @@ test('stations are reordered and removed, and a failed save changes nothing @en'
   await press(page, 'Remove Nahari');
   await expect(page.getByRole('alert')).toBeVisible();
   await press(page, t('station.done'));
-  await expect.poll(() => cardNames(page)).toEqual(['Nahari', 'Takamatsu']);
+  await expect
+    .poll(() => cardNames(page))
+    .toEqual(['Nahari', 'Takamatsu', 'Kojima']);
 });
 
-test('a station shows its trains, and its saved timetable offline', async ({
+test('a station shows its trains, and its saved timetable offline @en', async ({
   page,
   t,
-  language,
   server,
   openApp,
 }) => {
   await server.setClock(MORNING);
   const rider = await server.signUp();
   await rider.call(setMyStations, { body: { stationIds: ['marugame'] } });
-  const name = STATIONS.marugame[language];
+  const name = STATIONS.marugame.en;
   const card = page.getByRole('group', { name });
   const unavailable = shown(page, t('station.liveUnavailable'));
 
@@ -133,9 +143,7 @@ test('a station shows its trains, and its saved timetable offline', async ({
   await openTab(page, t, 'MyStation');
   await expect(card.getByText(TIME)).toHaveCount(4);
   await expect(card.getByText(t('station.sample'))).toBeVisible();
-  await expect(
-    card.getByRole('img', { name: language === 'en' ? 'Local for' : '普通' }),
-  ).toBeVisible();
+  await expect(card.getByRole('img', { name: 'Local for' })).toBeVisible();
   await expect(unavailable).toHaveCount(0);
   const times = await card.getByText(TIME).allTextContents();
 
@@ -151,8 +159,7 @@ test('a station shows its trains, and its saved timetable offline', async ({
     page.getByRole('radio', { name: t('station.today') }),
   ).toBeChecked();
   await expect(shown(page, TIME).first()).toHaveText(/^08:/);
-  await expectAccessible(page);
-  await expectTextFits(page);
+  await expectPresentable(page);
   await press(page, t('station.earlier'));
   await expect(shown(page, /^06:\d\d$/).first()).toBeVisible();
 
@@ -160,79 +167,57 @@ test('a station shows its trains, and its saved timetable offline', async ({
   await expect(unavailable).toHaveCount(0);
 });
 
-test('failing positions leave the timetable, and a station without one says so @en', async ({
-  page,
-  t,
-  server,
-  openApp,
-}) => {
-  const rider = await server.signUp();
-  await rider.call(setMyStations, {
-    body: { stationIds: ['marugame', 'nahari'] },
+test.describe("with a railway's own feed", () => {
+  const folder = join(tmpdir(), `station-feed-${process.pid}`);
+  const [gtfs, updates] = [join(folder, 'gtfs.zip'), join(folder, 'trips.pb')];
+  test.use({
+    serveOptions: { args: ['--gtfs', gtfs, '--gtfs-trip-updates', updates] },
   });
-  await page.route('**/nahari/departures?*', route =>
-    route.fulfill({
-      status: 404,
-      json: { error: { code: 'notFound', message: '' } },
-    }),
-  );
-  await server.addFault({
-    path: '/stations/marugame/positions',
-    mode: 'fail',
-    times: 10,
+  test.beforeAll(() => {
+    const feed = noonFeed([
+      '23:55,23:55,takamatsu',
+      '24:07,24:07,k1',
+      '24:12,24:12,kinashi',
+    ]);
+    feed['trips.txt'] += '鬼無行き';
+    mkdirSync(folder, { recursive: true });
+    writeFileSync(gtfs, zipFeed(feed));
   });
-  await openApp(rider);
-  const card = page.getByRole('button', { name: 'Marugame' });
-  await expect(card.getByText(/live positions unavailable/i)).toBeVisible();
-  await expect(card.getByText(t('station.sample'))).toBeVisible();
-  await expect(card.getByText(TIME)).toHaveCount(2);
+  test.afterAll(() => rmSync(folder, { recursive: true }));
 
-  await shown(page, t('station.unpublished')).click();
-  await expect(page.getByRole('heading', { name: 'Timetable' })).toBeVisible();
-  await expect(shown(page, t('station.unpublished'))).toBeVisible();
-});
+  test('the last train is listed across midnight, until the calendar ends @ja', async ({
+    page,
+    t,
+    server,
+    openApp,
+  }) => {
+    await server.setClock('2030-04-02T23:45:00+09:00');
+    const rider = await server.signUp();
+    await rider.call(setMyStations, {
+      body: { stationIds: ['takamatsu', 'kozai'] },
+    });
+    const card = (name: string) => page.getByRole('button', { name });
+    await openApp(rider);
+    await expect(card('香西')).toContainText(t('station.liveUnavailable'));
+    await card('香西').click();
+    await expect(shown(page, t('station.nextDay'))).toBeVisible();
+    await expect(shown(page, TIME)).toHaveText(['00:07']);
+    await expect(shown(page, /^鬼無行き$/)).toHaveCount(2);
 
-test('a late train that was due before midnight stays until it leaves @ja', async ({
-  page,
-  t,
-  server,
-  openApp,
-}) => {
-  const fivePastMidnight = Date.parse('2030-04-02T00:05:00+09:00');
-  await server.setClock(fivePastMidnight);
-  const rider = await server.signUp();
-  await rider.call(setMyStations, { body: { stationIds: ['marugame'] } });
-  const { departures } = await rider.call(listDepartures, {
-    params: { id: 'marugame' },
-    query: { date: '2030-04-01' },
+    const fivePastMidnight = Date.parse('2030-04-03T00:05:00+09:00');
+    const tripUpdate = { trip: { tripId: 'noon' }, delay: 900 };
+    writeFileSync(updates, realtimeBytes(fivePastMidnight, [{ tripUpdate }]));
+    await server.setClock(fivePastMidnight);
+    await page.reload();
+    await expect(card('高松')).toContainText(
+      t('station.late', { minutes: 15 }),
+    );
+    await card('高松').click();
+    await expect(shown(page, TIME)).toHaveText(['23:55', '23:55']);
+
+    await server.setClock('2030-05-02T12:00:00+09:00');
+    await page.reload();
+    await card('高松').getByText(t('station.noCurrent')).click();
+    await expect(shown(page, t('station.noCurrentHint'))).toBeVisible();
   });
-  const { tripId, departsAt, time } = departures.at(-1)!;
-  const delayMin = (fivePastMidnight - Date.parse(departsAt)) / 60_000 + 1;
-  const changes = [{ tripId, departsAt, delayMin, cancelled: false }];
-  await page.route('**/positions', route =>
-    route.fulfill({
-      json: { live: true, sample: true, positions: [], changes },
-    }),
-  );
-
-  await openApp(rider);
-  const card = page.getByRole('button', { name: '丸亀' });
-  await expect(card.getByText(TIME).first()).toHaveText(time);
-  await expect(card).toContainText(t('station.late', { minutes: delayMin }));
-  await expect(card).not.toContainText(t('station.tomorrow'));
-});
-
-test('Home says when the stations cannot be loaded, and tries again @en', async ({
-  page,
-  t,
-  server,
-  openApp,
-}) => {
-  const rider = await server.signUp();
-  await rider.call(setMyStations, { body: { stationIds: ['marugame'] } });
-  await server.addFault({ path: setMyStations.path, mode: 'fail' });
-  await openApp(rider);
-  await expect(shown(page, t('common.loadFailed'))).toBeVisible();
-  await press(page, t('common.retry'));
-  await expect(page.getByRole('button', { name: 'Marugame' })).toBeVisible();
 });

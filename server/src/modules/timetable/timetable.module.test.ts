@@ -236,4 +236,8 @@ it('has no departures for a real pack without a feed, which is no outage', async
   expect(await rider.refusal(listDepartures, kozaiToday)).toMatchObject({
     status: 404,
   });
+  await rider.call(setMyStations, { body: { stationIds: ['kozai'] } });
+  expect((await rider.call(listBoards)).boards).toMatchObject([
+    { timetable: 'unpublished', trains: [] },
+  ]);
 });
