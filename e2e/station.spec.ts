@@ -114,6 +114,7 @@ test("edits keep another phone's change, and a double tap or a failed save remov
   await server.addFault({
     path: '/my-stations',
     mode: 'fail',
+    times: 100,
   });
   await press(page, 'Remove Nahari');
   await expect(page.getByRole('alert')).toBeVisible();

@@ -18,12 +18,15 @@ export function mountNetworkRoutes(
   function prepare(edition: Network) {
     const service = createNetworkService(edition, network);
     const info = jsonText(JSON.stringify(service.info(demo)));
+    const allStations = jsonText(
+      JSON.stringify({ stations: service.search('') }),
+    );
     return {
       edition,
       service,
       info,
-      version: digestOf(info),
-      allStations: jsonText(JSON.stringify({ stations: service.search('') })),
+      allStations,
+      version: digestOf(info + allStations),
     };
   }
 
@@ -42,11 +45,13 @@ export function mountNetworkRoutes(
   });
 
   mount(getNetwork, () => current().info);
-  mount(searchStations, ({ query: { q = '', originId } }) =>
-    q || originId
-      ? { stations: current().service.search(q, originId) }
-      : current().allStations,
-  );
+  mount(searchStations, ({ query: { q = '', originId, blockedOnly } }) => {
+    if (!q && !originId && !blockedOnly) {
+      return current().allStations;
+    }
+    const found = current().service.search(q, originId);
+    return { stations: found.filter(one => one.blocked || !blockedOnly) };
+  });
   mount(listRoutes, ({ query }) => ({
     routes: current().service.routes(query.originId, query.destId),
   }));
