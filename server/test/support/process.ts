@@ -19,8 +19,12 @@ export function lastPrintedCode(lines: string[], email: string) {
 }
 
 /** Starts `railticket ARGS` as a process of its own. */
-export function spawnCli(args: string[], env: NodeJS.ProcessEnv = {}) {
-  const child = spawn(process.execPath, [CLI, ...args], {
+export function spawnCli(
+  args: string[],
+  env: NodeJS.ProcessEnv = {},
+  script = CLI,
+) {
+  const child = spawn(process.execPath, [script, ...args], {
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
@@ -69,10 +73,12 @@ export async function runCli(args: string[], env?: NodeJS.ProcessEnv) {
 export async function spawnServer(
   args: string[] = [],
   env?: NodeJS.ProcessEnv,
+  script?: string,
 ) {
   const cli = spawnCli(
     ['serve', '--port', '0', '--database', ':memory:', ...args],
     env,
+    script,
   );
   const client = createClient(await cli.address(), async email => {
     // The line was written before the reply, but comes through another pipe.
