@@ -1,7 +1,6 @@
 import type { Support } from '@railticket/contract';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
-import { useNetwork } from '../hooks/network.hook';
 import { space } from '../theme/theme';
 import { ListCard } from './card.component';
 import type { IconName } from './icon.component';
@@ -31,9 +30,8 @@ const PAGES: Page[] = [
   { key: 'commerceUrl', icon: 'business-outline' },
 ];
 
-function usePages() {
+function usePages(support?: Support) {
   const { t } = useTranslation();
-  const support = useNetwork().data?.support;
   return PAGES.flatMap(({ key, icon, urlOf }) => {
     const address = support?.[key];
     if (!address) {
@@ -48,10 +46,15 @@ function usePages() {
   });
 }
 
+interface Props {
+  support?: Support;
+  compact?: boolean;
+}
+
 /** The railway's contacts and legal pages, as far as its pack gives them. */
-export function RailwayPages({ compact }: { compact?: boolean }) {
+export function RailwayPages({ support, compact }: Props) {
   const { t } = useTranslation();
-  const pages = usePages();
+  const pages = usePages(support);
   if (pages.length === 0) {
     return null;
   }
