@@ -120,6 +120,8 @@ export const searchStations = {
   query: z.object({
     q: z.string().max(100).optional(),
     originId: z.string().max(200).optional(),
+    /** For a client that holds the list, and needs only what an origin rules out. */
+    blockedOnly: z.stringbool().optional(),
   }),
   reply: z.object({ stations: z.array(station) }),
 } as const satisfies Call;

@@ -1,15 +1,20 @@
 import { searchStations, type Line, type Station } from '@railticket/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { send } from '../../../core/api.service';
+import { useAllStations } from '../../hooks/all-stations.hook';
 import { useBriefPlaceholder } from '../../hooks/brief-placeholder.hook';
 import { useNetwork } from '../../hooks/network.hook';
 
 const STATIONS_STALE_MS = 600_000;
 
-const stationsQuery = (q: string, originId?: string) => ({
-  queryKey: ['stations', q, originId],
-  queryFn: async () =>
-    (await send(searchStations, { query: { q, originId } })).stations,
+const stationsQuery = (query: {
+  q?: string;
+  originId?: string;
+  blockedOnly?: true;
+}) => ({
+  queryKey: ['stations', query],
+  queryFn: async () => (await send(searchStations, { query })).stations,
   staleTime: STATIONS_STALE_MS,
 });
 
@@ -17,7 +22,7 @@ const stationsQuery = (q: string, originId?: string) => ({
 export function useStationMatches(typed: string, originId?: string) {
   return useBriefPlaceholder(
     useQuery({
-      ...stationsQuery(typed, originId),
+      ...stationsQuery({ q: typed, originId }),
       enabled: typed !== '',
       placeholderData: typed === '' ? undefined : keepPreviousData,
     }),
@@ -31,15 +36,28 @@ export interface Directory {
 
 /** Every station and line, as one query for `Loaded`. */
 export function useDirectory(originId?: string) {
-  const stations = useQuery(stationsQuery('', originId));
+  const all = useAllStations();
   const network = useNetwork();
-  const awaited = stations.data ? network : stations;
+  const blocked = useQuery({
+    ...stationsQuery({ originId, blockedOnly: true }),
+    enabled: originId !== undefined,
+  });
+  const stations = useMemo(() => {
+    const byId = new Map(blocked.data?.map(one => [one.id, one]));
+    return all.data?.map(station => byId.get(station.id) ?? station);
+  }, [all.data, blocked.data]);
+  const missing = [all, network, ...(originId ? [blocked] : [])].filter(
+    part => !part.data,
+  );
+  const [awaited = all] = missing;
   return {
-    data: stations.data &&
-      network.data && { stations: stations.data, lines: network.data.lines },
+    data:
+      stations && network.data && missing.length === 0
+        ? { stations, lines: network.data.lines }
+        : undefined,
     error: awaited.error,
     isPaused: awaited.isPaused,
     isFetching: awaited.isFetching,
-    refetch: () => Promise.all([stations.refetch(), network.refetch()]),
+    refetch: () => Promise.all(missing.map(part => part.refetch())),
   };
 }
