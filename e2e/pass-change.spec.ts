@@ -90,9 +90,9 @@ test('a gap is shown as one, and closed by starting the next pass earlier @en', 
 
   await press(page, t('pass.renewal.renew'));
   const move = page.getByRole('button', {
-    name: t('pass.gap.move', { date: 'Wed 1 May' }),
+    name: t('pass.gap.move'),
   });
-  await expect(move).toBeVisible();
+  await expect(move).toContainText('From Wed 1 May');
   await expectPresentable(page);
   await move.click();
   await expect(shownById(page, 'change-sum')).toContainText('¥46,620');

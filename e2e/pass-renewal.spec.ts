@@ -204,7 +204,12 @@ restartable(
     service.editPack('network.json', text => {
       const settings = JSON.parse(text);
       settings.passLimitKm.commuter = 20;
-      return JSON.stringify(settings);
+      // The renewals below start after the last day that tickets are on sale for.
+      return JSON.stringify({
+        ...settings,
+        advanceDays: 5,
+        passAdvanceDays: 14,
+      });
     });
     service.editPack('barred_routes.csv', rows => `${rows}uchiko,closed\n`);
     await service.start();

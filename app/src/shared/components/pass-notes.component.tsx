@@ -7,7 +7,12 @@ import { Fact } from './list-row.component';
 import { Notice } from './notice.component';
 import { Text } from './text.component';
 
-export function SchoolNotice({ school }: Pick<PassFacts, 'school'>) {
+interface SchoolProps extends Pick<PassFacts, 'school'> {
+  /** It stands beside the pass in use, but is about the one that would follow. */
+  ofNext?: boolean;
+}
+
+export function SchoolNotice({ school, ofNext }: SchoolProps) {
   const { t, date } = useWording();
   const { leavesSchoolOn, studentIdFrom } = school ?? {};
   if (leavesSchoolOn) {
@@ -15,7 +20,7 @@ export function SchoolNotice({ school }: Pick<PassFacts, 'school'>) {
       <Notice
         tone="warning"
         icon="school"
-        title={t('pass.school.runsPast')}
+        title={t(ofNext ? 'pass.school.nextRunsPast' : 'pass.school.runsPast')}
         text={t(
           studentIdFrom ? 'pass.school.endsThenAsks' : 'pass.school.ends',
           {
@@ -58,10 +63,11 @@ interface SumProps {
   replaces: ReplacedPass;
   /** Unknown until the new pass is chosen. */
   priceYen?: number;
+  children?: ReactNode;
 }
 
 /** What the old pass returns, and what the new one costs. */
-export function ChangeSum({ replaces, priceYen }: SumProps) {
+export function ChangeSum({ replaces, priceYen, children }: SumProps) {
   const { t } = useWording();
   const { used, feeYen, earlierYen, returnedYen, paidByOther } = replaces;
   const returned = formatYen(returnedYen);
@@ -99,6 +105,7 @@ export function ChangeSum({ replaces, priceYen }: SumProps) {
           amount: returned,
         })}
       </Text>
+      {children}
     </Card>
   );
 }

@@ -7,6 +7,8 @@ import { sameHolderAndRoute } from './succession.util';
 export interface HeldPass extends PassRun<Ticket> {
   /** False for one that the rider paid for and someone else holds. */
   own: boolean;
+  /** Bought before a change of pass, and due to start beside the new one: perhaps no longer wanted. */
+  leftBehind: boolean;
 }
 
 interface Sources {
@@ -19,6 +21,16 @@ interface Sources {
 }
 
 const ORDER = ['valid', 'upcoming', 'past'];
+
+const isLeftBehind = (pass: Ticket, active: Ticket[], today: string) =>
+  validityOn(pass, today) === 'upcoming' &&
+  active.some(
+    changed =>
+      changed.replacesTicketId &&
+      changed.ownerUserId === pass.ownerUserId &&
+      changed.createdAt > pass.createdAt &&
+      validityOn(changed, pass.validFrom) === 'valid',
+  );
 
 /** One entry for each of Home's cards: the rider's own first, and those in use before the rest. */
 export function heldPasses(
@@ -48,7 +60,17 @@ export function heldPasses(
     ORDER.indexOf(validityOn(pass, today)) + (own ? 0 : ORDER.length);
 
   return [...running, ...ended]
-    .map(run => ({ ...run, own: run.pass.ownerUserId === userId }))
+    .map(run => {
+      const own = run.pass.ownerUserId === userId;
+      // The holder may have filled the days alone, so a payer is shown only a gap that the server confirms.
+      const gapStands = own || renewable.some(({ id }) => id === run.last.id);
+      return {
+        ...run,
+        own,
+        gap: gapStands ? run.gap : undefined,
+        leftBehind: own && isLeftBehind(run.pass, active, today),
+      };
+    })
     .sort(
       (a, b) =>
         rank(a) - rank(b) || a.pass.validTo.localeCompare(b.pass.validTo),

@@ -9,6 +9,7 @@ import { addDays, daysBetween, passEndDate } from '../calendar/date.util';
 import { validityOn } from '../ticket/status.util';
 import { passChangeRefusal } from './change.util';
 import { autoDisplayPass, passToShow } from './display.util';
+import { heldPasses } from './held-pass.util';
 import {
   awaitsRenewal,
   gapAfter,
@@ -159,6 +160,36 @@ describe('the runs on Home', () => {
       { pass: april, last: may, doubled: false },
       { pass: twin, doubled: true },
     ]);
+  });
+
+  const cardsOf = (userId: string, active: object[], renewable: object[]) =>
+    heldPasses(
+      {
+        active: active as Ticket[],
+        renewals: renewable.map(pass => ({ pass: pass as Ticket })),
+        hiddenIds: [],
+        userId,
+      },
+      '2027-04-20',
+    );
+
+  it('point out a renewal that a change of pass has left behind', () => {
+    const beside = (other: object) =>
+      cardsOf('rider', [other, may], []).map(card => card.leftBehind);
+    const second = passFrom('2027-04-20', { routeId: 'a~c~1' });
+    const changed = { ...second, replacesTicketId: april.id };
+    const createdAt = '2027-04-20T00:00:00.000Z';
+    expect(beside({ ...changed, createdAt })).toEqual([false, true]);
+    expect(beside({ ...second, createdAt })).toEqual([false, false]);
+    expect(beside(changed)).toEqual([false, false]);
+  });
+
+  it('show a payer no gap that the holder has filled', () => {
+    const june = passFrom('2027-06-01');
+    const gapWith = (renewable: object[]) =>
+      cardsOf('payer', [april, june], renewable)[0]?.gap?.firstDate;
+    expect(gapWith([april, june])).toBe('2027-05-01');
+    expect(gapWith([june])).toBeUndefined();
   });
 
   it('reach exactly as far as the days that are paid for', () => {

@@ -19,7 +19,7 @@ import { PassSummary } from './pass-summary.component';
 import { GapNotice, RenewalNotices } from './renewal-notices.component';
 
 function Stub({ held, online, renewing, onShow }: PassCardProps) {
-  const { t, period } = useWording();
+  const { t, period, date } = useWording();
   const { renewal, renew, chooseAgain, fromTomorrow } = renewing ?? {};
   const quote = renewal && readyQuote(renewal);
   const sale = { disabled: !online, style: styles.action };
@@ -32,6 +32,15 @@ function Stub({ held, online, renewing, onShow }: PassCardProps) {
           text={t('pass.doubled.text')}
         />
       )}
+      {held.leftBehind && (
+        <Notice
+          tone="warning"
+          title={t('pass.leftBehind.title')}
+          text={t('pass.leftBehind.text', {
+            date: date(held.pass.validFrom, 'short'),
+          })}
+        />
+      )}
       {held.gap && <GapNotice gap={held.gap} />}
       {renewal && <RenewalNotices renewal={renewal} />}
       {quote && (
@@ -42,43 +51,45 @@ function Stub({ held, online, renewing, onShow }: PassCardProps) {
           })}
         </Text>
       )}
-      <Column gap="xs">
-        <Row wrap>
-          {renew && (
+      {(renew || onShow) && (
+        <Column gap="xs">
+          <Row wrap>
+            {renew && (
+              <Button
+                look="secondary"
+                icon="refresh"
+                label={t('pass.renewal.renew')}
+                onPress={renew}
+                {...sale}
+              />
+            )}
+            {fromTomorrow && (
+              <Button
+                look="secondary"
+                label={t('pass.renewal.tomorrow')}
+                onPress={fromTomorrow}
+                {...sale}
+              />
+            )}
+            {onShow && (
+              <Button
+                icon="id-card"
+                label={t('pass.show')}
+                style={styles.action}
+                onPress={onShow}
+              />
+            )}
+          </Row>
+          {chooseAgain && (
             <Button
-              look="secondary"
-              icon="refresh"
-              label={t('pass.renewal.renew')}
-              onPress={renew}
-              {...sale}
+              look="quiet"
+              label={t('pass.renewal.change')}
+              disabled={!online}
+              onPress={chooseAgain}
             />
           )}
-          {fromTomorrow && (
-            <Button
-              look="secondary"
-              label={t('pass.renewal.tomorrow')}
-              onPress={fromTomorrow}
-              {...sale}
-            />
-          )}
-          {onShow && (
-            <Button
-              icon="id-card"
-              label={t('pass.show')}
-              style={styles.action}
-              onPress={onShow}
-            />
-          )}
-        </Row>
-        {chooseAgain && (
-          <Button
-            look="quiet"
-            label={t('pass.renewal.change')}
-            disabled={!online}
-            onPress={chooseAgain}
-          />
-        )}
-      </Column>
+        </Column>
+      )}
     </Column>
   );
 }
@@ -105,7 +116,7 @@ export function PassCard(card: PassCardProps) {
           onPress={onHide}
         />
       )}
-      {(onShow || renewing || held.gap || held.doubled) && (
+      {(onShow || renewing || held.gap || held.doubled || held.leftBehind) && (
         <>
           <Perforation />
           <Stub {...card} />

@@ -53,7 +53,7 @@ function ChoicesNotice({ renewal }: { renewal: Renewal }) {
   return quote && asksSchoolLevel ? (
     <Notice icon="school" text={t('pass.renewal.newSchoolYear')} />
   ) : (
-    <SchoolNotice school={quote?.school} />
+    <SchoolNotice ofNext school={quote?.school} />
   );
 }
 

@@ -13,7 +13,7 @@ it('schedules only the next 64, which is all that iOS holds', () => {
       validTo: addDays('2030-05-11', -index),
       item: { areas: [] },
     } as unknown as Ticket;
-    return { pass, last: pass, own: true, doubled: false };
+    return { last: pass, own: true };
   });
   const aheadOf = (some: typeof passes) =>
     remindersFor(some, { zone, nowMs }, wordingIn('en'))

@@ -26,7 +26,7 @@ interface Reminder {
 const inTurn = oneAtATime();
 
 export function remindersFor(
-  passes: HeldPass[],
+  passes: Pick<HeldPass, 'last' | 'own'>[],
   { zone, nowMs }: { zone: ZoneOffsets; nowMs: number },
   { t, scope, date }: Wording,
 ): Reminder[] {

@@ -21,8 +21,8 @@ export const pass = {
   traveller: 'Holder',
   myself: 'Myself',
   pricedFor: {
-    adult: 'Priced for {{name}}, as an adult’s pass.',
-    child: 'Priced for {{name}}, as a child’s pass.',
+    adult: 'Priced for {{name}}, at the adult fare.',
+    child: 'Priced for {{name}}, at the child fare.',
   },
   linkHint: 'To buy for a child, link their account in Settings.',
   level: 'School level',
@@ -45,10 +45,12 @@ export const pass = {
     level: 'Choose the school level',
     enrolment: 'Confirm enrolment',
     freeDays: 'Choose days that have no pass yet',
+    otherPass: 'Change or refund the other pass first',
     difference: 'Choose another section, type, purpose or term',
   },
   school: {
     runsPast: 'This term runs past leaving school',
+    nextRunsPast: 'The next pass runs past leaving school',
     ends: 'At the holder’s age, this school level usually ends on {{date}}.',
     endsThenAsks:
       'At the holder’s age, this school level usually ends on {{date}}. From {{from}} the pass asks staff to see a student ID.',
@@ -58,18 +60,22 @@ export const pass = {
   },
   overlap: {
     title: 'These days are already paid for',
-    text: 'The holder has a pass for this route: {{period}}.',
+    text: 'The holder has a pass for this route:\n{{period}}',
     startAfter: 'Start on {{date}}',
   },
   change: {
     action: 'Change section or type',
     hint: 'For a move or a new school. This pass is refunded when the new one is paid.',
+    chooseSection:
+      'Choose the new section, or keep this one to change only the type of pass.',
     replacing: 'In place of {{section}}',
     today:
       'The new pass starts today, and the old one ends as soon as you pay.',
-    upcoming: 'The old pass is refunded as soon as you pay.',
+    upcoming: 'The pass from {{date}} is refunded as soon as you pay.',
     laterPass:
-      'Your next pass for the old section, from {{date}}, stays as it is. Change or refund it from its own details.',
+      'You have also paid for the old section from {{date}}. That pass stays as it is.',
+    laterInstead: 'Change that pass instead',
+    keepOld: 'Keep the old pass too',
     oldPrice: 'Old pass',
     months_one: 'Used: {{count}} month at {{price}}',
     months_other: 'Used: {{count}} months at {{price}}',
@@ -90,9 +96,8 @@ export const pass = {
     title: 'No pass for {{period}}',
     text: 'The next pass starts on {{date}}.',
     ways: 'Cover these days',
-    move: 'Start the next pass on {{date}}',
-    moveHint:
-      'It is exchanged for one that starts earlier, for the refund fee.',
+    move: 'Start the next pass earlier',
+    moveHint: 'From {{date}}. The exchange costs the refund fee.',
     holderMoves:
       'No term is short enough. {{name}} can start the next pass earlier, on their own phone.',
     tickets: 'Buy tickets for these days',
@@ -100,6 +105,10 @@ export const pass = {
   doubled: {
     title: 'Paid twice',
     text: 'Another pass for this route covers some of the same days. Refund one before it starts to get the most back.',
+  },
+  leftBehind: {
+    title: 'Do you still need this pass?',
+    text: 'It was bought before your change of pass. Refund it before {{date}} and only the fee is kept.',
   },
   passes: 'Passes',
   show: 'Show pass',
@@ -117,7 +126,7 @@ export const pass = {
     opensOn: 'The next pass is on sale from {{date}}.',
     newSchoolYear:
       'The next pass starts in a new school year, so confirm the school level.',
-    nextLevel: 'A new school year: the next pass is suggested for {{level}}.',
+    nextLevel: 'A new school year begins.\nSuggested level: {{level}}',
     priceRise:
       'From {{date}} it costs {{later}}. Renew before then to pay {{now}}.',
     laterRise: 'From {{date}} this pass costs {{later}}, in place of {{now}}.',

@@ -46,11 +46,13 @@ export const pass: Translation<typeof english> = {
     level: '学校の種類を選んでください',
     enrolment: '在学の確認が必要です',
     freeDays: '定期券のない期間を選んでください',
+    otherPass: '期間の重なる定期券を先に変更・払い戻ししてください',
     difference: '区間・種類・用途・期間のいずれかを変更してください',
   },
   school: {
     runsPast: '卒業後の期間を含みます',
-    ends: '利用する方の年齢では、通常{{date}}に卒業です。',
+    nextRunsPast: '次の定期券は卒業後の期間を含みます',
+    ends: '利用する方の年齢では、\n通常{{date}}に卒業です。',
     endsThenAsks:
       '利用する方の年齢では、通常{{date}}に卒業です。{{from}}からは、係員に学生証の確認を求める表示が券面に出ます。',
     asksForId: '係員が学生証を確認します',
@@ -59,18 +61,21 @@ export const pass: Translation<typeof english> = {
   },
   overlap: {
     title: 'この期間は購入済みです',
-    text: '同じ経路の定期券があります：{{period}}',
+    text: '同じ経路の定期券があります。\n{{period}}',
     startAfter: '{{date}}から使う',
   },
   change: {
     action: '区間・種類を変更',
     hint: '引っ越しや進学のときに。新しい定期券のお支払いと同時に、この定期券を払い戻します。',
+    chooseSection:
+      '新しい区間を選んでください。種類だけを変える場合は、そのまま進んでください。',
     replacing: '{{section}}からの変更',
     today:
       '新しい定期券は本日から有効です。いまの定期券はお支払いと同時に使えなくなります。',
-    upcoming: '変更前の定期券は、お支払いと同時に払い戻します。',
-    laterPass:
-      '{{date}}からの継続分は変更されません。その定期券の詳細から変更または払い戻しをしてください。',
+    upcoming: '{{date}}からの定期券は、お支払いと同時に払い戻します。',
+    laterPass: '{{date}}からの定期券も購入済みです。そちらは変更されません。',
+    laterInstead: '次の定期券のほうを変更',
+    keepOld: 'いまの定期券を残して購入',
     oldPrice: '変更前の定期券',
     months_other: '使用分 {{price}} × {{count}}か月',
     tenDays_other: '使用分 {{price}} × {{count}}旬（10日単位）',
@@ -86,11 +91,11 @@ export const pass: Translation<typeof english> = {
       '払い戻し額はありません。いまの定期券を期限まで使う場合は、新しい定期券を別に購入してください。',
   },
   gap: {
-    title: '{{period}}は定期券がありません',
+    title: '{{period}}は定期券なし',
     text: '次の定期券は{{date}}からです。',
     ways: 'この期間に乗るには',
-    move: '次の定期券を{{date}}からにする',
-    moveHint: '払い戻し手数料で、開始日の早い定期券に買い替えます。',
+    move: '次の定期券の開始日を早める',
+    moveHint: '{{date}}からに変更します。\n払い戻し手数料がかかります。',
     holderMoves:
       'この期間に収まる定期券はありません。{{name}}さんの端末で、次の定期券の開始日を早められます。',
     tickets: 'この期間のきっぷを買う',
@@ -98,6 +103,10 @@ export const pass: Translation<typeof english> = {
   doubled: {
     title: '期間が重複しています',
     text: '同じ経路で期間の重なる定期券があります。使用開始前に払い戻すと、返金額が最も多くなります。',
+  },
+  leftBehind: {
+    title: 'この定期券は必要ですか？',
+    text: '定期券の変更前に購入したものです。\n{{date}}より前なら、手数料のみで払い戻せます。',
   },
   passes: '定期券',
   show: '定期券を表示',
@@ -114,7 +123,7 @@ export const pass: Translation<typeof english> = {
     opensOn: '次の定期券は{{date}}から購入できます。',
     newSchoolYear:
       '次の定期券は新年度から始まるため、学校の種類を確認してください。',
-    nextLevel: '新年度です。次の定期券は「{{level}}」をご案内します。',
+    nextLevel: '新年度の定期券は\n「{{level}}」でご案内します。',
     priceRise:
       '{{date}}から{{later}}に改定されます。前日までの購入なら{{now}}です。',
     laterRise: 'この定期券は{{date}}に{{now}}から{{later}}へ改定されます。',

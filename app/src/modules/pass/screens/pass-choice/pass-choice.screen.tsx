@@ -8,6 +8,7 @@ import {
 } from '../../../../shared/components/pass-notes.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { useWording } from '../../../../shared/hooks/wording.hook';
+import { formatYen } from '../../../../shared/utils/format.util';
 import { OnSale } from '../../../payment/components/on-sale.component';
 import { StepBar } from '../../../payment/components/step-bar.component';
 import { RouteHeading } from '../../../purchase/components/route-heading.component';
@@ -27,6 +28,7 @@ export default function PassChoiceScreen() {
   const { missing, ...onward } = next;
   const { afterHeld } = start;
   const term = product?.chosenTerm;
+  const returnedYen = query.data?.replaces?.returnedYen;
 
   const footer = product && (
     <StepBar
@@ -36,6 +38,8 @@ export default function PassChoiceScreen() {
           : list([
               t(`pass.kinds.${product.offer.kind}`),
               t('common.months', { count: termMonths }),
+              returnedYen !== undefined &&
+                `${t('pass.change.returns')} ${formatYen(returnedYen)}`,
             ])
       }
       {...onward}
@@ -94,7 +98,15 @@ export default function PassChoiceScreen() {
                   />
                 )}
                 {replaces && (
-                  <ChangeSum replaces={replaces} priceYen={term?.priceYen} />
+                  <ChangeSum replaces={replaces} priceYen={term?.priceYen}>
+                    {change && replaces.returnedYen === 0 && (
+                      <Button
+                        look="secondary"
+                        label={t('pass.change.keepOld')}
+                        onPress={change.keepOld}
+                      />
+                    )}
+                  </ChangeSum>
                 )}
               </>
             ) : (

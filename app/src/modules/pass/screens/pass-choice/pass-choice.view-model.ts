@@ -15,7 +15,7 @@ import {
 } from '../../repositories/pass.repository';
 import { chosenProduct, priceProducts } from '../../utils/pass-choice.util';
 
-type Missing = 'level' | 'enrolment' | 'freeDays' | 'difference';
+type Missing = 'level' | 'enrolment' | 'freeDays' | 'otherPass' | 'difference';
 
 export function usePassChoiceViewModel() {
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ export function usePassChoiceViewModel() {
   const { pass, routeId, start, choose, move } = usePassWishes();
   const { termMonths = 1, use = 'work', replacesTicketId } = pass;
   const holder = usePassHolder();
-  const change = usePassChange(replacesTicketId);
+  const change = usePassChange();
   const wanted = change?.startsToday ? undefined : start;
   const validFrom = useSaleDate(wanted, true).date;
 
@@ -66,7 +66,7 @@ export function usePassChoiceViewModel() {
       return level ? 'enrolment' : 'level';
     }
     if (held) {
-      return 'freeDays';
+      return change?.startsToday ? 'otherPass' : 'freeDays';
     }
     return selection && change && !change.allows(selection)
       ? 'difference'

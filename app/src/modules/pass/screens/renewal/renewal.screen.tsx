@@ -97,12 +97,13 @@ export default function RenewalScreen({ route }: ScreenProps<'Renewal'>) {
           {gap.startEarlier && (
             <WayOut
               icon="calendar-outline"
-              title={t('pass.gap.move', { date: date(gap.firstDate) })}
+              title={t('pass.gap.move')}
               lines={[
                 t(
                   gap.shownElsewhere
                     ? 'errors.notDisplayPhone'
                     : 'pass.gap.moveHint',
+                  { date: date(gap.firstDate) },
                 ),
               ]}
               disabled={!canBuy || gap.shownElsewhere}
