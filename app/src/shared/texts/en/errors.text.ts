@@ -68,7 +68,9 @@ export const errors = {
   displayMoveLimit:
     'Tickets can move to another phone 3 times in 30 days. Contact the railway.',
   otherPhoneMayShow:
-    'Your previous phone may still show this ticket. Open the app on it while online, or contact the railway.',
+    'Your previous phone may still show this ticket. Open the app on it while online. If it is lost, refund from {{day}} or contact the railway.',
+  otherPhoneMayShow_untilItEnds:
+    'Your previous phone may still show this ticket. Open the app on it while online. If it is lost, contact the railway before the ticket ends.',
   emailTaken: 'Another account uses this email address.',
   updateRequired: 'Update the app to do this. Your tickets still show.',
   refused: 'The server refused this request.',
