@@ -12,7 +12,7 @@ import { ApiError } from './api-error.util';
 import { readFailure, readReply } from './api-reply.util';
 import { replyNotUnderstood, versionJudged } from './app-update.slice';
 import { noteServerTime } from './clock.service';
-import { askServer } from './connectivity.service';
+import { askConditionally } from './conditional.service';
 import { networkAnnounced } from './network.slice';
 import { sessionRefused, sessionToken } from './session.service';
 import { dispatch } from './store-access.service';
@@ -66,7 +66,7 @@ export async function sendForHeaders<C extends Call>(
   };
   const token = call.open ? null : await sessionToken();
   const sentMs = Date.now();
-  const response = await askServer({
+  const response = await askConditionally({
     method: call.method,
     url: call.path.replace(/:(\w+)/g, (_, name: string) =>
       encodeURIComponent(params?.[name] ?? ''),
@@ -88,6 +88,7 @@ export async function sendForHeaders<C extends Call>(
     throw new ApiError('unreachable');
   }
   if (status < 300) {
+    response.keep();
     return { reply: understand(call, data), headers };
   }
   const failure = readFailure(status, data);

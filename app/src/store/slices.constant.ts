@@ -1,6 +1,7 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { appUpdateSlice } from '../core/app-update.slice';
 import { clockSlice } from '../core/clock.slice';
+import { keptRepliesSlice } from '../core/kept-replies.slice';
 import { networkSlice } from '../core/network.slice';
 import { preferencesSlice } from '../core/preferences.slice';
 import { accountCleared, sessionSlice } from '../core/session.slice';
@@ -29,6 +30,7 @@ const deviceSlices = [
 /** These are emptied when their account leaves the device. */
 const accountSlices = [
   sessionSlice,
+  keptRepliesSlice,
   ticketCacheSlice,
   ticketRefusalSlice,
   draftSlice,
