@@ -31,9 +31,9 @@ export default function HomeScreen() {
       onRefresh={refresh}
     >
       <SessionNotice />
-      <UpdateNotice />
+      <UpdateNotice need={notices.updateNeed} />
       {legs.holdsAny && <DisplayElsewhere />}
-      <PendingPurchaseNotice />
+      <PendingPurchaseNotice left={notices.leftPurchase} />
       <RefusalNotices {...notices.refused} />
       {legs.unverified && (
         <Notice tone="danger" text={t('ticket.home.unverified')} />

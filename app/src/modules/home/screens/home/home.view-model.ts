@@ -1,11 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
+import { selectUpdateNeed } from '../../../../core/app-update.slice';
+import { useAppSelector } from '../../../../core/store.hook';
 import { useNetwork } from '../../../../shared/hooks/network.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useWording } from '../../../../shared/hooks/wording.hook';
 import { useCurrentDisruptions } from '../../../disruption/hooks/disruptions.hook';
 import { useDraftSteps } from '../../../draft/hooks/draft.hook';
+import { useLeftPurchase } from '../../../payment/hooks/left-purchase.hook';
 import { useLateRefusals } from '../../../ticket/hooks/late-refusals.hook';
 import { refreshTickets } from '../../../ticket/services/ticket-sync.service';
 import { useHomeLegs } from '../../hooks/home-legs.hook';
@@ -33,6 +36,8 @@ export function useHomeViewModel() {
     online: useOnline(),
     legs: useHomeLegs(),
     notices: {
+      updateNeed: useAppSelector(selectUpdateNeed),
+      leftPurchase: useLeftPurchase(),
       refused: useLateRefusals(),
       disruptions: useCurrentDisruptions(),
     },
