@@ -30,8 +30,6 @@ export async function* pagesOf(
     const to = next ? Math.max(next.at, from + 1) : end;
     yield { start: from, end: to };
     from = to;
-    // SQLite answers without yielding, so a long report would starve sales.
-    await new Promise(setImmediate);
   }
 }
 

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type {
   PaymentMethod,
   ProductKind,
@@ -108,6 +109,20 @@ const refundsOn = (
       : withoutTicket(date, row, 'refund', -row.yen);
   });
 
+const WORK_MS = 10;
+const REST_MS = 5;
+
+/** Gives way to sales. A turn of the event loop would not do: it lets only one call start. */
+function createRests() {
+  let restedAt = performance.now();
+  return async () => {
+    if (performance.now() - restedAt > WORK_MS) {
+      await sleep(REST_MS);
+      restedAt = performance.now();
+    }
+  };
+}
+
 /**
  * The books, a page at a time: each day's charges, then its refunds. Each is dated when the
  * server learned that the money had moved, so a day that has ended never changes.
@@ -117,6 +132,7 @@ export async function* readBooks(
   zone: ZoneOffsets,
   { from, to }: Days,
 ) {
+  const rest = createRests();
   for (let date = from; date <= to; date = addDays(date, 1)) {
     const day = {
       start: startOfLocalDay(date, zone),
@@ -124,9 +140,11 @@ export async function* readBooks(
     };
     for await (const page of pagesOf(db, 'orders', day)) {
       yield chargesOn(date, await readCharges(db, page));
+      await rest();
     }
     for await (const page of pagesOf(db, 'refunds', day)) {
       yield refundsOn(date, await readRefunds(db, page));
+      await rest();
     }
   }
 }

@@ -7,6 +7,7 @@ import {
 import { beforeEach, expect, it } from 'vitest';
 import {
   WORK_PASS,
+  buyAll,
   buyTicket,
   byId,
   orderTicket,
@@ -189,7 +190,8 @@ describeOnDatabases('putting a ticket right', kind => {
     await buyTicket(rider, WORK_PASS);
     const oldest = await buyTicket(rider, { to: '後免' });
     await goTo('2030-04-05T08:00');
-    await Promise.all(Array.from({ length: 20 }, () => buyTicket(rider)));
+    await buyAll(rider, Array(10).fill({}));
+    await buyAll(rider, Array(10).fill({}));
     const textOf = async (query: string) =>
       (await clerk.get(`/riders/${rider.user.id}${query}`)).text;
     const first = await textOf('');
