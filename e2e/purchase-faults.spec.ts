@@ -1,8 +1,18 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { pairFares } from '../server/test/support/pack-edits';
 import { button, press, shownById } from './steps/locators';
-import { addTravellers, runningPrice } from './steps/purchase.steps';
+import { payButton, payByCard, ticketsOf } from './steps/payment.steps';
+import {
+  addTravellers,
+  chooseDate,
+  chooseRoute,
+  goToPayment,
+  runningPrice,
+} from './steps/purchase.steps';
 import { restartable, test } from './steps/shop.fixture';
 import { MORNING, shownText } from './steps/ticket.steps';
-import { cacheApp, expect, goOffline } from './support';
+import { expect, goOffline } from './support';
 
 test('when its call fails, each step says so, retries and keeps the choices @ja', async ({
   page,
@@ -105,23 +115,49 @@ test('offline, no earlier price stands for a new party, and the right one loads 
 });
 
 restartable(
-  'a route withdrawn during a purchase leads back to those still on sale @ja',
-  async ({ page, t, service, shop }) => {
-    await shop.open();
-    await shop.toTickets('松山', '宇和島', 1);
-    await expect(shownById(page, 'product-oneway')).toBeVisible();
-    await cacheApp(page);
+  'revisions during a purchase withdraw its route, then change its price @ja',
+  async ({ page, t, server, service, shop }, { outputDir }) => {
+    function revise(day: string, file: string, text: string) {
+      const folder = join(outputDir, 'network/revisions', day);
+      mkdirSync(folder, { recursive: true });
+      writeFileSync(join(folder, file), text);
+    }
     await service.stop();
-    service.editPack(
-      'barred_routes.csv',
-      rows => `${rows}iyo-nagahama,closed\n`,
+    revise('2030-04-02', 'barred_routes.csv', 'via_station_ids\niyo-nagahama');
+    revise(
+      '2030-04-03',
+      'pair_fares.csv',
+      pairFares('matsuyama,uwajima,oneway,2200,')(''),
     );
     await service.start();
+    await server.setClock(MORNING);
+    const rider = await shop.open();
+    await shop.toSection();
+    await shop.section('松山', '宇和島');
+    await chooseDate(page, '2030-04-05');
+    await chooseRoute(page, 1);
+    await shop.next();
+    await expect(runningPrice(page)).toHaveText('¥2,310');
 
-    const withdrawn = shownText(page, t('errors.routeNotAllowed'));
+    await server.setClock('2030-04-02T23:00:00+09:00');
     await addTravellers(page, t, { adults: 1 });
-    await expect(withdrawn).toBeVisible();
+    await expect(shownText(page, t('errors.routeNotAllowed'))).toBeVisible();
     await press(page, t('payment.chooseAgain'));
     await expect(shownById(page, 'route')).toHaveText([/96\.9\skm/]);
+    await shop.next();
+    await shop.next();
+    await goToPayment(page, t);
+    await expect(payButton(page, t)).toBeEnabled();
+    await expect(runningPrice(page)).toHaveText('¥4,020');
+
+    await server.setClock('2030-04-03T00:00:00+09:00');
+    await payByCard(page, t);
+    await expect(page.getByRole('alert')).toContainText('¥4,400');
+    await expect(runningPrice(page)).toHaveText('¥4,400');
+    await payByCard(page, t);
+    await expect(shownById(page, 'bought')).toBeVisible();
+    expect(await ticketsOf(rider)).toMatchObject([
+      { status: 'active', priceYen: 4400 },
+    ]);
   },
 );

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { button, press, shownById } from './steps/locators';
 import {
   chooseDate,
@@ -65,7 +65,7 @@ test('acceptance 3: two partner stations get the message and no routes', async (
   await expect(runningPrice(page)).toHaveText('¥1,410');
 });
 
-test('the search follows an IME, Enter takes the best match, and an origin is blocked by its destination @ja', async ({
+test('the search follows an IME, Enter waits for the best match, and an origin is blocked by its destination @ja', async ({
   page,
   t,
   shop,
@@ -87,12 +87,12 @@ test('the search follows an IME, Enter takes the best match, and an origin is bl
 
   await searchField(page, t).fill('？！');
   await expect(shownText(page, t('purchase.search.noMatch'))).toBeVisible();
-  await searchField(page, t).fill('ｺｳﾁ駅');
-  await expect(stationRows(page).first()).toHaveAttribute(
-    'data-testid',
-    'station-kochi',
+  const asked = new Promise<Route>(resolve =>
+    page.route(/\/stations\?q=JR/, resolve, { times: 1 }),
   );
+  await searchField(page, t).fill('JRｺｳﾁ駅');
   await searchField(page, t).press('Enter');
+  await (await asked).continue();
   await expect(shownById(page, 'section-origin')).toContainText('高知');
 
   await shop.pick('dest', '奈半利');
@@ -138,7 +138,7 @@ test('of several routes none is preselected, and a swap keeps the chosen one @en
   const routes = shownById(page, 'route');
   await expect(routes).toHaveText([
     /via Uchiko¥2,010.*96\.9\skm.*Express all the way/,
-    /via Iyo-Nagahama¥2,310.*103\.2\skm.*Express part of the way/,
+    /via Iyo-Nagahama¥2,310.*103\.2\skm.*38\.7\skmIyo-Nagahama.*64\.5\skmUwajima.*Express part of the way/,
   ]);
   await expect(button(page, t('common.next'))).toBeDisabled();
   await chooseRoute(page, 1);

@@ -103,10 +103,13 @@ test('a pass holder pays for the rest only, and is told when a trip is covered @
   const rider = await server.signUp();
   await buySavingCard(rider, { ...WORK_PASS, from: '高松', to: '坂出' });
   await openApp(rider);
-  await shop.toTickets('高松', '国分');
+  await shop.toTickets('高松', '坂出');
   await expect(shownById(page, 'held')).toContainText(t('purchase.held.whole'));
   await expect(button(page, t('purchase.held.buyAnyway'))).toBeEnabled();
   await expectPresentable(page);
+  await shownById(page, 'product-oneway').click();
+  await expect(shownText(page, t('purchase.product.fareIsHeld'))).toBeVisible();
+  await shownById(page, 'product-express').click();
 
   await shop.back();
   await shop.pick('dest', '丸亀');

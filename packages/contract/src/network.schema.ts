@@ -64,6 +64,9 @@ export const networkInfo = z.object({
   passAdvanceDays: z.int(),
   /** The pass products that have prices. */
   passKinds: z.array(passKind),
+  /** Whether the pack prices any express ticket, and any discount ticket. */
+  sellsExpress: z.boolean(),
+  sellsDiscounts: z.boolean(),
   passLimitKm: z.object({ commuter: z.number(), commuterPlus: z.number() }),
   refundFeeYen: yen,
   lines: z.array(line),
@@ -78,6 +81,7 @@ export type NetworkInfo = z.infer<typeof networkInfo>;
 const routeLeg = z.object({
   line: named,
   operator,
+  operatorName: named,
   from: stationLabel,
   to: stationLabel,
   operatingKm: z.number(),

@@ -23,7 +23,7 @@ function countsOf({ stations, lines }: Network) {
       0,
     );
     const served = stations.filter(station => isCounted(station.operator));
-    return `${served.length} stations, ${own.length} lines, ${toKm(tenths).toFixed(1)} km`;
+    return `${counted(served.length, 'station')}, ${counted(own.length, 'line')}, ${toKm(tenths).toFixed(1)} km`;
   };
   return [
     counts(() => true),

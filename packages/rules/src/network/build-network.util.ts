@@ -54,6 +54,9 @@ export function buildNetwork(pack: Pack, track = buildTrack(pack)): Network {
           known(fareTables.get(line.fareTable))[kind].length > 0,
       ),
     ),
+    sellsExpress:
+      [...fareTables.values()].some(({ express }) => express.length > 0) ||
+      pack.pairFares.some(({ kind }) => kind === 'express'),
     discountById: byId(
       pack.discounts.map(discount => buildDiscount(discount, pack, track)),
     ),

@@ -97,6 +97,7 @@ export interface Network extends Track {
   pairFares: Record<TicketKind, PairFareIndex>;
   /** The pass products that have prices. */
   passKinds: PassKind[];
+  sellsExpress: boolean;
   discountById: Map<string, NetworkDiscount>;
 }
 

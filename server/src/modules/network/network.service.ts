@@ -44,6 +44,8 @@ export function createNetworkService(
         advanceDays: settings.advanceDays,
         passAdvanceDays: settings.passAdvanceDays,
         passKinds,
+        sellsExpress: network.sellsExpress,
+        sellsDiscounts: network.discountById.size > 0,
         passLimitKm: {
           commuter: toKm(settings.passLimitTenths.commuter),
           commuterPlus: toKm(settings.passLimitTenths.commuterPlus),

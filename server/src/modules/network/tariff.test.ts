@@ -6,6 +6,7 @@ import {
   getNetwork,
   getTicket,
   listDiscounts,
+  listRoutes,
   searchStations,
 } from '@railticket/contract';
 import { sharesOf } from '@railticket/rules/network';
@@ -121,6 +122,18 @@ it('does not advertise a pass that has no prices, and sells passes as far ahead 
   });
 });
 
+it('says whether it sells any express or discount ticket', async () => {
+  const { server, rider } = await railwayWith({
+    'express_charges.csv': text => text.split('\n')[0]!,
+    'revisions/2030-04-01/pair_fares.csv': pairFares('a,b,express,300,'),
+    'revisions/2030-04-01/discount_tickets.csv': discountsWith({}),
+  });
+  const sells = (any: boolean) => ({ sellsExpress: any, sellsDiscounts: any });
+  expect(await rider.call(getNetwork)).toMatchObject(sells(false));
+  await server.setClock(MIDNIGHT);
+  expect(await rider.call(getNetwork)).toMatchObject(sells(true));
+});
+
 it('names the company that lines.csv gives a partner line', async () => {
   const named = (name: string) => ({ name, nameEn: name });
   const operators = {
@@ -138,6 +151,13 @@ it('names the company that lines.csv gives a partner line', async () => {
   expect(breakdown.parts.map(part => part.operatorName.name)).toEqual([
     '本',
     '海',
+  ]);
+  const { routes } = await rider.call(listRoutes, {
+    query: { originId: 'c', destId: 'a' },
+  });
+  expect(routes[0]?.legs.map(leg => leg.operatorName.name)).toEqual([
+    '海',
+    '本',
   ]);
   expect((await rider.call(getNetwork)).operators).toMatchObject(operators);
 });

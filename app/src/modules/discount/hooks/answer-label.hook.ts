@@ -3,7 +3,13 @@ import { useWording } from '../../../shared/hooks/wording.hook';
 import type { Answer, Step } from '../utils/wizard.util';
 
 /** Any other traveller type shows as the pack writes it. */
-const WORDED_TRAVELLERS = ['general', 'youth', 'student', 'senior'] as const;
+const WORDED_TRAVELLERS = [
+  'general',
+  'youth',
+  'student',
+  'senior',
+  'family',
+] as const;
 
 export function useAnswerLabel() {
   const { t, name } = useWording();

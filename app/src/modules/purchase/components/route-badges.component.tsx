@@ -9,6 +9,7 @@ interface Props {
   routes: Route[];
   /** Set when a pass is being bought: the limit of each product on sale. */
   passLimitsKm?: number[];
+  sellsExpress: boolean;
 }
 
 /** Whether `route` has the least of a measure in which the routes differ. */
@@ -44,7 +45,7 @@ function PassLimitBadge({
 
 export function RouteBadges(props: Props) {
   const { t } = useTranslation();
-  const { route, passLimitsKm } = props;
+  const { route, passLimitsKm, sellsExpress } = props;
   return (
     <Row wrap gap="xs">
       {!passLimitsKm && hasLeast(props, 'fareYen') && (
@@ -53,9 +54,8 @@ export function RouteBadges(props: Props) {
       {hasLeast(props, 'operatingKm') && (
         <Badge tone="success" label={t('purchase.route.shortest')} />
       )}
-      {passLimitsKm ? (
-        <PassLimitBadge route={route} limitsKm={passLimitsKm} />
-      ) : (
+      {passLimitsKm && <PassLimitBadge route={route} limitsKm={passLimitsKm} />}
+      {!passLimitsKm && sellsExpress && (
         <Badge
           icon={route.express === 'none' ? undefined : 'flash'}
           label={t(`purchase.route.express.${route.express}`)}

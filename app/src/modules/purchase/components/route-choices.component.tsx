@@ -15,6 +15,7 @@ interface Props {
   chosen?: Route;
   /** Set when a pass is being bought: the limit of each product on sale. */
   passLimitsKm?: number[];
+  sellsExpress: boolean;
   onChoose: (route: Route) => void;
 }
 
@@ -22,6 +23,7 @@ export function RouteChoices({
   routes,
   chosen,
   passLimitsKm,
+  sellsExpress,
   onChoose,
 }: Props) {
   const { t, section, via } = useWording();
@@ -73,6 +75,7 @@ export function RouteChoices({
                 route={route}
                 routes={routes}
                 passLimitsKm={passLimitsKm}
+                sellsExpress={sellsExpress}
               />
             </Column>
           </ChoiceCard>

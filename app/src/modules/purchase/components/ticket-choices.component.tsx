@@ -18,19 +18,31 @@ interface Props {
   offers: RouteOffers;
   tickets: Tickets;
   round: boolean;
+  sellsExpress: boolean;
+  /** With the express alone: whether the rider's own tickets cover the fare. Missing until that is known. */
+  holdsFare?: boolean;
   onChange: (tickets: Tickets) => void;
 }
 
 /** The fare and the express, ticked apart. Clearing the only tick moves it to the other. */
-export function TicketChoices({ offers, tickets, round, onChange }: Props) {
+export function TicketChoices({
+  offers,
+  tickets,
+  round,
+  sellsExpress,
+  holdsFare,
+  onChange,
+}: Props) {
   const { t, period, scope } = useWording();
   const errorText = useErrorText();
-  const { oneway, express, expressPart } = offers;
+  const { oneway, expressPart } = offers;
+  const express = expressPart ?? offers.express;
 
   function drawRow(own: 'fare' | 'express', { quote, refusal }: Offer) {
     const kind = own === 'fare' ? 'oneway' : own;
     const other = own === 'fare' ? 'express' : 'fare';
     const ticked = tickets !== other;
+    const isOnlyChoice = own === 'fare' && !express.quote;
     const icon = ticked ? 'checkbox' : 'square-outline';
     const terms =
       quote &&
@@ -44,7 +56,7 @@ export function TicketChoices({ offers, tickets, round, onChange }: Props) {
         role="checkbox"
         testID={`product-${kind}`}
         aria-checked={ticked}
-        disabled={!quote && !ticked}
+        disabled={ticked ? isOnlyChoice : !quote}
         style={styles.row}
         onPress={() => onChange(ticked ? other : 'both')}
       >
@@ -77,10 +89,13 @@ export function TicketChoices({ offers, tickets, round, onChange }: Props) {
     <Column role="group" aria-label={t('purchase.product.tickets')}>
       <ListCard>
         {drawRow('fare', oneway)}
-        {drawRow('express', expressPart ?? express)}
+        {sellsExpress && drawRow('express', express)}
       </ListCard>
-      {tickets === 'express' && (
+      {holdsFare === false && (
         <Notice text={t('purchase.product.expressNeedsFare')} />
+      )}
+      {holdsFare && (
+        <Notice tone="success" text={t('purchase.product.fareIsHeld')} />
       )}
     </Column>
   );

@@ -31,7 +31,7 @@ export function useBuyAgain() {
       if (!navigation.isFocused()) {
         return;
       }
-      if (step === 'DiscountSearch') {
+      if (step === 'DiscountSearch' || step === 'DiscountTrip') {
         const gone = draft.refusal?.code === 'notFound';
         showToast(
           gone ? t('purchase.again.refused') : errorText(draft.refusal),

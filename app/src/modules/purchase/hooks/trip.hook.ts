@@ -4,8 +4,10 @@ import {
   keepPreviousData,
   useQuery,
   useQueryClient,
+  type QueryKey,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { selectNetwork } from '../../../core/network.slice';
 import { onChange } from '../../../core/store-access.service';
 import { useBriefPlaceholder } from '../../../shared/hooks/brief-placeholder.hook';
 import { useSaleDate } from '../../../shared/hooks/sale-date.hook';
@@ -16,8 +18,9 @@ import {
 } from '../../draft/repositories/trip-options.repository';
 import { stillOnSale } from '../../payment/utils/sale-refusal.util';
 import { selectCachedTickets } from '../../ticket/store/ticket-cache.slice';
+import { saleKeys } from '../repositories/sale-keys.constant';
 import { routesQuery } from '../repositories/sale.repository';
-import { chooseAmong } from '../utils/trip-choice.util';
+import { chooseAmong, holdsFare } from '../utils/trip-choice.util';
 import { useOwnParty } from './party.hook';
 
 /** The section's routes, and the one that counts: the only one, or the one chosen, from either end. */
@@ -65,6 +68,22 @@ export function useChosenTrip() {
   return { route, ...useDraftTrip(routeId, route?.express !== 'none') };
 }
 
+/** The steps stay mounted under Payment, so Back would show what a stamp, a gift or a new tariff has outdated. */
+function usePricesKeptCurrent() {
+  const queries = useQueryClient();
+  useEffect(() => {
+    const outdate =
+      (...keys: QueryKey[]) =>
+      () =>
+        keys.forEach(queryKey => queries.invalidateQueries({ queryKey }));
+    const stops = [
+      onChange(selectCachedTickets, outdate(tripKeys.all)),
+      onChange(selectNetwork, outdate(tripKeys.all, saleKeys.all)),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [queries]);
+}
+
 /** A trip's options for the draft's rider, and the one that the bar shows. */
 export function useTripPrice(trip: Trip | undefined) {
   const { ownerUserId, optionKey } = useDraft();
@@ -74,15 +93,16 @@ export function useTripPrice(trip: Trip | undefined) {
       placeholderData: trip && keepPreviousData,
     }),
   );
-  // A stamp, a refund or a gift changes what is covered.
-  const queries = useQueryClient();
-  useEffect(
-    () =>
-      onChange(selectCachedTickets, () =>
-        queries.invalidateQueries({ queryKey: tripKeys.all }),
-      ),
-    [queries],
-  );
+  usePricesKeptCurrent();
   const options = stillOnSale(query);
   return { query, choice: options && chooseAmong(options, optionKey) };
+}
+
+/** For an express bought alone: whether the rider's own tickets cover that trip's fare. */
+export function useHoldsFare(trip: Trip | undefined) {
+  const { ownerUserId } = useDraft();
+  const withFare =
+    trip?.fare === false ? { ...trip, fare: undefined } : undefined;
+  const { data, isError } = useQuery(tripOptionsQuery(withFare, ownerUserId));
+  return isError ? false : data && holdsFare(data);
 }

@@ -1,11 +1,14 @@
 import type { Selection } from '@railticket/contract';
 
 export const saleKeys = {
+  /** Everything that a revision of the tariff can change. */
+  all: ['sale'] as const,
   routes: (originId?: string, destId?: string) =>
-    ['routes', originId, destId] as const,
-  offers: (ride?: object) => ['offers', ride] as const,
-  price: (selection?: Selection) => ['price', selection] as const,
+    [...saleKeys.all, 'routes', originId, destId] as const,
+  offers: (ride?: object) => [...saleKeys.all, 'offers', ride] as const,
+  price: (selection?: Selection) =>
+    [...saleKeys.all, 'price', selection] as const,
   riderPrice: (selection?: Selection, riderId?: string) =>
-    ['price', selection, riderId] as const,
+    [...saleKeys.all, 'rider-price', selection, riderId] as const,
   earlierTrips: ['earlier-trips'] as const,
 };

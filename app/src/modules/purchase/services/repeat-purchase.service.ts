@@ -1,6 +1,7 @@
 import {
   UNCOVERED_OPTION,
   searchStations,
+  type Refusal,
   type Trip,
 } from '@railticket/contract';
 import { endsOfRouteId } from '@railticket/rules';
@@ -8,11 +9,17 @@ import { queryClient } from '../../../config/query-client';
 import { hasCode } from '../../../core/api-error.util';
 import { send } from '../../../core/api.service';
 import { readToday } from '../../../core/clock.service';
+import { select } from '../../../core/store-access.service';
 import { tripOptionsQuery } from '../../draft/repositories/trip-options.repository';
 import type { Draft } from '../../draft/store/draft.slice';
 import { saleRefusalOf } from '../../payment/utils/sale-refusal.util';
+import { selectKnownTickets } from '../../ticket/store/ticket-cache.slice';
 import { riderPriceQuery } from '../repositories/rider-price.repository';
-import { tripToRepeat, type RecentTrip } from '../utils/recent-trip.util';
+import {
+  holdsProductOn,
+  tripToRepeat,
+  type RecentTrip,
+} from '../utils/recent-trip.util';
 import { checkoutOf, chooseAmong } from '../utils/trip-choice.util';
 import { ticketsOfTrip } from '../utils/trip-wording.util';
 
@@ -24,7 +31,8 @@ export interface Repeat {
 }
 
 interface Prepared {
-  step: 'Payment' | 'BuyProduct' | 'BuySection' | 'DiscountSearch';
+  step:
+    'Payment' | 'BuyProduct' | 'BuySection' | 'DiscountTrip' | 'DiscountSearch';
   draft: Draft;
 }
 
@@ -93,6 +101,9 @@ async function repeatTrip(trip: Trip, repeat: Repeat): Promise<Prepared> {
       };
 }
 
+const needsAnotherDay = ({ code, details }: Refusal) =>
+  code === 'notValidThatDay' || details?.reason === 'buyAhead';
+
 async function repeatDiscount({
   recent,
   ownerUserId,
@@ -107,9 +118,20 @@ async function repeatDiscount({
       selections: [selection],
       ownerUserId,
     };
-    return { step: 'Payment', draft: { checkout } };
+    const alreadyHeld = holdsProductOn(
+      select(selectKnownTickets),
+      recent,
+      selection.validFrom,
+    );
+    return { step: 'Payment', draft: { checkout, alreadyHeld } };
   } catch (error) {
     const refusal = mendable(error);
+    if (selection.kind === 'discount' && needsAnotherDay(refusal)) {
+      const { productId, travellers, childCount } = selection;
+      const party = { travellers, childCount };
+      const draft = { productId, party, ownerUserId, refusal };
+      return { step: 'DiscountTrip', draft };
+    }
     return { step: 'DiscountSearch', draft: { ownerUserId, refusal } };
   }
 }

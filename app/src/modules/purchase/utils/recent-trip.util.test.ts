@@ -1,5 +1,10 @@
 import type { ForTrip, Ticket } from '@railticket/contract';
-import { recentTrip, tripToRepeat, withTickets } from './recent-trip.util';
+import {
+  holdsProductOn,
+  recentTrip,
+  tripToRepeat,
+  withTickets,
+} from './recent-trip.util';
 
 const TODAY = '2030-04-08';
 const station = (id: string) => ({ id, name: id, nameEn: id });
@@ -101,6 +106,18 @@ it.each<Partial<Ticket>>([
   { kind: 'commuter' },
 ])('leaves out %j', changes => {
   expect(tripsOf(ticket('ab', changes))).toEqual([]);
+});
+
+it('knows when a discount ticket still serves: on its days, and a bundle only until its stamp', () => {
+  const bundle = ticket('ab', { kind: 'discount', validTo: TODAY });
+  const stamped = { ...bundle, usedAt: `${TODAY}T00:00:00Z` };
+  const dayPass = { ...stamped, item: { ...bundle.item, section: null } };
+  const holds = (held: Ticket, day = TODAY) =>
+    holdsProductOn([held], tripsOf(bundle)[0]!, day);
+  expect(holds(bundle)).toBe(true);
+  expect(holds(bundle, '2030-04-09')).toBe(false);
+  expect(holds(stamped)).toBe(false);
+  expect(holds(dayPass)).toBe(true);
 });
 
 it('forgets a trip once all its tickets are refunded', () => {

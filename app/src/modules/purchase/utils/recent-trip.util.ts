@@ -11,6 +11,7 @@ import {
   isPass,
   reversedRouteId,
   tripOfTicket,
+  validityOn,
 } from '@railticket/rules';
 import * as z from 'zod';
 
@@ -130,6 +131,19 @@ function withTicket(trips: RecentTrip[], ticket: Ticket) {
 /** The trips that were paid for and kept, the latest first. */
 export const withTickets = (trips: RecentTrip[], tickets: readonly Ticket[]) =>
   tickets.reduce(withTicket, trips);
+
+/** Whether a discount ticket that was bought by itself still serves on a day. A stamp spends a bundle only. */
+export const holdsProductOn = (
+  tickets: readonly Ticket[],
+  recent: RecentTrip,
+  day: string,
+) =>
+  tickets.some(
+    ticket =>
+      lists(recent, ticket.id) &&
+      validityOn(ticket, day) === 'valid' &&
+      !(ticket.usedAt && ticket.item.section),
+  );
 
 /** The way back cannot come before the next day booked for the way out. */
 export const returnDayOf = (

@@ -44,6 +44,13 @@ export function chooseAmong(reply: TripOptions, key = PLAIN_OPTION) {
 }
 export type TripChoice = ReturnType<typeof chooseAmong>;
 
+export const holdsFare = ({ options }: TripOptions) =>
+  options.some(
+    ({ key, selections }) =>
+      key === UNCOVERED_OPTION &&
+      selections.every(({ kind }) => kind !== 'oneway'),
+  );
+
 export function checkoutOf(
   { selections: [first, ...more] }: TripOption,
   ownerUserId?: string,

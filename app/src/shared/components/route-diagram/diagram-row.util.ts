@@ -6,7 +6,9 @@ import type {
 } from '@railticket/contract';
 
 type DiagramRow =
-  | { leg: Pick<RouteLeg, 'line' | 'operator' | 'operatingKm'> }
+  | {
+      leg: Pick<RouteLeg, 'line' | 'operator' | 'operatorName' | 'operatingKm'>;
+    }
   | {
       station: StationLabel;
       /** It tells this route from the others of its section. */
@@ -21,13 +23,21 @@ export function diagramRows(route: Route) {
   const rows: DiagramRow[] = [
     { station: route.origin, via: false, after: route.legs[0]?.operator },
   ];
-  route.legs.forEach(({ line, operator, to, operatingKm, via }, index) => {
+  route.legs.forEach((leg, index) => {
+    const { line, operator, operatorName, to, operatingKm, via } = leg;
     let tenthsSoFar = 0;
     for (const stop of [...via, { station: to, operatingKm }]) {
       const { station } = stop;
       const tenths = Math.round(stop.operatingKm * 10);
       rows.push(
-        { leg: { line, operator, operatingKm: (tenths - tenthsSoFar) / 10 } },
+        {
+          leg: {
+            line,
+            operator,
+            operatorName,
+            operatingKm: (tenths - tenthsSoFar) / 10,
+          },
+        },
         {
           station,
           via: route.via.some(({ id }) => id === station.id),

@@ -36,19 +36,19 @@ function TrackRow({ before, after, stop, children }: TrackProps) {
 
 /** A route as a line diagram, whose colour changes where partner track starts. */
 export function RouteDiagram({ route }: { route: Route }) {
-  const { t, name, list } = useWording();
+  const { name, list } = useWording();
   return (
     <View>
       {diagramRows(route).map((row, index) => {
         if ('leg' in row) {
-          const { operator, line, operatingKm } = row.leg;
+          const { operator, operatorName, line, operatingKm } = row.leg;
           const partner = operator === 'partner';
           return (
             <TrackRow key={index} before={operator} after={operator}>
               <Text size="caption" ink={partner ? 'warning' : 'muted'}>
                 {list([
+                  partner && name(operatorName),
                   name(line),
-                  partner && t('purchase.route.partnerLine'),
                   formatKm(operatingKm),
                 ])}
               </Text>

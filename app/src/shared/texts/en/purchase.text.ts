@@ -85,6 +85,8 @@ export const purchase = {
     express: 'Unreserved express',
     expressNeedsFare:
       'An express ticket covers the express charge only. You also need a fare ticket or a pass.',
+    fareIsHeld:
+      'A ticket or pass that is already held covers the fare, so the express ticket is enough.',
     valid: 'Valid {{period}}',
     passes: 'Passes',
     passBasis: '1 adult, work, 1 month',
@@ -95,6 +97,7 @@ export const purchase = {
     removeReturn: 'Remove the return',
     returnDate: 'Return date',
     round: 'Round trip',
+    withoutExpress: 'One-way and return',
     days: '{{out}}, back {{back}}',
     returnMoved:
       'The return cannot come before the way out, so it is now {{date}}.',

@@ -86,6 +86,8 @@ export const purchase: Translation<typeof english> = {
     express: '自由席特急券',
     expressNeedsFare:
       '特急券だけではご乗車になれません。別に乗車券または定期券が必要です。',
+    fareIsHeld:
+      '運賃はお持ちのきっぷ・定期券が使えるため、特急券だけでご乗車になれます。',
     valid: '{{period}} 有効',
     passes: '定期券',
     passBasis: '大人・通勤1か月の金額',
@@ -96,6 +98,7 @@ export const purchase: Translation<typeof english> = {
     removeReturn: '帰りを取り消す',
     returnDate: '帰りの乗車日',
     round: '往復',
+    withoutExpress: '片道・往復の乗車券',
     days: '行き {{out}}・帰り {{back}}',
     returnMoved: '帰りは行きより前にできないため、{{date}}に変更しました。',
     tickets: { fare: '乗車券', express: '特急券のみ', both: '乗車券＋特急券' },

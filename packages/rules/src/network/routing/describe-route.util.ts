@@ -23,7 +23,11 @@ import { viaOf } from './via.util';
 const ridesOn = ({ line: last }: LineStop, { line }: LineStop) =>
   last.name === line.name && last.company === line.company;
 
-function legOf(spans: Span[], via: NetworkStation[]): RouteLeg {
+function legOf(
+  { settings }: Network,
+  spans: Span[],
+  via: NetworkStation[],
+): RouteLeg {
   const { from } = known(spans[0]);
   const { to } = known(spans.at(-1));
   const passed: RouteLeg['via'] = [];
@@ -40,6 +44,7 @@ function legOf(spans: Span[], via: NetworkStation[]): RouteLeg {
   return {
     line: { name: from.line.name, nameEn: from.line.nameEn },
     operator: from.line.operator,
+    operatorName: known(settings.operators[from.line.company]),
     from: from.station.label,
     to: to.station.label,
     operatingKm: toKm(totalTenths(spans)),
@@ -47,7 +52,11 @@ function legOf(spans: Span[], via: NetworkStation[]): RouteLeg {
   };
 }
 
-function legsOf(spans: readonly Span[], via: NetworkStation[]) {
+function legsOf(
+  network: Network,
+  spans: readonly Span[],
+  via: NetworkStation[],
+) {
   const legs: Span[][] = [];
   for (const span of spans) {
     const leg = legs.at(-1);
@@ -57,7 +66,7 @@ function legsOf(spans: readonly Span[], via: NetworkStation[]) {
       legs.push([span]);
     }
   }
-  return legs.map(leg => legOf(leg, via));
+  return legs.map(leg => legOf(network, leg, via));
 }
 
 function expressReach(network: Network, choice: RouteChoice) {
@@ -82,7 +91,7 @@ export function describeRoute(network: Network, choice: RouteChoice): Route {
     origin: origin.label,
     dest: dest.label,
     via: via.map(station => station.label),
-    legs: legsOf(spans, via),
+    legs: legsOf(network, spans, via),
     partnerKm: toKm(
       totalTenths(spans.filter(span => span.from.line.operator === 'partner')),
     ),

@@ -3,8 +3,8 @@ import { expect, it } from 'vitest';
 import { findRouteById, quoteSelection } from '../../network';
 import { stationsBetween } from '../../network/routing/span.util';
 import { isRefusal, orRefuse } from '../../refusal.util';
-import { bruteCheapest, bruteLegs, coversAll } from '../test/brute-trips';
-import { TODAY, sold, worlds } from '../test/trip-world';
+import { bruteCheapest, bruteLegs, coversAll } from '../../../test/brute-trips';
+import { TODAY, sold, worlds } from '../../../test/trip-world';
 import { tripOptions } from './trip-options.util';
 
 const RUNS = {

@@ -71,6 +71,13 @@ it.each<[string, Edit, string[]]>([
     ],
   ],
   [
+    'barred_routes.csv',
+    () => 'via_station_ids,備考',
+    [
+      'barred_routes.csv, row 1: column "備考" is ignored; no known name is like it',
+    ],
+  ],
+  [
     'network.json',
     settingsWith({ passAdvanceDay: 14, support: { termUrl: '' } }),
     [

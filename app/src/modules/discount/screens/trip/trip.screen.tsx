@@ -18,7 +18,8 @@ import { hasAgeLimit } from '../../utils/wizard.util';
 import { useChosenProduct, useTripViewModel } from './trip.view-model';
 
 function TripChoices({ product }: { product: DiscountProduct }) {
-  const { t, period } = useWording();
+  const wording = useWording();
+  const { t, period, list } = wording;
   const { date, party, price, quote, next } = useTripViewModel(product);
   const adultsOnly = product.childYen === null;
 
@@ -29,7 +30,13 @@ function TripChoices({ product }: { product: DiscountProduct }) {
     });
   return (
     <Screen
-      footer={<StepBar priceYen={quote?.priceYen} note={valid} {...next} />}
+      footer={
+        <StepBar
+          priceYen={quote?.priceYen}
+          note={list([wording.party(party.party), valid])}
+          {...next}
+        />
+      }
     >
       <Column>
         <Card>

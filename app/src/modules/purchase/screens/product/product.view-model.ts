@@ -14,7 +14,11 @@ import { useRiderName } from '../../../payment/hooks/rider-name.hook';
 import { stillOnSale } from '../../../payment/utils/sale-refusal.util';
 import { useRetryAll } from '../../hooks/retry-all.hook';
 import { useTripAdvice } from '../../hooks/trip-advice.hook';
-import { useChosenTrip, useTripPrice } from '../../hooks/trip.hook';
+import {
+  useChosenTrip,
+  useHoldsFare,
+  useTripPrice,
+} from '../../hooks/trip.hook';
 import { rideOf, useOffers } from '../../repositories/sale.repository';
 import { checkoutOf } from '../../utils/trip-choice.util';
 
@@ -27,7 +31,8 @@ export function useProductViewModel() {
   const offers = useOffers(rideOf(trip));
   const { query, choice } = useTripPrice(trip);
   const refetch = useRetryAll();
-  const passKinds = useNetwork().data?.passKinds ?? [];
+  const holdsFare = useHoldsFare(trip);
+  const { passKinds = [], sellsExpress = true } = useNetwork().data ?? {};
   const riderName = useRiderName(ownerUserId);
   const advice = useTripAdvice(choice, choices, {
     id: ownerUserId,
@@ -66,6 +71,8 @@ export function useProductViewModel() {
       tickets: {
         tickets,
         round: returnOn !== undefined,
+        sellsExpress,
+        holdsFare,
         onChange: (wanted: Draft['tickets']) =>
           changeDraft({ tickets: wanted }),
       },

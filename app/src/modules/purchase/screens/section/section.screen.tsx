@@ -78,6 +78,7 @@ export default function SectionScreen() {
                 routes={found}
                 chosen={chosen}
                 passLimitsKm={routes.passLimitsKm}
+                sellsExpress={routes.sellsExpress}
                 onChoose={routes.choose}
               />
             )

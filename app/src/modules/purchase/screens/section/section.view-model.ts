@@ -67,6 +67,7 @@ export function useSectionViewModel() {
       passLimitsKm: forPass
         ? (network?.passKinds.map(kind => network.passLimitKm[kind]) ?? [])
         : undefined,
+      sellsExpress: network?.sellsExpress ?? false,
       chosen: route,
       choose: ({ id }: Route) => changeDraft({ routeId: id }),
     },

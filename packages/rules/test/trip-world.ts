@@ -1,7 +1,7 @@
 import type { Selection, Trip } from '@railticket/contract';
 import fc from 'fast-check';
-import { sketchPack, type LineSketch } from '../../../test/sketch-pack';
-import { addDays } from '../../calendar/date.util';
+import { sketchPack, type LineSketch } from './sketch-pack';
+import { addDays } from '../src/calendar/date.util';
 import {
   buildNetwork,
   findRoutes,
@@ -10,8 +10,8 @@ import {
   type Network,
   type Pack,
   type PackDiscount,
-} from '../../network';
-import { isRefusal } from '../../refusal.util';
+} from '../src/network';
+import { isRefusal } from '../src/refusal.util';
 
 /** A Thursday, with no public holiday in the week that follows. */
 export const TODAY = '2030-06-06';

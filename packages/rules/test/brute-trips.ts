@@ -5,8 +5,8 @@ import {
   lengthOf,
   stationsOf,
   type Hop,
-} from '../../../test/brute-force';
-import { addDays } from '../../calendar/date.util';
+} from './brute-force';
+import { addDays } from '../src/calendar/date.util';
 import { TODAY, sold, type World, type WorldTicket } from './trip-world';
 
 // The rules of trips word for word, link by link, sharing no code with the real ones.
