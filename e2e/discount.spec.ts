@@ -139,6 +139,7 @@ restartable(
     await shownById(page, 'bought').waitFor();
     await page.goto('/');
     await page.getByRole('button', { name: SUMMER_PASS.name }).first().click();
+    await press(page, t('ticket.show'));
     await expect(face(page)).toContainText(/高知.*乗り降り自由/);
     await expect(face(page)).toContainText(holidaysOnly);
     await expect(face(page)).toContainText(partnerLine);
@@ -147,7 +148,7 @@ restartable(
     ]);
 
     // It cannot start today, so Buy again asks for the day and keeps the party.
-    await press(page, t('common.close'));
+    await page.goto('/');
     await shownById(page, 'buy-again').getByRole('button').click();
     await expect(shownById(page, 'date-field')).toContainText('8月24日');
     await expect(runningPrice(page)).toHaveText('¥9,000');

@@ -116,12 +116,14 @@ test('offline, no earlier price stands for a new party, and the right one loads 
 
 restartable(
   'revisions during a purchase withdraw its route, then change its price @ja',
-  async ({ page, t, server, service, shop }, { outputDir }) => {
+  async ({ page, t, server, service, openApp, shop }, { outputDir }) => {
     function revise(day: string, file: string, text: string) {
       const folder = join(outputDir, 'network/revisions', day);
       mkdirSync(folder, { recursive: true });
       writeFileSync(join(folder, file), text);
     }
+    await server.setClock(MORNING);
+    const rider = await server.signUp();
     await service.stop();
     revise('2030-04-02', 'barred_routes.csv', 'via_station_ids\niyo-nagahama');
     revise(
@@ -131,7 +133,7 @@ restartable(
     );
     await service.start();
     await server.setClock(MORNING);
-    const rider = await shop.open();
+    await openApp(rider);
     await shop.toSection();
     await shop.section('松山', '宇和島');
     await chooseDate(page, '2030-04-05');
@@ -152,7 +154,7 @@ restartable(
 
     await server.setClock('2030-04-03T00:00:00+09:00');
     await payByCard(page, t);
-    await expect(page.getByRole('alert')).toContainText('¥4,400');
+    await expect(shownText(page, t('payment.priceChangedTitle'))).toBeVisible();
     await expect(runningPrice(page)).toHaveText('¥4,400');
     await payByCard(page, t);
     await expect(shownById(page, 'bought')).toBeVisible();

@@ -2,6 +2,7 @@ import type { Selection, SoldItem } from '@railticket/contract';
 import { useWording } from '../hooks/wording.hook';
 import { Column } from './stack.component';
 import { Text } from './text.component';
+import { useTicketConditions } from './ticket-conditions.hook';
 
 interface Summarised {
   item: SoldItem;
@@ -18,6 +19,7 @@ export function ItemSummary({
   validTo,
 }: Summarised) {
   const wording = useWording();
+  const conditions = useTicketConditions()(item);
   const via = wording.via(item.section?.via ?? []);
   return (
     <Column gap="xs">
@@ -38,6 +40,11 @@ export function ItemSummary({
           wording.party(selection),
         ])}
       </Text>
+      {conditions.map(condition => (
+        <Text key={condition} size="label" ink="muted">
+          {condition}
+        </Text>
+      ))}
     </Column>
   );
 }

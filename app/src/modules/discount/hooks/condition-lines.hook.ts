@@ -65,7 +65,10 @@ export function useConditionLines() {
       line(
         'time-outline',
         buyDaysAhead > 0 &&
-          t('discount.conditions.buyAhead', { count: buyDaysAhead }),
+          t(
+            `discount.conditions.${buyDaysAhead > 1 ? 'buyAhead' : 'buyDayBefore'}`,
+            { days: buyDaysAhead },
+          ),
         'buyAhead',
       ),
       line(

@@ -26,15 +26,19 @@ function wordsOf(wording: Wording, recent: RecentTrip) {
     title: ends
       ? section(ends.origin, ends.dest, !trip || away !== undefined)
       : areas.map(name).join(t('common.nameSeparator')),
-    details: list([
-      trip
-        ? t(`purchase.trip.tickets.${ticketsOfTrip(trip)}`)
-        : name(recent.product),
-      via(recent.via),
-      party(trip ?? selection),
-      away === 0 && t('purchase.again.sameDay'),
-      !!away && t('purchase.again.daysLater', { count: away }),
-    ]),
+    details: [
+      list([
+        trip
+          ? t(`purchase.trip.tickets.${ticketsOfTrip(trip)}`)
+          : name(recent.product),
+        via(recent.via),
+      ]),
+      list([
+        party(trip ?? selection),
+        away === 0 && t('purchase.again.sameDay'),
+        !!away && t('purchase.again.daysLater', { count: away }),
+      ]),
+    ].join('\n'),
   };
 }
 

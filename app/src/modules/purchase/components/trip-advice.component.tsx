@@ -6,17 +6,14 @@ import type { Advice } from '../hooks/trip-advice.hook';
 import { HeldNotice } from './held-notice.component';
 import { OptionChoices } from './option-choices.component';
 
-/** `brief` leaves out what the step before has already offered. */
-type Props = Advice & { brief?: boolean };
-
-/** What a rider should know before paying for a trip: a fare of the wrong age, what they hold, and what is cheaper. */
-export function TripAdvice({ brief, ...advice }: Props) {
+/** What a rider should know before paying for a trip: a fare of the wrong age, what is cheaper, and what they hold. */
+export function TripAdvice(advice: Advice) {
   const { t, name } = useWording();
   const { choice, riderName, onChoose, onFitParty } = advice;
   const age = choice.ownerIsChild ? 'child' : 'adult';
-  const holds = !brief && choice.held.length > 0;
-  const offers = !brief && choice.offered.length > 0;
-  const unusable = brief ? undefined : choice.notOnExpress[0];
+  const holds = choice.held.length > 0;
+  const offers = choice.offered.length > 0;
+  const unusable = choice.notOnExpress[0];
   const silent =
     !unusable && !onFitParty && !choice.lapsed && !holds && !offers;
   return silent ? null : (
@@ -37,7 +34,6 @@ export function TripAdvice({ brief, ...advice }: Props) {
           />
         </Notice>
       )}
-      {holds && <HeldNotice {...advice} />}
       {unusable && (
         <Notice
           text={t('purchase.held.notOnExpress', { ticket: name(unusable) })}
@@ -46,7 +42,9 @@ export function TripAdvice({ brief, ...advice }: Props) {
       {choice.lapsed && (
         <Notice tone="warning" text={t('purchase.option.lapsed')} />
       )}
+      {/* On a small phone only the first of these two is in view. */}
       {offers && <OptionChoices choice={choice} onChoose={onChoose} />}
+      {holds && <HeldNotice {...advice} />}
     </Column>
   );
 }

@@ -110,11 +110,11 @@ export const purchase = {
   option: {
     title: 'Ways to buy this trip',
     plain: 'Ordinary tickets',
-    uncovered: 'Only what is not covered',
+    uncovered: 'Add to the tickets already held',
     eachWay: '{{product}}\u00a0×\u00a02',
     saving: 'Save {{saving}}',
     cheaper: 'You can save {{saving}}',
-    showBoth: 'Show it with the ticket already held',
+    showBoth: 'Show them together at the gate',
     bundle: {
       express: 'One ride, unreserved express included',
       local: 'One ride, express not included',

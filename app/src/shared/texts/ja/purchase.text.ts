@@ -106,11 +106,11 @@ export const purchase: Translation<typeof english> = {
   option: {
     title: 'きっぷの買い方',
     plain: '通常のきっぷ',
-    uncovered: '足りない分だけ買う',
+    uncovered: 'お持ちのきっぷに買い足す',
     eachWay: '{{product}}\u00a0×\u00a02',
     saving: '{{saving}}おトク',
     cheaper: '{{saving}}安くできます',
-    showBoth: 'お持ちのきっぷと一緒にご提示ください',
+    showBoth: '改札ではあわせてご提示ください',
     bundle: {
       express: '片道1回・特急自由席に乗れます',
       local: '片道1回・特急料金は含みません',
@@ -136,7 +136,7 @@ export const purchase: Translation<typeof english> = {
     notOnExpress:
       '{{ticket}}は特急には使えないため、特急に乗る区間の乗車券も必要です。',
     noSaving: '残りの区間だけを買っても安くなりません。',
-    short: '購入済み',
+    short: 'お持ちのきっぷで乗車できます',
     show: 'きっぷを表示',
     buyAnyway: 'それでも購入',
     again:

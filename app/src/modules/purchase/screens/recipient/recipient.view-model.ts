@@ -49,7 +49,6 @@ export function useTripRecipientViewModel() {
     riders,
     links: people.links,
     advice: useTripAdvice(choice, choices, chosen ?? {}),
-    sameRider: chosen?.id === draft.checkout?.ownerUserId,
     next: {
       ready: choice !== undefined,
       busy: waitingFor(chosen),

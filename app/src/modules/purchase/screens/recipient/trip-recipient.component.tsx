@@ -10,7 +10,7 @@ import { LinkAnother, RiderChoices } from './rider-choices.component';
 
 export function TripRecipient() {
   const { t } = useTranslation();
-  const { heading, onSale, riders, links, advice, sameRider, next } =
+  const { heading, onSale, riders, links, advice, next } =
     useTripRecipientViewModel();
   const footer = (
     <TripBar
@@ -28,7 +28,7 @@ export function TripRecipient() {
         {() => (
           <>
             <RiderChoices {...riders} />
-            {advice && <TripAdvice {...advice} brief={sameRider} />}
+            {advice && <TripAdvice {...advice} />}
             <LinkAnother {...links} />
           </>
         )}
