@@ -51,8 +51,11 @@ export async function chooseWallet(page: Page, t: Translate) {
 /** On the test provider's own card page. */
 export async function payOnCardPage(cardPage: Page, number = TEST_CARDS.ok) {
   await cardPage.getByLabel('Card number').fill(number);
-  await cardPage.getByRole('button', { name: 'Pay' }).click();
-  await cardPage.waitForLoadState();
+  await cardPage.getByLabel('Expiry date').fill('12/99');
+  await cardPage.getByLabel('Security code').fill('123');
+  const pay = cardPage.getByRole('button', { name: 'Pay' });
+  await pay.click();
+  await pay.waitFor({ state: 'detached' });
   await cardPage.close();
 }
 
