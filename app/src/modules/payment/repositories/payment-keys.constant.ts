@@ -1,5 +1,11 @@
 export const paymentKeys = {
   cards: ['cards'],
-  quote: (request: object) => ['quote', request],
-  orderQuotes: (checkout: object) => ['quote', 'order', checkout],
+  // The tariff, and what a replaced pass returns, depend on the day of purchase.
+  quote: (today: string, request: object) => ['quote', today, request],
+  orderQuotes: (today: string, checkout: object) => [
+    'quote',
+    today,
+    'order',
+    checkout,
+  ],
 };

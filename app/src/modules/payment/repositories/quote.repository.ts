@@ -1,9 +1,12 @@
 import { createQuote, type Selection } from '@railticket/contract';
+import { isPass } from '@railticket/rules';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { queryClient } from '../../../config/query-client';
 import { send } from '../../../core/api.service';
+import { readToday } from '../../../core/clock.service';
 import { selectUser } from '../../../core/session.slice';
 import { select } from '../../../core/store-access.service';
+import { useToday } from '../../../shared/hooks/clock.hook';
 import type { Checkout } from '../../draft/store/draft.slice';
 import type { Purchase } from '../store/purchase.schema';
 import { paymentKeys } from './payment-keys.constant';
@@ -23,8 +26,10 @@ export function quoteQuery({
 }: QuoteRequest) {
   const body = { ...selection, ownerUserId, replacesTicketId };
   return queryOptions({
-    queryKey: paymentKeys.quote(body),
+    queryKey: paymentKeys.quote(readToday(), body),
     queryFn: () => send(createQuote, { body }),
+    // A pass's quote also speaks of the holder's other passes, which a refund changes.
+    ...(isPass(selection) && { staleTime: 0 }),
     ...STEADY,
   });
 }
@@ -32,7 +37,7 @@ export function quoteQuery({
 /** A quote for each ticket of an order, or none. */
 export const useOrderQuotes = (checkout: Checkout, enabled: boolean) =>
   useQuery({
-    queryKey: paymentKeys.orderQuotes(checkout),
+    queryKey: paymentKeys.orderQuotes(useToday(), checkout),
     queryFn: () =>
       Promise.all(
         checkout.selections.map(selection =>
@@ -41,6 +46,7 @@ export const useOrderQuotes = (checkout: Checkout, enabled: boolean) =>
       ) as Promise<Purchase['quotes']>,
     // Each quote has been tried again already.
     retry: false,
+    gcTime: 0,
     enabled,
     ...STEADY,
   });
