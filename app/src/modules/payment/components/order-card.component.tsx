@@ -34,15 +34,16 @@ function LineGroup({ lines }: { lines: OrderLine[] }) {
       </Text>
       {lines.map(({ quote: { item, priceYen, validFrom, validTo } }, index) => (
         <Row key={index} spread style={styles.line}>
-          <Text size="label">
-            {wording.list([
-              wording.name(item),
-              validTo > validFrom &&
-                wording.t('payment.until', {
+          <Column grow gap="none">
+            <Text size="label">{wording.name(item)}</Text>
+            {validTo > validFrom && (
+              <Text size="caption" ink="muted">
+                {wording.t('payment.until', {
                   date: wording.date(validTo, 'short'),
-                }),
-            ])}
-          </Text>
+                })}
+              </Text>
+            )}
+          </Column>
           <Text size="label" style={styles.price}>
             {formatYen(priceYen)}
           </Text>

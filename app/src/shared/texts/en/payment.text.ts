@@ -87,7 +87,7 @@ export const payment = {
   upcoming: 'Until then it is under Upcoming in My tickets.',
   renewedTitle: 'Your pass is renewed',
   renewed:
-    'The new pass takes over by itself on {{date}}. Until then, keep showing your current one.',
+    'The new pass takes over by itself on {{date}}.\nUntil then, keep showing your current one.',
   sentTo: 'Sent to {{name}}',
   sent: 'It is now in My tickets on {{name}}’s phone. Only they can show it; you keep the receipt.',
   finish: 'Done',

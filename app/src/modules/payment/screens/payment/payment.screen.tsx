@@ -29,12 +29,13 @@ import {
   type PaymentViewModel,
 } from './payment.view-model';
 
-function PayBar({ pay, notes }: PaymentViewModel) {
-  const { t, list } = useWording();
+function PayBar({ pay, notes, order }: PaymentViewModel) {
+  const { t, list, party } = useWording();
   if (!pay) {
     return null;
   }
   const { savesCard, opensCardPage, ...step } = pay;
+  const [first] = order.selections;
   const again = notes.ending?.reason === 'declined';
   return (
     <StepBar
@@ -47,6 +48,7 @@ function PayBar({ pay, notes }: PaymentViewModel) {
             : 'payment.pay',
       )}
       note={list([
+        party(first.forTrip ?? first),
         t('payment.taxIncluded'),
         savesCard && t('payment.willSave'),
       ])}
