@@ -62,7 +62,9 @@ interface Props {
 export function OrderCard({ selections, quotes, riderName }: Props) {
   const { t } = useWording();
   const conditionsOf = useTicketConditions();
-  const conditions = new Set(quotes.flatMap(({ item }) => conditionsOf(item)));
+  const conditions = new Set(
+    quotes.length > 1 ? quotes.flatMap(({ item }) => conditionsOf(item)) : [],
+  );
   const lines = quotes.map((quote, index) => ({
     quote,
     selection: selections[index]!,
