@@ -10,13 +10,18 @@ import { themedStyles } from '../../../shared/theme/theme.hook';
 /** Stays at the foot of Home, however many cards and notices lie above it. */
 export function BuyTicketBar({
   online,
+  sellsExpress = true,
   buy,
 }: {
   online: boolean;
+  sellsExpress?: boolean;
   buy: () => void;
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hint = sellsExpress
+    ? 'home.buyTicketHint'
+    : 'purchase.trip.withoutExpress';
   const ink = online ? 'onAccent' : 'muted';
   return (
     <View style={styles.bar}>
@@ -37,7 +42,7 @@ export function BuyTicketBar({
               {t('home.buyTicket')}
             </Text>
             <Text size="caption" ink={ink} maxScale={1.5}>
-              {t(online ? 'home.buyTicketHint' : 'home.buyOffline')}
+              {t(online ? hint : 'home.buyOffline')}
             </Text>
           </Column>
           {online && <Icon name="arrow-forward" ink={ink} />}
@@ -49,18 +54,20 @@ export function BuyTicketBar({
 
 interface Props {
   online: boolean;
-  pass: () => void;
-  discount: () => void;
+  /** Each is missing where the railway sells no such product. */
+  pass?: () => void;
+  discount?: () => void;
 }
 
 export function OtherBuyButtons({ online, pass, discount }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const others = [
+  const all = [
     { icon: 'id-card-outline', label: t('home.buyPass'), open: pass },
     { icon: 'pricetags-outline', label: t('home.buyDiscount'), open: discount },
   ] as const;
-  return (
+  const others = all.filter(({ open }) => open);
+  return others.length === 0 ? null : (
     <Row wrap gap="md">
       {others.map(({ icon, label, open }) => (
         <TappableCard

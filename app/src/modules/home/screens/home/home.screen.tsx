@@ -27,7 +27,13 @@ export default function HomeScreen() {
     <Screen
       title={t('common.tabs.Home')}
       besideTitle={!online && <OfflineBadge />}
-      footer={<BuyTicketBar online={online} buy={buy.ticket} />}
+      footer={
+        <BuyTicketBar
+          online={online}
+          sellsExpress={buy.sellsExpress}
+          buy={buy.ticket}
+        />
+      }
       onRefresh={refresh}
     >
       <SessionNotice />

@@ -43,8 +43,15 @@ export function useHomeViewModel() {
     },
     buy: {
       ticket: () => start('BuySection'),
-      pass: () => start('BuySection', { forPass: true }),
-      discount: () => start('DiscountSearch'),
+      sellsExpress: network?.sellsExpress,
+      pass:
+        network?.passKinds.length === 0
+          ? undefined
+          : () => start('BuySection', { forPass: true }),
+      discount:
+        network?.sellsDiscounts === false
+          ? undefined
+          : () => start('DiscountSearch'),
     },
     railway: network && {
       name: name(network.operators.main),
