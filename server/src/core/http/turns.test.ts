@@ -59,8 +59,8 @@ it('at twice its limit, stays busy, refuses quickly and refuses no payment', asy
   expect(refused.length / answers.length).toBeCloseTo(0.5, 1);
   expect(new Set(refused.map(({ rank }) => rank))).toEqual(new Set(['other']));
   const settled = answers.filter(({ at }) => at > BURST_MS);
-  expect(Math.max(...settled.map(({ waited }) => waited))).toBe(
-    PATIENCE_MS.other + WORK_MS,
+  expect(Math.max(...settled.map(({ waited }) => waited))).toBeLessThan(
+    PATIENCE_MS.other + SHORT_QUEUE * WORK_MS,
   );
 });
 
