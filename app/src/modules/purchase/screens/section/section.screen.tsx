@@ -20,8 +20,17 @@ export default function SectionScreen() {
   const wording = useWording();
   const { t, list, via } = wording;
   const errorText = useErrorText();
-  const { railway, forPass, unrepeated, ends, date, routes, choices, next } =
-    useSectionViewModel();
+  const {
+    railway,
+    forPass,
+    changesPass,
+    unrepeated,
+    ends,
+    date,
+    routes,
+    choices,
+    next,
+  } = useSectionViewModel();
   const { chosen } = routes;
 
   function note() {
@@ -58,6 +67,9 @@ export default function SectionScreen() {
           title={t('purchase.again.refused')}
           text={errorText(unrepeated)}
         />
+      )}
+      {changesPass && (
+        <Notice icon="swap-horizontal" text={t('pass.change.chooseSection')} />
       )}
       <Column>
         <SectionEnds {...ends} />

@@ -39,9 +39,12 @@ export function useSectionViewModel() {
     navigation.navigate(forPass ? 'PassChoice' : 'BuyProduct');
   }
 
+  const changesPass = draft.pass?.replacesTicketId !== undefined;
+
   return {
     railway,
     forPass,
+    changesPass,
     unrepeated: draft.refusal,
     ends: {
       origin,
@@ -55,7 +58,7 @@ export function useSectionViewModel() {
         }),
     },
     // The pass choices settle the first day of a change.
-    date: draft.pass?.replacesTicketId
+    date: changesPass
       ? undefined
       : {
           forPass,
