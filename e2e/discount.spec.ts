@@ -154,7 +154,7 @@ restartable(
     await expect(runningPrice(page)).toHaveText('¥9,000');
 
     await page.goto('/');
-    await page.getByRole('tab', { name: t('settings.title') }).click();
+    await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
     await page.evaluate(
       'window.open = address => { document.title = address; }',
     );
