@@ -1,5 +1,6 @@
 import { holdCap, uncount } from '../../core/cap';
 import type { Db } from '../../core/database/tables';
+import type { CodeScope } from './mail.util';
 
 export const MAILS_PER_ASKER_HOUR = 10;
 export const MAILS_PER_MAILBOX_HOUR = 40;
@@ -9,6 +10,7 @@ export const WRONG_TRIES_PER_SOURCE_HOUR = 20;
 export const WRONG_TRIES_PER_ADDRESS_HOUR = 50;
 
 export interface Asker {
+  scope?: CodeScope;
   email: string;
   source: string;
   /** The source is a phone that the account knows, so what strangers did does not count against it. */
@@ -26,28 +28,34 @@ export function mailboxOf(email: string) {
     : `${name}@${domain}`;
 }
 
+/** The desk counts apart, so that nobody can lock a clerk out through the riders' port. */
+const portOf = (scope?: CodeScope) => (scope === 'desk' ? 'desk ' : '');
+
 // One source's cap is well below the whole address's, so one stranger cannot lock a rider out.
 
-export function mailCaps({ email, source, known }: Asker): Cap[] {
+export function mailCaps({ scope, email, source, known }: Asker): Cap[] {
   const mailbox = mailboxOf(email);
   const own: Cap = [`mail ${mailbox} ${source}`, MAILS_PER_ASKER_HOUR];
   return known
     ? [own]
     : [
         own,
-        [`mail ${mailbox}`, MAILS_PER_MAILBOX_HOUR],
+        [`${portOf(scope)}mail ${mailbox}`, MAILS_PER_MAILBOX_HOUR],
         [`mail from ${source}`, MAILS_PER_SOURCE_HOUR],
       ];
 }
 
-export function wrongTryCaps({ email, source, known }: Asker): Cap[] {
+export function wrongTryCaps({ scope, email, source, known }: Asker): Cap[] {
   const own: Cap = [
     `wrong code ${email} ${source}`,
     WRONG_TRIES_PER_SOURCE_HOUR,
   ];
   return known
     ? [own]
-    : [own, [`wrong code ${email}`, WRONG_TRIES_PER_ADDRESS_HOUR]];
+    : [
+        own,
+        [`${portOf(scope)}wrong code ${email}`, WRONG_TRIES_PER_ADDRESS_HOUR],
+      ];
 }
 
 /** Refuses if any cap is reached; else gives the function that counts one more against all. */
