@@ -65,6 +65,8 @@ const ANSWERS: Record<keyof Calls, string> = {
   listTripOptions: 'linkRequired',
   getMyStations: 'ok',
   setMyStations: 'ok',
+  editMyStations: 'ok',
+  listBoards: 'ok',
   listDepartures: 'ok',
   listPositions: 'ok',
   findFonts: 'ok',

@@ -53,7 +53,8 @@ describeOnDatabases('deleting an account', kind => {
       expect(rows.join()).not.toContain(personal);
     }
     const kept = rows
-      .filter(row => row.includes(id))
+      // The test provider keeps its own ledger in this database.
+      .filter(row => row.includes(id) && !row.startsWith('providerCharges'))
       .map(row => row.split(' ')[0]);
     const sold = [...Object.values(tickets), gift];
     expect(kept.sort()).toEqual(
