@@ -1,4 +1,5 @@
 import {
+  APP_VERSION_HEADER,
   named,
   type Ticket,
   type User,
@@ -12,6 +13,7 @@ import {
   statusOn,
   zoneDuring,
 } from '@railticket/rules';
+import type { FastifyRequest } from 'fastify';
 import { toInstant } from '../../core/clock';
 import type { TicketRow } from '../../core/database/tables/order.tables';
 import type { CallerSession } from '../../core/http/mount';
@@ -27,7 +29,13 @@ export type OrderMoney = Pick<Order, 'ticketIds' | 'totalYen' | 'refunds'>;
 export interface Viewer {
   user: User;
   session: CallerSession;
+  request: FastifyRequest;
 }
+
+/** The first release's app sends no version, and has the agent of Android's or iOS's HTTP library. */
+const isFirstReleaseApp = ({ headers }: FastifyRequest) =>
+  !headers[APP_VERSION_HEADER] &&
+  /okhttp|CFNetwork/.test(headers['user-agent'] ?? '');
 
 /** A row that keeps no name is seen by its owner alone, or has outlived their account. */
 function holderOf(row: TicketRow, owner: User | undefined) {
@@ -79,6 +87,10 @@ export function createTicketView({
     const mayShow =
       owner && viewer?.session.displays && holder && status === 'active';
     const days = colourDays(row, today);
+    if (viewer && isFirstReleaseApp(viewer.request)) {
+      // It counts colours from the ticket's first day. Past ones give nothing away.
+      days.first = row.validFrom;
+    }
     return {
       ...facts,
       version: row.version,
