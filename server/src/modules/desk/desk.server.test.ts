@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getMe } from '@railticket/contract';
+import { getMe, verifyCode } from '@railticket/contract';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import {
   CLERK,
@@ -12,8 +12,8 @@ import { describeOnDatabases } from '../../../test/support/databases';
 import { serverForSuite } from '../../../test/support/server';
 import { startSmtp } from '../../../test/support/smtp';
 import { startTestServer } from '../../../test/support/test-server';
-import { HOUR_MS } from '../../core/clock';
-import type { SettableClock } from '../../core/clock';
+import { HOUR_MS, type SettableClock } from '../../core/clock';
+import { WRONG_TRIES_PER_ADDRESS_HOUR } from '../auth/code-cap.service';
 import { addStaff, removeStaff } from './staff/staff.repository';
 
 /** A service that is published, so that only the staff list admits. */
@@ -24,6 +24,7 @@ async function publishedDesk() {
     testControls: false,
     publicUrl: 'https://tickets.example',
     smtpUrl: smtp.urlAt(),
+    trustProxy: '127.0.0.1',
   });
   onTestFinished(server.close);
   const { db, clock } = server.context;
@@ -159,6 +160,20 @@ describe('a published desk', () => {
     await guest.post('/sign-in', { email: CLERK });
     await removeStaff(db, CLERK, 0);
     expect((await redeem()).text).toContain('This code is wrong');
+  });
+
+  it("lets a clerk in whose address strangers have locked at the riders' port", async () => {
+    const { server, hire } = await publishedDesk();
+    await server.guest.send('POST', '/auth/code', { email: CLERK });
+    const guessFrom = (host: number) =>
+      createCaller(server.url, {
+        'x-forwarded-for': `192.0.2.${host}`,
+      }).refusal(verifyCode, { body: { email: CLERK, code: '000000' } });
+    for (let host = 1; host <= WRONG_TRIES_PER_ADDRESS_HOUR; host += 1) {
+      await guessFrom(host);
+    }
+    expect((await guessFrom(200)).status).toBe(429);
+    expect((await (await hire(CLERK)).get('/')).status).toBe(200);
   });
 
   it('keeps the sign-in from scripts, other sites and, once on TLS, plain connections', async () => {

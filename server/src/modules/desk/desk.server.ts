@@ -11,7 +11,7 @@ import Fastify, {
   type FastifyRequest,
 } from 'fastify';
 import { html } from 'hono/html';
-import { DAY_MS } from '../../core/clock';
+import { DAY_MS, MINUTE_MS } from '../../core/clock';
 import type { Context } from '../../core/context';
 import { prepareDrain } from '../../core/http/drain';
 import { toRefusal } from '../../core/http/failure';
@@ -165,6 +165,7 @@ export async function serveDesk(
 
   const http = Fastify({
     bodyLimit: MAX_FORM_BYTES,
+    requestTimeout: MINUTE_MS,
     trustProxy: trustProxyOf(settings),
     exposeHeadRoutes: false,
   });
