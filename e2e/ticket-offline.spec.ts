@@ -164,11 +164,20 @@ test('offline, a pass knows eight days’ colours, and survives a wrong clock @j
   await expect(face(page)).toContainText('4月1日(月)');
 });
 
-test('the ticket shows when the network is connected but silent @en', async ({
+test('the ticket shows after the session has expired, and when the network is connected but silent @en', async ({
   page,
   t,
-  holder: { ticket },
+  holder: { rider, ticket },
 }) => {
+  await page.evaluate(() => localStorage.setItem('keychain:session', 'lapsed'));
+  await page.reload();
+  await expect(shownText(page, t('auth.expired'))).toBeVisible();
+  await showTicket(page, t);
+
+  await page.evaluate(
+    token => localStorage.setItem('keychain:session', token),
+    rider.token,
+  );
   let unanswered = 0;
   await page.context().route(
     ({ pathname }) => API.test(pathname) && !pathname.startsWith('/assets'),
@@ -179,7 +188,7 @@ test('the ticket shows when the network is connected but silent @en', async ({
   await page.reload();
   await showTicket(page, t);
   await expect(face(page)).toContainText(ticket.number.slice(-4));
-  expect(unanswered).toBeGreaterThan(0);
+  await expect.poll(() => unanswered).toBeGreaterThan(0);
 });
 
 restartable(
@@ -206,18 +215,6 @@ restartable(
     await expect(shownText(page, t('common.offline'))).toBeHidden();
   },
 );
-
-test('the ticket shows after the session has expired @ja', async ({
-  page,
-  t,
-  holder: { ticket },
-}) => {
-  await page.evaluate(() => localStorage.setItem('keychain:session', 'lapsed'));
-  await page.reload();
-  await expect(shownText(page, t('auth.expired'))).toBeVisible();
-  await showTicket(page, t);
-  await expect(face(page)).toContainText(ticket.number.slice(-4));
-});
 
 test('a new phone gets the ticket by signing in, and signing out sends its stamp and clears it @en', async ({
   page,

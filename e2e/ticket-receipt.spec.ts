@@ -14,8 +14,8 @@ import { restartable } from './support/restartable';
 const NAME = '髙﨑 𠮷子 Łukasz 김민준 刘晓东';
 
 restartable(
-  'the receipt PDF reads back whole, with a name in four scripts',
-  async ({ page, t, language, service, openApp }) => {
+  'the receipt PDF reads back whole, with a name in four scripts @ja',
+  async ({ page, t, service, openApp }) => {
     const { server } = service;
     await server.setClock(MORNING);
     const rider = await server.signUp({
@@ -44,26 +44,6 @@ restartable(
     const { name, size, pages } = await downloadReceipts(page, t);
     expect(name).toBe(`receipt-${number}.pdf`);
     expect(size).toBeLessThan(100_000);
-    const worded = {
-      ja: [
-        receipt.ticketName,
-        receipt.section,
-        '2030年4月1日〜2030年4月30日',
-        '人数 1名',
-        '購入日 2030年4月1日',
-        '発行日 2030年4月1日',
-        receipt.issuer.name,
-      ],
-      en: [
-        receipt.ticketNameEn,
-        receipt.sectionEn,
-        '1 Apr 2030 – 30 Apr 2030',
-        'Travellers 1 person',
-        'Purchase date 1 Apr 2030',
-        'Issue date 1 Apr 2030',
-        receipt.issuer.nameEn,
-      ],
-    };
     for (const part of [
       NAME,
       formatYen(receipt.amountYen),
@@ -72,7 +52,13 @@ restartable(
       t('ticket.receipt.notRefunded'),
       `${t('ticket.receipt.registration')} T1234567890123`,
       number.match(/.{4}/g)!.join(' '),
-      ...worded[language],
+      receipt.ticketName,
+      receipt.section,
+      '2030年4月1日〜2030年4月30日',
+      '人数 1名',
+      '購入日 2030年4月1日',
+      '発行日 2030年4月1日',
+      receipt.issuer.name,
     ]) {
       expect(pages[0]).toContain(part);
     }

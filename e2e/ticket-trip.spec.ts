@@ -115,6 +115,9 @@ test('a trip is refunded in one go with each fee shown, and has one PDF @en', as
       ),
     ),
   );
+  expect(pages[0]).toMatch(
+    /One-way ticket.*Takamatsu → Matsuyama.*1 Apr 2030 – 2 Apr 2030.*Travellers 2 people.*Purchase date 1 Apr 2030.*Issue date 1 Apr 2030.*Shikoku Sample Railway/s,
+  );
 });
 
 test('a missing fare is offered whenever the express ticket is opened, until it is bought @en', async ({

@@ -87,9 +87,9 @@ it('shows the ticket when the first read of each keychain entry fails', async ()
   );
 });
 
-it('shows the ticket when storage takes ten seconds to load', async () => {
+it('shows the ticket when storage outlasts redux-persist’s five seconds', async () => {
   await server.kill('SIGKILL');
-  const loaded = wait(10_000);
+  const loaded = wait(5500);
   const restore = override(AsyncStorage.getItem, (real, key) =>
     loaded.then(() => real(key)),
   );

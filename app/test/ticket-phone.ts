@@ -21,7 +21,13 @@ export function withPhone() {
     const port = new URL(API_URL).port;
     Object.assign(
       server,
-      await spawnServer(['--test-controls', '--port', port]),
+      await spawnServer([
+        '--test-controls',
+        '--port',
+        port,
+        '--desk-port',
+        '0',
+      ]),
     );
     await restoredStore();
   });

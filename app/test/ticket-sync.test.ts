@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { listTickets, refundTicket } from '@railticket/contract';
 import { buyTicket } from '../../server/test/support/buy-ticket';
+import { clerkAt } from '../../server/test/support/clerk';
 import type { Rider } from '../../server/test/support/client';
 import * as api from '../src/core/api.service';
 import { pushChannel } from '../src/core/push-channel.service';
@@ -18,6 +19,7 @@ import { selectOwnTickets } from '../src/modules/ticket/store/own-tickets.select
 import { selectWaiting } from '../src/modules/ticket/store/ticket-outbox.slice';
 import { selectLateRefusals } from '../src/modules/ticket/store/ticket-refusal.slice';
 import { setGenericPassword } from './native/keychain';
+import { restoredStore } from './restored-store';
 import {
   agreedFor,
   held,
@@ -238,4 +240,31 @@ it('announces a gift once, and none that was there before the sign-in', async ()
   await signInHere(rider);
   await syncTickets();
   expect(show.mock.calls).toMatchObject([[{ opens: { ticketId: id } }]]);
+});
+
+it('learns that a disruption refunds a ticket that has ended, and knows it after a restart', async () => {
+  const covered = await buyTicket(rider);
+  const elsewhere = await buyTicket(rider, { from: '松山', to: '内子' });
+  await syncTickets();
+  const clerk = await clerkAt(server);
+  await clerk.confirm('/disruptions/new', {
+    lineIds: covered.item.lineIds!,
+    firstDate: '2030-04-01',
+    lastDate: '2030-04-01',
+    notice: '台風のため終日運休します',
+  });
+  async function restartAndSync() {
+    await saveStore();
+    await restoredStore();
+    await syncTickets();
+  }
+  await server.setClock('2030-04-04T08:00:00+09:00');
+  await syncTickets();
+  await restartAndSync();
+  expect(held(covered.id)?.fullRefundUntil).toBe('2030-05-01');
+  expect(held(elsewhere.id)).toBeUndefined();
+
+  await refund([{ ticketId: covered.id, returnedYen: covered.priceYen }]);
+  await restartAndSync();
+  expect(held(covered.id)).toBeUndefined();
 });

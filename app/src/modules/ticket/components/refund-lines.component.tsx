@@ -7,7 +7,13 @@ import { useWording } from '../../../shared/hooks/wording.hook';
 import { formatYen } from '../../../shared/utils/format.util';
 import { deductionLines } from '../utils/money-text.util';
 
-export function RefundLines({ sum }: { sum: RefundSum }) {
+interface Props {
+  sum: RefundSum;
+  /** The provider could not pay it, so it must not read as returned. */
+  withStaff: boolean;
+}
+
+export function RefundLines({ sum, withStaff }: Props) {
   const wording = useWording();
   const { t } = wording;
   return (
@@ -19,7 +25,7 @@ export function RefundLines({ sum }: { sum: RefundSum }) {
       <Divider />
       <Fact
         strong
-        label={t('ticket.refund.returned')}
+        label={t(withStaff ? 'ticket.refund.due' : 'ticket.refund.returned')}
         value={formatYen(sum.returnedYen)}
       />
       {sum.formula === 'months' && sum.usedMonths > 0 && (

@@ -39,6 +39,7 @@ export function TicketActions({ stamping, refund, missing }: Props) {
   const { t, list, name, scope } = useWording();
   const { tickets, ask, sheet } = stamping;
   const usable = tickets.length > 0;
+  const together = tickets.length > 1;
   return (
     <>
       {(usable || missing) && (
@@ -58,11 +59,13 @@ export function TicketActions({ stamping, refund, missing }: Props) {
       )}
       <ConfirmSheet
         {...sheet}
-        title={t('ticket.display.useTitle')}
+        title={t(
+          together
+            ? 'ticket.display.useTitleTogether'
+            : 'ticket.display.useTitle',
+        )}
         text={t(
-          tickets.length > 1
-            ? 'ticket.display.useTogether'
-            : 'ticket.display.useText',
+          together ? 'ticket.display.useTogether' : 'ticket.display.useText',
         )}
         confirmLabel={t('ticket.display.useConfirm')}
       >

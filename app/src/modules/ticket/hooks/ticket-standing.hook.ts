@@ -55,7 +55,8 @@ export function useStandingOf() {
     return {
       ticket,
       own,
-      state,
+      // An unstamped one-way ticket ends as "used", which this one was not.
+      state: inFull && state === 'used' ? 'expired' : state,
       refundable: inFull || (open && !refundRefusal(ticket, today)),
       fullRefundUntil: inFull ? fullRefundUntil! : undefined,
     };

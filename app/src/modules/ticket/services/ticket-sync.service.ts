@@ -4,6 +4,7 @@ import {
   listTickets,
   type Ticket,
 } from '@railticket/contract';
+import { isPass } from '@railticket/rules';
 import { queryOptions } from '@tanstack/react-query';
 import { queryClient } from '../../../config/query-client';
 import { send } from '../../../core/api.service';
@@ -11,6 +12,7 @@ import { readToday } from '../../../core/clock.service';
 import { select } from '../../../core/store-access.service';
 import { ticketKeys } from '../repositories/ticket-keys.constant';
 import {
+  selectFullRefunds,
   selectKnownTickets,
   selectListed,
   selectTicket,
@@ -34,8 +36,28 @@ export async function fetchTicket(id: string) {
   return ticket.version;
 }
 
-const isKnown = ({ id }: Ticket) =>
+const isKnown = (id: string) =>
   select(state => selectTicket(state, id)) !== undefined;
+
+/**
+ * What the list does not tell: why a ticket left it before its last day, and whether a
+ * disruption refunds one that ended unused.
+ */
+function unexplainedIds(before: Ticket[], listed: Ticket[], today: string) {
+  const left = before
+    .filter(
+      ({ id, status }) =>
+        status === 'active' && !listed.some(one => one.id === id),
+    )
+    .filter(
+      ticket => !isKnown(ticket.id) || (!ticket.usedAt && !isPass(ticket)),
+    )
+    .map(({ id }) => id);
+  const refundable = Object.entries(select(selectFullRefunds))
+    .filter(([id, lastDay]) => today <= lastDay && !isKnown(id))
+    .map(([id]) => id);
+  return [...left, ...refundable];
+}
 
 /** Brings the store up to date, and answers with the number of active tickets. */
 export async function syncTickets() {
@@ -43,19 +65,20 @@ export async function syncTickets() {
   const tickets = await readActiveTickets();
   // A phone that has just signed in learns of every ticket, and none of them is news.
   const arrivals = select(selectListed)
-    ? tickets.filter(ticket => !isKnown(ticket))
+    ? tickets.filter(({ id }) => !isKnown(id))
     : [];
+  const today = readToday();
   await storeActiveList({
     tickets,
     versionsBefore: Object.fromEntries(
       known.map(({ id, version }) => [id, version]),
     ),
-    today: readToday(),
+    today,
   });
   announceGifts(arrivals);
-  // These left the list before their last day. They are gone already; this learns why.
-  const vanished = known.filter(ticket => !isKnown(ticket));
-  await Promise.allSettled(vanished.map(({ id }) => fetchTicket(id)));
+  await Promise.allSettled(
+    unexplainedIds(known, tickets, today).map(fetchTicket),
+  );
   return tickets.length;
 }
 

@@ -1,6 +1,6 @@
 import type { ForTrip, Ticket } from '@railticket/contract';
 import { sampleId, sampleTicket } from '../../../../test/ticket-samples';
-import { legsByNeed, tripIdsOf } from './leg-order.util';
+import { legsByNeed, tabsAround, tripIdsOf } from './leg-order.util';
 
 const DAY = '2030-04-01';
 const at = (time: string) => `${DAY}T${time}:00+09:00`;
@@ -57,4 +57,17 @@ it('counts an express that was bought later as part of the trip, from any of its
       trip.map(({ id }) => id),
     );
   }
+});
+
+it('offers the tickets on both sides of the shown one, in eight tabs', () => {
+  const tickets = Array.from({ length: 12 }, (_, number) =>
+    sampleTicket(number),
+  );
+  tickets.forEach(({ id }, place) => {
+    const tabs = tabsAround(tickets, id);
+    expect(tabs.length).toBeLessThanOrEqual(8);
+    expect(tabs).toEqual(
+      expect.arrayContaining(tickets.slice(Math.max(0, place - 1), place + 2)),
+    );
+  });
 });

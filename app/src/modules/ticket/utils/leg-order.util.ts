@@ -73,3 +73,12 @@ export function tripIdsOf(ticket: Ticket, known: Ticket[]) {
     ]),
   ];
 }
+
+/** More would slow the ticket down. Choosing the last tab brings in the next. */
+const MOST_TABS = 8;
+
+export function tabsAround(tickets: Ticket[], shownId: string) {
+  const shownAt = tickets.findIndex(({ id }) => id === shownId);
+  const first = Math.max(0, shownAt + 2 - MOST_TABS);
+  return tickets.slice(first, first + MOST_TABS);
+}

@@ -53,6 +53,7 @@ export const ticket = {
     switch: 'Tickets valid today',
     use: 'Use',
     useTitle: 'Start using this ticket?',
+    useTitleTogether: 'Start using these tickets?',
     useText:
       'This stamps the time on your ticket for staff to see. Once it is stamped, it can no longer be refunded.',
     useTogether:
@@ -129,7 +130,7 @@ export const ticket = {
       wrongAmount: 'The amount charged was wrong, so no ticket was issued.',
     },
     inFullUntil:
-      'Service disruption: if you do not travel, it is refunded in full until {{date}}.',
+      'Service disruption: if unused, it can be refunded in full until {{date}}.',
   },
   refund: {
     title: 'Refund',
@@ -139,6 +140,7 @@ export const ticket = {
     earlier: 'Returned earlier',
     fee: 'Refund fee',
     returned: 'Amount returned',
+    due: 'Amount due',
     monthsNote: 'A started month counts whole, at the 1-month price.',
     toYourMethod: 'The money goes back to the payment method you used.',
     toPayer: 'The money goes back to the person who paid.',

@@ -56,6 +56,7 @@ export const ticket: Translation<typeof english> = {
     switch: '今日有効なきっぷ',
     use: '使用する',
     useTitle: '使用を開始しますか？',
+    useTitleTogether: 'まとめて使用を開始しますか？',
     useText:
       '係員が確認できるよう、きっぷに時刻を記録します。使用を開始すると、払い戻しはできなくなります。',
     useTogether:
@@ -132,7 +133,7 @@ export const ticket: Translation<typeof english> = {
       wrongAmount: '請求額が正しくなかったため、きっぷは発行されていません。',
     },
     inFullUntil:
-      '運行障害のため、ご利用にならない場合は{{date}}まで手数料なしで払い戻せます。',
+      '運行障害のため、未使用なら{{date}}まで手数料なしで払い戻せます。',
   },
   refund: {
     title: '払い戻し',
@@ -142,6 +143,7 @@ export const ticket: Translation<typeof english> = {
     earlier: '返金済みの額',
     fee: '払い戻し手数料',
     returned: '払い戻し額',
+    due: '払い戻し予定額',
     monthsNote: '1か月に満たない日数は1か月とし、1か月定期の金額で計算します。',
     toYourMethod: '購入時のお支払い方法に返金します。',
     toPayer: '購入した方のお支払い方法に返金します。',

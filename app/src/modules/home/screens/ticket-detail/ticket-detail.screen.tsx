@@ -2,11 +2,7 @@ import type { Ticket } from '@railticket/contract';
 import { ActionBar } from '../../../../shared/components/action-bar.component';
 import { Badge } from '../../../../shared/components/badge.component';
 import { Button } from '../../../../shared/components/button.component';
-import {
-  Card,
-  Divider,
-  ListCard,
-} from '../../../../shared/components/card.component';
+import { Card, ListCard } from '../../../../shared/components/card.component';
 import { ItemSummary } from '../../../../shared/components/item-summary.component';
 import {
   Fact,
@@ -62,10 +58,6 @@ function TicketDetail({ ticket }: { ticket: Ticket }) {
         </Row>
         <ItemSummary {...ticket} />
         <MoneyNotes standings={[standing]} />
-        <Divider />
-        {facts.map(fact => (
-          <Fact key={fact.label} {...fact} />
-        ))}
       </Card>
       {pass && <PassActions pass={ticket} />}
       {missing && !missing.needed && <MissingTicketOffer {...missing} />}
@@ -87,6 +79,11 @@ function TicketDetail({ ticket }: { ticket: Ticket }) {
           )}
         </ListCard>
       )}
+      <Card>
+        {facts.map(fact => (
+          <Fact key={fact.label} {...fact} />
+        ))}
+      </Card>
       {trip.others.length > 0 && (
         <Group title={t('ticket.detail.sameTrip')}>
           <ListCard>

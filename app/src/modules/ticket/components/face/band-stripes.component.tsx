@@ -1,4 +1,4 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import { Dispensable } from '../dispensable.component';
 import { SlidingTrack } from './sliding-track.component';
@@ -28,8 +28,7 @@ const PlainStripe = ({ bright }: Props) => (
 
 /** If the gradient fails, plain stripes move in its place. */
 export function BandStripes(colours: Props) {
-  const width = Math.min(useWindowDimensions().width, WIDEST_BAND);
-  const length = Math.ceil(width / STRIPE_WIDTH) + 2;
+  const length = Math.ceil(WIDEST_BAND / STRIPE_WIDTH) + 2;
   const row = (Stripe: typeof PlainStripe) =>
     Array.from({ length }, (_, at) => <Stripe key={at} {...colours} />);
   return (

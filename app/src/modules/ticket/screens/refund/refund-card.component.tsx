@@ -41,7 +41,14 @@ export function RefundCard({
         </Row>
       )}
       {chosen && (refundable || sum.data) && (
-        <Loaded query={sum}>{data => <RefundLines sum={data} />}</Loaded>
+        <Loaded query={sum}>
+          {data => (
+            <RefundLines
+              sum={data}
+              withStaff={ticket.refund?.state === 'withStaff'}
+            />
+          )}
+        </Loaded>
       )}
       <MoneyNotes standings={[standing]} />
     </Card>

@@ -113,7 +113,7 @@ function Refund({ ticket }: { ticket: Ticket }) {
           {...row}
         />
       ))}
-      {!!list.totalYen && (
+      {!!list.totalYen && !outcome.withStaff && (
         <Text size="label" ink="muted">
           {t(
             list.gift ? 'ticket.refund.toPayer' : 'ticket.refund.toYourMethod',

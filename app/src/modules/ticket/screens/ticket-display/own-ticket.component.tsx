@@ -11,6 +11,7 @@ import { useWording } from '../../../../shared/hooks/wording.hook';
 import { DisplayElsewhere } from '../../../auth/components/display-elsewhere.component';
 import { FittedPage } from '../../components/face/fitted-page.component';
 import { MissingTicketOffer } from '../../components/missing-ticket-offer.component';
+import { MoneyNotes } from '../../components/money-notes.component';
 import { RefusalNotices } from '../../components/refusal-notices.component';
 import {
   ShownTicket,
@@ -55,7 +56,7 @@ function NoCopy({ moved, damaged, online, retry }: Model['lacking']) {
 
 export function OwnTicket(props: OwnTicketProps) {
   const { t, date } = useWording();
-  const { paper, stamping, missing, refund, notes, lacking } =
+  const { paper, standing, stamping, missing, refund, notes, lacking } =
     useOwnTicketViewModel(props);
 
   const draw = (shown: ShownTicketProps) => (
@@ -76,6 +77,7 @@ export function OwnTicket(props: OwnTicketProps) {
           </Column>
         }
       >
+        <MoneyNotes standings={[standing]} />
         {missing && !missing.needed && <MissingTicketOffer {...missing} />}
         {refund && stamping.tickets.length === 0 && (
           <RefundButton {...refund} />

@@ -40,6 +40,7 @@ export function useOwnTicketViewModel({
   const navigation = useNavigation();
   const online = useOnline();
   const standingOf = useStandingOf();
+  const standing = standingOf(ticket);
   const paper = useShownTicket(ticket);
 
   // Whatever needs the network waits until the ticket is on screen.
@@ -58,7 +59,8 @@ export function useOwnTicketViewModel({
     paper,
     stamping,
     missing,
-    refund: standingOf(ticket).refundable
+    standing,
+    refund: standing.refundable
       ? {
           enabled: online,
           open: () => navigation.navigate('Refund', { ticketId: ticket.id }),

@@ -11,16 +11,7 @@ import { useGateMode } from '../../hooks/gate-mode.hook';
 import { useOwnTickets } from '../../hooks/own-tickets.hook';
 import { useLegs } from '../../hooks/trip.hook';
 import { useTicket } from '../../repositories/ticket.repository';
-import { legHolding } from '../../utils/leg-order.util';
-
-/** More would slow the ticket down. Choosing the last tab brings in the next. */
-const MOST_TABS = 8;
-
-function tabsAround(tickets: Ticket[], shownId: string) {
-  const shownAt = tickets.findIndex(({ id }) => id === shownId);
-  const first = Math.max(0, shownAt + 2 - MOST_TABS);
-  return tickets.slice(first, first + MOST_TABS);
-}
+import { legHolding, tabsAround } from '../../utils/leg-order.util';
 
 /** Which ticket the screen is on, and the ways to the others. */
 export function useTicketDisplayViewModel(opened: Routes['TicketDisplay']) {
