@@ -12,7 +12,9 @@ export function MoneyNotes({ standings }: { standings: Standing[] }) {
   return (
     <>
       {standings.map(({ ticket }) => {
-        const note = ticket.refund && refundNote(ticket.refund, wording);
+        const stands = !['refunded', 'cancelled'].includes(ticket.status);
+        const note =
+          ticket.refund && refundNote(ticket.refund, wording, stands);
         return note ? (
           <Text
             key={ticket.id}

@@ -45,3 +45,12 @@ it('takes ten-day periods off a changed pass, and no months', () => {
     { label: 'Refund fee', value: '−¥220' },
   ]);
 });
+
+it('does not call a ticket refunded when staff left it standing', () => {
+  const sums = { yen: 300, returnedYen: 300, feeYen: 0, createdAt: '' };
+  expect(
+    refundNote({ ...sums, state: 'returned', reason: 'staff' }, english, true),
+  ).toBe(
+    'Railway staff gave money back without ending the ticket. ¥300 was returned.',
+  );
+});

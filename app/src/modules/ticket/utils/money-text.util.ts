@@ -4,11 +4,20 @@ import type { Wording } from '../../../shared/utils/wording.util';
 import { presentLines } from './ticket-format.util';
 
 /** Where the money stands, after why it went back if the rider did not ask for that. */
-export function refundNote(refund: TicketRefund, { t }: Wording) {
+export function refundNote(
+  refund: TicketRefund,
+  { t }: Wording,
+  ticketStands = false,
+) {
   const { state, reason, yen, returnedYen } = refund;
   const amount = formatYen(state === 'returned' ? yen : yen - returnedYen);
   return [
-    reason !== 'rider' && t(`ticket.money.reason.${reason}`),
+    reason !== 'rider' &&
+      t(
+        ticketStands
+          ? 'ticket.money.withoutEnding'
+          : `ticket.money.reason.${reason}`,
+      ),
     state !== 'returned' &&
       returnedYen > 0 &&
       t('ticket.money.returned', { amount: formatYen(returnedYen) }),

@@ -68,7 +68,7 @@ export function receiptText(receipt: Receipt, wording: Wording) {
           t('ticket.receipt.note'),
           refund &&
             (refund.state !== 'returned' || refund.reason !== 'rider') &&
-            refundNote(refund, wording),
+            refundNote(refund, wording, !receipt.refunded),
         ],
       ]),
       presentLines([

@@ -1,6 +1,7 @@
 export const disruption = {
   title: 'Disruption: {{lines}}',
+  titleWithMore: 'Disruption: {{lines}} and {{more}} more',
   refund:
-    'Unused tickets bought before this notice refund in full until {{date}}, from My tickets. For a pass, ask the railway.',
+    'Unused tickets bought before this notice refund in full until {{date}}. For a pass, ask the railway.',
   buying: 'If you buy now, a refund will cost the usual fee.',
 };

@@ -129,6 +129,7 @@ export const ticket = {
       lateCharge: 'The payment came too late, so no ticket was issued.',
       wrongAmount: 'The amount charged was wrong, so no ticket was issued.',
     },
+    withoutEnding: 'Railway staff gave money back without ending the ticket.',
     inFullUntil:
       'Service disruption: if unused, it can be refunded in full until {{date}}.',
   },

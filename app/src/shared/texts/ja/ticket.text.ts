@@ -132,6 +132,7 @@ export const ticket: Translation<typeof english> = {
       lateCharge: 'お支払いが期限後に届いたため、きっぷは発行されていません。',
       wrongAmount: '請求額が正しくなかったため、きっぷは発行されていません。',
     },
+    withoutEnding: 'きっぷは取り消さずに、係員が返金の手続きをしました。',
     inFullUntil:
       '運行障害のため、未使用なら{{date}}まで手数料なしで払い戻せます。',
   },

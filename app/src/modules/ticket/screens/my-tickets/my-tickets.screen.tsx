@@ -9,6 +9,7 @@ import {
   EmptyState,
   Loaded,
 } from '../../../../shared/components/state.component';
+import { DisplayElsewhere } from '../../../auth/components/display-elsewhere.component';
 import { SessionNotice } from '../../../auth/components/session-notice.component';
 import { OfflineBadge } from '../../components/offline-badge.component';
 import { LegCard } from '../../components/leg-card.component';
@@ -41,7 +42,8 @@ function OlderTickets({ pages }: { pages: ReturnType<typeof usePastPages> }) {
 
 export default function MyTicketsScreen() {
   const { t } = useTranslation();
-  const { online, refused, tabs, list, older, buy } = useMyTicketsViewModel();
+  const { online, holdsAny, refused, tabs, list, older, buy } =
+    useMyTicketsViewModel();
   const empty = () => (
     <EmptyState
       icon="ticket-outline"
@@ -80,6 +82,7 @@ export default function MyTicketsScreen() {
               }))}
             />
             <SessionNotice />
+            {holdsAny && <DisplayElsewhere />}
             <RefusalNotices {...refused} />
           </Column>
         }

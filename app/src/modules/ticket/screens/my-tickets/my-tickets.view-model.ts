@@ -66,6 +66,7 @@ export function useMyTicketsViewModel() {
 
   return {
     online,
+    holdsAny,
     refused: useLateRefusals(),
     tabs: {
       value: tab,
