@@ -55,6 +55,7 @@ export async function up({ schema }: Kysely<unknown>) {
 
     schema.alterTable('users').addColumn('nameKey', 'text'),
     index('users', 'id').where(sql.ref('nameKey'), 'is', null),
+    index('users', 'createdAt', 'nameKey', 'email', 'birthDate'),
   ];
   for (const step of steps) {
     await step.execute();

@@ -2,6 +2,8 @@ import { spokenKey, writtenKey } from '@railticket/rules/network';
 import type { Db } from '../../../core/database/tables';
 
 const BATCH = 200;
+/** PostgreSQL refuses an index entry of more than 2,704 bytes. */
+const MAX_KEY_LENGTH = 700;
 
 export const WORD_BREAK = /[\s,、・=]+/;
 
@@ -16,7 +18,7 @@ export function nameKeyOf(name: string | null, reading: string | null) {
   const keys = [name ?? '', reading ?? '']
     .flatMap(text => [text, ...text.split(WORD_BREAK)])
     .flatMap(keysOf);
-  return ` ${[...new Set(keys)].join(' ')} `;
+  return ` ${[...new Set(keys)].join(' ').slice(0, MAX_KEY_LENGTH)} `;
 }
 
 /** Keys a batch of new and renamed riders. True when more may be left. */

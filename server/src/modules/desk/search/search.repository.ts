@@ -8,55 +8,47 @@ export const MAX_FOUND = 50;
 const contains = (column: 'email' | 'nameKey', text: string) =>
   sql<SqlBool>`${sql.ref(column)} like ${`%${text.replace(/[%_!]/g, '!$&')}%`} escape '!'`;
 
-/** One more than `MAX_FOUND` at most. Whole words come first, so 林 is ahead of 小林. */
+const inEmail = (typed: string) =>
+  /^[!-~]+$/.test(typed) ? [contains('email', typed)] : [];
+
+/** More than `MAX_FOUND` where some are left out. Whole words come first, so 林 is ahead of 小林. */
 export async function findRiders(
   db: Db,
   terms: Exclude<SearchTerms, { ticketNumber: string }>,
 ) {
+  // In the order of the search index, so that the scan stops at a full page.
   const riders = db
     .selectFrom('users')
-    .select(['id', 'email', 'nameKanji', 'nameKana', 'birthDate'])
+    .select(['id', 'email', 'nameKanji', 'nameKana', 'nameKey', 'birthDate'])
+    .orderBy('createdAt', 'desc')
     .limit(MAX_FOUND + 1);
   if ('email' in terms) {
     const exact = await riders.where('email', '=', terms.email).execute();
     return exact.length > 0
       ? exact
-      : riders.where(contains('email', terms.email)).orderBy('email').execute();
+      : riders.where(contains('email', terms.email)).execute();
   }
 
   const { words, birthDate } = terms;
-  if (words.length === 0 && !birthDate) {
-    return [];
+  const born = birthDate ? riders.where('birthDate', '=', birthDate) : riders;
+  if (words.length === 0) {
+    return birthDate ? born.execute() : [];
   }
   await keyNewNames(db);
-  const inEmail = (typed: string) =>
-    /^[!-~]+$/.test(typed) ? [contains('email', typed)] : [];
-  return riders
-    .where(({ and, or }) =>
-      and(
-        words.map(({ typed, keys }) =>
-          or([...keys.map(key => contains('nameKey', key)), ...inEmail(typed)]),
-        ),
-      ),
-    )
-    .$if(!!birthDate, query => query.where('birthDate', '=', birthDate!))
-    .$if(words.length > 0, query =>
-      query.orderBy(eb =>
-        eb
-          .case()
-          .when(
-            eb.and(
-              words.map(({ keys }) =>
-                eb.or(keys.map(key => contains('nameKey', ` ${key} `))),
-              ),
-            ),
-          )
-          .then(sql.lit(0))
-          .else(sql.lit(1))
-          .end(),
-      ),
-    )
-    .orderBy('createdAt', 'desc')
-    .execute();
+  const withEvery = (choices: ReturnType<typeof contains>[][]) =>
+    born.where(({ and, or }) => and(choices.map(any => or(any)))).execute();
+  const inName = (keys: string[]) => keys.map(key => contains('nameKey', key));
+
+  const found = await withEvery(
+    words.map(({ typed, keys }) => [...inName(keys), ...inEmail(typed)]),
+  );
+  const wholeWords = words.map(({ keys }) => keys.map(key => ` ${key} `));
+  const best =
+    found.length > MAX_FOUND
+      ? await withEvery(wholeWords.map(inName))
+      : found.filter(({ nameKey }) =>
+          wholeWords.every(keys => keys.some(key => nameKey?.includes(key))),
+        );
+  return [...new Map([...best, ...found].map(one => [one.id, one])).values()];
 }
 export type FoundRider = Awaited<ReturnType<typeof findRiders>>[number];

@@ -59,6 +59,24 @@ describeOnDatabases('finding a rider', kind => {
     expect(await namesFound(query)).toEqual(names);
   });
 
+  it('puts a whole name first, though a full page of newer riders have it in theirs', async () => {
+    await server.signUp({ nameKanji: '森 一', nameKana: 'モリ ハジメ' });
+    const { db, clock } = server.context;
+    const others = Array.from({ length: 60 }, (_, index) => ({
+      id: `other-${index}`,
+      email: `other-${index}@example.com`,
+      nameKanji: '大森 一',
+      autoShowPass: 0,
+      createdAt: clock.now() + 1,
+    }));
+    await db.insertInto('users').values(others).execute();
+    expect(await namesFound('森')).toEqual([
+      '森 一',
+      ...Array(49).fill('大森 一'),
+    ]);
+    expect((await search('森')).text).toContain('These are the first 50');
+  });
+
   it('follows a change of name at once', async () => {
     const rider = await server.signUp({
       nameKanji: '旧姓 光',
