@@ -6,7 +6,7 @@ import { describeOnDatabases } from '../support/databases';
 import { runCli } from '../support/process';
 import { decide } from '../support/provider';
 import { RELEASES, restore } from './restore';
-import { readAccount } from './snapshot';
+import { readAccount, readBooksOn } from './snapshot';
 
 /** The first release signed the colour of every day. The stored tickets start on the stored day. */
 const withEightColours = (replies: object): object =>
@@ -18,10 +18,16 @@ describeOnDatabases('a stored database', kind => {
   it.each(RELEASES)(
     'of release %s opens whole and goes on selling',
     async release => {
-      const { now, replies, database, serve } = await restore(release, kind);
+      const { now, replies, books, database, serve } = await restore(
+        release,
+        kind,
+      );
       const { server, rider } = await serve();
 
       expect(await readAccount(rider)).toMatchObject(withEightColours(replies));
+      if (books) {
+        expect(await readBooksOn(server, now)).toMatchObject(books);
+      }
 
       const { tickets } = await rider.call(listTickets);
       const [paying, unpaid] = tickets.filter(

@@ -1,59 +1,41 @@
-// At a release: `npx tsx server/test/stored-data/write.ts` stores its two databases for later ones to open.
+// At a release: `npx tsx server/test/stored-data/write.ts [RELEASE]` stores its two databases
+// for later ones to open. RELEASE is the package's version unless given.
+import { deepEqual } from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
-import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import {
-  createTicket,
-  refundTicket,
-  stampTicket,
-  type Ticket,
-} from '@railticket/contract';
+import { format } from 'prettier';
 import { version } from '../../../package.json';
-import { createBusyAccount } from '../support/busy-account';
-import {
-  WORK_PASS,
-  buyAll,
-  buyTicket,
-  byId,
-  orderBody,
-  payByCard,
-} from '../support/buy-ticket';
-import { newEmail, type Rider } from '../support/client';
+import type { Db } from '../../src/core/database/tables';
 import { createDatabase } from '../support/database';
+import { dumpRows } from '../support/dump';
+import { noonFeed, zipFeed } from '../support/gtfs-feed';
 import { startPostgres } from '../support/postgres';
-import { startTestServer, type TestServer } from '../support/test-server';
-import { KEY_SECRET, readAccount, type Snapshot } from './snapshot';
+import { startTestServer } from '../support/test-server';
+import { fillEveryTable } from './fill';
+import {
+  KEY_SECRET,
+  readAccount,
+  readBooksOn,
+  type Snapshot,
+} from './snapshot';
 
-/** An order of several tickets with refunds of each kind, and a changed pass. */
-async function addOrders(server: TestServer, rider: Rider, pass: Ticket) {
-  const [, refunded, partlyReturned] = await buyAll(rider, [
-    {},
-    { travellers: 2 },
-    {},
-  ]);
-  await rider.call(refundTicket, byId(refunded!));
-  await server.modules.orders.staffRefund({
-    key: randomUUID(),
-    ticketId: partlyReturned!.id,
-    yen: 400,
-    feeYen: 0,
-    note: 'The train was late',
-    staffId: 'clerk',
-    endsTicket: false,
-  });
-  const moved = { ...WORK_PASS, termMonths: 1, to: '佐川' } as const;
-  const body = {
-    ...(await orderBody(rider, moved)),
-    replacesTicketId: pass.id,
-  };
-  await payByCard(rider, await rider.call(createTicket, { body }));
+async function emptyTablesOf(db: Db) {
+  const filled = (await dumpRows(db)).map(line => line.split(' ')[0]);
+  const tables = await db.introspection.getTables();
+  return tables.map(({ name }) => name).filter(name => !filled.includes(name));
 }
 
-const dir = fileURLToPath(new URL(version, import.meta.url));
+const dir = fileURLToPath(new URL(process.argv[2] ?? version, import.meta.url));
 // Fails where the release has its folder already: stored data is never rewritten.
 mkdirSync(dir);
+const gtfs = join(dir, 'gtfs.zip');
+const year = new Date().getFullYear();
+writeFileSync(
+  gtfs,
+  zipFeed(noonFeed(undefined, `${year}0101,${year + 1}1231`)),
+);
 
 const postgres = await startPostgres({ durable: false });
 try {
@@ -62,23 +44,22 @@ try {
     const server = await startTestServer({
       database: target,
       keySecret: KEY_SECRET,
+      deskPort: 0,
+      gtfs,
     });
-    const { rider, link, tickets } = await createBusyAccount(server);
-    await rider.call(stampTicket, { params: { id: tickets.active.id } });
-    await buyTicket(rider, {
-      kind: 'discount',
-      productId: 'all-1-local',
-      ownerUserId: link.userB!,
-    });
-    await addOrders(server, rider, tickets.pass);
-    await server.askCode(newEmail());
+    const rider = await fillEveryTable(server);
+    deepEqual(await emptyTablesOf(server.context.db), []);
 
     const snapshot: Snapshot = {
       now: Date.now(),
       session: { token: rider.token, user: rider.user },
       replies: await readAccount(rider),
+      books: await readBooksOn(server, Date.now()),
     };
-    writeFileSync(join(dir, `${kind}.json`), `${JSON.stringify(snapshot)}\n`);
+    writeFileSync(
+      join(dir, `${kind}.json`),
+      await format(JSON.stringify(snapshot), { parser: 'json' }),
+    );
     await server.close();
     if (kind === 'sqlite') {
       copyFileSync(target, join(dir, 'sqlite.db'));
@@ -94,5 +75,6 @@ try {
     await drop();
   }
 } finally {
+  rmSync(gtfs);
   await postgres.stop();
 }
