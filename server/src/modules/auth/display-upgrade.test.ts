@@ -6,7 +6,7 @@ import {
   releaseDisplay,
   takeDisplay,
 } from '@railticket/contract';
-import { addDays, isPass } from '@railticket/rules';
+import { isPass } from '@railticket/rules';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { restore } from '../../../test/stored-data/restore';

@@ -22,7 +22,11 @@ import {
   serverToday,
   type Order,
 } from '../../../test/support/buy-ticket';
-import { newDevice, type Rider } from '../../../test/support/client';
+import {
+  createCaller,
+  newDevice,
+  type Rider,
+} from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
 import { serverForSuite } from '../../../test/support/server';
 import { DAY_MS, HOUR_MS } from '../../core/clock';
@@ -88,6 +92,21 @@ describeOnDatabases('the display phone', kind => {
     expect(later.coloursFrom).toBe('2030-04-04');
     expect([first.colours.length, later.colours.length]).toEqual([8, 8]);
     expect(later.colours.slice(0, 5)).toEqual(first.colours.slice(3));
+
+    const coloursFor = async (headers: object) => {
+      const app = createCaller(server.url, {
+        authorization: `Bearer ${old.token}`,
+        'user-agent': 'okhttp/4.9.2',
+        ...headers,
+      });
+      return faceOf(await app.call(getTicket, { params: ticket })).colours;
+    };
+    expect(await coloursFor({ 'app-version': '2.0.0' })).toEqual(later.colours);
+    // The first release's app counts from the pass's first day.
+    expect(await coloursFor({})).toEqual([
+      ...first.colours.slice(0, 3),
+      ...later.colours,
+    ]);
   });
 
   it("refunds after a move only once the old phone has handed in, and keeps that phone's stamp", async () => {
