@@ -4,6 +4,8 @@ import { defineConfig } from '@playwright/test';
 import { BUILD_DIR } from './e2e/support/build.setup';
 import { HEADLESS_SHELL, chromiumOptions } from './scripts/chromium.mjs';
 
+const chromium = chromiumOptions([HEADLESS_SHELL]);
+
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
@@ -18,7 +20,11 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
-    launchOptions: chromiumOptions([HEADLESS_SHELL]),
+    launchOptions: {
+      ...chromium,
+      // A page lives for seconds, so V8's optimisers cost more than they give back.
+      args: [...chromium.args, '--js-flags=--no-opt --no-maglev'],
+    },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     actionTimeout: 15_000,

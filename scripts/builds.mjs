@@ -25,6 +25,23 @@ const SHARED_SOURCES = [
 const REQUIRE_FOR_COMMONJS =
   "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);";
 
+/** @returns {import('esbuild').BuildOptions} */
+export function serverBundleOptions() {
+  const { dependencies } = JSON.parse(
+    readFileSync(join(ROOT, 'package.json'), 'utf8'),
+  );
+  return {
+    absWorkingDir: ROOT,
+    bundle: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(dependencies),
+    // Bundled CommonJS packages require Node's own modules.
+    banner: { js: REQUIRE_FOR_COMMONJS },
+  };
+}
+
 /**
  * Bundles the server with all but the root's dependencies, since finding hundreds
  * of small files is most of a command's start. Each command is a chunk of its own.
@@ -38,20 +55,11 @@ export const buildCli = () =>
     async () => {
       await buildFonts();
       const { build } = await import('esbuild');
-      const { dependencies } = JSON.parse(
-        readFileSync(join(ROOT, 'package.json'), 'utf8'),
-      );
       const { outputFiles, metafile } = await build({
+        ...serverBundleOptions(),
         entryPoints: { railticket: join(ROOT, 'server/src/cli/main.ts') },
-        absWorkingDir: ROOT,
         outdir: DIST,
-        bundle: true,
         splitting: true,
-        format: 'esm',
-        platform: 'node',
-        target: 'node20',
-        external: Object.keys(dependencies),
-        // Bundled CommonJS packages require Node's own modules.
         banner: { js: `#!/usr/bin/env node\n${REQUIRE_FOR_COMMONJS}` },
         metafile: true,
         write: false,
