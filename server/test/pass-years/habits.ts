@@ -85,12 +85,10 @@ export function createHabits(
     }
     const selection = nextOf(renewal);
     if (buyers.length > 1 && chance(0.4)) {
-      const results = await Promise.all(
-        buyers.map(each => each.buy({ selection, ownerUserId })),
-      );
-      const refused = results.filter(result => typeof result === 'string');
-      expect(refused.length).toBeGreaterThanOrEqual(buyers.length - 1);
-      expect(new Set(refused)).toEqual(new Set(['passOverlaps']));
+      const other = buyers.find(each => each !== buyer)!;
+      const order = { selection, ownerUserId };
+      const meanwhile = () => other.buy(order);
+      expect(await buyer.buy({ ...order, meanwhile })).toBe('passOverlaps');
       return count('both paid at once');
     }
     const later = addDays(selection.validFrom, 1 + upTo(10));

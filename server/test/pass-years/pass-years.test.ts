@@ -8,8 +8,10 @@ import { createBook, type Book } from './book';
 import { createHabits } from './habits';
 import { createPhone, type Phone } from './phone';
 
-const SEED = Number(process.env.PASS_YEARS_SEED ?? 14);
-const [FIRST_DAY, LAST_DAY] = ['2031-02-01', '2034-05-31'];
+/** Its history holds every kind of event. Another seed's may lack one. */
+const USUAL_SEED = 1;
+const SEED = Number(process.env.PASS_YEARS_SEED ?? USUAL_SEED);
+const [FIRST_DAY, LAST_DAY] = ['2031-02-01', '2034-10-31'];
 /** Leaves elementary school in March 2031, and junior high in March 2034. */
 const PUPIL_BORN = '2018-06-01';
 
@@ -84,6 +86,9 @@ it(`keeps a commuter's and a pupil's passes right on every day of three years (s
     }
   }
 
+  if (SEED !== USUAL_SEED) {
+    return;
+  }
   expect([...world.counts.keys()]).toEqual(
     expect.arrayContaining([
       'renewed early',

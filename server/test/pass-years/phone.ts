@@ -22,6 +22,8 @@ export interface Purchase {
   ownerUserId: string;
   replacesTicketId?: string;
   cardToken?: string;
+  /** What happens between the order and its payment. */
+  meanwhile?: () => Promise<unknown>;
 }
 
 /** What the app keeps and shows for one account, by the rules that the app calls. */
@@ -34,7 +36,12 @@ export function createPhone(rider: Rider, book: Book) {
   const read = (id: string) => rider.call(getTicket, { params: { id } });
 
   /** Answers the paid pass, or the status or refusal code that it ended with. */
-  async function buy({ selection, cardToken = 'tok_ok', ...order }: Purchase) {
+  async function buy({
+    selection,
+    cardToken = 'tok_ok',
+    meanwhile,
+    ...order
+  }: Purchase) {
     const body = { ...selection, ...order };
     const quote = await rider.call(createQuote, { body });
     const id = randomUUID();
@@ -48,6 +55,9 @@ export function createPhone(rider: Rider, book: Book) {
       const reply = await rider.attempt(call, args as never);
       if (reply.status >= 400) {
         return failure.parse(reply.body).error.code;
+      }
+      if (call === createTicket) {
+        await meanwhile?.();
       }
     }
     const pass = await read(id);
