@@ -17,6 +17,8 @@ interface Props {
   today: string;
 }
 
+const withTermUnbroken = (name: string) => name.replace(/(\d) /, '$1\u00a0');
+
 function useTimeLeft({ held: { pass, last }, today }: Props) {
   const { t, date } = useWording();
   const validity = validityOn(pass, today);
@@ -55,7 +57,7 @@ export function PassSummary({ held, today }: Props) {
       )}
       <Column gap="xs" style={styles.inset}>
         <Text size="label" bold ink="accent">
-          {name(pass.item)}
+          {withTermUnbroken(name(pass.item))}
         </Text>
         <Text size="heading" maxScale={1.6}>
           {scope(pass.item)}
