@@ -1,7 +1,7 @@
 import type { Ticket } from '@railticket/contract';
 import { continuesPass, isPass, passToShow } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { selectPhone } from '../../../../core/session.slice';
 import { useAppSelector } from '../../../../core/store.hook';
 import { useToday } from '../../../../shared/hooks/clock.hook';
@@ -19,6 +19,17 @@ export interface OwnTicketProps {
   ticket: Ticket;
   leg: HeldLeg | undefined;
   justBought: boolean;
+}
+
+/** An effect can run before its frame is painted, and would hold that frame up. */
+function useAfterPaint(rendered: boolean) {
+  const [painted, setPainted] = useState(false);
+  useEffect(() => {
+    if (rendered) {
+      requestAnimationFrame(() => setTimeout(() => setPainted(true), 0));
+    }
+  }, [rendered]);
+  return painted;
 }
 
 /** For a pass that has yet to start: the last day of the one in use, if that carries the rider until then. */
@@ -44,13 +55,13 @@ export function useOwnTicketViewModel({
   const paper = useShownTicket(ticket);
 
   // Whatever needs the network waits until the ticket is on screen.
-  const drawn = paper.data !== undefined;
+  const drawn = useAfterPaint(paper.data !== undefined);
   useEffect(() => {
     if (drawn && !justBought) {
       refreshTickets();
     }
   }, [drawn, justBought]);
-  const missing = useMissingTicket(paper.data ? leg : undefined);
+  const missing = useMissingTicket(drawn && paper.data ? leg : undefined);
 
   const stamping = useStamping(
     (leg?.tickets ?? []).filter(one => standingOf(one).state === 'unstamped'),
