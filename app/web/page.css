@@ -24,3 +24,15 @@ body {
   display: flex;
   height: 100%;
 }
+
+/* The browser finds its Japanese font while the scripts load, and not in the ticket's first frame. */
+#root:empty::before,
+#root:empty::after {
+  content: 'きっぷ定期券 0a';
+  font-family: system-ui, sans-serif;
+  visibility: hidden;
+}
+
+#root:empty::after {
+  font-weight: bold;
+}
