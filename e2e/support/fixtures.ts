@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import {
   test as base,
   expect,
@@ -7,25 +6,17 @@ import {
 } from '@playwright/test';
 import { language, type Language } from '@railticket/contract';
 import {
-  spawnServer,
-  type SpawnedServer,
-} from '../../server/test/support/process';
-import { BUILD_DIR } from './build.setup';
-import {
   cacheOnlyOnRequest,
   storeSession,
   watchForFaults,
   type Account,
 } from './device';
+import { serveApp, serveAppHere, type AppServer } from './server';
 import { textsIn, type Translate } from './texts';
-
-/** `serve` with the browser build; `args` come last, so they can override. */
-export const serveApp = (args: string[] = []) =>
-  spawnServer(['--test-controls', '--web', join(BUILD_DIR, 'web'), ...args]);
 
 interface Fixtures {
   /** A stand-in server for this test alone, so its clock and faults reach no other. */
-  server: SpawnedServer;
+  server: AppServer;
   /** Further arguments for that server, set with `test.use`. */
   serveOptions: { args: string[] };
   language: Language;
@@ -42,26 +33,10 @@ interface Fixtures {
 }
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from this pattern. */
-export const test = base.extend<Fixtures, { nextServer: typeof serveApp }>({
-  // The next test's server starts while this test waits for its browser.
-  nextServer: [
-    async ({}, use) => {
-      let spare = serveApp();
-      await use((args = []) => {
-        if (args.length > 0) {
-          return serveApp(args);
-        }
-        const taken = spare;
-        spare = taken.then(() => serveApp());
-        return taken;
-      });
-      await (await spare).kill('SIGKILL');
-    },
-    { scope: 'worker' },
-  ],
+export const test = base.extend<Fixtures>({
   serveOptions: [{ args: [] }, { option: true }],
-  server: async ({ nextServer, serveOptions }, use) => {
-    const server = await nextServer(serveOptions.args);
+  server: async ({ serveOptions: { args } }, use) => {
+    const server = await (args.length > 0 ? serveApp(args) : serveAppHere());
     await use(server);
     await server.kill('SIGKILL');
   },

@@ -1,11 +1,11 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { SAMPLE_NETWORK_DIR } from '../../server/src/core/paths';
-import type { SpawnedServer } from '../../server/test/support/process';
-import { serveApp, test } from './fixtures';
+import { test } from './fixtures';
+import { serveApp, type AppServer } from './server';
 
 interface Service {
-  server: SpawnedServer;
+  server: AppServer;
   stop: () => Promise<unknown>;
   /** Starts again at the same address, with the same data. */
   start: () => Promise<void>;
