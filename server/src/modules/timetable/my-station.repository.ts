@@ -1,14 +1,16 @@
+import { prepared } from '../../core/database/prepared';
 import type { Db } from '../../core/database/tables';
 
-export async function findStationIds(db: Db, userId: string) {
-  const rows = await db
+const selectStations = prepared((db, { userId }: { userId: string }) =>
+  db
     .selectFrom('myStations')
     .select('stationId')
     .where('userId', '=', userId)
-    .orderBy('position')
-    .execute();
-  return rows.map(row => row.stationId);
-}
+    .orderBy('position'),
+);
+
+export const findStationIds = async (db: Db, userId: string) =>
+  (await selectStations(db, { userId })).map(row => row.stationId);
 
 export async function replaceStationIds(
   trx: Db,
