@@ -1,5 +1,7 @@
 import { PASS_KINDS, type ZoneOffsets } from '@railticket/contract';
 import { isKnownTo, isPassTicket, localDate } from '@railticket/rules';
+import { prepared } from '../../core/database/prepared';
+import { preparedForList } from '../../core/database/prepared-list';
 import type { Db } from '../../core/database/tables';
 import type { TicketRow } from '../../core/database/tables/order.tables';
 import { asPass } from '../order/pass.repository';
@@ -11,6 +13,21 @@ const paidPasses = (db: Db, endingFrom: string) =>
     .where('status', 'in', ['active', 'refunded'])
     .where('kind', 'in', PASS_KINDS);
 
+const selectHistory = preparedForList(
+  (db, [endingFrom = '', ...ownerUserIds]) =>
+    paidPasses(db, endingFrom)
+      .selectAll()
+      .select(({ selectFrom }) =>
+        selectFrom('refunds')
+          .select(({ fn }) => fn.min('refunds.createdAt').as('at'))
+          .whereRef('refunds.orderId', '=', 'tickets.orderId')
+          .whereRef('refunds.ticketId', '=', 'tickets.id')
+          .where('refunds.sum', 'is not', null)
+          .as('refundedAt'),
+      )
+      .where('ownerUserId', 'in', ownerUserIds),
+);
+
 /** The passes that these riders hold or held, refunded ones too. */
 export async function selectPassHistory(
   db: Db,
@@ -18,18 +35,7 @@ export async function selectPassHistory(
   ownerUserIds: string[],
   endingFrom: string,
 ) {
-  const rows = await paidPasses(db, endingFrom)
-    .selectAll()
-    .select(({ selectFrom }) =>
-      selectFrom('refunds')
-        .select(({ fn }) => fn.min('refunds.createdAt').as('at'))
-        .whereRef('refunds.orderId', '=', 'tickets.orderId')
-        .whereRef('refunds.ticketId', '=', 'tickets.id')
-        .where('refunds.sum', 'is not', null)
-        .as('refundedAt'),
-    )
-    .where('ownerUserId', 'in', ownerUserIds)
-    .execute();
+  const rows = await selectHistory(db, [endingFrom, ...ownerUserIds]);
   return rows.map(({ refundedAt, ...row }) => ({
     ...row,
     refundedOn:
@@ -39,18 +45,25 @@ export async function selectPassHistory(
   }));
 }
 
+const selectHolders = prepared(
+  (
+    db,
+    { payerUserId, endingFrom }: Record<'payerUserId' | 'endingFrom', string>,
+  ) =>
+    paidPasses(db, endingFrom)
+      .select('ownerUserId')
+      .distinct()
+      .where('payerUserId', '=', payerUserId)
+      .whereRef('payerUserId', '<>', 'ownerUserId'),
+);
+
 /** The other riders for whom this account has paid a pass. */
 export async function selectHoldersPaidBy(
   db: Db,
   payerUserId: string,
   endingFrom: string,
 ) {
-  const rows = await paidPasses(db, endingFrom)
-    .select('ownerUserId')
-    .distinct()
-    .where('payerUserId', '=', payerUserId)
-    .whereRef('payerUserId', '<>', 'ownerUserId')
-    .execute();
+  const rows = await selectHolders(db, { payerUserId, endingFrom });
   return rows.map(row => row.ownerUserId);
 }
 
