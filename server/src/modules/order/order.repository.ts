@@ -1,5 +1,6 @@
 import { RefusalError } from '@railticket/rules';
 import { sql } from 'kysely';
+import { preparedForList } from '../../core/database/prepared-list';
 import type { Db } from '../../core/database/tables';
 import type {
   OrderRow,
@@ -50,13 +51,13 @@ async function load(db: Db, ticketId: string, lock: boolean) {
   return { ...row, tickets, refunds };
 }
 
-export const selectRefunds = (db: Db, orderIds: string[]) =>
+export const selectRefunds = preparedForList((db, orderIds) =>
   db
     .selectFrom('refunds')
     .selectAll()
     .where('orderId', 'in', orderIds)
-    .orderBy('position')
-    .execute();
+    .orderBy('position'),
+);
 
 /** By the id of any of its tickets. */
 export const readOrder = (
