@@ -60,7 +60,7 @@ async function answerPage(
 
 /** One order by a payer who retries, taps twice, approves late and walks away. */
 export async function playOrder(stage: Stage, wish: Wish) {
-  const { world, ledger, asRider } = stage;
+  const { world, asRider } = stage;
   const { payer, owner, products, replacesTicketId } = wish;
   const told = stage.newOrder(products.length);
   const anyTicket = () => ({ id: world.pick(told.tickets).id });
