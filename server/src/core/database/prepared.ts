@@ -4,7 +4,7 @@ import type { Tables } from './tables';
 /**
  * Builds and compiles a query once per database, which costs more than running it.
  * `build` sees placeholders, so it must not branch or compute on its arguments.
- * Use it only where a benchmark needs it, as `quotes` does for the session look-up.
+ * Use it only where a benchmark needs it, as `quotes` and `morning` do.
  */
 export function prepared<Args extends object, Row, Schema = Tables>(
   build: (db: Kysely<Schema>, args: Args) => Compilable<Row>,

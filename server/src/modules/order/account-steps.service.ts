@@ -64,10 +64,13 @@ export async function eraseFromOrders(trx: Db, userId: string) {
     .where('ownerUserId', '=', userId)
     .where('holderNameKanji', 'is not', null)
     .execute();
-  const theirs = ownedOrBought(
-    trx.selectFrom('tickets').select('orderId'),
-    userId,
-  );
+  const noted = trx
+    .selectFrom('orders')
+    .select('id')
+    .where('notedAt', 'is not', null);
+  const theirs = noted
+    .where('ownerUserId', '=', userId)
+    .union(noted.where('payerUserId', '=', userId));
   for (const table of ['refunds', 'cases'] as const) {
     await trx
       .updateTable(table)

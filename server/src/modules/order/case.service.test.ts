@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import {
+  deleteMe,
   getPayment,
   getReceipt,
   getTicket,
@@ -15,6 +17,7 @@ import {
 } from '../../../test/support/buy-ticket';
 import { createCaller, type Rider } from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
+import { dumpRows } from '../../../test/support/dump';
 import { chargesAt, startFlakyProvider } from '../../../test/support/provider';
 import { serverForSuite } from '../../../test/support/server';
 import { selectOpenCases } from './case.repository';
@@ -172,6 +175,41 @@ describeOnDatabases('a case for staff', async kind => {
     expect(await reconciled()).toMatchObject([{ kind: 'lateStamp' }]);
     await closeAll(false);
   });
+
+  it.each(['payer', 'owner'] as const)(
+    "loses its note, as a refund does, with the %s's account",
+    async leaver => {
+      const owner = await server.signUp();
+      await server.link(rider, owner);
+      const gift = () => buyTicket(rider, { ownerUserId: owner.user.id });
+      const [stamped, delayed] = [await gift(), await gift()];
+      await owner.call(refundTicket, byId(stamped));
+      await owner.refusal(stampTicket, byId(stamped));
+      const { orders } = server.modules;
+      const written = { staffId: 'clerk', note: `The ${leaver} called` };
+      await orders.closeCase({
+        ...written,
+        id: (await openCases())[0]!.id,
+        payRest: false,
+      });
+      await orders.staffRefund({
+        ...written,
+        key: randomUUID(),
+        ticketId: delayed.id,
+        yen: 100,
+        feeYen: 0,
+        endsTicket: false,
+      });
+      const notes = async () =>
+        (await dumpRows(server.context.db)).filter(row =>
+          row.includes(written.note),
+        );
+      expect(await notes()).toHaveLength(2);
+
+      await { payer: rider, owner }[leaver].call(deleteMe);
+      expect(await notes()).toEqual([]);
+    },
+  );
 
   it('records money that went back by hand against the tickets in turn', async () => {
     const [first, second] = await buyAll(rider, [{}, {}]);

@@ -4,7 +4,7 @@ import type { CaseRow } from '../../core/database/tables/order.tables';
 import { ProviderError } from '../../core/provider/provider.client';
 import { findCase, markClosed, matterOf } from './case.repository';
 import { firstOwed } from './due-time.util';
-import { lockOrder, readOrder } from './order.repository';
+import { lockOrder, markNoted, readOrder } from './order.repository';
 import type { Order, Till } from './order.type';
 import { inState, leftOf, yenOf } from './refund-sum.util';
 import { addRefund, changeRefund } from './refund.repository';
@@ -134,6 +134,9 @@ export function createCaseClosing({
       }
       if (order && inState(order.refunds, 'needsStaff').length === 0) {
         order = await recordOutside(trx, order, foundIn(order));
+      }
+      if (matter.orderId) {
+        await markNoted(trx, matter.orderId, now);
       }
       await alongside?.(trx);
       return order;

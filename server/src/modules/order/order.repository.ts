@@ -184,6 +184,9 @@ export async function untilMoved(
   }
 }
 
+export const markNoted = (trx: Db, id: string, notedAt: number) =>
+  trx.updateTable('orders').set({ notedAt }).where('id', '=', id).execute();
+
 export const CLOSED = {
   status: 'cancelled',
   chargeRequest: null,

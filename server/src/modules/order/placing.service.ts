@@ -134,6 +134,7 @@ function draftOrder(wish: Wish, priced: Priced[], now: number) {
     updatedAt: now,
     dueAt: null,
     givenUpAt: null,
+    notedAt: null,
     chargeKey: null,
     method: null,
     chargeState: null,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { RefundSum } from '@railticket/contract';
 import type { Db } from '../../core/database/tables';
 import type { RefundRow } from '../../core/database/tables/order.tables';
-import { NEXT_VERSION, moveOrder } from './order.repository';
+import { NEXT_VERSION, markNoted, moveOrder } from './order.repository';
 import { ticketOf, type Order } from './order.type';
 import { sumOf } from './refund-sum.util';
 
@@ -85,6 +85,9 @@ export async function addRefund(
     returnedAt: state === 'returned' ? now : null,
   };
   await trx.insertInto('refunds').values(refund).execute();
+  if (refund.note !== null) {
+    await markNoted(trx, order.id, now);
+  }
   const refunds = [...order.refunds, refund];
   return publish(trx, { ...order, refunds }, refund, now);
 }

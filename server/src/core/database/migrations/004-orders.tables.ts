@@ -18,6 +18,7 @@ const orders = ({ schema }: Kysely<unknown>) =>
     .addColumn('updatedAt', 'bigint', required)
     .addColumn('dueAt', 'bigint')
     .addColumn('givenUpAt', 'bigint')
+    .addColumn('notedAt', 'bigint')
     .addColumn('chargeKey', 'text')
     .addColumn('method', 'text')
     .addColumn('chargeState', 'text')
@@ -168,6 +169,8 @@ export async function createIndexes({ schema }: Kysely<unknown>) {
     index('orders', 'Open', 'payerUserId').where(
       sql<boolean>`"status" = 'pendingPayment'`,
     ),
+    index('orders', 'NotedByOwner', 'ownerUserId').where(isSet('notedAt')),
+    index('orders', 'NotedByPayer', 'payerUserId').where(isSet('notedAt')),
     index('tickets', 'ByOrder', 'orderId'),
     index('tickets', 'ByOwner', 'ownerUserId', 'createdAt', 'id'),
     index('tickets', 'ByOwnerEnd', 'ownerUserId', 'validTo'),

@@ -22,6 +22,8 @@ export interface OrderRow {
   dueAt: number | null;
   /** When the payer cancelled it, which also closes the provider's page. */
   givenUpAt: number | null;
+  /** When staff last wrote on one of its refunds or cases, so that an account's deletion finds the notes. */
+  notedAt: number | null;
 
   chargeKey: string | null;
   method: PaymentMethod | null;
