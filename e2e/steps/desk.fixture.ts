@@ -6,13 +6,12 @@ import {
   type Change,
 } from '../../server/src/modules/desk/view/common.text';
 import { CLERK, deskUrlOf } from '../../server/test/support/clerk';
-import type { SpawnedServer } from '../../server/test/support/process';
-import { expect, expectAccessible } from '../support';
+import { expect, expectAccessible, type AppServer } from '../support';
 import { watchForFaults } from '../support/device';
 import { mailedCode } from './account.steps';
 import { test as base } from './holder.fixture';
 
-function deskOf(page: Page, language: Language, server: SpawnedServer) {
+function deskOf(page: Page, language: Language, server: AppServer) {
   const { review, done } = commonText[language];
   const main = page.getByRole('main');
   const field = (label: string) => main.getByLabel(label, { exact: true });
