@@ -1,4 +1,5 @@
 import type { PostedDisruption } from '@railticket/rules';
+import { prepared } from '../../core/database/prepared';
 import type { Db } from '../../core/database/tables';
 import type { DisruptionRow } from '../../core/database/tables/desk.tables';
 
@@ -7,16 +8,19 @@ const toPosted = (row: DisruptionRow) => ({
   lines: JSON.parse(row.lines) as PostedDisruption['lines'],
 });
 
-/** Those that still cover tickets, earliest first. */
-export async function readInForce(db: Db, today: string) {
-  const rows = await db
+const selectInForce = prepared((db, { today }: { today: string }) =>
+  db
     .selectFrom('disruptions')
     .selectAll()
     .where('refundUntil', '>=', today)
     .where('withdrawnAt', 'is', null)
     .orderBy('firstDate')
-    .orderBy('postedAt')
-    .execute();
+    .orderBy('postedAt'),
+);
+
+/** Those that still cover tickets, earliest first. */
+export async function readInForce(db: Db, today: string) {
+  const rows = await selectInForce(db, { today });
   return rows.map(toPosted);
 }
 
