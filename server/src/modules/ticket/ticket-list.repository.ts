@@ -1,4 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { prepared } from '../../core/database/prepared';
+import { preparedForList } from '../../core/database/prepared-list';
 import type { Db, Tables } from '../../core/database/tables';
 import type { TicketRow } from '../../core/database/tables/order.tables';
 import { selectRefunds } from '../order/order.repository';
@@ -35,12 +37,15 @@ interface PageQuery {
   limit: number;
 }
 
-const page =
-  (
-    narrow: (tickets: Tickets, today: string) => Tickets,
-    createdAt = sql`"createdAt"`,
-  ) =>
-  (db: Db, query: PageQuery) =>
+/** SQLite plans a statement anew each time that a bare placeholder is its limit. */
+const limitOf = ({ limit }: PageQuery) =>
+  sql<number>`cast(${limit} as integer)`;
+
+const page = (
+  narrow: (tickets: Tickets, today: string) => Tickets,
+  createdAt = sql`"createdAt"`,
+) =>
+  prepared((db: Db, query: PageQuery) =>
     ownedOrBought(db, query.userId, tickets =>
       narrow(tickets, query.today)
         .where(
@@ -48,12 +53,12 @@ const page =
         )
         .orderBy(createdAt, 'desc')
         .orderBy('id', 'desc')
-        .limit(query.limit),
+        .limit(limitOf(query)),
     )
       .orderBy('createdAt', 'desc')
       .orderBy('id', 'desc')
-      .limit(query.limit)
-      .execute();
+      .limit(limitOf(query)),
+  );
 
 export const selectPage = {
   all: page(tickets => tickets),
@@ -71,16 +76,19 @@ export const selectPage = {
   ),
 };
 
+const selectOrders = preparedForList((db, ids) =>
+  db
+    .selectFrom('orders')
+    .select(['id', 'ticketIds', 'totalYen'])
+    .where('id', 'in', ids),
+);
+
 /** Reads the orders and refunds behind a page of tickets, in two queries. */
 export async function selectMoneyOf(db: Db, rows: TicketRow[]) {
   const ids = [...new Set(rows.map(({ orderId }) => orderId))];
   const money = new Map<string, OrderMoney>();
   if (ids.length > 0) {
-    const orders = await db
-      .selectFrom('orders')
-      .select(['id', 'ticketIds', 'totalYen'])
-      .where('id', 'in', ids)
-      .execute();
+    const orders = await selectOrders(db, ids);
     orders.forEach(order => money.set(order.id, { ...order, refunds: [] }));
     for (const refund of await selectRefunds(db, ids)) {
       money.get(refund.orderId)!.refunds.push(refund);
