@@ -1,22 +1,20 @@
 import { RefusalError } from '@railticket/rules';
 import { HOUR_MS } from './clock';
-import { prepared } from './database/prepared';
 import type { Db } from './database/tables';
 import { sha256 } from './hash.util';
 
-const lockCap = prepared((db, row: { key: string; expiresAt: number }) =>
+const lockCap = (db: Db, row: { key: string; expiresAt: number }) =>
   db
     .insertInto('caps')
     .values({ ...row, hits: '[]' })
     .onConflict(conflict =>
       conflict.column('key').doUpdateSet({ expiresAt: row.expiresAt }),
     )
-    .returning('hits'),
-);
+    .returning('hits')
+    .execute();
 
-const saveHits = prepared((db, { key, hits }: { key: string; hits: string }) =>
-  db.updateTable('caps').set({ hits }).where('key', '=', key),
-);
+const saveHits = (db: Db, { key, hits }: { key: string; hits: string }) =>
+  db.updateTable('caps').set({ hits }).where('key', '=', key).execute();
 
 export const tooManyRequests = (waitMs: number) =>
   new RefusalError('tooManyRequests', {

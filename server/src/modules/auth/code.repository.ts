@@ -1,32 +1,38 @@
-import { prepared } from '../../core/database/prepared';
+import type { Db } from '../../core/database/tables';
 import type { SignInCodeRow } from '../../core/database/tables/account.tables';
 
 /** Oldest first. */
-export const lockLiveCodes = prepared(
-  (db, { emailHash, now }: { emailHash: string; now: number }) =>
-    db
-      .selectFrom('signInCodes')
-      .selectAll()
-      .where('emailHash', '=', emailHash)
-      .where('expiresAt', '>', now)
-      .orderBy('serial')
-      .forUpdate(),
-);
+export const lockLiveCodes = (
+  db: Db,
+  { emailHash, now }: { emailHash: string; now: number },
+) =>
+  db
+    .selectFrom('signInCodes')
+    .selectAll()
+    .where('emailHash', '=', emailHash)
+    .where('expiresAt', '>', now)
+    .orderBy('serial')
+    .forUpdate()
+    .execute();
 
-export const insertCode = prepared((db, row: SignInCodeRow) =>
-  db.insertInto('signInCodes').values(row),
-);
+export const insertCode = (db: Db, row: SignInCodeRow) =>
+  db.insertInto('signInCodes').values(row).execute();
 
-export const saveWrongTries = prepared(
-  (db, { id, wrongTries }: Pick<SignInCodeRow, 'id' | 'wrongTries'>) =>
-    db.updateTable('signInCodes').set({ wrongTries }).where('id', '=', id),
-);
+export const saveWrongTries = (
+  db: Db,
+  { id, wrongTries }: Pick<SignInCodeRow, 'id' | 'wrongTries'>,
+) =>
+  db
+    .updateTable('signInCodes')
+    .set({ wrongTries })
+    .where('id', '=', id)
+    .execute();
 
-export const markUsed = prepared(
-  (db, { id, usedBy }: { id: string; usedBy: string }) =>
-    db.updateTable('signInCodes').set({ usedBy }).where('id', '=', id),
-);
+export const markUsed = (
+  db: Db,
+  { id, usedBy }: { id: string; usedBy: string },
+) =>
+  db.updateTable('signInCodes').set({ usedBy }).where('id', '=', id).execute();
 
-export const deleteCode = prepared((db, { id }: { id: string }) =>
-  db.deleteFrom('signInCodes').where('id', '=', id),
-);
+export const deleteCode = (db: Db, { id }: { id: string }) =>
+  db.deleteFrom('signInCodes').where('id', '=', id).execute();

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { User } from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
 import { toInstant } from '../../core/clock';
-import { prepared } from '../../core/database/prepared';
 import type { Db } from '../../core/database/tables';
 import type { UserRow } from '../../core/database/tables/account.tables';
 
@@ -19,21 +18,19 @@ export const toUser = (row: UserRow): User => ({
 
 const selectUser = (db: Db, { id }: { id: string }) =>
   db.selectFrom('users').selectAll().where('id', '=', id);
-const readRow = prepared(selectUser);
-const lockRow = prepared((db, key: { id: string }) =>
-  selectUser(db, key).forUpdate(),
-);
+const readRow = (db: Db, key: { id: string }) => selectUser(db, key).execute();
+const lockRow = (db: Db, key: { id: string }) =>
+  selectUser(db, key).forUpdate().execute();
 
-const upsertRow = prepared(
-  (db, row: Pick<UserRow, 'id' | 'email' | 'createdAt'>) =>
-    db
-      .insertInto('users')
-      .values({ ...row, autoShowPass: 0 })
-      .onConflict(conflict =>
-        conflict.column('email').doUpdateSet({ email: row.email }),
-      )
-      .returningAll(),
-);
+const upsertRow = (db: Db, row: Pick<UserRow, 'id' | 'email' | 'createdAt'>) =>
+  db
+    .insertInto('users')
+    .values({ ...row, autoShowPass: 0 })
+    .onConflict(conflict =>
+      conflict.column('email').doUpdateSet({ email: row.email }),
+    )
+    .returningAll()
+    .execute();
 
 export async function findUser(db: Db, id: string) {
   const [row] = await readRow(db, { id });
