@@ -1,27 +1,23 @@
 import { sql } from 'kysely';
 import { prepared } from '../../core/database/prepared';
+import { preparedForList } from '../../core/database/prepared-list';
 import type { Db } from '../../core/database/tables';
 import type { SessionRow } from '../../core/database/tables/account.tables';
 
 export type SessionKey = Pick<SessionRow, 'userId' | 'id'>;
 
-const selectCallers = () =>
-  prepared((db, tokenHashes: string[]) =>
-    db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .selectAll('users')
-      .select(['sessions.id as sessionId', 'tokenHash', 'deviceHash'])
-      .select(['expiresAt', 'ended'])
-      .where('tokenHash', 'in', Object.values(tokenHashes)),
-  );
-
-/** A statement for each number of placeholders. */
-const selectByCount: ReturnType<typeof selectCallers>[] = [];
+const selectCallers = preparedForList((db, tokenHashes) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select(['sessions.id as sessionId', 'tokenHash', 'deviceHash'])
+    .select(['expiresAt', 'ended'])
+    .where('tokenHash', 'in', tokenHashes),
+);
 
 export async function readCallers(db: Db, tokenHashes: string[]) {
-  const select = (selectByCount[tokenHashes.length] ??= selectCallers());
-  const rows = await select(db, tokenHashes);
+  const rows = await selectCallers(db, tokenHashes);
   return new Map(rows.map(row => [row.tokenHash, row]));
 }
 
@@ -56,6 +52,22 @@ export const patchSession = (
     .where('userId', '=', key.userId)
     .where('id', '=', key.id)
     .execute();
+
+export const recordUse = prepared(
+  (
+    db,
+    {
+      userId,
+      id,
+      ...use
+    }: SessionKey & Pick<SessionRow, 'usedAt' | 'expiresAt'>,
+  ) =>
+    db
+      .updateTable('sessions')
+      .set(use)
+      .where('userId', '=', userId)
+      .where('id', '=', id),
+);
 
 /** Keeps only the tokens' hashes, which name nobody once the account is gone. */
 export const rememberAsDeleted = (db: Db, userId: string) =>

@@ -5,6 +5,7 @@ import { batched } from '../../core/database/batched';
 import { forgetExpired } from '../../core/database/forget-expired';
 import type { Db } from '../../core/database/tables';
 import type { SessionRow } from '../../core/database/tables/account.tables';
+import { unflushed } from '../../core/database/unflushed';
 import { sha256 } from '../../core/hash.util';
 import type { Caller } from '../../core/http/mount';
 import {
@@ -12,6 +13,7 @@ import {
   patchSession,
   readCallers,
   readSessionsOf,
+  recordUse,
   wasDeleted,
 } from './session.repository';
 import { toUser } from './user.repository';
@@ -81,8 +83,9 @@ export function createSessions(db: Db, clock: Clock) {
         return { user: toUser(row), session, ended: 'signedOut' };
       }
       if (now + SESSION_MS - row.expiresAt > USE_RECORDED_EVERY_MS) {
+        const use = { userId: row.id, id: row.sessionId, ...usedAt(now) };
         // On a full disk riders must still read their tickets; the next call tries again.
-        await patchSession(db, session, usedAt(now)).catch(() => {});
+        await unflushed(db, on => recordUse(on, use)).catch(() => {});
       }
       return { user: toUser(row), session };
     },
