@@ -22,9 +22,22 @@ const hasAgeLimit = ({ minAge, maxAge }: NetworkDiscount) =>
 const endsOf = ({ section }: NetworkDiscount) =>
   section && { origin: section.origin.label, dest: section.dest.label };
 
+/** A product belongs to one edition, and every trip asks about the same few. */
+const routesOfProduct = new WeakMap<
+  NetworkDiscount,
+  ReturnType<typeof findRoutes>
+>();
+
 /** A bundle obeys the section rules like any ticket. Unlimited rides have no route. */
-export const bundleRoutes = (network: Network, { section }: NetworkDiscount) =>
-  section ? findRoutes(network, section.origin, section.dest) : [];
+export function bundleRoutes(network: Network, product: NetworkDiscount) {
+  const { section } = product;
+  let routes = routesOfProduct.get(product);
+  if (!routes) {
+    routes = section ? findRoutes(network, section.origin, section.dest) : [];
+    routesOfProduct.set(product, routes);
+  }
+  return routes;
+}
 
 function partyRefusal(
   product: NetworkDiscount,

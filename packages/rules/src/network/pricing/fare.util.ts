@@ -69,6 +69,24 @@ function bandFare(
 
 const MEASURES = { oneway: fareTenths, express: operatingTenths };
 
+/** For each fare table of a ride: its bands, and its distance up to each station. */
+export function metersOf(
+  { fareTables }: Network,
+  links: readonly Span[],
+  kind: TicketKind,
+) {
+  const tables = [...new Set(links.map(({ from }) => from.line.fareTable))];
+  return tables.map(table => {
+    let total = 0;
+    const totals = [total];
+    for (const link of links) {
+      total += link.from.line.fareTable === table ? MEASURES[kind](link) : 0;
+      totals.push(total);
+    }
+    return { totals, bands: known(fareTables.get(table))[kind] };
+  });
+}
+
 const ticketBandFare = (
   network: Network,
   spans: readonly Span[],
@@ -120,10 +138,20 @@ export const onewayFare = (network: Network, choice: RouteChoice) =>
 export const expressFare = (network: Network, choice: RouteChoice) =>
   ticketFare(network, choice, 'express');
 
-/** A quick test of a ride between express stops, before its section's routes are searched. */
-export const mayHaveExpressCharge = (network: Network, spans: Span[]) =>
-  pairFareOver(network, spans, 'express') !== undefined ||
-  !isRefusal(ticketBandFare(network, spans, 'express'));
+/**
+ * A quick test of a ride between two express stops, by their places along `links`, before
+ * its section's routes are searched. It costs a subtraction for each fare table.
+ */
+export function expressChargeTest(network: Network, links: readonly Span[]) {
+  const meters = metersOf(network, links, 'express');
+  return (from: number, to: number) =>
+    meters.every(
+      ({ totals, bands }) =>
+        totals[to]! - totals[from]! <= (bands.at(-1)?.upToTenths ?? 0),
+    ) ||
+    pairFareOver(network, [links[from]!, links[to - 1]!], 'express') !==
+      undefined;
+}
 
 interface PassChoice {
   kind: PassKind;

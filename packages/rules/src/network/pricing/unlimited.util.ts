@@ -5,10 +5,11 @@ import { linksOf } from '../routing/span.util';
 
 const WHOLE_NETWORK = 'all';
 
+const standsIn = (areas: Area[], { station }: Span['from']) =>
+  areas.some(({ id }) => id === WHOLE_NETWORK || id === station.areaId);
+
 const liesIn = (areas: Area[], { from, to }: Span) =>
-  [from, to].every(({ station }) =>
-    areas.some(({ id }) => id === WHOLE_NETWORK || id === station.areaId),
-  );
+  standsIn(areas, from) && standsIn(areas, to);
 
 /** Whether unlimited rides, as a product or as a ticket sold, hold between two neighbouring stations. */
 export const ridesFreelyOn = (

@@ -2,7 +2,7 @@ import TinyQueue from 'tinyqueue';
 import { isRefusal } from '../../refusal.util';
 import { known } from '../lookup.util';
 import type { AllowedRoute, Network, Span } from '../network.type';
-import { expressFare, mayHaveExpressCharge } from '../pricing/fare.util';
+import { expressChargeTest, expressFare } from '../pricing/fare.util';
 import { routeIdOf } from './route-id.util';
 import { findRouteById, type RouteChoice } from './section.util';
 import { hasExpressService, linksOf, operatingTenths } from './span.util';
@@ -27,6 +27,7 @@ const lengthOf = ({ boardings, tenths }: Part) =>
 
 /** For each express stop, the longest ride to it that has an express charge. */
 function pricedParts(network: Network, links: Span[]) {
+  const mayBePriced = expressChargeTest(network, links);
   const parts: Part[] = [];
   let boardings: Boarding[] = [];
   let tenths = 0;
@@ -42,7 +43,7 @@ function pricedParts(network: Network, links: Span[]) {
     if (link.to.express === 'stop') {
       const end = index + 1;
       const first = boardings.findIndex(boarding =>
-        mayHaveExpressCharge(network, links.slice(boarding.link, end)),
+        mayBePriced(boarding.link, end),
       );
       if (first >= 0) {
         parts.push({ boardings: boardings.slice(first), end, tenths });

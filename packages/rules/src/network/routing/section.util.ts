@@ -86,6 +86,26 @@ export function findRouteById(
   return route ? { route, among } : { code: 'routeNotAllowed' };
 }
 
+/** The same choice from the other end, with no search. */
+export function reversedChoice({
+  route,
+  among,
+  via,
+}: RouteChoice): RouteChoice {
+  const back = among.map(({ origin, dest, spans, kmTenths }) => ({
+    id: routeIdOf(dest, origin, spans),
+    origin: dest,
+    dest: origin,
+    spans: reversed(spans),
+    kmTenths,
+  }));
+  return {
+    route: known(back[among.indexOf(route)]),
+    among: back,
+    via: via && [...via].reverse(),
+  };
+}
+
 /** What `findRoutes` would refuse from one origin, for every station at the price of one search. */
 export function blockedFrom(
   network: Network,

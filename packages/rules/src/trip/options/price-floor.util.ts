@@ -1,7 +1,6 @@
-import { known } from '../../network/lookup.util';
 import type { Network } from '../../network/network.type';
 import type { Band } from '../../network/pack.type';
-import { fareTenths, operatingTenths } from '../../network/routing/span.util';
+import { metersOf } from '../../network/pricing/fare.util';
 import type { Course, PlainKind } from './course.util';
 import type { Stretch } from './stretch.util';
 
@@ -26,20 +25,14 @@ function risingBands(bands: Band<number>[]) {
  * contains it. It costs a subtraction for each fare table, where a sale needs a route search.
  */
 export function priceFloor(
-  { fareTables }: Network,
+  network: Network,
   { links }: Course,
   kind: PlainKind,
 ) {
-  const measure = kind === 'oneway' ? fareTenths : operatingTenths;
-  const tables = [...new Set(links.map(({ from }) => from.line.fareTable))];
-  const meters = tables.map(table => {
-    const totals = [0];
-    for (const link of links) {
-      const counts = link.from.line.fareTable === table;
-      totals.push(known(totals.at(-1)) + (counts ? measure(link) : 0));
-    }
-    return { totals, bands: risingBands(known(fareTables.get(table))[kind]) };
-  });
+  const meters = metersOf(network, links, kind).map(({ totals, bands }) => ({
+    totals,
+    bands: risingBands(bands),
+  }));
   return ({ from, to }: Stretch) => {
     let yen = 0;
     for (const { totals, bands } of meters) {

@@ -40,11 +40,12 @@ it('every option can be sold and covers everyone, and brute force finds none che
         }
 
         const { options } = answer;
-        for (const { plain, selections, totalYen } of options) {
+        for (const { plain, selections, quotes, totalYen } of options) {
           const context = { today: TODAY, holderBirthDate: birthDate };
-          const prices = selections.map(
-            one => orRefuse(quoteSelection(network, one, context)).priceYen,
+          expect(quotes).toEqual(
+            selections.map(one => quoteSelection(network, one, context)),
           );
+          const prices = quotes.map(({ priceYen }) => priceYen);
           expect(selections.map(one => one.expectedPriceYen)).toEqual(prices);
           expect(totalYen).toBe(prices.reduce((sum, yen) => sum + yen, 0));
           const bought = selections.map(one => sold(network, one, birthDate)!);

@@ -14,8 +14,13 @@ import { daysBetween, saleWindow } from '../../calendar/date.util';
 import { known } from '../../network/lookup.util';
 import type { Network } from '../../network/network.type';
 import { quoteSelection } from '../../network/pricing/quote.util';
-import { findRouteById } from '../../network/routing/section.util';
+import {
+  findRouteById,
+  reversedChoice,
+  type RouteChoice,
+} from '../../network/routing/section.util';
 import { isRefusal, orRefuse } from '../../refusal.util';
+import { reversedRouteId } from '../leg.util';
 import {
   PLAIN_KINDS,
   coursesOf,
@@ -36,6 +41,23 @@ export interface TripContext {
   birthDate?: string;
   /** The rider's active tickets that may count. */
   held: readonly HeldTicket[];
+}
+
+/** The way back mostly needs the tickets of the way out, from their other ends. */
+function searchingEachSectionOnce(
+  findRoute: Track['findRoute'],
+): Track['findRoute'] {
+  const found = new Map<string, RouteChoice | Refusal>();
+  return (network, routeId) => {
+    let choice = found.get(routeId);
+    if (!choice) {
+      const out = found.get(reversedRouteId(routeId));
+      const back = out && (isRefusal(out) ? out : reversedChoice(out));
+      choice = back ?? findRoute(network, routeId);
+      found.set(routeId, choice);
+    }
+    return choice;
+  };
 }
 
 /** Options share most of their tickets, so each is priced once. */
@@ -124,7 +146,7 @@ export function tripOptions(
   findRoute = findRouteById,
 ): TripOptions | Refusal {
   const { today, birthDate, held } = context;
-  const track = { network, findRoute };
+  const track = { network, findRoute: searchingEachSectionOnce(findRoute) };
   const sell = createSeller(track, context);
   const courses = coursesOf(track, trip);
   if (isRefusal(courses)) {
