@@ -65,7 +65,7 @@ test('onto the partner line, each company has its share, and an express alone is
   );
   await shop.next();
   await expect(shownById(page, 'breakdown')).toContainText(
-    /Shikoku Sample Railway 10\.4\skm ¥330 \+ Partner Sample Railway 42\.7\skm ¥1,080/,
+    /Shikoku Sample Railway 10\.4\skm ¥330\s\+ Partner Sample Railway 42\.7\skm ¥1,080/,
   );
   const express = shownById(page, 'product-express');
   await expect(express).toContainText('Kōchi → Gomen only');

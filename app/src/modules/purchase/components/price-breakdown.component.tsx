@@ -61,7 +61,7 @@ function TicketPrice({ quote }: { quote: Quote }) {
             breakdown.pairFare
               ? 'purchase.breakdown.pairFare'
               : 'purchase.breakdown.oneAdult',
-            { parts: parts.join(' + ') },
+            { parts: parts.join('\n+ ') },
           )}
         </Text>
       )}

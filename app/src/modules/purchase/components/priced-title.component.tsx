@@ -16,7 +16,7 @@ export function PricedTitle({ title, priceYen, unpriced }: Props) {
   const ink = priced ? 'text' : 'muted';
   return (
     <Row wrap spread style={styles.line}>
-      <Text bold ink={ink}>
+      <Text bold ink={ink} style={styles.title}>
         {title}
       </Text>
       <Text size={priced ? 'heading' : 'label'} ink={ink}>
@@ -26,4 +26,7 @@ export function PricedTitle({ title, priceYen, unpriced }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ line: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  line: { rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+});

@@ -46,11 +46,8 @@ export function RouteDiagram({ route }: { route: Route }) {
           return (
             <TrackRow key={index} before={operator} after={operator}>
               <Text size="caption" ink={partner ? 'warning' : 'muted'}>
-                {list([
-                  partner && name(operatorName),
-                  name(line),
-                  formatKm(operatingKm),
-                ])}
+                {partner && `${name(operatorName)}\n`}
+                {list([name(line), formatKm(operatingKm)])}
               </Text>
             </TrackRow>
           );

@@ -124,7 +124,7 @@ export const purchase = {
       local: 'Unlimited rides ({{areas}}), never on an express',
     },
     personal: 'For the account holder only, with an age limit',
-    plus: 'Plus {{ticket}}',
+    plus: '+ {{ticket}}',
     lapsed:
       'The cheaper option that you chose no longer applies, so these are ordinary tickets.',
   },
@@ -133,9 +133,9 @@ export const purchase = {
     wholeRider: '{{name}} is already covered for this trip',
     part: 'You already hold part of this trip',
     partRider: '{{name}} already holds part of this trip',
-    fare: '{{ticket}} covers the fare {{section}}',
-    express: '{{ticket}} covers the express {{section}}',
-    both: '{{ticket}} covers fare and express {{section}}',
+    fare: '{{ticket}}: the fare for {{section}}',
+    express: '{{ticket}}: the express for {{section}}',
+    both: '{{ticket}}: fare and express for {{section}}',
     forSome_one: '{{line}}, for {{count}} traveller',
     forSome_other: '{{line}}, for {{count}} travellers',
     notOnExpress:

@@ -28,7 +28,7 @@ export function TripRecipient() {
         {() => (
           <>
             <RiderChoices {...riders} />
-            {advice && <TripAdvice {...advice} />}
+            {advice && <TripAdvice titled {...advice} />}
             <LinkAnother {...links} />
           </>
         )}
