@@ -1,6 +1,8 @@
 import { NETWORK_VERSION_HEADER, getMe } from '@railticket/contract';
+import { onlineManager } from '@tanstack/react-query';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buyTicket } from '../../server/test/support/buy-ticket';
+import { queryClient } from '../src/config/query-client';
 import { APP_VERSION } from '../src/config/version';
 import { send } from '../src/core/api.service';
 import { selectNetworkIsCurrent } from '../src/core/network.slice';
@@ -76,4 +78,21 @@ it('reads the railway’s network again only when the server names another versi
   await send(getMe);
   await current();
   expect(reads()).toHaveLength(1);
+});
+
+it('stays online through a busy server’s 503, and reads again when it says to', async () => {
+  const asked = jest.fn();
+  tapWire(async (_, deliver) => {
+    asked(onlineManager.isOnline());
+    const reply = await deliver();
+    const error = { code: 'unavailable', details: { retryAfterSeconds: 1 } };
+    return asked.mock.calls.length === 1
+      ? { ...reply, status: 503, data: { error } }
+      : reply;
+  });
+  await queryClient.fetchQuery({
+    queryKey: ['busy'],
+    queryFn: () => send(getMe),
+  });
+  expect(asked.mock.calls).toEqual([[true], [true]]);
 });

@@ -2,11 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   createQuote,
   createTicket,
+  getPayment,
   listTickets,
   payTicket,
   type PaymentRequest,
 } from '@railticket/contract';
 import { focusManager } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { selectionFor } from '../../server/test/support/buy-ticket';
 import type { Rider } from '../../server/test/support/client';
@@ -148,9 +150,39 @@ it('gives the tickets when the approval beat the cancellation', async () => {
   expect(select(selectCachedTickets)).toHaveLength(2);
 });
 
+it('says that the money goes back when the approval came after the ticket’s day', async () => {
+  await server.setClock('2030-04-01T23:55:00+09:00');
+  await pay(WALLET);
+  await server.setClock('2030-04-02T00:01:00+09:00');
+  await decide(select(selectProgress).approvalUrl, true);
+  expect(await ending()).toEqual({ reason: 'returned' });
+});
+
+it('closes the provider’s card page when the rider cancels', async () => {
+  await pay({ method: 'card', saveCard: true });
+  const { approvalUrl } = select(selectProgress);
+  await machine.cancel();
+  expect(await ending()).toEqual({ reason: 'cancelled' });
+  await waitFor(async () =>
+    expect(await (await fetch(approvalUrl!)).text()).not.toContain('<form'),
+  );
+});
+
 it('says that an order nobody approved ran out of time, also after a restart', async () => {
   await pay(WALLET);
+  stopFollowing();
+  const [id] = select(selectPendingPurchase)!.ticketIds;
   await server.setClock('2030-04-01T08:16:00+09:00');
+  await rider.call(getPayment, { params: { id } });
+  // The provider gives up too, which reads like a decline.
+  await decide(select(selectProgress).approvalUrl, false);
+  await server.setClock('2030-04-01T09:00:00+09:00');
+  await waitFor(async () =>
+    expect(await rider.call(getPayment, { params: { id } })).toMatchObject({
+      state: 'failed',
+    }),
+  );
+  await restart();
   await ending();
   await restart();
   expect(select(selectOutcome)).toMatchObject({
@@ -159,25 +191,20 @@ it('says that an order nobody approved ran out of time, also after a restart', a
   });
 });
 
-it.each([
-  ['a code that it does not know', 'seatsSoldOut', 'refused'],
-  ['an app that is too old even to cancel', 'updateRequired', 'updateRequired'],
-])('ends an order refused for %s', async (_, sent, code) => {
-  const refuses = (call: string) =>
-    call.endsWith('/payment') || sent === 'updateRequired';
+it('ends an order refused with a code that it does not know', async () => {
   tapWire(async (call, deliver) =>
-    call.startsWith('POST') && refuses(call)
+    call.startsWith('POST') && call.endsWith('/payment')
       ? ({
           status: 422,
           headers: { 'server-time': '1' },
-          data: { error: { code: sent } },
+          data: { error: { code: 'seatsSoldOut' } },
         } as never)
       : deliver(),
   );
   await pay(CARD);
   expect(await ending()).toMatchObject({
     reason: 'refused',
-    refusal: { code },
+    refusal: { code: 'refused' },
   });
   expect(await statuses()).not.toContain('pendingPayment');
 });

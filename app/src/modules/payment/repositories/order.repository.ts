@@ -7,6 +7,7 @@ import {
   type Payment,
   type Ticket,
 } from '@railticket/contract';
+import { PAYMENT_WINDOW_MS } from '@railticket/rules';
 import { hasCode } from '../../../core/api-error.util';
 import { send } from '../../../core/api.service';
 import { keepTickets } from '../../ticket/services/ticket-cache.service';
@@ -16,8 +17,6 @@ import type { Ending, Purchase } from '../store/purchase.schema';
 // Each function here answers with what the server said, and throws when it is still unknown.
 
 export type News = Progress | Ending;
-
-const UNSENT: News = { stage: 'unsent' };
 
 const byOrder = ({ ticketIds: [id] }: Purchase) => ({ params: { id } });
 
@@ -48,7 +47,7 @@ async function newsOfTicket(
   purchase: Purchase,
 ): Promise<News> {
   if (!ticket || ticket.status === 'pendingPayment') {
-    return UNSENT;
+    return { stage: 'unsent' };
   }
   return ticket.status === 'cancelled'
     ? (purchase.closing ?? { reason: 'lapsed' })
@@ -56,19 +55,23 @@ async function newsOfTicket(
 }
 
 async function newsOfPayment(
-  { state, ticketStatus, approvalUrl }: Payment,
+  { state, ticketStatus, approvalUrl, updatedAt }: Payment,
   purchase: Purchase,
 ): Promise<News> {
   if (ticketStatus === 'pendingPayment') {
     return { stage: approvalUrl ? 'approving' : 'waiting', approvalUrl };
   }
+  const ticket = await send(getTicket, byOrder(purchase));
   if (ticketStatus !== 'cancelled') {
-    return collect(await send(getTicket, byOrder(purchase)), purchase);
+    return collect(ticket, purchase);
   }
-  if (state === 'pending') {
-    return { reason: 'lapsed' };
+  if (ticket.refund) {
+    return { reason: 'returned' };
   }
-  return { reason: state === 'failed' ? 'declined' : 'returned' };
+  // A charge also fails when its page expires at the provider.
+  const openMs = Date.parse(updatedAt) - Date.parse(ticket.createdAt);
+  const declined = state === 'failed' && openMs < PAYMENT_WINDOW_MS;
+  return { reason: declined ? 'declined' : 'lapsed' };
 }
 
 export async function lookUpOrder(purchase: Purchase) {
@@ -101,16 +104,7 @@ export async function placeOrder(purchase: Purchase) {
 
 /** Ends as paid where the charge won the race. */
 export async function closeOrder(purchase: Purchase, ending: Ending) {
-  try {
-    const ticket = await orAbsent(send(cancelTicket, byOrder(purchase)));
-    // No payment is sent before the server has confirmed its order.
-    return ticket ? await newsOfTicket(ticket, purchase) : ending;
-  } catch (error) {
-    if (!hasCode(error, 'updateRequired')) {
-      throw error;
-    }
-    // This version may not cancel, and may not pay either.
-    const news = await lookUpOrder(purchase);
-    return news === UNSENT ? ending : news;
-  }
+  const ticket = await orAbsent(send(cancelTicket, byOrder(purchase)));
+  // No payment is sent before the server has confirmed its order.
+  return ticket ? newsOfTicket(ticket, purchase) : ending;
 }
