@@ -16,8 +16,9 @@ export function openStore() {
         storage ? persisted(name, reducer, storage, device.storage) : reducer,
       ]),
     ),
-    // redux-persist's own actions carry functions.
-    middleware: defaults => defaults({ serializableCheck: false }),
+    // redux-persist's own actions carry functions, and Immer already freezes the state.
+    middleware: defaults =>
+      defaults({ serializableCheck: false, immutableCheck: false }),
   }) as Store as Store<RootState>;
   const persistor = persistStore(store);
   attachStore({
