@@ -22,7 +22,7 @@ export const common = {
   offlineWait: 'This needs a connection, and will load when yours is back.',
   updateTitle: 'Update the app',
   updateRequired:
-    'This version can no longer buy or refund. Your tickets still show.',
+    'This version can no longer buy tickets. You can still show and refund yours.',
   updateAdvised:
     'This version cannot show everything that the railway sent. The tickets on this phone still show.',
   demo: 'Demo: not for travel',

@@ -34,8 +34,9 @@ export const payment = {
     'You are offline. We will check as soon as you are back, and you will not be charged twice.',
   providerSlow:
     'The payment provider is taking a while. You can leave this screen, and Home will say how it ended.',
-  enterCardTitle: 'Enter your card on the provider’s page',
-  enterCard: 'Finish there within 15 minutes, then come back here.',
+  enterCardTitle: 'Waiting for your card',
+  enterCard:
+    'Enter it on the provider’s page within 15 minutes, then come back here.',
   openCardPage: 'Open the card page',
   approveTitle: 'Waiting for your approval',
   approve:
@@ -84,7 +85,7 @@ export const payment = {
   viewPurchase: 'See what you bought',
   viewTicket: 'View ticket',
   upcomingTitle: 'Paid, and ready for {{date}}',
-  upcoming: 'Until then it is under Upcoming in My tickets.',
+  upcoming: 'It is under Upcoming in My tickets.',
   renewedTitle: 'Your pass is renewed',
   renewed:
     'The new pass takes over by itself on {{date}}.\nUntil then, keep showing your current one.',

@@ -25,7 +25,7 @@ export const common: Translation<typeof english> = {
   offlineWait: '通信が必要です。接続が戻ると自動で読み込みます。',
   updateTitle: 'アプリを更新してください',
   updateRequired:
-    'このバージョンでは購入や払い戻しができません。お持ちのきっぷは引き続き表示できます。',
+    'このバージョンでは購入できません。お持ちのきっぷの表示と払い戻しはできます。',
   updateAdvised:
     'このバージョンでは表示できない情報があります。この端末にあるきっぷは引き続き表示できます。',
   demo: 'デモ：乗車できません',

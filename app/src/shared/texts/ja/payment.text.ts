@@ -18,7 +18,7 @@ export const payment: Translation<typeof english> = {
   cvc: 'セキュリティコード',
   saveCard: 'このカードを保存する',
   willSave: 'このカードを保存します',
-  cardPage: 'カード情報は次のページで入力します',
+  cardPage: 'カード情報は次のページで入力',
   cardPageHint:
     '決済サービスのページです。カード番号が鉄道会社に渡ることはありません。',
   toCardPage: 'カード入力へ',
@@ -36,8 +36,8 @@ export const payment: Translation<typeof english> = {
     'オフラインです。接続が戻り次第確認します。二重に請求されることはありません。',
   providerSlow:
     '決済サービスの応答に時間がかかっています。この画面を離れても、結果はホームでお知らせします。',
-  enterCardTitle: '決済ページでカードを入力してください',
-  enterCard: '15分以内に入力を済ませ、この画面に戻ってください。',
+  enterCardTitle: 'カードの入力をお待ちしています',
+  enterCard: '15分以内に決済ページで入力し、\nこの画面に戻ってください。',
   openCardPage: 'カード入力ページを開く',
   approveTitle: '承認をお待ちしています',
   approve: '15分以内に決済サービスのページで承認し、この画面に戻ってください。',
@@ -52,7 +52,7 @@ export const payment: Translation<typeof english> = {
   unsent: '請求は発生していません。そのままもう一度お試しいただけます。',
   declinedTitle: 'お支払いが承認されませんでした',
   declined:
-    '請求は発生していません。内容をご確認いただくか、別のお支払い方法をお選びください。',
+    '請求は発生していません。内容を確認するか、別のお支払い方法をお選びください。',
   cancelledTitle: '購入は取り消されました',
   cancelled:
     'きっぷは発行されていません。あとから請求が届いた場合は、全額を自動で返金します。',
@@ -85,8 +85,7 @@ export const payment: Translation<typeof english> = {
   viewPurchase: '購入内容を見る',
   viewTicket: 'きっぷを見る',
   upcomingTitle: '{{date}}からご利用いただけます',
-  upcoming:
-    'お支払いは完了しました。それまではマイきっぷの「利用予定」に入っています。',
+  upcoming: 'それまでは、マイきっぷの\n「利用予定」に入っています。',
   renewedTitle: '定期券を継続しました',
   renewed:
     '{{date}}に新しい定期券へ自動で切り替わります。\nそれまでは今の定期券をご提示ください。',
