@@ -9,6 +9,7 @@ import {
 import type { Context } from '../../core/context';
 import type { Accounts } from '../auth/auth.module';
 import type { LoadedNetwork } from '../network/pack/load-network.service';
+import { rememberLast } from './collection.util';
 import { chooseFeedSources } from './feed-source.service';
 import { createFeeds } from './feed.service';
 import { createMyStationService } from './my-station.service';
@@ -24,34 +25,43 @@ export function createTimetableModule(
   { network, accounts }: Needs,
 ) {
   const { settings, db, clock, mount } = context;
-  const feeds = createFeeds(
-    context,
-    network,
-    chooseFeedSources(settings, network),
-  );
-  const timetable = createTimetableService(clock, network, feeds);
-  const myStations = createMyStationService(db, network, accounts);
+  // A revision that changes the track has stations of its own, so the feeds are matched anew.
+  const servicesFor = rememberLast((_stations: unknown) => {
+    const inForce = { ...network, ...network.at(clock.now()) };
+    const sources = chooseFeedSources(settings, inForce);
+    const feeds = createFeeds(context, inForce, sources);
+    return {
+      feeds,
+      timetable: createTimetableService(clock, inForce, feeds),
+      myStations: createMyStationService(db, inForce, accounts),
+    };
+  });
+  const current = () => servicesFor(network.at(clock.now()).stations);
+  // Wrong feed settings must stop the start.
+  current();
 
-  mount(getMyStations, ({ user }) => myStations.get(user.id));
+  mount(getMyStations, ({ user }) => current().myStations.get(user.id));
   mount(setMyStations, ({ user, body }) =>
-    myStations.set(user.id, body.stationIds),
+    current().myStations.set(user.id, body.stationIds),
   );
-  mount(editMyStations, ({ user, body }) => myStations.edit(user.id, body));
+  mount(editMyStations, ({ user, body }) =>
+    current().myStations.edit(user.id, body),
+  );
   mount(listBoards, async ({ user, query }) => {
-    const { stationIds } = await myStations.get(user.id);
-    return timetable.boards(stationIds, query.detailed ?? false);
+    const { stationIds } = await current().myStations.get(user.id);
+    return current().timetable.boards(stationIds, query.detailed ?? false);
   });
   mount(listDepartures, ({ params, query }) =>
     query.planned
-      ? timetable.plannedDay(params.id, query.date)
-      : timetable.day(params.id, query.date),
+      ? current().timetable.plannedDay(params.id, query.date)
+      : current().timetable.day(params.id, query.date),
   );
-  mount(listPositions, ({ params }) => timetable.live(params.id));
+  mount(listPositions, ({ params }) => current().timetable.live(params.id));
 
   if (settings.gtfs) {
     // Begun now so that a fault is logged at once; start-up does not wait for it.
     context.http.addHook('onListen', done => {
-      void feeds.editions();
+      void current().feeds.editions();
       done();
     });
   }
