@@ -1,12 +1,10 @@
-import { boardTrains } from '@railticket/rules';
 import { describe, expect, it } from 'vitest';
 import {
   editionsFrom,
   noonFeed,
   readTraffic,
-  sampleNetwork as network,
 } from '../../../../test/support/gtfs-feed';
-import { departuresOn } from '../departure.util';
+import { at, boards } from '../../../../test/support/noon-boards';
 import {
   STOP_RELATION,
   type StopUpdate,
@@ -17,7 +15,6 @@ import {
 } from './realtime.reader';
 
 const { SKIPPED, NO_DATA } = STOP_RELATION;
-const at = (time: string) => Date.parse(`2030-04-02T${time}:00+09:00`) / 1000;
 const noon = { tripId: 'noon' };
 const as = (
   relation: keyof typeof TRIP_RELATION,
@@ -28,32 +25,6 @@ const as = (
 });
 const late = { departure: { delay: 600 } };
 const PLANNED = '12:00 | 12:05#1 | 12:15';
-
-/** The day's trains at Takamatsu, Kōzai and Kinashi: time, #platform, +delay, and x if cancelled. */
-async function boards(
-  updates: TripUpdate[],
-  { feed = noonFeed(), time = '11:58', vehicles = [] as Vehicle[] } = {},
-) {
-  const editions = await editionsFrom(feed);
-  const now = at(time) * 1000;
-  const traffic = await readTraffic(editions, { updates, vehicles, now });
-  return ['takamatsu', 'kozai', 'kinashi']
-    .map(id => {
-      const station = network.stationById.get(id)!;
-      const day = departuresOn(editions, station, '2030-04-02', network.zone);
-      return boardTrains(day.departures, traffic(id))
-        .map(train =>
-          [
-            train.time,
-            train.platform && `#${train.platform}`,
-            train.delayMin > 0 ? `+${train.delayMin}` : '',
-            train.cancelled ? 'x' : '',
-          ].join(''),
-        )
-        .join(' ');
-    })
-    .join(' | ');
-}
 
 describe('the stop that an update means', () => {
   it.each<[string, StopUpdate[], string]>([
