@@ -220,5 +220,5 @@ test('deletion is blocked by a pass, lists the other tickets with Refund, and su
   expect(await rider.refusal(getMe)).toMatchObject({ status: 401 });
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .not.toContain('山田');
+    .not.toMatch(new RegExp(`${rider.user.nameKanji}|${rider.user.email}`));
 });
