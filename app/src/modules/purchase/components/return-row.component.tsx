@@ -1,4 +1,3 @@
-import { saleWindow } from '@railticket/rules';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../shared/components/button.component';
@@ -6,25 +5,22 @@ import { Calendar } from '../../../shared/components/date-field/calendar.compone
 import { Icon } from '../../../shared/components/icon.component';
 import { Sheet } from '../../../shared/components/sheet.component';
 import { Row } from '../../../shared/components/stack.component';
-import { Loaded } from '../../../shared/components/state.component';
 import { Tappable } from '../../../shared/components/tappable.component';
 import { Text } from '../../../shared/components/text.component';
-import { useToday } from '../../../shared/hooks/clock.hook';
-import { useNetwork } from '../../../shared/hooks/network.hook';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { space } from '../../../shared/theme/theme';
 
 interface Props {
   validFrom: string;
+  /** The last day on sale. */
+  lastDate: string;
   returnOn?: string;
   onChange: (returnOn?: string) => void;
 }
 
 /** A row of a `ListCard` that adds, changes or removes the way back. */
-export function ReturnRow({ validFrom, returnOn, onChange }: Props) {
+export function ReturnRow({ validFrom, lastDate, returnOn, onChange }: Props) {
   const { t, date } = useWording();
-  const network = useNetwork();
-  const today = useToday();
   const [open, setOpen] = useState(false);
   return (
     <Row gap="none" style={styles.row}>
@@ -56,19 +52,15 @@ export function ReturnRow({ validFrom, returnOn, onChange }: Props) {
         title={t('purchase.trip.returnDate')}
         onClose={() => setOpen(false)}
       >
-        <Loaded query={network}>
-          {({ advanceDays }) => (
-            <Calendar
-              firstDate={validFrom}
-              lastDate={saleWindow(today, advanceDays).lastDate}
-              value={returnOn ?? ''}
-              onChange={day => {
-                setOpen(false);
-                onChange(day);
-              }}
-            />
-          )}
-        </Loaded>
+        <Calendar
+          firstDate={validFrom}
+          lastDate={lastDate}
+          value={returnOn ?? ''}
+          onChange={day => {
+            setOpen(false);
+            onChange(day);
+          }}
+        />
       </Sheet>
     </Row>
   );

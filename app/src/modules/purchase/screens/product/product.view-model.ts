@@ -1,7 +1,9 @@
 import type { Party, PassKind } from '@railticket/contract';
+import { saleWindow } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { hasCode } from '../../../../core/api-error.util';
+import { useToday } from '../../../../shared/hooks/clock.hook';
 import { useNetwork } from '../../../../shared/hooks/network.hook';
 import { useCurrentDisruptions } from '../../../disruption/hooks/disruptions.hook';
 import {
@@ -32,7 +34,12 @@ export function useProductViewModel() {
   const { query, choice } = useTripPrice(trip);
   const refetch = useRetryAll();
   const holdsFare = useHoldsFare(trip);
-  const { passKinds = [], sellsExpress = true } = useNetwork().data ?? {};
+  const today = useToday();
+  const {
+    passKinds = [],
+    sellsExpress = true,
+    advanceDays = 0,
+  } = useNetwork().data ?? {};
   const riderName = useRiderName(ownerUserId);
   const advice = useTripAdvice(choice, choices, {
     id: ownerUserId,
@@ -65,6 +72,7 @@ export function useProductViewModel() {
       },
       wayBack: {
         validFrom,
+        lastDate: saleWindow(today, advanceDays).lastDate,
         returnOn,
         onChange: (day?: string) => changeDraft({ returnOn: day }),
       },
