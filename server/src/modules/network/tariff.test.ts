@@ -5,9 +5,11 @@ import {
   getHealth,
   getNetwork,
   getTicket,
+  listDepartures,
   listDiscounts,
   listRoutes,
   searchStations,
+  setMyStations,
 } from '@railticket/contract';
 import { sharesOf } from '@railticket/rules/network';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -56,6 +58,37 @@ describe('a revision', () => {
       code: 'priceChanged',
       details: { priceYen: 500 },
     });
+  });
+
+  it('opens a station, for tickets and for My station', async () => {
+    const withRow =
+      (file: string, row: string): Edit =>
+      text =>
+        `${SHORT_LINE[file]!(text)}\n${row}`;
+    const { server, rider } = await railwayWith({
+      'revisions/2030-04-01/stations.csv': withRow(
+        'stations.csv',
+        'd,丁,てい,D,,main,kagawa,34,134,true',
+      ),
+      'revisions/2030-04-01/line_stops.csv': withRow(
+        'line_stops.csv',
+        'own,d,6,,',
+      ),
+    });
+    const body = { stationIds: ['d'] };
+    expect((await rider.refusal(setMyStations, { body })).code).toBe(
+      'notFound',
+    );
+    await server.setClock(MIDNIGHT);
+
+    const ticket = await orderTicket(rider, { from: '乙', to: '丁' });
+    expect(ticket.priceYen).toBe(190);
+    expect(await rider.call(setMyStations, { body })).toMatchObject(body);
+    const day = await rider.call(listDepartures, {
+      params: { id: 'd' },
+      query: {},
+    });
+    expect(day.departures).not.toEqual([]);
   });
 
   it('changes the settings, the stations and the version on every reply', async () => {
