@@ -61,7 +61,7 @@ test('onto the partner line, each company has its share, and an express alone is
   await shop.toSection();
   await shop.section('高知', '奈半利');
   await expect(shownById(page, 'route')).toContainText(
-    /Kōchi.*Dosan Line.*Gomen.*Partner Sample Railway.*Gomen-Nahari Line.*Nahari.*Partner line 42\.7\skm/,
+    /Kōchi.*Dosan Line.*Gomen.*Partner Sample Railway\sGomen-Nahari Line.*Nahari.*Partner line 42\.7\skm/,
   );
   await shop.next();
   await expect(shownById(page, 'breakdown')).toContainText(

@@ -4,7 +4,6 @@ import type {
   Refusal,
   TermMonths,
 } from '@railticket/contract';
-import { isRefusal } from '../../refusal.util';
 import { known } from '../lookup.util';
 import type { AllowedRoute, Network, Span } from '../network.type';
 import type { Band, FareTable, TicketKind } from '../pack.type';
