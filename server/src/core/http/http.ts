@@ -138,6 +138,12 @@ export async function createHttp(settings: Settings, clock: Clock, log: Log) {
     askForUpdateBelow(http, settings.minAppVersion);
   }
   await http.register(etag, { weak: true });
-  await http.register(compress, { globalDecompression: false });
+  await http.register(compress, {
+    globalDecompression: false,
+    // Most replies are a few KB. Brotli makes those no smaller, and it and streams cost more to set up than to run.
+    encodings: ['gzip'],
+    syncThreshold: 16_384,
+    zlibOptions: { memLevel: 6, chunkSize: 2048 },
+  });
   return http;
 }
