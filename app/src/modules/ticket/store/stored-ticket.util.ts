@@ -36,10 +36,11 @@ export const readEntry = weakMapMemoize((entry: unknown) => {
 const firstFormatTicket = z.looseObject({ id: z.string(), priceYen: z.int() });
 
 /** From format 1, where each ticket was an order of its own and had no version. */
-export function withVersions({ tickets }: Record<string, unknown>) {
+export function withVersions({ tickets, ...others }: Record<string, unknown>) {
   const entries = Object.entries(unparsedById.safeParse(tickets).data ?? {});
   return {
     listed: true,
+    ...others,
     tickets: Object.fromEntries(
       entries.map(([id, entry]) => {
         const old = firstFormatTicket.safeParse(entry).data;
@@ -47,11 +48,12 @@ export function withVersions({ tickets }: Record<string, unknown>) {
         return [
           id,
           {
-            ...old,
             version: 0,
             order,
             continuesTicketId: null,
             replacesTicketId: null,
+            // A damaged format mark sends a newer cache here too.
+            ...old,
           },
         ];
       }),
