@@ -22,9 +22,9 @@ export const appUpdateSlice = createSlice({
   selectors: {
     selectUpdateNeed({ required, advised }) {
       if (required) {
-        return 'updateRequired';
+        return 'updateRequired' as const;
       }
-      return advised ? 'updateAdvised' : undefined;
+      return advised ? ('updateAdvised' as const) : undefined;
     },
   },
 });
