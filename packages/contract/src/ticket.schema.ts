@@ -112,7 +112,12 @@ export const MAX_TICKET_PAGE = 100;
 
 export const MAX_ORDER_TICKETS = 12;
 
-const priced = { id: uuid, expectedPriceYen: yen };
+const ordered = {
+  id: uuid,
+  expectedPriceYen: yen,
+  ownerUserId: uuid.optional(),
+  replacesTicketId: uuid.optional(),
+};
 
 export const createTicket = {
   method: 'POST',
@@ -120,14 +125,12 @@ export const createTicket = {
   summary:
     'Order tickets that await one payment; safe to repeat with the same ids',
   body: selectionWith({
-    ...priced,
-    ownerUserId: uuid.optional(),
+    ...ordered,
     /** Further tickets for the same owner. One refusal refuses all, and names its `index`. */
     more: z
-      .array(selectionWith(priced))
+      .array(selectionWith(ordered))
       .max(MAX_ORDER_TICKETS - 1)
       .optional(),
-    replacesTicketId: uuid.optional(),
   }),
   reply: ticket,
 } as const satisfies Call;

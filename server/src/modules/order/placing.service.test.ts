@@ -67,6 +67,24 @@ describeOnDatabases('ordering', kind => {
     }
   });
 
+  it('refuses a further ticket that names another owner, or a pass to replace', async () => {
+    const owner = await server.signUp();
+    await server.link(rider, owner);
+    const gift = { ownerUserId: owner.user.id };
+    const change = { replacesTicketId: (await buyTicket(rider, WORK_PASS)).id };
+    const first = await orderBody(rider);
+    const pass = await orderBody(rider, { ...WORK_PASS, to: '後免' });
+    for (const named of [gift, change]) {
+      const body = { ...first, more: [{ ...pass, ...named }] };
+      expect(await rider.refusal(createTicket, { body })).toMatchObject({
+        status: 400,
+        details: { fields: [{ path: 'more' }] },
+      });
+    }
+    const body = { ...first, ...gift, more: [{ ...pass, ...gift }] };
+    expect(await rider.call(createTicket, { body })).toMatchObject(gift);
+  });
+
   it('keeps the name that a pass was bought with', async () => {
     const [ticket, pass] = [
       await buyTicket(rider),

@@ -37,26 +37,25 @@ interface Wish {
 const newNumber = () =>
   `${randomInt(10 ** (NUMBER_DIGITS - 1), 10 ** NUMBER_DIGITS)}`;
 
-function wishOf(buyer: User, body: Body): Wish {
-  const { ownerUserId, replacesTicketId, more = [], ...first } = body;
-  const lines = [first, ...more].map(
-    ({ id, expectedPriceYen, ...selection }) => ({
-      id,
-      expectedPriceYen,
-      selection,
-    }),
-  );
-  if (new Set(lines.map(({ id }) => id)).size < lines.length) {
-    throw invalidFields([
-      { path: 'more', message: 'Each ticket needs an id of its own' },
-    ]);
+function wishOf(buyer: User, { more = [], ...first }: Body): Wish {
+  const { ownerUserId = buyer.id, replacesTicketId = null } = first;
+  const lines = [first, ...more].map(line => {
+    const { ownerUserId: _owner, replacesTicketId: _old, ...priced } = line;
+    const { id, expectedPriceYen, ...selection } = priced;
+    return { id, expectedPriceYen, selection };
+  });
+  const faults = [
+    new Set(lines.map(({ id }) => id)).size < lines.length &&
+      'Each ticket needs an id of its own',
+    more.some(line => (line.ownerUserId ?? ownerUserId) !== ownerUserId) &&
+      'All tickets of an order have the owner of the first',
+    more.some(line => line.replacesTicketId) &&
+      'Only the first ticket of an order can replace a pass',
+  ].flatMap(message => (message ? { path: 'more', message } : []));
+  if (faults.length > 0) {
+    throw invalidFields(faults);
   }
-  return {
-    payerUserId: buyer.id,
-    ownerUserId: ownerUserId ?? buyer.id,
-    replacesTicketId: replacesTicketId ?? null,
-    lines,
-  };
+  return { payerUserId: buyer.id, ownerUserId, replacesTicketId, lines };
 }
 
 const wishBehind = (order: Order): Wish => ({
