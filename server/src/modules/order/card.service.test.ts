@@ -152,7 +152,7 @@ describeOnDatabases('a saved card', async kind => {
   });
 });
 
-it('works with an adapter of the first protocol, which can neither cancel nor remove', async () => {
+it('works with an adapter of the first protocol, which has no card page, cancel or removal', async () => {
   const provider = await startFlakyProvider({ protocol: 1 });
   onTestFinished(provider.close);
   const server = await startTestServer({ providerUrl: provider.url });
@@ -168,6 +168,8 @@ it('works with an adapter of the first protocol, which can neither cancel nor re
   ).toEqual([]);
 
   const ticket = await orderTicket(rider);
+  const onPage = { ...byId(ticket), body: { method: 'card' } } as const;
+  expect((await rider.refusal(payTicket, onPage)).status).toBe(400);
   const { approvalUrl } = await rider.call(payTicket, {
     ...byId(ticket),
     body: { method: 'qr' },

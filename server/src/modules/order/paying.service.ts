@@ -6,7 +6,9 @@ import {
 } from '@railticket/contract';
 import { RefusalError, localDate, validityOn } from '@railticket/rules';
 import type { Db } from '../../core/database/tables';
+import { invalidFields } from '../../core/http/failure';
 import type { CallerSession } from '../../core/http/mount';
+import { isFirstVersion } from '../../core/provider/provider.schema';
 import type { Advance } from './advance.service';
 import { countTry, tryOf } from './caps.service';
 import { takeCardToken } from './card.repository';
@@ -30,7 +32,7 @@ export interface Payer {
 }
 
 export function createPaying(
-  { db, clock, zone, capped, display }: Till,
+  { db, clock, zone, capped, display, provider }: Till,
   advance: Advance,
   passOrders: PassOrders,
 ) {
@@ -42,9 +44,19 @@ export function createPaying(
     return order;
   }
 
+  const lacksCardPage = () =>
+    provider.describe().then(isFirstVersion, () => false);
+
   async function cardTokenFor(userId: string, request: PaymentRequest) {
-    if (request.method === 'qr' || !request.cardId) {
-      return request.method === 'card' ? request.cardToken : undefined;
+    if (request.method === 'qr') {
+      return undefined;
+    }
+    if (!request.cardId) {
+      if (!request.cardToken && (await lacksCardPage())) {
+        const message = 'This provider has no card page';
+        throw invalidFields([{ path: 'cardToken', message }]);
+      }
+      return request.cardToken;
     }
     const token = await takeCardToken(db, userId, request.cardId, clock.now());
     if (!token) {
