@@ -88,6 +88,17 @@ const sharesOf = (db: Db, { id }: { id: string }) =>
     .execute();
 
 describeOnDatabases('the upgrade to orders', kind => {
+  it('finishes a refund of ¥0 in flight without the provider', async () => {
+    const { add, like, refunded, now, serve } = await firstRelease(kind);
+    const owed = { paymentState: 'succeeded', dueAt: now };
+    const ticket = await add(like(refunded, { ...owed, refundReturnedYen: 0 }));
+    const { server, rider } = await serve();
+    await server.setClock(now + 11 * MINUTE_MS);
+    expect(await rider.call(getTicket, byId(ticket))).toMatchObject({
+      refund: { state: 'returned', yen: 0 },
+    });
+  });
+
   it('finishes payments and refunds in flight under their old keys', async () => {
     const { add, like, refunded, stamped, unpaid, now, serve } =
       await firstRelease(kind);

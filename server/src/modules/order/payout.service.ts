@@ -75,7 +75,8 @@ export function createPayout({ db, clock, provider }: Till) {
   }
 
   return async (read: Order, sent: RefundRow) => {
-    const unpaid = await send(read, sent);
+    // The first release could leave a refund of nothing owed, which no provider takes.
+    const unpaid = sent.yen > 0 ? await send(read, sent) : undefined;
     return db.transaction().execute(async trx => {
       const order = await lockOrder(trx, read);
       const refund = order.refunds[sent.position]!;
