@@ -1,9 +1,14 @@
 import type { Socket } from 'node:net';
-import { REFUSAL_STATUS, type RefusalCode } from '@railticket/contract';
+import {
+  REFUSAL_STATUS,
+  type Refusal,
+  type RefusalCode,
+} from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
 import type { FastifyError, FastifyReply } from 'fastify';
 import type * as z from 'zod';
 import { isDatabaseOutage } from '../database/database.error';
+import { codeFor } from './app-version';
 import { REFUSAL_MESSAGES } from './refusal-message.constant';
 
 const MAX_FIELDS_REPORTED = 20;
@@ -35,18 +40,19 @@ function codeOf(error: FastifyError): RefusalCode {
 export const toRefusal = (error: FastifyError | RefusalError) =>
   error instanceof RefusalError ? error : new RefusalError(codeOf(error));
 
-const bodyOf = ({ code, details }: RefusalError) =>
+const bodyOf = ({ code, details }: Refusal) =>
   JSON.stringify({ error: { code, message: REFUSAL_MESSAGES[code], details } });
 
 export function sendRefusal(reply: FastifyReply, refusal: RefusalError) {
-  const { code, details } = refusal;
+  const { details } = refusal;
+  const code = codeFor(reply.request, refusal.code);
   if (details?.retryAfterSeconds !== undefined) {
     reply.header('retry-after', details.retryAfterSeconds);
   }
   reply
     .code(REFUSAL_STATUS[code])
     .type('application/json; charset=utf-8')
-    .send(bodyOf(refusal));
+    .send(bodyOf({ code, details }));
 }
 
 /** For what never becomes a request, such as an address and headers of over 16 KB. */

@@ -3,7 +3,6 @@ import {
   introduceDevice,
   listTickets,
   refundTicket,
-  releaseDisplay,
   takeDisplay,
 } from '@railticket/contract';
 import { isPass } from '@railticket/rules';
@@ -38,21 +37,20 @@ async function passOf(phone: Rider) {
 }
 
 describeOnDatabases('the upgrade to one display phone', kind => {
-  it('leaves the tickets on the phone used last, and holds refunds until the other hands in', async () => {
+  it('leaves the tickets on the phone used last, and holds refunds until the other has read them', async () => {
     const { server, rider, second } = await upgradeWithSecondPhone(
       kind,
       MINUTE_MS,
     );
     const params = await passOf(rider);
     expect(params.signed).toBeDefined();
-    expect((await passOf(second)).signed).toBeUndefined();
     expect((await second.call(getMe)).phone.mustRelease).toBe(true);
     expect(await rider.refusal(refundTicket, { params })).toMatchObject({
       code: 'otherPhoneMayShow',
       details: { reason: 'untilItEnds' },
     });
 
-    await second.call(releaseDisplay, { body: { stamps: [] } });
+    expect((await passOf(second)).signed).toBeUndefined();
     const device = newDevice();
     await rider.call(introduceDevice, { body: device });
     const again = await server.signIn(rider.user.email, device);

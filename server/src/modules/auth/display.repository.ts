@@ -36,6 +36,21 @@ export async function insertCopies(db: Db, copies: TicketCopyRow[]) {
   }
 }
 
+export const endCopies = (
+  db: Db,
+  { userId, id }: SessionKey,
+  ticketIds: string[],
+  lastDay: string,
+) =>
+  db
+    .updateTable('ticketCopies')
+    .set({ lastDay })
+    .where('userId', '=', userId)
+    .where('sessionId', '=', id)
+    .where('ticketId', 'in', ticketIds)
+    .where('lastDay', '>', lastDay)
+    .execute();
+
 export const deleteCopies = (db: Db, { userId, id }: SessionKey) =>
   db
     .deleteFrom('ticketCopies')

@@ -16,6 +16,7 @@ import type {
 import type { CallerSession } from '../../core/http/mount';
 import {
   deleteCopies,
+  endCopies,
   forgetCopies,
   insertCopies,
   readActiveTickets,
@@ -29,7 +30,11 @@ import {
   readSession,
   type SessionKey,
 } from './session.repository';
-import { USE_RECORDED_EVERY_MS, isSignedIn } from './session.service';
+import {
+  USE_RECORDED_EVERY_MS,
+  isSignedIn,
+  lastUseOf,
+} from './session.service';
 import { lockOwnUser, patchUser } from './user.repository';
 
 /** After its colours have run out, an old phone's stamps are taken for this long. */
@@ -63,10 +68,13 @@ export function createDisplay(
     (await readActiveTickets(trx, userId, today())).length === 0;
 
   /** Reads are not recorded, so this assumes that the phone fetched all that it could have. */
-  async function copiesOn(trx: Db, { id, userId, usedAt }: SessionRow) {
+  async function copiesOn(trx: Db, session: SessionRow) {
+    const { id, userId, usedAt } = session;
     const now = clock.now();
     const latestUse = Math.min(now, (usedAt ?? now) + USE_RECORDED_EVERY_MS);
-    const tickets = await readActiveTickets(trx, userId, today());
+    // It may still have to send the stamp of a ticket that has ended since.
+    const lastHeardOn = dayOf(Math.min(now, lastUseOf(session)));
+    const tickets = await readActiveTickets(trx, userId, lastHeardOn);
     return tickets
       .filter(ticket => ticket.createdAt <= latestUse)
       .map(ticket => ({
@@ -178,8 +186,16 @@ export function createDisplay(
         }
       }),
 
-    /** The display phone stamps, and so does a former one until it has released the ticket. */
-    async mayStamp({ id, userId, displays }: CallerSession, ticketId: string) {
+    /** The phone no longer shows these tickets, but may still send their stamps. */
+    noteDropped: (session: SessionKey, ticketIds: string[]) =>
+      endCopies(db, session, ticketIds, addDays(today(), -1)),
+
+    /** A former display phone stamps while it may show the ticket, and sends earlier stamps until it has handed in. */
+    async mayStamp(
+      { id, userId, displays }: CallerSession,
+      ticketId: string,
+      { isEarlier }: { isEarlier: boolean },
+    ) {
       if (displays) {
         return true;
       }
@@ -187,7 +203,12 @@ export function createDisplay(
       const copies = await readCopies(db, userId);
       return (
         (current?.id === id && current.ended !== 'left') ||
-        copies.some(copy => copy.sessionId === id && copy.ticketId === ticketId)
+        copies.some(
+          copy =>
+            copy.sessionId === id &&
+            copy.ticketId === ticketId &&
+            (isEarlier || copy.lastDay >= today()),
+        )
       );
     },
 

@@ -31,12 +31,12 @@ export function createStampService(
     if (row.ownerUserId !== userId || isPass(row)) {
       throw new RefusalError('notUsable');
     }
-    if (!(await display.mayStamp(session, id))) {
+    if (!(await display.mayStamp(session, id, { isEarlier: !!usedAt }))) {
       throw new RefusalError('notDisplayPhone');
     }
     const now = clock.now();
     const claimed = usedAt ? Math.min(Date.parse(usedAt), now) : now;
-    const wasUndone = usedAt && claimed <= (row.stampUndoneAt ?? -1);
+    const wasUndone = usedAt && claimed <= (row.stampUndoneAt ?? -Infinity);
     if (row.usedAt !== null || wasUndone) {
       return row;
     }

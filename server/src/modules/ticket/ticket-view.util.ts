@@ -1,5 +1,4 @@
 import {
-  APP_VERSION_HEADER,
   named,
   type Ticket,
   type User,
@@ -16,6 +15,7 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { toInstant } from '../../core/clock';
 import type { TicketRow } from '../../core/database/tables/order.tables';
+import { isFirstReleaseApp } from '../../core/http/app-version';
 import type { CallerSession } from '../../core/http/mount';
 import type { DayColours } from '../../core/signing/day-colour.service';
 import type { Signer } from '../../core/signing/signer.service';
@@ -31,11 +31,6 @@ export interface Viewer {
   session: CallerSession;
   request: FastifyRequest;
 }
-
-/** The first release's app sends no version, and has the agent of Android's or iOS's HTTP library. */
-const isFirstReleaseApp = ({ headers }: FastifyRequest) =>
-  !headers[APP_VERSION_HEADER] &&
-  /okhttp|CFNetwork/.test(headers['user-agent'] ?? '');
 
 /** A row that keeps no name is seen by its owner alone, or has outlived their account. */
 function holderOf(row: TicketRow, owner: User | undefined) {

@@ -1,4 +1,5 @@
 import {
+  APP_VERSION_HEADER,
   cancelTicket,
   createTicket,
   getTicket,
@@ -66,6 +67,15 @@ export async function createTicketModule(
   const showOf = (order: Order, ticketId: string, viewer: Viewer) =>
     present(ticketOf(order, ticketId), order, viewer);
 
+  /** A client that names neither device nor version knows no hand-in: what it reads replaces its signed copies. */
+  async function noteRead({ session, request }: Viewer, ticketIds: string[]) {
+    const handsIn = session.introduced || request.headers[APP_VERSION_HEADER];
+    if (!session.displays && !handsIn && ticketIds.length > 0) {
+      // On a full disk the read must still answer; the next one tries again.
+      await accounts.display.noteDropped(session, ticketIds).catch(() => {});
+    }
+  }
+
   mount(createTicket, async ({ body, ...viewer }) =>
     showOf(
       await orders.place(viewer.user, viewer.session, body),
@@ -75,6 +85,7 @@ export async function createTicketModule(
   );
   mount(getTicket, async ({ params: { id }, ...viewer }) => {
     const read = await readOwnOrder(db, viewer.user.id, id);
+    await noteRead(viewer, [id]);
     const isUnpaid = read.status === 'pendingPayment';
     return showOf(isUnpaid ? await orders.advance(read) : read, id, viewer);
   });
@@ -84,6 +95,10 @@ export async function createTicketModule(
   mount(listTickets, async ({ query, ...viewer }) => {
     const today = localDate(clock.now(), zone);
     const page = await pageOfTickets(db, viewer.user.id, today, query);
+    await noteRead(
+      viewer,
+      page.rows.map(({ id }) => id),
+    );
     return {
       tickets: await show(page.rows, viewer),
       nextCursor: page.nextCursor,
