@@ -117,15 +117,19 @@ test('a pass holder pays for the rest only, and is told when a trip is covered @
   await doubleTap(button(page, t('common.next')));
   await expect(shownById(page, 'held')).toContainText('高松 → 坂出');
   await expect(runningPrice(page)).toHaveText('¥630');
-  await shownById(page, 'option-uncovered').click();
+  const rest = shownById(page, 'option-uncovered');
+  await expect(rest).toContainText(/¥280.*乗車券 坂出 → 丸亀\n/);
+  await rest.click();
+  await chooseReturn(page, '2030-04-02');
+  await expect(rest).toContainText(/¥560.*乗車券 坂出 ⇄ 丸亀\n改札/);
   await shop.next();
   await goToPayment(page, t);
   await payBySavedCard(page, t);
   await expect(band(page)).toBeVisible();
-  expect((await ticketsOf(rider))[0]).toMatchObject({
-    priceYen: 280,
-    item: { section: { origin: { name: '坂出' } } },
-  });
+  const fares = (await ticketsOf(rider))
+    .filter(({ kind }) => kind === 'oneway')
+    .map(({ item, priceYen }) => `${item.section?.origin.id} ${priceYen}`);
+  expect(fares.sort()).toEqual(['marugame 280', 'sakaide 280']);
 });
 
 test('another rider is priced by their own tickets and age @en', async ({

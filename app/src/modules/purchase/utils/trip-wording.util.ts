@@ -1,4 +1,10 @@
-import type { Quote, SoldItem, Trip, TripOption } from '@railticket/contract';
+import type {
+  Named,
+  Quote,
+  SoldItem,
+  Trip,
+  TripOption,
+} from '@railticket/contract';
 import type { Wording } from '../../../shared/utils/wording.util';
 
 type Wishes = Omit<Trip, 'routeId'>;
@@ -50,21 +56,48 @@ function reachOf({ t, scope }: Wording, { item }: Quote) {
     : t(`purchase.option.unlimited.${train}`, { areas: scope(item) });
 }
 
+/** A ticket and its like on the way back share a line. One for a part of the party says for whom. */
+function plainTicketLines(
+  { t, list, party, section }: Wording,
+  { selections, quotes }: TripOption,
+) {
+  const tickets = selections.flatMap((selection, index) => {
+    const ends = quotes[index]?.item.section;
+    const { kind, travellers, forTrip } = selection;
+    if (!ends || (kind !== 'oneway' && kind !== 'express')) {
+      return [];
+    }
+    const line = (from: Named, to: Named, bothWays?: boolean) =>
+      list([
+        `${t(`purchase.option.kinds.${kind}`)} ${section(from, to, bothWays)}`,
+        travellers !== forTrip?.travellers && party(selection),
+      ]);
+    return {
+      own: line(ends.origin, ends.dest),
+      reverse: line(ends.dest, ends.origin),
+      both: line(ends.origin, ends.dest, true),
+    };
+  });
+  return tickets.flatMap(({ own, reverse, both }, index) => {
+    const twin = tickets.findIndex(other => other.own === reverse);
+    if (twin < 0) {
+      return own;
+    }
+    return twin > index ? both : [];
+  });
+}
+
 /** What a rider agrees to by taking an option, a line each. */
 export function optionTerms(
   wording: Wording,
   option: TripOption,
   conditionsOf: (item: SoldItem) => string[],
 ) {
-  const { t, name, scope, period } = wording;
+  const { t, period } = wording;
   const products = productsOf(option);
-  const plain = option.quotes
-    .filter(quote => !products.includes(quote))
-    .map(({ item }) => `${name(item)} ${scope(item)}`);
+  const plain = plainTicketLines(wording, option);
   if (products.length === 0) {
-    return option.plain
-      ? []
-      : [...distinct(plain), t('purchase.option.showBoth')];
+    return option.plain ? [] : [...plain, t('purchase.option.showBoth')];
   }
   return distinct([
     ...products.flatMap(quote => [

@@ -111,6 +111,7 @@ export const purchase = {
     title: 'Ways to buy this trip',
     plain: 'Ordinary tickets',
     uncovered: 'Add to the tickets already held',
+    kinds: { oneway: 'Fare', express: 'Express' },
     eachWay: '{{product}}\u00a0×\u00a02',
     saving: 'Save {{saving}}',
     cheaper: 'You can save {{saving}}',

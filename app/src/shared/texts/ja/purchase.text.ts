@@ -107,6 +107,7 @@ export const purchase: Translation<typeof english> = {
     title: 'きっぷの買い方',
     plain: '通常のきっぷ',
     uncovered: 'お持ちのきっぷに買い足す',
+    kinds: { oneway: '乗車券', express: '特急券' },
     eachWay: '{{product}}\u00a0×\u00a02',
     saving: '{{saving}}おトク',
     cheaper: '{{saving}}安くできます',
