@@ -12,7 +12,7 @@ import {
 } from './steps/payment.steps';
 import { runningPrice } from './steps/purchase.steps';
 import { restartable, test } from './steps/shop.fixture';
-import { shownText } from './steps/ticket.steps';
+import { band, shownText } from './steps/ticket.steps';
 import { cacheApp, expect, expectPresentable, fakeTimeouts } from './support';
 
 const PAYMENT = '**/tickets/*/payment';
@@ -77,6 +77,8 @@ test('closed or with its session lapsed while payment is pending, the app comes 
   await page.goto('about:blank');
   await decide(approval.url(), true);
   await page.goto('/');
+  // Before the ticket is active, another sign-in would take the display.
+  await expect(band(page)).toBeVisible();
   await shop.expectBoughtOnce(await server.signIn(rider.user.email));
 });
 

@@ -12,6 +12,7 @@ import { queryClient } from '../src/config/query-client';
 import { send } from '../src/core/api.service';
 import { startSession } from '../src/core/session.service';
 import { useOrderQuotes } from '../src/modules/payment/repositories/quote.repository';
+import { useNetwork } from '../src/shared/hooks/network.hook';
 import { withStandIn } from './harness';
 import { restoredStore } from './restored-store';
 
@@ -31,14 +32,16 @@ it('quotes a change of pass again when the old pass starts while Payment is open
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </Provider>
   );
-  const { result } = renderHook(
-    () =>
-      useOrderQuotes(
-        { selections: [selection], replacesTicketId: old.id },
-        true,
-      ).data?.[0].replaces?.used.count,
-    { wrapper },
-  );
+  function useMonthsKept() {
+    // It brings the railway's time zone.
+    useNetwork();
+    const { data } = useOrderQuotes(
+      { selections: [selection], replacesTicketId: old.id },
+      true,
+    );
+    return data?.[0].replaces?.used.count;
+  }
+  const { result } = renderHook(useMonthsKept, { wrapper });
   await waitFor(() => expect(result.current).toBe(0));
 
   await server.setClock('2030-04-01T00:01:00+09:00');
