@@ -3,6 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, it } from 'vitest';
 import {
   BURST_MS,
+  CALLS_PER_TURN,
   PATIENCE_MS,
   SHORT_QUEUE,
   createTurns,
@@ -51,7 +52,9 @@ it('at twice its limit, stays busy, refuses quickly and refuses no payment', asy
   const calls = [];
   for (let step = 0; step < 20_000; step++) {
     calls.push(call('other'), call(step % 5 ? 'other' : 'payment'));
-    await nextTurn();
+    if (step % CALLS_PER_TURN === CALLS_PER_TURN - 1) {
+      await nextTurn();
+    }
   }
   await Promise.all(calls);
 

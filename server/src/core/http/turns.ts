@@ -11,6 +11,9 @@ export const SHORT_QUEUE = 256;
 /** Node accepts one connection a turn, so up to this many turns in a row go to accepting alone. */
 const ACCEPTING_TURNS = 32;
 
+/** Calls that start together share one look-up of their sessions. This is two opens of the app. */
+export const CALLS_PER_TURN = 10;
+
 export type Rank = keyof typeof PATIENCE_MS;
 type Answer = (refusal?: RefusalError) => void;
 
@@ -21,7 +24,7 @@ export const tooBusy = () =>
   });
 
 /**
- * Starts one call for each turn of the event loop, payments first. Calls then wait here, where
+ * Starts a few calls for each turn of the event loop, payments first. Calls then wait here, where
  * they can be ranked and refused, and not unseen in the sockets.
  */
 export function createTurns(
@@ -59,13 +62,14 @@ export function createTurns(
       refuseLate('payment', now());
       refuseLate('other', now());
     }
-    const next = queues.payment.shift() ?? queues.other.shift();
+    const next = queues.payment.splice(0, CALLS_PER_TURN);
+    next.push(...queues.other.splice(0, CALLS_PER_TURN - next.length));
     if (queues.payment.length + queues.other.length > 0) {
       setImmediate(turn);
     } else {
       busySince = undefined;
     }
-    next?.answer();
+    next.forEach(({ answer }) => answer());
   }
 
   return (rank: Rank, answer: Answer) => {
