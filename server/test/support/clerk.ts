@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { typedEmail } from '@railticket/contract';
 import type { Client } from './client';
-import { lastPrintedCode, type SpawnedServer } from './process';
+import { lastPrintedCode } from './process';
 
 export const CLERK = 'clerk@railway.example';
 
@@ -128,5 +128,5 @@ export async function mailedCode({ guest }: Client, email: string) {
   return (body as { code: string }).code;
 }
 
-export const clerkAt = async (server: SpawnedServer) =>
+export const clerkAt = async (server: Client & { printed: string[] }) =>
   signInToDesk(await deskUrlOf(server), CLERK, () => mailedCode(server, CLERK));

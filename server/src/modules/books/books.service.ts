@@ -1,4 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  setImmediate as nextTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
 import type {
   PaymentMethod,
   ProductKind,
@@ -117,6 +120,8 @@ function createRests() {
   let restedAt = performance.now();
   return async () => {
     if (performance.now() - restedAt > WORK_MS) {
+      // PostgreSQL works during the rest; SQLite's query would use it up, so that goes first.
+      await nextTurn();
       await sleep(REST_MS);
       restedAt = performance.now();
     }
@@ -139,12 +144,12 @@ export async function* readBooks(
       end: startOfLocalDay(addDays(date, 1), zone),
     };
     for await (const page of pagesOf(db, 'orders', day)) {
-      yield chargesOn(date, await readCharges(db, page));
-      await rest();
+      const [rows] = await Promise.all([readCharges(db, page), rest()]);
+      yield chargesOn(date, rows);
     }
     for await (const page of pagesOf(db, 'refunds', day)) {
-      yield refundsOn(date, await readRefunds(db, page));
-      await rest();
+      const [rows] = await Promise.all([readRefunds(db, page), rest()]);
+      yield refundsOn(date, rows);
     }
   }
 }

@@ -16,27 +16,34 @@ export async function findRiders(
   db: Db,
   terms: Exclude<SearchTerms, { ticketNumber: string }>,
 ) {
-  // In the order of the search index, so that the scan stops at a full page.
+  // Reads the search index alone, and in its order, so that the scan stops at a full page.
   const riders = db
     .selectFrom('users')
-    .select(['id', 'email', 'nameKanji', 'nameKana', 'nameKey', 'birthDate'])
+    .select('email')
     .orderBy('createdAt', 'desc')
-    .limit(MAX_FOUND + 1);
+    .limit(sql.lit(MAX_FOUND + 1));
+  const read = (emails: typeof riders) =>
+    db
+      .selectFrom('users')
+      .select(['id', 'email', 'nameKanji', 'nameKana', 'nameKey', 'birthDate'])
+      .where('email', 'in', emails)
+      .orderBy('createdAt', 'desc')
+      .execute();
   if ('email' in terms) {
-    const exact = await riders.where('email', '=', terms.email).execute();
+    const exact = await read(riders.where('email', '=', terms.email));
     return exact.length > 0
       ? exact
-      : riders.where(contains('email', terms.email)).execute();
+      : read(riders.where(contains('email', terms.email)));
   }
 
   const { words, birthDate } = terms;
   const born = birthDate ? riders.where('birthDate', '=', birthDate) : riders;
   if (words.length === 0) {
-    return birthDate ? born.execute() : [];
+    return birthDate ? read(born) : [];
   }
   await keyNewNames(db);
   const withEvery = (choices: ReturnType<typeof contains>[][]) =>
-    born.where(({ and, or }) => and(choices.map(any => or(any)))).execute();
+    read(born.where(({ and, or }) => and(choices.map(any => or(any)))));
   const inName = (keys: string[]) => keys.map(key => contains('nameKey', key));
 
   const found = await withEvery(
