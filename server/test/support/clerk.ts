@@ -27,7 +27,9 @@ export function deskCaller(url: string, usual: HeaderMap = {}) {
       method,
       redirect: 'manual',
       headers: { 'accept-language': 'en', origin: url, ...usual, ...extra },
-      body: method === 'POST' ? new URLSearchParams(pairs) : undefined,
+      // The app's tests see React Native's `fetch` type, which knows no such body.
+      body:
+        method === 'POST' ? (new URLSearchParams(pairs) as never) : undefined,
     });
     const { status, headers } = response;
     // Not `text()`, which would drop a byte order mark.
