@@ -72,7 +72,7 @@ const earlier = (column: Expression<unknown>) => sql<number>`(
     and (earlier."returnedAt", earlier.position) < (refunds."returnedAt", refunds.position)
 )`;
 
-/** A row for each share of the ticket of each refund that the provider has confirmed. */
+/** A row for each share of the ticket of each refund that has been paid. */
 export const readRefunds = (db: Db, { start, end }: Span) =>
   db
     .selectFrom('refunds')
@@ -91,6 +91,7 @@ export const readRefunds = (db: Db, { start, end }: Span) =>
       ...SOLD,
       'refunds.id',
       'refunds.ticketId',
+      'refunds.state',
       'refunds.returnedAt as at',
       'refunds.yen',
       'refunds.feeYen',

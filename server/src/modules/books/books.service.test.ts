@@ -10,9 +10,11 @@ import {
   payByCard,
 } from '../../../test/support/buy-ticket';
 import { clerkOf } from '../../../test/support/clerk';
+import { createCaller } from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
 import { ledgerAt, startFlakyProvider } from '../../../test/support/provider';
 import { serverForSuite } from '../../../test/support/server';
+import { selectOpenCases } from '../order/case.repository';
 
 describeOnDatabases('the books', async kind => {
   const provider = await startFlakyProvider();
@@ -93,6 +95,25 @@ describeOnDatabases('the books', async kind => {
     expect((await clerk.get('/books?date=2030-06-01&span=day')).text).toContain(
       'No money moved',
     );
+  });
+
+  it("take back the partner's share of a refund that staff paid by other means", async () => {
+    await goTo('2030-06-10T08:00');
+    const rider = await server.signUp();
+    const ticket = await buyTicket(rider);
+    const { id: key } = await rider.call(getPayment, byId(ticket));
+    const byHand = `/charges/${key}/refunds/by-hand`;
+    await createCaller(provider.url).send('PUT', byHand, { amountYen: 450 });
+    await rider.call(refundTicket, byId(ticket));
+    const { id } = (await selectOpenCases(server.context.db))[0]!;
+    const closing = { id, payRest: false, staffId: 'clerk', note: 'In cash' };
+    await server.modules.orders.closeCase(closing);
+
+    const clerk = await clerkOf(server);
+    const { text } = await clerk.get('/books?date=2030-06-10&span=day');
+    expect(text).toContain('Refunds paid by other means 0 ¥0 ¥740 ¥0 ¥740 ¥0');
+    expect(text).toContain('Total 1 ¥1,410 −¥670 ¥220 ¥960 ¥20');
+    expect(text).toMatch(/Owed to partners.* 1 ¥1,080 −¥1,080 ¥0 ¥0/);
   });
 
   it('open in Japanese Excel, where no cell runs as a formula', async () => {

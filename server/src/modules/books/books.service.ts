@@ -17,7 +17,9 @@ import type { Db } from '../../core/database/tables';
 import { pagesOf, readCharges, readRefunds } from './books.repository';
 
 /** A charge that bought no ticket: it came too late, or was of the wrong amount. */
-export const NO_TICKET = 'noTicket';
+const NO_TICKET = 'noTicket';
+/** Offsets a refund that staff paid themselves, since its money stays at the provider. */
+const OTHER_MEANS = 'otherMeans';
 
 /** Something that moved money, with each company's part of it. */
 export interface Booking {
@@ -25,7 +27,7 @@ export interface Booking {
   at: number;
   number: string;
   orderId: string;
-  kind: ProductKind | typeof NO_TICKET;
+  kind: ProductKind | typeof NO_TICKET | typeof OTHER_MEANS;
   productId: string;
   method: PaymentMethod | null;
   taxPercent: number;
@@ -101,15 +103,20 @@ const refundsOn = (
   date: string,
   rows: Awaited<ReturnType<typeof readRefunds>>,
 ) =>
-  gather(rows, row => row.id).map(({ row, shares }) => {
+  gather(rows, row => row.id).flatMap<Booking>(({ row, shares }) => {
     const earlier = { yen: row.earlierYen, feeYen: row.earlierFeeYen };
-    return row.ticketId
+    const refund = row.ticketId
       ? booking(
           date,
           row,
           refundParts({ shares, taxPercent: row.taxPercent }, row, earlier),
         )
       : withoutTicket(date, row, 'refund', -row.yen);
+    if (row.state === 'returned') {
+      return refund;
+    }
+    const offset = withoutTicket(date, row, 'refund', row.yen);
+    return [refund, { ...offset, kind: OTHER_MEANS }];
   });
 
 const WORK_MS = 10;

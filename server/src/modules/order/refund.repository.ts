@@ -31,6 +31,9 @@ function providerKeyOf(order: Order, ticketId: string | null, earlier: number) {
   return `return-${order.chargeKey}${suffix}`;
 }
 
+const returnedAtOf = (state: RefundRow['state'], now: number) =>
+  state === 'returned' || state === 'settledByStaff' ? now : null;
+
 /** Tells the phones, and books the sweep's next look. */
 async function publish(
   trx: Db,
@@ -82,7 +85,7 @@ export async function addRefund(
       given.providerKey ?? providerKeyOf(order, ticketId, earlier.length),
     state,
     createdAt: now,
-    returnedAt: state === 'returned' ? now : null,
+    returnedAt: returnedAtOf(state, now),
   };
   await trx.insertInto('refunds').values(refund).execute();
   if (refund.note !== null) {
@@ -100,7 +103,7 @@ export async function changeRefund(
   { state, yen = refund.yen }: Pick<RefundRow, 'state'> & { yen?: number },
   now: number,
 ) {
-  const changes = { state, yen, returnedAt: state === 'returned' ? now : null };
+  const changes = { state, yen, returnedAt: returnedAtOf(state, now) };
   await trx
     .updateTable('refunds')
     .set(changes)

@@ -108,7 +108,7 @@ const refunds = ({ schema }: Kysely<unknown>) =>
     .addUniqueConstraint('refundsOfOrder', ['orderId', 'position'])
     .addCheckConstraint(
       'refundIsWhole',
-      sql`"yen" >= 0 and ("state" = 'returned') = ("returnedAt" is not null)`,
+      sql`"yen" >= 0 and ("state" in ('returned', 'settledByStaff')) = ("returnedAt" is not null)`,
     );
 
 const cases = ({ schema }: Kysely<unknown>) =>

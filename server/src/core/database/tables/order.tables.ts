@@ -111,7 +111,7 @@ export interface RefundRow {
   /** `settledByStaff` went back by other means, so the provider's ledger does not hold it. */
   state: 'owed' | 'returned' | 'needsStaff' | 'settledByStaff';
   createdAt: number;
-  /** When we learned that the provider had returned it. */
+  /** When we learned that it had gone back, by the provider or by other means. */
   returnedAt: number | null;
 }
 

@@ -38,6 +38,7 @@ export const booksText = bilingual(
       commuter: 'Commuter pass',
       commuterPlus: 'Discounted pass',
       noTicket: 'Charges that bought no ticket',
+      otherMeans: 'Refunds paid by other means',
     },
   },
   {
@@ -76,6 +77,7 @@ export const booksText = bilingual(
       commuter: '定期券',
       commuterPlus: '割引定期券',
       noTicket: '発券のない請求',
+      otherMeans: '別途返金分の調整',
     },
   },
 );

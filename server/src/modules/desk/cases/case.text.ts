@@ -44,7 +44,7 @@ export const caseText = bilingual(
     restHints: {
       again: 'If the provider refuses again, a new case opens.',
       otherwise:
-        'Such as cash or a transfer. That is outside the provider’s ledger, and so outside the books.',
+        'Such as cash or a transfer. The books show it as a refund paid by other means.',
     },
   },
   {
@@ -87,8 +87,7 @@ export const caseText = bilingual(
     },
     restHints: {
       again: '再び受け付けられなかった場合は、新しい件として表示されます。',
-      otherwise:
-        '現金や振込など。決済会社の台帳には載らないため、売上にも含まれません。',
+      otherwise: '現金や振込など。売上には別途返金分として計上されます。',
     },
   },
 );
