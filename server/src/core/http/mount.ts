@@ -1,9 +1,11 @@
 import {
   cancelTicket,
+  createQuote,
   createTicket,
   failure,
   getHealth,
   getPayment,
+  getTicket,
   listCards,
   payTicket,
   releaseDisplay,
@@ -29,10 +31,12 @@ import {
 import { createTurns } from './turns';
 
 const PAYMENT_CALLS = new Set<Call>([
+  createQuote,
   listCards,
   createTicket,
   payTicket,
   getPayment,
+  getTicket,
   cancelTicket,
 ]);
 
