@@ -40,7 +40,7 @@ export interface Site {
 export type Answer<Reply> = { reply: Reply } | { code: string };
 type Handler = (input: object) => Promise<unknown>;
 
-const REQUEST = { ip: '127.0.0.1' };
+const REQUEST = { headers: {}, ip: '127.0.0.1' };
 const NEVER_STOPS = new AbortController().signal;
 
 const isCrash = (error: unknown) =>

@@ -45,6 +45,7 @@ export function faultyProvider(world: World, ledger: Ledger): PaymentProvider {
   return {
     describe: async () => ({
       test: true,
+      protocol: 2,
       tokenUrl: 'https://provider.invalid',
     }),
     charge(key, order) {
