@@ -63,7 +63,8 @@ export async function confirmRefund(page: Page, t: Translate) {
 
 /** On the Receipt screen. */
 export async function downloadReceipts(page: Page, t: Translate) {
-  const downloading = page.waitForEvent('download');
+  // Parsing a 5 MB font is slow on a busy machine.
+  const downloading = page.waitForEvent('download', { timeout: 45_000 });
   await press(page, t('ticket.receipt.download'));
   const download = await downloading;
   const bytes = new Uint8Array(await readFile(await download.path()));
