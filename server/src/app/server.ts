@@ -1,18 +1,21 @@
 import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
+import { Kysely } from 'kysely';
 import type { DestinationStream } from 'pino';
 import { Counter, Registry } from 'prom-client';
 import { createClock } from '../core/clock';
 import type { Context } from '../core/context';
-import { openDatabase } from '../core/database/database';
+import { openDialect } from '../core/database/database';
 import { forgetExpired } from '../core/database/forget-expired';
 import { migrate } from '../core/database/migrate';
+import type { Db } from '../core/database/tables';
 import { createDueWork } from '../core/due-work';
 import { httpOrigin } from '../core/http/address.util';
 import { prepareDrain } from '../core/http/drain';
 import { createHttp } from '../core/http/http';
 import { createMount } from '../core/http/mount';
+import { createTurns } from '../core/http/turns';
 import { createLog } from '../core/log';
 import type { Settings } from '../core/settings';
 import { createSessions } from '../modules/auth/session.service';
@@ -49,7 +52,8 @@ async function assemble(
   onClose: Context['onClose'],
 ) {
   const log = createLog(settings.logLevel, output.log);
-  const db = await openDatabase(settings.database);
+  const dialect = await openDialect(settings.database);
+  const db: Db = new Kysely({ dialect });
   onClose(() => db.destroy());
   await migrate(db);
   const demo = await settleDemo(db, settings, log);
@@ -82,6 +86,7 @@ async function assemble(
     ...createMount(http, {
       userOf: sessions.userOf,
       limited: !settings.testControls,
+      awaitTurn: createTurns(http.server, dialect.isBackedUp),
     }),
     ownUrl: () => (url ??= listeningUrl(http)),
     publicUrl: request =>

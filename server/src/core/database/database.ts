@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { Kysely, sql } from 'kysely';
+import { Kysely, sql, type Dialect } from 'kysely';
 import type { Db, Tables } from './tables';
 
 export const isPostgresUrl = (target: string) =>
   /^postgres(ql)?:\/\//.test(target);
 
 /** Opens a `postgres://` URL, a SQLite file or `:memory:`. Only that driver is loaded. */
-export async function openDialect(target: string) {
+export async function openDialect(
+  target: string,
+): Promise<Dialect & { isBackedUp?(): boolean }> {
   if (target.includes('://') && !isPostgresUrl(target)) {
     throw new Error(
       'A database is a SQLite file, :memory: or a postgres:// URL',

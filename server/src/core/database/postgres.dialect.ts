@@ -89,5 +89,7 @@ export function postgresDialect(url: string) {
   }
 
   const end = () => pool.end().finally(link.stop);
-  return new PostgresDialect({ pool: { connect, end } });
+  return Object.assign(new PostgresDialect({ pool: { connect, end } }), {
+    isBackedUp: () => pool.waitingCount > 3 * POOL_SIZE,
+  });
 }

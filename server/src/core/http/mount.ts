@@ -28,7 +28,7 @@ import {
   createRateLimit,
   noRateLimit,
 } from './rate-limit';
-import { createTurns } from './turns';
+import type { createTurns } from './turns';
 
 const PAYMENT_CALLS = new Set<Call>([
   createQuote,
@@ -101,18 +101,18 @@ function schemaOf({ summary, open, params, query, body, reply }: Call) {
 interface Guards {
   userOf(token: string): Promise<Caller>;
   limited: boolean;
+  awaitTurn: ReturnType<typeof createTurns>;
 }
 
 /** Gives the function that serves a call of the contract, and the guard of calls without a session. */
 export function createMount(
   http: FastifyInstance,
-  { userOf, limited }: Guards,
+  { userOf, limited, awaitTurn }: Guards,
 ) {
   const perMinute = (calls: number) =>
     limited ? createRateLimit(calls, 60) : noRateLimit;
   const limitAccount = perMinute(CALLS_PER_ACCOUNT_MINUTE);
   const limitSource = perMinute(CALLS_PER_SOURCE_MINUTE);
-  const awaitTurn = createTurns(http.server);
   http.decorateRequest('user', null);
   http.decorateRequest('session', null);
 

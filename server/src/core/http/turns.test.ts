@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 import {
   BURST_MS,
   CALLS_PER_TURN,
+  HOLD_MS,
   PATIENCE_MS,
   SHORT_QUEUE,
   createTurns,
@@ -13,10 +14,14 @@ import {
 const WORK_MS = 0.5;
 
 /** Each call that is served takes `workMs` of a clock that only work moves. */
-function busyNode(workMs = WORK_MS) {
+function busyNode(workMs = WORK_MS, isBackedUp = false) {
   let time = 0;
   const server = new EventEmitter();
-  const awaitTurn = createTurns(server, () => time);
+  const awaitTurn = createTurns(
+    server,
+    () => isBackedUp,
+    () => time,
+  );
   const answers: { rank: Rank; at: number; waited: number; retry?: number }[] =
     [];
   function call(rank: Rank) {
@@ -36,7 +41,7 @@ function busyNode(workMs = WORK_MS) {
 it('serves burst after burst whole, payments first', async () => {
   const { call, answers } = busyNode();
   const size = (3 * BURST_MS) / WORK_MS;
-  for (const _ of [1, 2]) {
+  for (let burst = 0; burst < 2; burst++) {
     const others = Array.from({ length: size - 1 }, () => call('other'));
     await Promise.all([...others, call('payment')]);
   }
@@ -86,4 +91,14 @@ it('takes in waiting connections before it serves, and is not starved by them', 
     await nextTurn();
   }
   expect(accepted).toBeGreaterThan(30);
+});
+
+it('leaves a backed-up database to payments, for a while', async () => {
+  const { call, answers } = busyNode(HOLD_MS / 2, true);
+  const other = call('other');
+  await call('payment');
+  await call('payment');
+  expect(answers).toHaveLength(2);
+  await other;
+  expect(answers[2]).toMatchObject({ waited: HOLD_MS, retry: undefined });
 });

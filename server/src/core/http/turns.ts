@@ -8,6 +8,8 @@ export const PATIENCE_MS = { payment: 5000, other: 200 };
 
 /** A queue this short refuses nobody, so a node that stalls for a moment only answers late. */
 export const SHORT_QUEUE = 256;
+/** The longest that a call is kept from a backed-up database, which may be down, not busy. */
+export const HOLD_MS = 500;
 /** Node accepts one connection a turn, so up to this many turns in a row go to accepting alone. */
 const ACCEPTING_TURNS = 32;
 
@@ -25,10 +27,11 @@ export const tooBusy = () =>
 
 /**
  * Starts a few calls for each turn of the event loop, payments first. Calls then wait here, where
- * they can be ranked and refused, and not unseen in the sockets.
+ * they can be ranked and refused, and not unseen in the sockets or the database's pool.
  */
 export function createTurns(
   server: EventEmitter,
+  isDatabaseBackedUp = () => false,
   now = () => performance.now(),
 ) {
   const queues: Record<Rank, { since: number; answer: Answer }[]> = {
@@ -63,8 +66,15 @@ export function createTurns(
       refuseLate('other', now());
     }
     const next = queues.payment.splice(0, CALLS_PER_TURN);
-    next.push(...queues.other.splice(0, CALLS_PER_TURN - next.length));
-    if (queues.payment.length + queues.other.length > 0) {
+    const oldest = queues.other[0];
+    const holds =
+      oldest && isDatabaseBackedUp() && now() - oldest.since < HOLD_MS;
+    if (!holds) {
+      next.push(...queues.other.splice(0, CALLS_PER_TURN - next.length));
+    }
+    if (holds && next.length === 0) {
+      setTimeout(turn);
+    } else if (queues.payment.length + queues.other.length > 0) {
       setImmediate(turn);
     } else {
       busySince = undefined;

@@ -11,7 +11,6 @@ import {
   TRIP_RELATION,
   type TripDescriptor,
   type TripUpdate,
-  type Vehicle,
 } from './realtime.reader';
 
 const { SKIPPED, NO_DATA } = STOP_RELATION;
