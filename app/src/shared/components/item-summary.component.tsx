@@ -21,6 +21,15 @@ export function ItemSummary({
   const wording = useWording();
   const conditions = useTicketConditions()(item);
   const via = wording.via(item.section?.via ?? []);
+  const whenAndWho = [
+    wording.period(validFrom, validTo),
+    wording.party(selection),
+  ];
+  // Several days and a mixed party outgrow a line, which would break inside "2 children".
+  const long =
+    validFrom !== validTo &&
+    selection.childCount > 0 &&
+    selection.travellers > selection.childCount;
   return (
     <Column gap="xs">
       <Text size="label" bold ink="accent">
@@ -35,10 +44,7 @@ export function ItemSummary({
         </Text>
       ) : null}
       <Text size="label" ink="muted">
-        {wording.list([
-          wording.period(validFrom, validTo),
-          wording.party(selection),
-        ])}
+        {long ? whenAndWho.join('\n') : wording.list(whenAndWho)}
       </Text>
       {conditions.map(condition => (
         <Text key={condition} size="label" ink="muted">

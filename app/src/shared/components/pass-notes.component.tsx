@@ -100,7 +100,7 @@ export function ChangeSum({ replaces, priceYen, children }: SumProps) {
           value={formatYen(priceYen)}
         />
       )}
-      <Text size="label" ink="muted">
+      <Text size="label" ink={returnedYen > 0 ? 'muted' : 'warning'}>
         {t(`pass.change.${returnedYen > 0 ? refundNote : 'returnsNothing'}`, {
           amount: returned,
         })}

@@ -7,6 +7,7 @@ import {
   SwitchRow,
 } from '../../../shared/components/list-row.component';
 import { Column, Row } from '../../../shared/components/stack.component';
+import { Text } from '../../../shared/components/text.component';
 import { space } from '../../../shared/theme/theme';
 import type { PaymentMethodChoice } from '../hooks/payment-method.hook';
 
@@ -38,7 +39,6 @@ export function CardFields({
             control={control}
             name="number"
             label={t('payment.cardNumber')}
-            hint={demo ? t('payment.testCard') : undefined}
             inputMode="numeric"
             autoComplete="cc-number"
           />
@@ -64,6 +64,12 @@ export function CardFields({
               />
             </View>
           </Row>
+          {/* Not the number's hint, which its error would replace. */}
+          {demo && (
+            <Text size="label" ink="muted">
+              {t('payment.testCard')}
+            </Text>
+          )}
         </Column>
       )}
     </ListCard>

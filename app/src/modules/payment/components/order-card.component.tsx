@@ -1,4 +1,5 @@
 import type { Quote, Selection } from '@railticket/contract';
+import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Divider } from '../../../shared/components/card.component';
 import { ItemSummary } from '../../../shared/components/item-summary.component';
@@ -69,13 +70,19 @@ export function OrderCard({ selections, quotes, riderName }: Props) {
     quote,
     selection: selections[index]!,
   }));
+  const firstBack = lines.find(
+    ({ selection }) => selection.forTrip?.leg === 'back',
+  );
   return (
     <Card testID="order">
       {lines.length === 1 ? (
         <ItemSummary {...quotes[0]!} selection={selections[0]!} />
       ) : (
         groupLines(lines).map((group, index) => (
-          <LineGroup key={index} lines={group} />
+          <Fragment key={index}>
+            {index > 0 && group[0] === firstBack && <Divider />}
+            <LineGroup lines={group} />
+          </Fragment>
         ))
       )}
       {[...conditions].map(condition => (

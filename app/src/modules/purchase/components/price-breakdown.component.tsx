@@ -33,6 +33,11 @@ function TicketPrice({ quote }: { quote: Quote }) {
       ' ',
     ),
   );
+  // One company's fare for the distance shown would only repeat the lines above.
+  const explainsParts =
+    parts.length > 1 ||
+    (parts.length > 0 && breakdown.pairFare) ||
+    isByFareKm(quote);
   return (
     <Column gap="xs">
       <Column gap="none">
@@ -55,7 +60,7 @@ function TicketPrice({ quote }: { quote: Quote }) {
             value={formatYen(number * yen)}
           />
         ))}
-      {parts.length > 0 && (
+      {explainsParts && (
         <Text size="caption" ink="muted">
           {t(
             breakdown.pairFare

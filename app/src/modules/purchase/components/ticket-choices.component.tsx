@@ -33,10 +33,11 @@ export function TicketChoices({
   holdsFare,
   onChange,
 }: Props) {
-  const { t, period, scope } = useWording();
+  const { t, period, section } = useWording();
   const errorText = useErrorText();
   const { oneway, expressPart } = offers;
   const express = expressPart ?? offers.express;
+  const part = expressPart?.quote.item.section;
 
   function drawRow(own: 'fare' | 'express', { quote, refusal }: Offer) {
     const kind = own === 'fare' ? 'oneway' : own;
@@ -70,10 +71,10 @@ export function TicketChoices({
             title={t(`purchase.product.${kind}`)}
             priceYen={quote?.priceYen}
           />
-          {own === 'express' && expressPart && (
+          {own === 'express' && part && (
             <Text size="label" bold ink="warning">
               {t('purchase.product.expressPart', {
-                section: scope(expressPart.quote.item),
+                section: section(part.origin, part.dest, round),
               })}
             </Text>
           )}

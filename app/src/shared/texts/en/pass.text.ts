@@ -65,7 +65,7 @@ export const pass = {
   },
   change: {
     action: 'Change section or type',
-    hint: 'For a move or a new school. This pass is refunded when the new one is paid.',
+    hint: 'For a move or a new school. You see any refund before you pay.',
     chooseSection:
       'Choose the new section, or keep this one to change only the type of pass.',
     replacing: 'In place of {{section}}',
@@ -90,7 +90,7 @@ export const pass = {
     returnsToPayer:
       'You pay the new pass in full. {{amount}} goes back to the person who paid for the old one.',
     returnsNothing:
-      'Nothing is left to return. To use the old pass to its end, buy the new one separately.',
+      'The deductions use up the whole price. To use the old pass to its end, buy the new one separately.',
   },
   gap: {
     title: 'No pass for {{period}}',
@@ -130,7 +130,7 @@ export const pass = {
     priceRise:
       'From {{date}} it costs {{later}}. Renew before then to pay {{now}}.',
     laterRise: 'From {{date}} this pass costs {{later}}, in place of {{now}}.',
-    otherTerm: 'Renew with another term or start',
+    otherTerm: 'Renew with other dates',
     summary: 'Next: {{period}} · {{price}}',
     tomorrow: 'Start tomorrow',
     dismiss: 'Hide this expired pass',

@@ -99,6 +99,7 @@ export const purchase = {
     round: 'Round trip',
     withoutExpress: 'One-way and return',
     days: '{{out}}, back {{back}}',
+    dayReturn: '{{out}}, back the same day',
     returnMoved:
       'The return cannot come before the way out, so it is now {{date}}.',
     tickets: {
@@ -121,8 +122,8 @@ export const purchase = {
       local: 'One ride, express not included',
     },
     unlimited: {
-      express: 'Unlimited rides ({{areas}}), in unreserved express seats too',
-      local: 'Unlimited rides ({{areas}}), never on an express',
+      express: 'Unlimited rides, unreserved express included: {{areas}}',
+      local: 'Unlimited rides, no express: {{areas}}',
     },
     personal: 'For the account holder only, with an age limit',
     plus: '+ {{ticket}}',

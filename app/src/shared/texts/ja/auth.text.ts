@@ -21,7 +21,7 @@ export const auth: Translation<typeof english> = {
     '同じアドレスでログインすると、この端末のきっぷをそのまま使えます。',
   profileTitle: 'お客さま情報',
   profileIntro:
-    'お名前は定期券とその領収書に表示されます。生年月日は購入できるきっぷの判定に使います。',
+    'お名前は定期券とその領収書に表示されます。生年月日は年齢条件の確認に使います。',
   editProfile: 'お客さま情報の変更',
   editProfileIntro: '購入済みの定期券は、購入時のお名前のままです。',
   name: '氏名',

@@ -26,7 +26,7 @@ export const pass: Translation<typeof english> = {
     adult: '{{name}}さんの大人用の金額です。',
     child: '{{name}}さんの小児用の金額です。',
   },
-  linkHint: 'お子さまの分は、設定でアカウントを連携すると購入できます。',
+  linkHint: 'お子さまの分は、設定のアカウント連携が必要です。',
   level: '学校の種類',
   levels: {
     university: '大学',
@@ -66,7 +66,7 @@ export const pass: Translation<typeof english> = {
   },
   change: {
     action: '区間・種類を変更',
-    hint: '引っ越しや進学のときに。新しい定期券のお支払いと同時に、この定期券を払い戻します。',
+    hint: '引っ越しや進学のときに。払い戻し額はお支払い前に確認できます。',
     chooseSection:
       '新しい区間を選んでください。種類だけを変える場合は、そのまま進んでください。',
     replacing: '{{section}}からの変更',
@@ -88,7 +88,7 @@ export const pass: Translation<typeof english> = {
     returnsToPayer:
       '新しい定期券の全額をお支払いください。{{amount}}は変更前の定期券を購入した方へ返金します。',
     returnsNothing:
-      '払い戻し額はありません。いまの定期券を期限まで使う場合は、新しい定期券を別に購入してください。',
+      '差し引く額が購入額に達するため、払い戻し額はありません。いまの定期券を期限まで使う場合は、新しい定期券を別に購入してください。',
   },
   gap: {
     title: '{{period}}は定期券なし',

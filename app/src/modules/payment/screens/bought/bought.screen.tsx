@@ -47,7 +47,7 @@ export default function BoughtScreen() {
         {openTicket && (
           <Button
             look="secondary"
-            label={t('payment.viewTicket')}
+            label={t(model.pass ? 'payment.viewPass' : 'payment.viewTicket')}
             onPress={openTicket}
           />
         )}

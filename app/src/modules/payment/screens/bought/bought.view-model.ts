@@ -1,3 +1,4 @@
+import { isPass } from '@railticket/rules';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { select } from '../../../../core/store-access.service';
@@ -16,6 +17,7 @@ export function useBoughtViewModel() {
   const forOther = isForOther(purchase);
   return {
     purchase,
+    pass: purchase.checkout.selections.some(isPass),
     renews: ending.renews,
     sentTo: forOther ? ending.riderName : undefined,
     firstDay: purchase.quotes.map(quote => quote.validFrom).sort()[0]!,
