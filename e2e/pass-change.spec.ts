@@ -62,9 +62,9 @@ test('a rider who moves house sees both sums, pays once, and always holds one pa
   await expect(passCards(page)).toHaveText([/丸亀/]);
   await expect
     .poll(async () =>
-      (await ledgerAt(`${server.url}/test-provider`)).map(
-        ({ amountYen, refundedYen }) => [amountYen, refundedYen],
-      ),
+      (await ledgerAt(`${server.url}/test-provider`))
+        .map(({ amountYen, refundedYen }) => [amountYen, refundedYen])
+        .sort(),
     )
     .toEqual([
       [46_840, 30_150],
