@@ -39,7 +39,7 @@ test('left on a pass on its last evening, the screen is on the next one in the m
 
   await openMyTickets(page, t, 'upcoming');
   await openDetail(page);
-  await press(page, t('ticket.show'));
+  await press(page, t('pass.show'));
   await expect(shownById(page, 'ticket-upcoming')).toContainText(
     '5月1日(水)から有効',
   );

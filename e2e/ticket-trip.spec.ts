@@ -15,10 +15,12 @@ import { button, press, shownById } from './steps/locators';
 import { payByCard } from './steps/payment.steps';
 import {
   cards,
+  daysLater,
   downloadReceipts,
   face,
   formatYen,
   openDetail,
+  openMyTickets,
   showTicket,
   shownText,
   stampShownTicket,
@@ -80,6 +82,18 @@ test('a round trip is two cards with Buy in view, and one Use stamps a leg’s f
   await expect
     .poll(async () => (await trip.read()).map(({ usedAt }) => usedAt !== null))
     .toEqual([true, true, false, false]);
+
+  await press(page, t('common.close'));
+  await press(page, t('ticket.receipt.title'));
+  await expect(page.getByTestId('receipt').first()).toContainText(
+    '松山 → 高松',
+  );
+
+  await server.setClock(daysLater(3));
+  await page.reload();
+  await openMyTickets(page, t, 'past');
+  await expect(cards(page)).toContainText([t('ticket.state.used')]);
+  await expect(cards(page)).not.toContainText(t('ticket.state.expired'));
 });
 
 test('a trip is refunded in one go with each fee shown, and has one PDF @en', async ({
@@ -92,6 +106,7 @@ test('a trip is refunded in one go with each fee shown, and has one PDF @en', as
   const trip = await buyRoundTrip(rider);
   await openApp(rider);
   await openDetail(page);
+  await expect(shownText(page, t('ticket.detail.sameLeg'))).toBeInViewport();
   await press(page, t('ticket.refund.title'));
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
   await press(page, t('ticket.refund.wholeTrip', { tickets: 4 }));

@@ -28,7 +28,9 @@ export const shownText = (page: Page, text: string) =>
 export const openTicket = (page: Page, t: Translate, text = '') =>
   cards(page)
     .filter({ hasText: text })
-    .getByRole('button', { name: t('ticket.show') })
+    .getByRole('button', {
+      name: new RegExp(`${t('ticket.show')}|${t('pass.show')}`),
+    })
     .first()
     .click();
 

@@ -104,6 +104,7 @@ const useStyles = themedStyles(colours => ({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 150,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -1,3 +1,4 @@
+import { isPass } from '@railticket/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../shared/components/badge.component';
@@ -43,10 +44,17 @@ function WhoseBadge({ own, ticket }: Standing) {
   );
 }
 
-function StubAction({ onShow, onRefund, onReceipt }: LegCardProps) {
+function StubAction({ standings, onShow, onRefund, onReceipt }: LegCardProps) {
   const { t } = useTranslation();
   if (onShow) {
-    return <Button icon="ticket" label={t('ticket.show')} onPress={onShow} />;
+    const pass = standings.some(({ ticket }) => isPass(ticket));
+    return (
+      <Button
+        icon="ticket"
+        label={t(pass ? 'pass.show' : 'ticket.show')}
+        onPress={onShow}
+      />
+    );
   }
   if (onRefund) {
     return (
@@ -74,6 +82,10 @@ function StubAction({ onShow, onRefund, onReceipt }: LegCardProps) {
 export function LegCard(card: LegCardProps) {
   const { leg, standings, onOpen } = card;
   const states = new Set(standings.map(({ state }) => state));
+  // Only a fare ends as used. Its express expires, though they were ridden together.
+  if (states.has('used')) {
+    states.delete('expired');
+  }
   return (
     <Card testID="ticket-card" style={styles.card}>
       <Tappable style={styles.body} onPress={onOpen}>

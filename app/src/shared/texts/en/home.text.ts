@@ -1,7 +1,7 @@
 export const home = {
   buyTicket: 'Buy a ticket',
   buyTicketHint: 'One-way, return and limited express',
-  buyPass: 'Commuter pass',
+  buyPass: 'Buy a pass',
   buyDiscount: 'Discount tickets',
-  buyOffline: 'Buying needs a connection. Your tickets still show.',
+  buyOffline: 'Needs a connection. Your tickets still show.',
 };

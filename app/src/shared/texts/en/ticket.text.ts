@@ -24,7 +24,7 @@ export const ticket = {
   },
   home: {
     title: 'Your tickets',
-    empty: 'No tickets yet',
+    empty: 'No tickets right now',
     checking: 'Looking for your tickets…',
     emptyHint: 'What you buy appears here, and shows without a signal.',
     unverified:
@@ -49,7 +49,7 @@ export const ticket = {
     more: 'Show older tickets',
   },
   display: {
-    bought: 'Payment complete',
+    bought: 'Purchase complete',
     switch: 'Tickets valid today',
     use: 'Use',
     useTitle: 'Start using this ticket?',
@@ -108,6 +108,7 @@ export const ticket = {
     distance: 'Distance',
     stamped: 'Stamped',
     price: 'Price',
+    sameLeg: 'Goes with this ticket',
     sameTrip: 'Also in this trip',
     purchased: 'Purchased',
   },
@@ -174,7 +175,7 @@ export const ticket = {
     issueDate: 'Issue date',
     tax: 'Includes {{percent}}% consumption tax of {{tax}}',
     method: 'Payment method',
-    methods: { card: 'Credit card', qr: 'QR payment' },
+    methods: { card: 'Credit card', qr: 'QR wallet' },
     purchaseDate: 'Purchase date',
     holder: 'Pass holder',
     name: 'Ticket',

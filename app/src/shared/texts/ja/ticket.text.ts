@@ -27,9 +27,9 @@ export const ticket: Translation<typeof english> = {
   },
   home: {
     title: 'お持ちのきっぷ',
-    empty: 'きっぷはまだありません',
+    empty: '有効なきっぷはありません',
     checking: 'きっぷを確認しています…',
-    emptyHint: '購入したきっぷはここに並び、圏外でも表示できます。',
+    emptyHint: '購入したきっぷはここに並び、\n圏外でも表示できます。',
     unverified:
       '署名と一致せず表示できないきっぷがあります。通信できる場所で、きっぷを取得し直します。',
     seeAll: 'すべて見る（{{total}}件）',
@@ -112,6 +112,7 @@ export const ticket: Translation<typeof english> = {
     distance: '営業キロ',
     stamped: '使用開始',
     price: '金額',
+    sameLeg: 'あわせて使うきっぷ',
     sameTrip: '同じ行程のきっぷ',
     purchased: '購入日時',
   },

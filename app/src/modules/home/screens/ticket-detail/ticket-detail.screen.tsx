@@ -9,7 +9,7 @@ import {
   ListRow,
 } from '../../../../shared/components/list-row.component';
 import { Notice } from '../../../../shared/components/notice.component';
-import { Group, Screen } from '../../../../shared/components/screen.component';
+import { Screen } from '../../../../shared/components/screen.component';
 import { Row } from '../../../../shared/components/stack.component';
 import { Loaded } from '../../../../shared/components/state.component';
 import { useWording } from '../../../../shared/hooks/wording.hook';
@@ -20,10 +20,11 @@ import { MoneyNotes } from '../../../ticket/components/money-notes.component';
 import { RefusalNotices } from '../../../ticket/components/refusal-notices.component';
 import { StateBadge } from '../../../ticket/components/state-badge.component';
 import { useTicket } from '../../../ticket/repositories/ticket.repository';
+import { OtherTickets } from '../../components/other-tickets.component';
 import { useTicketDetailViewModel } from './ticket-detail.view-model';
 
 function TicketDetail({ ticket }: { ticket: Ticket }) {
-  const { t, list, name, scope, period } = useWording();
+  const { t } = useWording();
   const {
     standing,
     facts,
@@ -41,7 +42,11 @@ function TicketDetail({ ticket }: { ticket: Ticket }) {
       footer={
         show && (
           <ActionBar>
-            <Button icon="ticket" label={t('ticket.show')} onPress={show} />
+            <Button
+              icon="ticket"
+              label={t(pass ? 'pass.show' : 'ticket.show')}
+              onPress={show}
+            />
           </ActionBar>
         )
       }
@@ -59,6 +64,11 @@ function TicketDetail({ ticket }: { ticket: Ticket }) {
         <ItemSummary {...ticket} />
         <MoneyNotes standings={[standing]} />
       </Card>
+      <OtherTickets
+        title={t('ticket.detail.sameLeg')}
+        standings={trip.mates}
+        onOpen={trip.open}
+      />
       {pass && <PassActions pass={ticket} />}
       {missing && !missing.needed && <MissingTicketOffer {...missing} />}
       {openReceipt && (
@@ -84,24 +94,11 @@ function TicketDetail({ ticket }: { ticket: Ticket }) {
           <Fact key={fact.label} {...fact} />
         ))}
       </Card>
-      {trip.others.length > 0 && (
-        <Group title={t('ticket.detail.sameTrip')}>
-          <ListCard>
-            {trip.others.map(({ ticket: other, state: its }) => (
-              <ListRow
-                key={other.id}
-                label={scope(other.item)}
-                hint={list([
-                  name(other.item),
-                  period(other.validFrom, other.validTo),
-                  t(`ticket.state.${its}`),
-                ])}
-                onPress={() => trip.open(other.id)}
-              />
-            ))}
-          </ListCard>
-        </Group>
-      )}
+      <OtherTickets
+        title={t('ticket.detail.sameTrip')}
+        standings={trip.others}
+        onOpen={trip.open}
+      />
     </Screen>
   );
 }

@@ -60,6 +60,8 @@ export function useTicketDetailViewModel(ticket: Ticket) {
     groupIntoLegs(trip.filter(standsForTravel).map(each => each.ticket)),
     ticket.id,
   );
+  const others = trip.filter(each => each.ticket.id !== ticket.id);
+  const mates = others.filter(each => leg?.tickets.includes(each.ticket));
   const params = { ticketId: ticket.id };
   const active = ticket.status === 'active';
   return {
@@ -69,7 +71,8 @@ export function useTicketDetailViewModel(ticket: Ticket) {
     missing: useMissingTicket(leg),
     pass: isPass(ticket) && standing.state !== 'unverified',
     trip: {
-      others: trip.filter(each => each.ticket.id !== ticket.id),
+      mates,
+      others: others.filter(each => !mates.includes(each)),
       open: (ticketId: string) =>
         navigation.dispatch(CommonActions.setParams({ ticketId })),
     },

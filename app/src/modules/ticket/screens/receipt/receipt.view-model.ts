@@ -42,10 +42,16 @@ export function useReceiptViewModel(ticket: Ticket) {
     },
   });
   const receipts = query.isError ? undefined : query.data;
+  // The screen starts at the ticket that was asked about. The file keeps the order of travel.
+  const first = trip.ids.indexOf(ticket.id);
+  const shown = receipts && [
+    ...receipts.slice(first),
+    ...receipts.slice(0, first),
+  ];
   return {
     texts: {
       ...query,
-      data: receipts?.map(receipt => receiptText(receipt, wording)),
+      data: shown?.map(receipt => receiptText(receipt, wording)),
     },
     pdf: receipts && {
       count: receipts.length,
