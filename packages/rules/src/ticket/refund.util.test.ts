@@ -95,5 +95,7 @@ it.each([
 );
 
 it('rounds the included tax down', () => {
-  expect([1100, 1410, 190].map(includedTax)).toEqual([100, 128, 17]);
+  expect([1100, 1410, 190].map(yen => includedTax(yen, 10))).toEqual([
+    100, 128, 17,
+  ]);
 });
