@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { queryClient } from '../src/config/query-client';
+import { selectZone } from '../src/core/clock.slice';
 import { writeSecret } from '../src/core/keychain.service';
 import { select } from '../src/core/store-access.service';
 import { selectPendingPurchase } from '../src/modules/payment/store/pending-purchase.slice';
@@ -11,8 +12,8 @@ import second from './fixtures/device-cache-2.json';
 import { launchApp } from './harness';
 import { restoredStore } from './restored-store';
 
-// One start for the file: the app would notice a clock that went back between tests.
-const startedAt = performance.now();
+// From before the app's code loaded, or the app would notice that the clock has lost time.
+const elapsedMs = () => Math.round(process.uptime() * 1000);
 
 // What each release left on a device. Never edit a fixture: a new format gets a migration.
 describe.each([
@@ -25,9 +26,7 @@ describe.each([
     beforeEach(async () => {
       jest
         .spyOn(Date, 'now')
-        .mockImplementation(
-          () => written.deviceMs + Math.round(performance.now() - startedAt),
-        );
+        .mockImplementation(() => written.deviceMs + elapsedMs());
       queryClient.clear();
       await AsyncStorage.clear();
       await AsyncStorage.multiSet(Object.entries(written.storage));
@@ -119,3 +118,13 @@ describe.each([
     });
   },
 );
+
+it('keeps the railway’s time zone when only the stored network survives', async () => {
+  await AsyncStorage.clear();
+  await AsyncStorage.setItem(
+    'persist:network',
+    second.storage['persist:network'],
+  );
+  await restoredStore();
+  expect(select(selectZone)).toMatchObject([{ minutes: 540 }]);
+});

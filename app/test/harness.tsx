@@ -13,6 +13,7 @@ import { App } from '../src/app.component';
 import { API_URL } from '../src/config/environment';
 import { queryClient } from '../src/config/query-client';
 import { endSession } from '../src/core/session.service';
+import { saveStore } from '../src/core/store-access.service';
 import { entries } from './native/keychain';
 
 // A first run compiles each screen as it opens.
@@ -33,6 +34,8 @@ export function withStandIn() {
     cleanup();
     await standIn.kill('SIGKILL');
     await endSession();
+    // Else a write that is still queued would reach the next test's phone.
+    await saveStore();
     await AsyncStorage.clear();
     entries.clear();
   });

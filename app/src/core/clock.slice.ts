@@ -1,6 +1,8 @@
 import { zoneOffsets, type ZoneOffsets } from '@railticket/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
+import { selectNetwork } from './network.slice';
+import type { RootState } from './store.type';
 import { stored } from './stored-slice.util';
 
 interface ClockState {
@@ -34,7 +36,6 @@ const slice = createSlice({
   },
   selectors: {
     selectClock: state => state,
-    selectZone: state => state.zone,
   },
 });
 
@@ -43,4 +44,8 @@ export const clockSlice = stored(slice, {
 });
 
 export const { serverTimeSeen, zoneLoaded } = clockSlice.actions;
-export const { selectClock, selectZone } = clockSlice.selectors;
+export const { selectClock } = clockSlice.selectors;
+
+/** A stored network is not fetched again, so its zone must serve when this slice's copy is lost. */
+export const selectZone = (state: RootState) =>
+  selectNetwork(state)?.zone ?? selectClock(state).zone;
