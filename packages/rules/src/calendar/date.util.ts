@@ -1,6 +1,6 @@
 import { addDays as shiftDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { isWeekend as fallsOnWeekend } from 'date-fns/isWeekend';
 
@@ -10,8 +10,13 @@ import { isWeekend as fallsOnWeekend } from 'date-fns/isWeekend';
 const toDate = (date: string) => new Date(`${date}T12:00:00`);
 const toText = (date: Date) => formatISO(date, { representation: 'date' });
 
+// A bare date parses as midnight in UTC, where every day is equally long.
 export const addDays = (date: string, days: number) =>
-  days === 0 ? date : toText(shiftDays(toDate(date), days));
+  days === 0
+    ? date
+    : new Date(Date.parse(date) + days * millisecondsInDay)
+        .toISOString()
+        .slice(0, 10);
 
 /** `count` days in a row. */
 export const daysFrom = (first: string, count: number) =>
@@ -21,7 +26,7 @@ export const isWeekend = (date: string) => fallsOnWeekend(toDate(date));
 
 /** Negative when `to` is the earlier one. */
 export const daysBetween = (from: string, to: string) =>
-  differenceInCalendarDays(toDate(to), toDate(from));
+  (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 
 /** The day before the same day of the month; where the month has none, its last day. */
 export function passEndDate(validFrom: string, termMonths: number) {

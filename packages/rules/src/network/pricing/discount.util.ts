@@ -3,11 +3,12 @@ import type {
   Quote,
   Refusal,
   Selection,
+  SoldItem,
 } from '@railticket/contract';
 import { ageOn } from '../../calendar/age.util';
 import { addDays, daysFrom } from '../../calendar/date.util';
 import { isRefusal } from '../../refusal.util';
-import type { Network, NetworkDiscount } from '../network.type';
+import type { AllowedRoute, Network, NetworkDiscount } from '../network.type';
 import { findRoutes } from '../routing/section.util';
 import { lineIdsOf } from '../routing/span.util';
 import { calendarRefusal, closedDays } from './discount-calendar.util';
@@ -61,6 +62,33 @@ function partyRefusal(
     : undefined;
 }
 
+const itemOfProduct = new WeakMap<NetworkDiscount, SoldItem>();
+
+/** The same for every day and party, so a product's quotes share one. */
+function itemOf(product: NetworkDiscount, routes: AllowedRoute[]) {
+  let item = itemOfProduct.get(product);
+  if (!item) {
+    const { partnerLines, calendar } = product;
+    const ends = endsOf(product);
+    item = {
+      name: product.name,
+      nameEn: product.nameEn,
+      section: ends && { ...ends, via: [], operatingKm: null, bothWays: true },
+      areas: ends ? [] : product.areas,
+      coversFare: true,
+      coversExpress: product.express,
+      personal: hasAgeLimit(product),
+      lineIds: ends
+        ? lineIdsOf(routes.flatMap(route => route.spans))
+        : undefined,
+      partnerLines: partnerLines.length > 0 ? partnerLines : undefined,
+      daysOfUse: calendar.daysOfUse === 'all' ? undefined : calendar.daysOfUse,
+    };
+    itemOfProduct.set(product, item);
+  }
+  return item;
+}
+
 export function quoteDiscount(
   network: Network,
   selection: DiscountSelection,
@@ -82,27 +110,19 @@ export function quoteDiscount(
   if (refusal) {
     return refusal;
   }
-  const { adultYen, childYen, partnerLines, calendar } = product;
-  const ends = endsOf(product);
+  const { adultYen, childYen } = product;
+  const { priceYen, breakdown } = partyPrice(selection, {
+    parts: [],
+    adultYen,
+    childYen,
+  });
   return {
-    ...partyPrice(selection, { parts: [], adultYen, childYen }),
+    priceYen,
+    breakdown,
     validFrom,
     validTo: addDays(validFrom, product.days - 1),
     productId: product.id,
-    item: {
-      name: product.name,
-      nameEn: product.nameEn,
-      section: ends && { ...ends, via: [], operatingKm: null, bothWays: true },
-      areas: ends ? [] : product.areas,
-      coversFare: true,
-      coversExpress: product.express,
-      personal: hasAgeLimit(product),
-      lineIds: ends
-        ? lineIdsOf(routes.flatMap(route => route.spans))
-        : undefined,
-      partnerLines: partnerLines.length > 0 ? partnerLines : undefined,
-      daysOfUse: calendar.daysOfUse === 'all' ? undefined : calendar.daysOfUse,
-    },
+    item: itemOf(product, routes),
   };
 }
 

@@ -32,8 +32,14 @@ export interface Fare {
 /** Half of one adult's whole price, rounded down to ¥10. */
 export const childPrice = (adultYen: number) => Math.floor(adultYen / 20) * 10;
 
-const priceAt = <Price>(bands: Band<Price>[], tenths: number) =>
-  bands.find(band => tenths <= band.upToTenths)?.price;
+export function priceAt<Price>(bands: Band<Price>[], tenths: number) {
+  for (const band of bands) {
+    if (tenths <= band.upToTenths) {
+      return band.price;
+    }
+  }
+  return undefined;
+}
 
 /** Totals the distance for each fare table, looks each total up, and adds the prices. */
 function bandFare(
@@ -60,7 +66,7 @@ function bandFare(
       return { code: 'noPrice' };
     }
     divideByDistance(parts, yen);
-    fare.parts.push(...parts);
+    fare.parts = fare.parts.concat(parts);
     fare.adultYen += yen;
   }
   return fare;
@@ -75,13 +81,13 @@ export function metersOf(
   kind: TicketKind,
 ) {
   const tables = [...new Set(links.map(({ from }) => from.line.fareTable))];
+  const measure = MEASURES[kind];
   return tables.map(table => {
-    let total = 0;
-    const totals = [total];
-    for (const link of links) {
-      total += link.from.line.fareTable === table ? MEASURES[kind](link) : 0;
-      totals.push(total);
-    }
+    const totals = new Array<number>(links.length + 1).fill(0);
+    links.forEach((link, place) => {
+      const tenths = link.from.line.fareTable === table ? measure(link) : 0;
+      totals[place + 1] = totals[place]! + tenths;
+    });
     return { totals, bands: known(fareTables.get(table))[kind] };
   });
 }

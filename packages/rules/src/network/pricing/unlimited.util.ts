@@ -5,8 +5,14 @@ import { linksOf } from '../routing/span.util';
 
 const WHOLE_NETWORK = 'all';
 
-const standsIn = (areas: Area[], { station }: Span['from']) =>
-  areas.some(({ id }) => id === WHOLE_NETWORK || id === station.areaId);
+function standsIn(areas: Area[], { station }: Span['from']) {
+  for (const { id } of areas) {
+    if (id === WHOLE_NETWORK || id === station.areaId) {
+      return true;
+    }
+  }
+  return false;
+}
 
 const liesIn = (areas: Area[], { from, to }: Span) =>
   standsIn(areas, from) && standsIn(areas, to);

@@ -61,6 +61,7 @@ function pricedParts(network: Network, links: Span[]) {
 export function longestExpressPart(
   network: Network,
   route: AllowedRoute,
+  findRoute = findRouteById,
 ): RouteChoice | undefined {
   const links = linksOf(route.spans);
   const parts = new TinyQueue(
@@ -76,7 +77,7 @@ export function longestExpressPart(
     const { from } = known(ride[0]);
     const { to } = known(ride.at(-1));
     const id = routeIdOf(from.station, to.station, ride);
-    const choice = findRouteById(network, id);
+    const choice = findRoute(network, id);
     if (!isRefusal(choice) && !isRefusal(expressFare(network, choice))) {
       return choice;
     }

@@ -113,7 +113,7 @@ export class PathSearch {
       if (this.gaveUp) {
         return [];
       }
-      if (earlier && this.isOutdone(trail, earlier)) {
+      if (earlier && this.isOutdone(qualifies, trail.recalled, earlier)) {
         continue;
       }
       if (
@@ -147,9 +147,8 @@ export class PathSearch {
           keepsTo(course, arcCount, arc) &&
           !this.recall.forbids(trail.recalled, head)
         ) {
-          const longer = this.extend(trail, arc, rest);
-          const rivals = settled[head];
-          if (!rivals || !this.isOutdone(longer, rivals)) {
+          const longer = this.extend(trail, arc, rest, settled[head]);
+          if (longer) {
             queue.push(longer);
           }
         }
@@ -158,22 +157,42 @@ export class PathSearch {
     return best;
   }
 
-  private isOutdone(trail: Trail, earlier: Trail[]) {
-    if (trail.recalled.length > 0) {
+  private isOutdone(
+    qualifies: boolean,
+    recalled: readonly number[],
+    earlier: Trail[],
+  ) {
+    if (recalled.length > 0) {
       this.effort += earlier.length;
     }
-    return earlier.some(other => outdoes(other, trail));
+    for (const other of earlier) {
+      if (outdoes(other, qualifies, recalled)) {
+        return true;
+      }
+    }
+    return false;
   }
 
-  private extend(before: Trail, arc: Arc, rest: number): Trail {
+  /** The trail one arc longer, unless one of `rivals`, which got there first, outdoes it. */
+  private extend(
+    before: Trail,
+    arc: Arc,
+    rest: number,
+    rivals: Trail[] | undefined,
+  ): Trail | undefined {
+    const qualifies = before.qualifies || arc.onOperator;
+    const recalled = this.recall.after(before.recalled, arc.head);
+    if (rivals && this.isOutdone(qualifies, recalled, rivals)) {
+      return undefined;
+    }
     const cost = before.cost + arc.cost;
     return {
       node: arc.head,
       cost,
       estimate: cost + rest,
       drawback: before.drawback + arc.drawback,
-      qualifies: before.qualifies || arc.onOperator,
-      recalled: this.recall.after(before.recalled, arc.head),
+      qualifies,
+      recalled,
       arcCount: before.arcCount + 1,
       arc,
       before,

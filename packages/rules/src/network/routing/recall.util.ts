@@ -24,21 +24,19 @@ export class Recall {
   ) {}
 
   after(recalled: readonly number[], node: number) {
-    if (!this.until || (recalled.length === 0 && !this.keeps(node, node))) {
+    if (!this.until) {
       return NOTHING;
     }
-    return [...recalled, node].filter(passed => this.keeps(passed, node));
+    const isUnchanged =
+      !this.keeps(node, node) && this.keepsAll(recalled, node);
+    return isUnchanged ? recalled : this.keptAt(node, [...recalled, node]);
   }
 
   forbids(recalled: readonly number[], node: number) {
+    const bars = this.graph.barsAt[node];
     return (
       (recalled.length > 0 && recalled.includes(node)) ||
-      this.graph.barsAt[node]?.some(bar =>
-        bar.every(
-          member =>
-            member === node || this.isEnd(member) || recalled.includes(member),
-        ),
-      )
+      (bars !== undefined && this.completesAny(bars, recalled, node))
     );
   }
 
@@ -82,6 +80,32 @@ export class Recall {
     this.until ??= this.distance.map(() => -Infinity);
     for (const [node, progress] of needed) {
       this.until[node] = Math.max(this.until[node] ?? progress, progress);
+    }
+    return true;
+  }
+
+  private completesAny(
+    bars: readonly (readonly number[])[],
+    recalled: readonly number[],
+    node: number,
+  ) {
+    return bars.some(bar =>
+      bar.every(
+        member =>
+          member === node || this.isEnd(member) || recalled.includes(member),
+      ),
+    );
+  }
+
+  private keptAt(node: number, passed: number[]) {
+    return passed.filter(one => this.keeps(one, node));
+  }
+
+  private keepsAll(passed: readonly number[], at: number) {
+    for (const one of passed) {
+      if (!this.keeps(one, at)) {
+        return false;
+      }
     }
     return true;
   }

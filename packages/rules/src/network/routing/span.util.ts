@@ -1,5 +1,10 @@
 import { known } from '../lookup.util';
-import type { AllowedRoute, LineStop, Span } from '../network.type';
+import type {
+  AllowedRoute,
+  LineStop,
+  NetworkStation,
+  Span,
+} from '../network.type';
 
 export const toKm = (tenths: number) => tenths / 10;
 
@@ -34,18 +39,33 @@ export function linksOf(spans: readonly Span[]) {
   return links;
 }
 
+/** Every station of a ride, with its ends, in order. */
+export function stationsAlong(spans: readonly Span[]) {
+  const count = spans.reduce(
+    (sum, { from, to }) => sum + Math.abs(to.index - from.index),
+    1,
+  );
+  const stations = new Array<NetworkStation>(count);
+  stations[0] = known(spans[0]).from.station;
+  let place = 0;
+  for (const { from, to } of spans) {
+    for (let stop = from; stop !== to;) {
+      stop = stopToward(stop, to);
+      place += 1;
+      stations[place] = stop.station;
+    }
+  }
+  return stations;
+}
+
 /** Every station between the ends, in order. */
 export const stationsBetween = (spans: readonly Span[]) =>
-  linksOf(spans)
-    .slice(1)
-    .map(link => link.from.station);
+  stationsAlong(spans).slice(1, -1);
 
 export const lineIdsOf = (spans: readonly Span[]) => [
   ...new Set(spans.map(span => span.from.line.id)),
 ];
 
 /** Every station of a route, with its ends. */
-export const stationIdsOf = ({ origin, spans }: AllowedRoute) => [
-  origin.id,
-  ...linksOf(spans).map(link => link.to.station.id),
-];
+export const stationIdsOf = ({ spans }: AllowedRoute) =>
+  stationsAlong(spans).map(({ id }) => id);

@@ -38,16 +38,27 @@ function compareStations(a: Trail, b: Trail) {
 export const compareTrails = (a: Trail, b: Trail) =>
   a.estimate - b.estimate || compareStations(a, b) || a.drawback - b.drawback;
 
-/** Whether `earlier`, which is no longer, can go on in every way that `trail` can. */
-export const outdoes = (earlier: Trail, trail: Trail) =>
-  (earlier.qualifies || !trail.qualifies) &&
-  (earlier.recalled.length === 0 ||
-    earlier.recalled.every(node => trail.recalled.includes(node)));
+/** Whether `earlier`, which is no longer, can go on in every way that a trail in this state can. */
+export function outdoes(
+  earlier: Trail,
+  qualifies: boolean,
+  recalled: readonly number[],
+) {
+  if (qualifies && !earlier.qualifies) {
+    return false;
+  }
+  for (const node of earlier.recalled) {
+    if (!recalled.includes(node)) {
+      return false;
+    }
+  }
+  return true;
+}
 
 export function arcsOf(trail: Trail) {
-  const arcs: Arc[] = [];
+  const arcs = new Array<Arc>(trail.arcCount);
   for (let at: Trail | undefined = trail; at?.arc; at = at.before) {
-    arcs.push(at.arc);
+    arcs[at.arcCount - 1] = at.arc;
   }
-  return arcs.reverse();
+  return arcs;
 }

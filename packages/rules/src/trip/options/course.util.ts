@@ -9,7 +9,11 @@ import type {
   RouteChoice,
 } from '../../network/routing/section.util';
 import { routeIdOf } from '../../network/routing/route-id.util';
-import { linksOf, reversed } from '../../network/routing/span.util';
+import {
+  linksOf,
+  reversed,
+  stationsAlong,
+} from '../../network/routing/span.util';
 import { legsOfTrip, type Leg } from '../leg.util';
 import type { Stretch } from './stretch.util';
 
@@ -42,33 +46,27 @@ export const routeIdOver = (
   routeIdOf(known(stations[from]), known(stations[to]), links.slice(from, to));
 
 /** The route, or the longest part of it that an express serves. */
-function expressRide(network: Network, choice: RouteChoice) {
+function expressRide({ network, findRoute }: Track, choice: RouteChoice) {
   const whole = expressFare(network, choice);
   return isRefusal(whole)
-    ? (longestExpressPart(network, choice.route) ?? whole)
+    ? (longestExpressPart(network, choice.route, findRoute) ?? whole)
     : choice;
 }
 
 function laidOut(leg: Leg, links: Span[]) {
-  const stations = [
-    known(links[0]).from.station,
-    ...links.map(({ to }) => to.station),
-  ];
+  const stations = stationsAlong(links);
   const placeOf = new Map<string, number>();
   stations.forEach(({ id }, place) => placeOf.set(id, place));
   return { leg, links, stations, placeOf };
 }
 
 /** The way out, then the way back over the same track and by the same express. */
-export function coursesOf(
-  { network, findRoute }: Track,
-  trip: Trip,
-): Course[] | Refusal {
-  const choice = findRoute(network, trip.routeId);
+export function coursesOf(track: Track, trip: Trip): Course[] | Refusal {
+  const choice = track.findRoute(track.network, trip.routeId);
   if (isRefusal(choice)) {
     return choice;
   }
-  const ride = trip.express ? expressRide(network, choice) : undefined;
+  const ride = trip.express ? expressRide(track, choice) : undefined;
   if (ride && isRefusal(ride)) {
     return ride;
   }

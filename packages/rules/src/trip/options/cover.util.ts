@@ -1,19 +1,21 @@
 import type { SoldItem, Ticket } from '@railticket/contract';
 import { isChildOn } from '../../calendar/age.util';
-import type { AllowedRoute, Network } from '../../network/network.type';
+import type { Network } from '../../network/network.type';
 import { ridesFreelyOn } from '../../network/pricing/unlimited.util';
 import { findRoutes } from '../../network/routing/section.util';
-import { stationsBetween } from '../../network/routing/span.util';
+import { stationIdsOf } from '../../network/routing/span.util';
 import { isRefusal } from '../../refusal.util';
 import { isPass, validityOn } from '../../ticket/status.util';
 import type { Leg } from '../leg.util';
 import type { Course, Cover, Track } from './course.util';
 import { countOf, type Holding } from './needs.util';
 import {
+  NOWHERE,
+  followedBy,
+  inOrder,
   linkCount,
   stretchesWhere,
   without,
-  type Stretch,
 } from './stretch.util';
 
 /** An active ticket of the rider's. */
@@ -30,12 +32,9 @@ type DiscountReach = Pick<
   section: { origin: { id: string }; dest: { id: string } } | null;
 };
 
-const stationIdsOf = ({ origin, spans, dest }: AllowedRoute) =>
-  [origin, ...stationsBetween(spans), dest].map(({ id }) => id);
-
 /** The links that a leg shares with a path, in the path's direction or against it. */
 function shared({ placeOf }: Course, path: readonly string[], step: 1 | -1) {
-  const runs: Stretch[] = [];
+  let runs = NOWHERE;
   let before: number | undefined;
   for (let at = 0; at < path.length; at += 1) {
     const place = placeOf.get(path[step > 0 ? at : path.length - 1 - at]!);
@@ -44,13 +43,15 @@ function shared({ placeOf }: Course, path: readonly string[], step: 1 | -1) {
       if (last?.to === before) {
         last.to = place;
       } else {
-        runs.push({ from: before, to: place });
+        runs = followedBy(runs, before, place);
       }
     }
     before = place;
   }
-  return runs.sort((a, b) => a.from - b.from);
+  return inOrder(runs);
 }
+
+const BOTH_WAYS = [1, -1] as const;
 
 const pathsByNetwork = new WeakMap<Network, Map<string, string[][]>>();
 
@@ -71,17 +72,20 @@ function allowedPaths(network: Network, originId: string, destId: string) {
 }
 
 /** A bundle is one ride by any allowed route of its section: the one that shares most with the leg. */
-const bundleStretches = (
+function bundleStretches(
   network: Network,
   course: Course,
   { origin, dest }: NonNullable<DiscountReach['section']>,
-) =>
-  allowedPaths(network, origin.id, dest.id)
-    .flatMap(path => [shared(course, path, 1), shared(course, path, -1)])
-    .reduce(
-      (best, runs) => (linkCount(runs) > linkCount(best) ? runs : best),
-      [],
-    );
+) {
+  let best = NOWHERE;
+  for (const path of allowedPaths(network, origin.id, dest.id)) {
+    for (const step of BOTH_WAYS) {
+      const runs = shared(course, path, step);
+      best = linkCount(runs) > linkCount(best) ? runs : best;
+    }
+  }
+  return best;
+}
 
 export function discountCover(
   network: Network,
@@ -99,7 +103,7 @@ export function discountCover(
   }
   // An unlimited ticket without express is not valid on one, even with an express ticket.
   const oneway = reach.section ? valid : without(valid, needs.express);
-  return { oneway, express: [] };
+  return { oneway, express: NOWHERE };
 }
 
 export const isBundle = ({ selection, item }: HeldTicket) =>
@@ -133,11 +137,12 @@ function coverOf(track: Track, course: Course, ticket: HeldTicket): Cover {
   const path = pathOf(track, item, selection.routeId);
   const along = shared(course, path, 1);
   if (selection.kind === 'express') {
-    return { oneway: [], express: along };
+    return { oneway: NOWHERE, express: along };
   }
-  const against = isPass(selection) ? shared(course, path, -1) : [];
-  const oneway = [...along, ...against].sort((a, b) => a.from - b.from);
-  return { oneway, express: [] };
+  const oneway = isPass(selection)
+    ? inOrder(along.concat(shared(course, path, -1)))
+    : along;
+  return { oneway, express: NOWHERE };
 }
 
 /** A pass is for its holder, who may have grown out of a child's fare since buying it. */

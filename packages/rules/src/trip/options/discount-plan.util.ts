@@ -3,14 +3,14 @@ import { addDays } from '../../calendar/date.util';
 import { known } from '../../network/lookup.util';
 import type { Network, NetworkDiscount } from '../../network/network.type';
 import { isRefusal } from '../../refusal.util';
-import type { Gap } from './leg-gaps.util';
+import type { Gap, OpenLeg } from './leg-gaps.util';
 import {
-  cheapest,
+  cheaper,
   joined,
   partyOf,
   plainPlan,
+  plainYen,
   type DiscountSelection,
-  type OpenLeg,
   type Plan,
   type Seller,
 } from './plan.util';
@@ -57,30 +57,34 @@ function saleOf(
 interface Helped {
   traveller: number;
   child: boolean;
-  /** Equal for travellers who lack the same. */
-  lacks: string;
   /** The plain tickets that it spares them. */
   sparedYen: number;
 }
 
 function helpedBy(product: NetworkDiscount, legs: OpenLeg[]) {
+  const party = known(legs[0]).gaps;
   const helped: Helped[] = [];
-  known(legs[0]).gaps.forEach(({ child }, traveller) => {
-    const one = { traveller, child, lacks: '', sparedYen: 0 };
+  for (let traveller = 0; traveller < party.length; traveller += 1) {
+    let sparedYen = 0;
     let changes = false;
     for (const { book, gaps } of legs) {
       const before = known(gaps[traveller]);
       const after = book.after(before, product);
       changes ||= after !== before;
-      one.lacks += `${before.lacks};`;
-      one.sparedYen += before.yen - after.yen;
+      sparedYen += before.yen - after.yen;
     }
     if (changes) {
-      helped.push(one);
+      const { child } = known(party[traveller]);
+      helped.push({ traveller, child, sparedYen });
     }
-  });
+  }
   return helped;
 }
+
+const lackTheSame = (legs: OpenLeg[], one: Helped, other: Helped) =>
+  legs.every(
+    ({ gaps }) => gaps[one.traveller]?.lacks === gaps[other.traveller]?.lacks,
+  );
 
 const priceFor = ({ breakdown }: Quote, { child }: Pick<Gap, 'child'>) =>
   child ? (breakdown.childYen ?? 0) : breakdown.adultYen;
@@ -89,11 +93,16 @@ const priceFor = ({ breakdown }: Quote, { child }: Pick<Gap, 'child'>) =>
  * Travellers who lack the same go together, so a party is never split to save money.
  * Those whose own tickets make the product a loss go without, unless it is one for all.
  */
-function takersOf(helped: Helped[], quote: Quote) {
-  const gains = ({ lacks }: Helped) =>
+function takersOf(helped: Helped[], quote: Quote, legs: OpenLeg[]) {
+  const gainOf = (one: Helped) => one.sparedYen - priceFor(quote, one);
+  const gainsAlone = (one: Helped) => gainOf(one) > 0;
+  if (helped.every(gainsAlone) || !helped.some(gainsAlone)) {
+    return helped;
+  }
+  const gains = (one: Helped) =>
     helped.reduce(
-      (sum, one) =>
-        one.lacks === lacks ? sum + one.sparedYen - priceFor(quote, one) : sum,
+      (sum, other) =>
+        lackTheSame(legs, one, other) ? sum + gainOf(other) : sum,
       0,
     ) > 0;
   const gaining = helped.filter(gains);
@@ -115,38 +124,55 @@ function planWith(
   if (!sale) {
     return undefined;
   }
-  const takers = takersOf(helped, sale.quote);
-  const rest = legs.map(({ book, gaps }) =>
-    plainPlan({
-      book,
-      gaps: gaps.map((gap, index) =>
-        takers.some(({ traveller }) => traveller === index)
-          ? book.after(gap, product)
-          : gap,
-      ),
-    }),
-  );
-  const selection = { ...sale.selection, ...partyOf(takers) };
-  return joined([
-    {
-      yen: takers.reduce((sum, one) => sum + priceFor(sale.quote, one), 0),
-      discounts: [{ selection, courses: legs.map(({ book }) => book.course) }],
-      plain: [],
-    },
-    ...rest,
-  ]);
+  const takers = takersOf(helped, sale.quote, legs);
+  const rest = legs.map(({ book, gaps }) => ({
+    book,
+    gaps: gaps.map((gap, index) =>
+      takers.some(({ traveller }) => traveller === index)
+        ? book.after(gap, product)
+        : gap,
+    ),
+  }));
+  const { kind, productId, validFrom } = sale.selection;
+  const { travellers, childCount } = partyOf(takers);
+  const selection = { kind, productId, validFrom, travellers, childCount };
+  return {
+    yen:
+      takers.reduce((sum, one) => sum + priceFor(sale.quote, one), 0) +
+      rest.reduce((sum, leg) => sum + plainYen(leg), 0),
+    discounts: [{ selection, courses: legs.map(({ book }) => book.course) }],
+    plain: rest,
+  };
+}
+
+/** The plan for one leg with each product that does something for it. */
+type PlansAlone = Map<NetworkDiscount, Plan>;
+
+function plansAlone(shop: Shop, leg: OpenLeg) {
+  const plans: PlansAlone = new Map();
+  const legs = [leg];
+  for (const product of shop.network.discountById.values()) {
+    const plan = planWith(shop, product, legs);
+    if (plan) {
+      plans.set(product, plan);
+    }
+  }
+  return plans;
 }
 
 /** For each product one plan: a ticket for both legs, or one to a leg. Then the best product of each leg together. */
-export function discountPlans(shop: Shop, legs: OpenLeg[]): Plan[] {
+function plansFor(shop: Shop, legs: OpenLeg[], alone: PlansAlone[]): Plan[] {
   const plain = legs.map(plainPlan);
   const best = [...plain];
   const plans: Plan[] = [];
   for (const product of shop.network.discountById.values()) {
-    const each = legs.map(leg => planWith(shop, product, [leg]));
-    const paying = plain.map((own, leg) => cheapest([own, each[leg] ?? own]));
+    const each = alone.map(byProduct => byProduct.get(product));
+    if (each.every(plan => plan === undefined)) {
+      continue;
+    }
+    const paying = plain.map((own, leg) => cheaper(own, each[leg] ?? own));
     paying.forEach((plan, leg) => {
-      best[leg] = cheapest([known(best[leg]), plan]);
+      best[leg] = cheaper(known(best[leg]), plan);
     });
     const forBoth =
       !product.section &&
@@ -157,7 +183,7 @@ export function discountPlans(shop: Shop, legs: OpenLeg[]): Plan[] {
       plans.push(forBoth);
     } else if (paying.some((plan, leg) => plan !== plain[leg])) {
       plans.push(joined(paying));
-    } else if (each.some(plan => plan !== undefined)) {
+    } else {
       plans.push(joined(plain.map((own, leg) => each[leg] ?? own)));
     }
   }
@@ -165,4 +191,17 @@ export function discountPlans(shop: Shop, legs: OpenLeg[]): Plan[] {
   return plans.every(({ yen }) => mixed.yen < yen) && mixed.discounts.length > 1
     ? [...plans, mixed]
     : plans;
+}
+
+/** The plans for every sharing of the held tickets, cheapest first. A leg that several leave alike is planned once. */
+export function discountPlans(shop: Shop, sharings: { legs: OpenLeg[] }[]) {
+  const planned = new Map<OpenLeg, PlansAlone>();
+  const aloneOn = (leg: OpenLeg) => {
+    const plans = planned.get(leg) ?? plansAlone(shop, leg);
+    planned.set(leg, plans);
+    return plans;
+  };
+  return sharings
+    .flatMap(({ legs }) => plansFor(shop, legs, legs.map(aloneOn)))
+    .sort((a, b) => a.yen - b.yen);
 }

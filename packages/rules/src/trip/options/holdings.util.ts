@@ -3,8 +3,7 @@ import { known } from '../../network/lookup.util';
 import type { Course, Track } from './course.util';
 import { holdingOf, isBundle, type HeldTicket } from './cover.util';
 import { countOf, remainderOf, sizeOf, type Holding } from './needs.util';
-import type { LegGaps } from './leg-gaps.util';
-import type { OpenLeg } from './plan.util';
+import type { LegGaps, OpenLeg } from './leg-gaps.util';
 import { linkCount } from './stretch.util';
 
 /** Held bundles that fit either leg double the ways to share them out. */
@@ -23,7 +22,7 @@ function useOf(
   birthDate?: string,
 ): Use | undefined {
   const holding = holdingOf(track, course, ticket, birthDate);
-  if (!holding) {
+  if (!holding || sizeOf(holding.cover) === 0) {
     return undefined;
   }
   const { needs, leg } = course;
@@ -42,6 +41,19 @@ interface Sharing {
   uses: Use[][];
   legs: OpenLeg[];
 }
+
+function withUse({ uses, legs }: Sharing, use: Use, taker: number): Sharing {
+  const taken = [...known(uses[taker]), use];
+  return {
+    uses: uses.map((own, leg) => (leg === taker ? taken : own)),
+    legs: legs.map((own, leg) =>
+      leg === taker ? own.book.leftBy(taken) : own,
+    ),
+  };
+}
+
+const leaveTheSame = (one: Sharing, other: Sharing) =>
+  one.legs.every((open, leg) => open === other.legs[leg]);
 
 /** A bundle is for one leg, so there is a sharing for each choice that leaves something different. */
 export function sharingsOf(
@@ -62,28 +74,23 @@ export function sharingsOf(
       uses.forEach((use, leg) => use && known(fixed[leg]).push(use));
     }
   }
-  const sharingOf = (uses: Use[][]): Sharing => ({
-    uses,
-    legs: books.map((book, leg) => ({
-      book,
-      gaps: book.leftBy(known(uses[leg])),
-    })),
-  });
-  let sharings = [sharingOf(fixed)];
+  let sharings: Sharing[] = [
+    {
+      uses: fixed,
+      legs: books.map((book, leg) => book.leftBy(known(fixed[leg]))),
+    },
+  ];
   for (const choices of forEitherLeg) {
-    const distinct = new Map<string, Sharing>();
-    for (const { uses } of sharings) {
+    const distinct: Sharing[] = [];
+    for (const sharing of sharings) {
       choices.forEach((use, taker) => {
-        const next = sharingOf(
-          uses.map((own, leg) => (leg === taker ? [...own, use] : own)),
-        );
-        const key = next.legs
-          .map(({ gaps }) => gaps.map(gap => gap.lacks))
-          .join();
-        distinct.set(key, distinct.get(key) ?? next);
+        const next = withUse(sharing, use, taker);
+        if (!distinct.some(other => leaveTheSame(other, next))) {
+          distinct.push(next);
+        }
       });
     }
-    sharings = [...distinct.values()].slice(0, MAX_SHARINGS);
+    sharings = distinct.slice(0, MAX_SHARINGS);
   }
   return sharings;
 }

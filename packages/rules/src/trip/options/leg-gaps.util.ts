@@ -19,12 +19,19 @@ export interface Gap {
   remainders: Map<NetworkDiscount, Gap>;
 }
 
+/** A leg, with what is left for each traveller to buy. */
+export interface OpenLeg {
+  book: LegGaps;
+  gaps: Gap[];
+}
+
 const keyOf = (stretches: readonly Stretch[]) =>
   stretches.reduce((key, { from, to }) => `${key}${from}-${to} `, '');
 
 /** The gaps on one leg. Travellers and options mostly share them, so each is priced once. */
 export class LegGaps {
   private readonly gaps = new Map<string, Gap>();
+  private readonly openLegs: OpenLeg[] = [];
   private readonly covers = new Map<NetworkDiscount, Cover>();
   private readonly finders: Partial<Record<PlainKind, SingleTickets>> = {};
   private readonly unsold: UnsoldStretches;
@@ -37,13 +44,21 @@ export class LegGaps {
     this.unsold = new UnsoldStretches(track.network, course);
   }
 
-  /** Every traveller's gap, adults first. */
+  /** Every traveller's gap, adults first. Holdings that leave the same gaps get the same object. */
   leftBy(holdings: readonly Holding[]) {
     const gapsOf = (child: boolean) =>
       needsOf(this.course, holdings, child).map(needs =>
         this.gapOf(needs, child),
       );
-    return gapsOf(false).concat(gapsOf(true));
+    const gaps = gapsOf(false).concat(gapsOf(true));
+    let open = this.openLegs.find(other =>
+      other.gaps.every((gap, traveller) => gap === gaps[traveller]),
+    );
+    if (!open) {
+      open = { book: this, gaps };
+      this.openLegs.push(open);
+    }
+    return open;
   }
 
   /** What a product leaves of a gap: the gap itself, where it covers none of it. */

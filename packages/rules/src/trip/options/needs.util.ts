@@ -1,6 +1,12 @@
 import type { Party } from '@railticket/contract';
-import { PLAIN_KINDS, type Course, type Cover } from './course.util';
-import { linkCount, stretchesWhere, without } from './stretch.util';
+import type { Course, Cover, PlainKind } from './course.util';
+import {
+  NOWHERE,
+  followedBy,
+  linkCount,
+  without,
+  type Stretch,
+} from './stretch.util';
 
 /** What one ticket covers of a leg, and for whom. */
 export interface Holding {
@@ -21,27 +27,72 @@ export const remainderOf = (needs: Cover, cover: Cover): Cover => ({
 export const countOf = ({ travellers, childCount }: Party, child: boolean) =>
   child ? childCount : travellers - childCount;
 
-/** By link: how many adults, or children, have it covered. */
-function coveredCounts(
-  { links }: Course,
+/** How many adults, or children, have a link covered. */
+function coveredCount(
   holdings: readonly Holding[],
-  kind: keyof Cover,
+  kind: PlainKind,
   child: boolean,
+  link: number,
 ) {
-  const counts = new Uint16Array(links.length);
+  let owner = 0;
+  let others = 0;
   for (const { cover, party, personal } of holdings) {
-    if (personal && countOf(party, child) > 0) {
-      cover[kind].forEach(({ from, to }) => counts.fill(1, from, to));
-    }
-  }
-  for (const { cover, party, personal } of holdings) {
-    for (const { from, to } of personal ? [] : cover[kind]) {
-      for (let link = from; link < to; link += 1) {
-        counts[link]! += countOf(party, child);
+    for (const { from, to } of cover[kind]) {
+      const places = from <= link && link < to ? countOf(party, child) : 0;
+      if (!personal) {
+        others += places;
+      } else if (places > 0) {
+        owner = 1;
       }
     }
   }
-  return counts;
+  return owner + others;
+}
+
+/** The first station after `place` at which a cover starts or ends, or else `last`. */
+function nextChange(
+  holdings: readonly Holding[],
+  kind: PlainKind,
+  place: number,
+  last: number,
+) {
+  let next = last;
+  for (const { cover } of holdings) {
+    for (const { from, to } of cover[kind]) {
+      if (to > place) {
+        next = Math.min(next, from > place ? from : to);
+      }
+    }
+  }
+  return next;
+}
+
+/** By turn among the adults, or the children: where they lack one kind of ticket. */
+function uncovered(
+  { leg, needs }: Course,
+  holdings: readonly Holding[],
+  kind: PlainKind,
+  child: boolean,
+) {
+  const turns = new Array<readonly Stretch[]>(countOf(leg, child)).fill(
+    NOWHERE,
+  );
+  for (const needed of needs[kind]) {
+    for (let from = needed.from; from < needed.to;) {
+      const to = nextChange(holdings, kind, from, needed.to);
+      const covered = coveredCount(holdings, kind, child, from);
+      for (let turn = covered; turn < turns.length; turn += 1) {
+        const last = turns[turn]!.at(-1);
+        if (last?.to === from) {
+          last.to = to;
+        } else {
+          turns[turn] = followedBy(turns[turn]!, from, to);
+        }
+      }
+      from = to;
+    }
+  }
+  return turns;
 }
 
 /**
@@ -52,19 +103,13 @@ export function needsOf(
   course: Course,
   holdings: readonly Holding[],
   child: boolean,
-) {
-  const travellers = countOf(course.leg, child);
-  if (travellers === 0) {
+): Cover[] {
+  if (countOf(course.leg, child) === 0) {
     return [];
   }
-  const [fares, expresses] = PLAIN_KINDS.map(kind => {
-    const [needed] = course.needs[kind];
-    const counts = needed && coveredCounts(course, holdings, kind, child);
-    return (turn: number) =>
-      counts ? stretchesWhere(needed, link => counts[link]! <= turn) : [];
-  });
-  return Array.from({ length: travellers }, (_, turn): Cover => ({
-    oneway: fares!(turn),
-    express: expresses!(turn),
+  const expresses = uncovered(course, holdings, 'express', child);
+  return uncovered(course, holdings, 'oneway', child).map((oneway, turn) => ({
+    oneway,
+    express: expresses[turn]!,
   }));
 }

@@ -12,19 +12,29 @@ function cheapestRuns(
   stretches: readonly Stretch[],
   child: boolean,
 ) {
-  const upTo = [{ yen: 0, runs: [] as Stretch[] }];
+  // By the number of stretches: the least they cost, and which of them starts the last run.
+  const upTo = [{ yen: 0, first: 0 }];
   for (const { to } of stretches) {
-    const ways = upTo.map((before, first) => {
+    let best: (typeof upTo)[number] | undefined;
+    for (let first = 0; first < upTo.length; first += 1) {
       const run = { from: known(stretches[first]).from, to };
-      const yen = before.yen + yenFor(singles.estimate(run), child);
-      return { yen, before, run };
-    });
-    const { yen, before, run } = ways.reduce((best, way) =>
-      way.yen < best.yen ? way : best,
-    );
-    upTo.push({ yen, runs: [...before.runs, run] });
+      const yen = known(upTo[first]).yen + yenFor(singles.estimate(run), child);
+      if (!best || yen < best.yen) {
+        best = { yen, first };
+      }
+    }
+    upTo.push(known(best));
   }
-  return known(upTo.at(-1)).runs;
+  const runs: Stretch[] = [];
+  for (let count = stretches.length; count > 0;) {
+    const { first } = known(upTo[count]);
+    runs.push({
+      from: known(stretches[first]).from,
+      to: known(stretches[count - 1]).to,
+    });
+    count = first;
+  }
+  return runs.reverse();
 }
 
 /**
@@ -36,6 +46,9 @@ export function ticketsFor(
   stretches: readonly Stretch[],
   child: boolean,
 ): Single[] {
+  if (stretches.length === 1) {
+    return [known(singles.containing(known(stretches[0])))];
+  }
   for (;;) {
     const runs = cheapestRuns(singles, stretches, child);
     const exact = runs.every(

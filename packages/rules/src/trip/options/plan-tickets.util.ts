@@ -1,8 +1,9 @@
-import type { ForTrip, Selection } from '@railticket/contract';
-import { PLAIN_KINDS } from './course.util';
-import type { Gap } from './leg-gaps.util';
+import type { ForTrip, Party, Selection } from '@railticket/contract';
+import { PLAIN_KINDS, type PlainKind } from './course.util';
+import type { OpenLeg } from './leg-gaps.util';
+import { sortedBy } from './sorted-by.util';
 import type { Single } from './single-ticket.util';
-import { partyOf, type OpenLeg, type Plan } from './plan.util';
+import type { Plan } from './plan.util';
 
 /** A ticket to buy, and the leg that it is for. */
 export interface Wanted {
@@ -10,49 +11,49 @@ export interface Wanted {
   selection: Selection;
 }
 
-/** Travellers who need the same ticket share one. Fares come first, then expresses, each along the way. */
-function plainTickets({ book, gaps }: OpenLeg) {
-  const { way, day } = book.course.leg;
-  const wanted: Wanted[] = [];
-  for (const kind of PLAIN_KINDS) {
-    const shared = new Map<string, { single: Single; riders: Gap[] }>();
-    for (const gap of gaps) {
-      for (const single of gap.singles[kind]) {
-        const riders = shared.get(single.routeId)?.riders ?? [];
-        shared.set(single.routeId, { single, riders: [...riders, gap] });
+/** Travellers who need the same ticket share one. The tickets are in order along the way. */
+function sharedSingles({ gaps }: OpenLeg, kind: PlainKind) {
+  const shared: (Party & { single: Single })[] = [];
+  for (const { singles, child } of gaps) {
+    for (const single of singles[kind]) {
+      const same = shared.find(one => one.single.routeId === single.routeId);
+      if (same) {
+        same.travellers += 1;
+        same.childCount += Number(child);
+      } else {
+        shared.push({ single, travellers: 1, childCount: Number(child) });
       }
     }
-    const along = [...shared.values()].sort(
-      (a, b) => a.single.from - b.single.from,
-    );
-    for (const {
-      single: { routeId },
-      riders,
-    } of along) {
-      const { travellers, childCount } = partyOf(riders);
-      wanted.push({
-        leg: way,
-        selection: { kind, routeId, validFrom: day, travellers, childCount },
-      });
-    }
   }
-  return wanted;
+  return sortedBy(shared, one => one.single.from);
 }
 
-/** A plan as the tickets of an order, leg by leg. */
+/** A plan as the tickets of an order, leg by leg: discounts, then fares, then expresses. */
 export function ticketsOf({ discounts, plain }: Plan) {
   const wanted: Wanted[] = [];
   for (const open of plain) {
     const { course } = open.book;
+    const { way, day } = course.leg;
     for (const { selection, courses } of discounts) {
       if (courses[0] === course) {
         wanted.push({
-          leg: courses.length > 1 ? 'both' : course.leg.way,
+          leg: courses.length > 1 ? 'both' : way,
           selection,
         });
       }
     }
-    wanted.push(...plainTickets(open));
+    for (const kind of PLAIN_KINDS) {
+      for (const { single, travellers, childCount } of sharedSingles(
+        open,
+        kind,
+      )) {
+        const { routeId } = single;
+        wanted.push({
+          leg: way,
+          selection: { kind, routeId, validFrom: day, travellers, childCount },
+        });
+      }
+    }
   }
   return wanted;
 }

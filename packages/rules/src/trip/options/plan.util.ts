@@ -1,17 +1,11 @@
 import type { Party, Quote, Refusal, Selection } from '@railticket/contract';
 import type { Course } from './course.util';
-import type { Gap, LegGaps } from './leg-gaps.util';
+import type { OpenLeg } from './leg-gaps.util';
 
 export type DiscountSelection = Extract<Selection, { kind: 'discount' }>;
 
 /** Applies every sale rule, for the trip's rider. */
 export type Seller = (selection: Selection) => Quote | Refusal;
-
-/** A leg, with what the held tickets leave each traveller to buy. */
-export interface OpenLeg {
-  book: LegGaps;
-  gaps: Gap[];
-}
 
 /** What to buy for some legs of a trip. */
 export interface Plan {
@@ -23,7 +17,7 @@ export interface Plan {
 
 export const partyOf = (travellers: readonly { child: boolean }[]): Party => ({
   travellers: travellers.length,
-  childCount: travellers.filter(({ child }) => child).length,
+  childCount: travellers.reduce((sum, { child }) => sum + Number(child), 0),
 });
 
 export const joined = (plans: readonly Plan[]) =>
@@ -33,11 +27,17 @@ export const joined = (plans: readonly Plan[]) =>
     plain: all.plain.concat(plan.plain),
   }));
 
+export const plainYen = ({ gaps }: OpenLeg) =>
+  gaps.reduce((sum, { yen }) => sum + yen, 0);
+
 export const plainPlan = (leg: OpenLeg): Plan => ({
-  yen: leg.gaps.reduce((sum, { yen }) => sum + yen, 0),
+  yen: plainYen(leg),
   discounts: [],
   plain: [leg],
 });
 
-export const cheapest = <Some extends { yen: number }>(plans: Some[]) =>
-  plans.reduce((best, plan) => (plan.yen < best.yen ? plan : best));
+/** The first, unless the second costs less. */
+export const cheaper = <Some extends { yen: number }>(
+  one: Some,
+  other: Some,
+) => (other.yen < one.yen ? other : one);

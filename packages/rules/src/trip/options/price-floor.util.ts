@@ -1,6 +1,6 @@
 import type { Network } from '../../network/network.type';
 import type { Band } from '../../network/pack.type';
-import { metersOf } from '../../network/pricing/fare.util';
+import { metersOf, priceAt } from '../../network/pricing/fare.util';
 import type { Course, PlainKind } from './course.util';
 import type { Stretch } from './stretch.util';
 
@@ -38,7 +38,7 @@ export function priceFloor(
     for (const { totals, bands } of meters) {
       const tenths = totals[to]! - totals[from]!;
       if (tenths > 0) {
-        yen += bands.find(band => tenths <= band.upToTenths)?.price ?? Infinity;
+        yen += priceAt(bands, tenths) ?? Infinity;
       }
     }
     return yen;

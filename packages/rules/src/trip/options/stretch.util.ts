@@ -1,23 +1,32 @@
+import { sortedBy } from './sorted-by.util';
+
 /** The links of a leg from its station number `from` to its station number `to`. */
 export interface Stretch {
   from: number;
   to: number;
 }
 
+export const NOWHERE: readonly Stretch[] = [];
+
+/** Most lists hold one stretch, and `push` would reserve room for seventeen. */
+export const followedBy = (
+  stretches: readonly Stretch[],
+  from: number,
+  to: number,
+): readonly Stretch[] =>
+  stretches.length === 0 ? [{ from, to }] : [...stretches, { from, to }];
+
 /** The longest runs of links within `bounds` that pass a test. */
 export function stretchesWhere(
   bounds: Stretch,
   passes: (link: number) => boolean,
 ) {
-  const runs: Stretch[] = [];
-  for (let link = bounds.from; link < bounds.to; link += 1) {
-    if (passes(link)) {
-      const last = runs.at(-1);
-      if (last?.to === link) {
-        last.to += 1;
-      } else {
-        runs.push({ from: link, to: link + 1 });
-      }
+  let runs = NOWHERE;
+  let from = bounds.from;
+  for (let link = from; link <= bounds.to; link += 1) {
+    if (link === bounds.to || !passes(link)) {
+      runs = link > from ? followedBy(runs, from, link) : runs;
+      from = link + 1;
     }
   }
   return runs;
@@ -28,23 +37,29 @@ export function without(
   stretches: readonly Stretch[],
   taken: readonly Stretch[],
 ) {
-  const left: Stretch[] = [];
+  if (taken.length === 0) {
+    return stretches;
+  }
+  let left = NOWHERE;
   for (const { from: start, to } of stretches) {
     let from = start;
     for (const cut of taken) {
       if (cut.from < to && cut.to > from) {
         if (cut.from > from) {
-          left.push({ from, to: cut.from });
+          left = followedBy(left, from, cut.from);
         }
         from = cut.to;
       }
     }
     if (from < to) {
-      left.push({ from, to });
+      left = followedBy(left, from, to);
     }
   }
   return left;
 }
+
+export const inOrder = (stretches: readonly Stretch[]) =>
+  sortedBy(stretches, ({ from }) => from);
 
 export const linkCount = (stretches: readonly Stretch[]) =>
   stretches.reduce((sum, { from, to }) => sum + to - from, 0);

@@ -5,6 +5,7 @@ import {
   type ForTrip,
   type Quote,
   type Refusal,
+  type Selection,
   type Trip,
   type TripOption,
   type TripOptions,
@@ -32,7 +33,7 @@ import type { HeldTicket } from './cover.util';
 import { discountPlans } from './discount-plan.util';
 import { describeUse, notOnExpress, sharingsOf } from './holdings.util';
 import { LegGaps } from './leg-gaps.util';
-import { cheapest, joined, plainPlan, type Seller } from './plan.util';
+import { cheaper, joined, plainPlan, type Seller } from './plan.util';
 import { keyOf, ticketsOf, type Wanted } from './plan-tickets.util';
 
 export interface TripContext {
@@ -60,20 +61,37 @@ function searchingEachSectionOnce(
   };
 }
 
+interface Sale {
+  selection: Selection;
+  quote: Quote | Refusal;
+  /** Of the same route or product. */
+  earlier: Sale | undefined;
+}
+
+const onSameTerms = (one: Selection, other: Selection) =>
+  one.kind === other.kind &&
+  one.validFrom === other.validFrom &&
+  one.travellers === other.travellers &&
+  one.childCount === other.childCount;
+
 /** Options share most of their tickets, so each is priced once. */
 function createSeller(
   { network, findRoute }: Track,
   { today, birthDate }: TripContext,
 ): Seller {
-  const quotes = new Map<string, Quote | Refusal>();
+  const sales = new Map<string, Sale>();
   const context = { today, holderBirthDate: birthDate };
   return selection => {
-    const { kind, validFrom, travellers, childCount } = selection;
-    const what = kind === 'discount' ? selection.productId : selection.routeId;
-    const key = `${kind} ${validFrom} ${travellers} ${childCount} ${what}`;
-    const quote =
-      quotes.get(key) ?? quoteSelection(network, selection, context, findRoute);
-    quotes.set(key, quote);
+    const what =
+      selection.kind === 'discount' ? selection.productId : selection.routeId;
+    const earlier = sales.get(what);
+    for (let sale = earlier; sale; sale = sale.earlier) {
+      if (onSameTerms(sale.selection, selection)) {
+        return sale.quote;
+      }
+    }
+    const quote = quoteSelection(network, selection, context, findRoute);
+    sales.set(what, { selection, quote, earlier });
     return quote;
   };
 }
@@ -125,7 +143,7 @@ function createOptionMaker(trip: Trip, { stations }: Course, sell: Seller) {
 }
 
 const sameTickets = (one: Wanted[], other: Wanted[]) =>
-  JSON.stringify(one) === JSON.stringify(other);
+  one.length === other.length && JSON.stringify(one) === JSON.stringify(other);
 
 function returnRefusal(
   { settings }: Network,
@@ -167,12 +185,13 @@ export function tripOptions(
       return { uses, legs, rest, yen: rest.yen };
     },
   );
-  const uncovered = cheapest(sharings);
+  const uncovered = sharings.reduce(cheaper);
   const daysAway = daysBetween(trip.validFrom, trip.returnOn ?? trip.validFrom);
   const shop = { network, today, daysAway, sell };
-  const plans = (trip.fare === false || uncovered.yen === 0 ? [] : sharings)
-    .flatMap(({ legs }) => discountPlans(shop, legs))
-    .sort((a, b) => a.yen - b.yen);
+  const plans =
+    trip.fare === false || uncovered.yen === 0
+      ? []
+      : discountPlans(shop, sharings);
 
   const byKey = new Map([[PLAIN_OPTION, whole]]);
   function offer(key: string, tickets: Wanted[]) {
