@@ -1,12 +1,11 @@
 import { sql } from 'kysely';
 import { prepared } from '../../core/database/prepared';
-import { preparedForList } from '../../core/database/prepared-list';
 import type { Db } from '../../core/database/tables';
 import type { SessionRow } from '../../core/database/tables/account.tables';
 
 export type SessionKey = Pick<SessionRow, 'userId' | 'id'>;
 
-const selectCallers = preparedForList((db, tokenHashes) =>
+const selectCallers = prepared((db: Db, tokenHashes: string[]) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')

@@ -1,6 +1,5 @@
 import { RefusalError } from '@railticket/rules';
-import { sql } from 'kysely';
-import { preparedForList } from '../../core/database/prepared-list';
+import { prepared } from '../../core/database/prepared';
 import type { Db } from '../../core/database/tables';
 import type {
   OrderRow,
@@ -8,9 +7,18 @@ import type {
   TicketRow,
 } from '../../core/database/tables/order.tables';
 import { nextDueAt } from './due-time.util';
+import {
+  addOrder,
+  addShares,
+  addTickets,
+  lockingReads,
+  plainReads,
+  updateOrder,
+  updateTickets,
+} from './order.statements';
 import type { Order } from './order.type';
 
-export const NEXT_VERSION = { version: sql<number>`"version" + 1` };
+export { NEXT_VERSION } from './order.statements';
 
 const TICKET_STATUS = { paid: 'active', cancelled: 'cancelled' } as const;
 
@@ -25,33 +33,23 @@ export const findTicketByNumber = (db: Db, number: string) =>
     .executeTakeFirst();
 
 /** The order is read first, so its version vouches for the rows that are read after it. */
-async function load(db: Db, ticketId: string, lock: boolean) {
-  const row = await db
-    .selectFrom('orders')
-    .selectAll()
-    .where('id', '=', ({ selectFrom }) =>
-      selectFrom('tickets')
-        .select('orderId')
-        .where('tickets.id', '=', ticketId),
-    )
-    .$if(lock, query => query.forUpdate())
-    .executeTakeFirst();
+async function load(
+  db: Db,
+  ticketId: string,
+  { orderOf, ticketsOf }: typeof plainReads,
+) {
+  const [row] = await orderOf(db, ticketId);
   if (!row) {
     return undefined;
   }
-  const tickets = await db
-    .selectFrom('tickets')
-    .selectAll()
-    .where('orderId', '=', row.id)
-    .$if(lock, query => query.forUpdate())
-    .execute();
+  const tickets = await ticketsOf(db, row.id);
   const place = ({ id }: TicketRow) => row.ticketIds.indexOf(id);
   tickets.sort((a, b) => place(a) - place(b));
   const refunds = row.paidAt === null ? [] : await selectRefunds(db, [row.id]);
   return { ...row, tickets, refunds };
 }
 
-export const selectRefunds = preparedForList((db, orderIds) =>
+export const selectRefunds = prepared((db: Db, orderIds: string[]) =>
   db
     .selectFrom('refunds')
     .selectAll()
@@ -63,7 +61,7 @@ export const selectRefunds = preparedForList((db, orderIds) =>
 export const readOrder = (
   db: Db,
   ticketId: string,
-): Promise<Order | undefined> => load(db, ticketId, false);
+): Promise<Order | undefined> => load(db, ticketId, plainReads);
 
 /** Someone else's order reads as absent. */
 export async function readOwnOrder(db: Db, userId: string, ticketId: string) {
@@ -75,14 +73,14 @@ export async function readOwnOrder(db: Db, userId: string, ticketId: string) {
 }
 
 /** Locks are taken in one order: accounts, then orders, then their tickets. */
-export const lockAccounts = (trx: Db, userIds: string[]) =>
+export const lockAccounts = prepared((trx: Db, userIds: string[]) =>
   trx
     .selectFrom('users')
     .select(['id', 'birthDate'])
     .where('id', 'in', userIds)
     .orderBy('id')
-    .forUpdate()
-    .execute();
+    .forUpdate(),
+);
 
 /** Holds an order, its owner's account and its tickets until `trx` ends, and reads it afresh. */
 export async function lockOrder(
@@ -90,7 +88,7 @@ export async function lockOrder(
   { id, ownerUserId }: Pick<OrderRow, 'id' | 'ownerUserId'>,
 ): Promise<Order> {
   await lockAccounts(trx, [ownerUserId]);
-  return (await load(trx, id, true))!;
+  return (await load(trx, id, lockingReads))!;
 }
 
 /** False if an id or a number is taken; the caller then rolls back. */
@@ -99,23 +97,13 @@ export async function insertOrder(
   { tickets, refunds: _, ...row }: Order,
   shares: ShareRow[],
 ) {
-  const order = await trx
-    .insertInto('orders')
-    .values(row)
-    .onConflict(conflict => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  if (!order.numInsertedOrUpdatedRows) {
+  if (
+    (await addOrder(trx, row)).length === 0 ||
+    (await addTickets(trx, tickets)).length < tickets.length
+  ) {
     return false;
   }
-  const added = await trx
-    .insertInto('tickets')
-    .values(tickets)
-    .onConflict(conflict => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  if (Number(added.numInsertedOrUpdatedRows) < tickets.length) {
-    return false;
-  }
-  await trx.insertInto('shares').values(shares).execute();
+  await addShares(trx, shares);
   return true;
 }
 
@@ -139,13 +127,8 @@ export async function moveOrder(
     updatedAt: now,
     dueAt: nextDueAt({ ...order, ...changes }, now),
   };
-  const { numUpdatedRows } = await db
-    .updateTable('orders')
-    .set(written)
-    .where('id', '=', order.id)
-    .where('version', '=', order.version)
-    .executeTakeFirstOrThrow();
-  if (!numUpdatedRows) {
+  const { id, version } = order;
+  if ((await updateOrder(db, { id, version, to: written })).length === 0) {
     return undefined;
   }
   const moved = { ...order, ...written };
@@ -157,11 +140,7 @@ export async function moveOrder(
     return moved;
   }
   const followed = { status: TICKET_STATUS[status], paidAt };
-  await db
-    .updateTable('tickets')
-    .set({ ...followed, ...NEXT_VERSION })
-    .where('orderId', '=', order.id)
-    .execute();
+  await updateTickets(db, { orderId: id, to: followed });
   const tickets = order.tickets.map(ticket => ({
     ...ticket,
     ...followed,

@@ -1,7 +1,6 @@
 import { PASS_KINDS, type ZoneOffsets } from '@railticket/contract';
 import { isKnownTo, isPassTicket, localDate } from '@railticket/rules';
 import { prepared } from '../../core/database/prepared';
-import { preparedForList } from '../../core/database/prepared-list';
 import type { Db } from '../../core/database/tables';
 import type { TicketRow } from '../../core/database/tables/order.tables';
 import { asPass } from '../order/pass.repository';
@@ -13,8 +12,14 @@ const paidPasses = (db: Db, endingFrom: string) =>
     .where('status', 'in', ['active', 'refunded'])
     .where('kind', 'in', PASS_KINDS);
 
-const selectHistory = preparedForList(
-  (db, [endingFrom = '', ...ownerUserIds]) =>
+const selectHistory = prepared(
+  (
+    db: Db,
+    {
+      endingFrom,
+      ownerUserIds,
+    }: { endingFrom: string; ownerUserIds: string[] },
+  ) =>
     paidPasses(db, endingFrom)
       .selectAll()
       .select(({ selectFrom }) =>
@@ -35,7 +40,7 @@ export async function selectPassHistory(
   ownerUserIds: string[],
   endingFrom: string,
 ) {
-  const rows = await selectHistory(db, [endingFrom, ...ownerUserIds]);
+  const rows = await selectHistory(db, { endingFrom, ownerUserIds });
   return rows.map(({ refundedAt, ...row }) => ({
     ...row,
     refundedOn:

@@ -1,6 +1,5 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { prepared } from '../../core/database/prepared';
-import { preparedForList } from '../../core/database/prepared-list';
 import type { Db, Tables } from '../../core/database/tables';
 import type { TicketRow } from '../../core/database/tables/order.tables';
 import { selectRefunds } from '../order/order.repository';
@@ -76,7 +75,7 @@ export const selectPage = {
   ),
 };
 
-const selectOrders = preparedForList((db, ids) =>
+const selectOrders = prepared((db: Db, ids: string[]) =>
   db
     .selectFrom('orders')
     .select(['id', 'ticketIds', 'totalYen'])
