@@ -10,13 +10,20 @@ import { isWeekend as fallsOnWeekend } from 'date-fns/isWeekend';
 const toDate = (date: string) => new Date(`${date}T12:00:00`);
 const toText = (date: Date) => formatISO(date, { representation: 'date' });
 
-// A bare date parses as midnight in UTC, where every day is equally long.
-export const addDays = (date: string, days: number) =>
-  days === 0
-    ? date
-    : new Date(Date.parse(date) + days * millisecondsInDay)
-        .toISOString()
-        .slice(0, 10);
+const twoDigits = (count: number) => String(count).padStart(2, '0');
+
+/** A bare date parses as midnight in UTC, where every day is equally long. `toISOString` is several times slower. */
+export function addDays(date: string, days: number) {
+  if (days === 0) {
+    return date;
+  }
+  const later = new Date(Date.parse(date) + days * millisecondsInDay);
+  if (Number.isNaN(later.getTime())) {
+    throw new RangeError('Invalid time value');
+  }
+  const year = String(later.getUTCFullYear()).padStart(4, '0');
+  return `${year}-${twoDigits(later.getUTCMonth() + 1)}-${twoDigits(later.getUTCDate())}`;
+}
 
 /** `count` days in a row. */
 export const daysFrom = (first: string, count: number) =>

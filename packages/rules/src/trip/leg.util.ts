@@ -22,17 +22,16 @@ export function reversedRouteId(routeId: string) {
 export function legsOfTrip(trip: Trip): [Leg] | [Leg, Leg] {
   const { routeId, validFrom, returnOn, express, travellers, childCount } =
     trip;
-  const alike = { express, travellers, childCount };
-  const out: Leg = { ...alike, way: 'out', routeId, day: validFrom };
+  const legOf = (way: Way, id: string, day: string): Leg => ({
+    express,
+    travellers,
+    childCount,
+    way,
+    routeId: id,
+    day,
+  });
+  const out = legOf('out', routeId, validFrom);
   return returnOn === undefined
     ? [out]
-    : [
-        out,
-        {
-          ...alike,
-          way: 'back',
-          routeId: reversedRouteId(routeId),
-          day: returnOn,
-        },
-      ];
+    : [out, legOf('back', reversedRouteId(routeId), returnOn)];
 }

@@ -11,7 +11,7 @@ const MAX_ROUTES = 5000;
 /** `findRouteById`, remembered for each edition. Refusals are not kept, so made-up ids push nothing out. */
 export function createRouteCache(): typeof findRouteById {
   const caches = new Map<Network, LRUCache<string, RouteChoice>>();
-  return (network, routeId) => {
+  return (network, routeId, search) => {
     let found = caches.get(network);
     if (!found) {
       found = new LRUCache({ max: MAX_ROUTES });
@@ -21,7 +21,7 @@ export function createRouteCache(): typeof findRouteById {
     if (kept) {
       return kept;
     }
-    const choice = findRouteById(network, routeId);
+    const choice = findRouteById(network, routeId, search);
     if (!isRefusal(choice)) {
       found.set(routeId, choice);
     }

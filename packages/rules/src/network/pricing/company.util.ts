@@ -1,3 +1,4 @@
+import { appended } from '../short-list.util';
 import type { Span } from '../network.type';
 import type { Settings } from '../pack.type';
 
@@ -10,23 +11,24 @@ export interface CompanyPart {
 
 type Measure = (span: Span) => number;
 
-/** Adds a span's distance to its company's part. */
+/** `parts` with a span's distance added to its company's. */
 export function countSpan(parts: CompanyPart[], span: Span, measure: Measure) {
   const { company } = span.from.line;
-  const part = parts.find(counted => counted.company === company);
-  if (part) {
-    part.tenths += measure(span);
-  } else {
-    parts.push({ company, tenths: measure(span), yen: 0 });
+  for (const part of parts) {
+    if (part.company === company) {
+      part.tenths += measure(span);
+      return parts;
+    }
   }
+  return appended(parts, { company, tenths: measure(span), yen: 0 });
 }
 
 /** In the order in which the ride meets them, with no yen yet. */
-export function companiesOn(spans: readonly Span[], measure: Measure) {
-  const parts: CompanyPart[] = [];
-  spans.forEach(span => countSpan(parts, span, measure));
-  return parts;
-}
+export const companiesOn = (spans: readonly Span[], measure: Measure) =>
+  spans.reduce<CompanyPart[]>(
+    (parts, span) => countSpan(parts, span, measure),
+    [],
+  );
 
 const isOperator = ({ company }: CompanyPart) => company === 'main';
 

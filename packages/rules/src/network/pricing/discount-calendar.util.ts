@@ -1,6 +1,6 @@
 import japan from '@holiday-jp/holiday_jp';
 import type { Refusal } from '@railticket/contract';
-import { addDays, daysFrom, isWeekend } from '../../calendar/date.util';
+import { addDays, isWeekend } from '../../calendar/date.util';
 import type { DiscountCalendar, PackDiscount } from '../pack.type';
 
 type Product = Pick<PackDiscount, 'calendar' | 'days'>;
@@ -28,6 +28,14 @@ function saleRefusal(
   return validFrom < earliest ? notOnSale('buyAhead', earliest) : undefined;
 }
 
+const isValidEveryDay = ({
+  travelFrom,
+  travelTo,
+  daysOfUse,
+  blackout,
+}: DiscountCalendar) =>
+  !travelFrom && !travelTo && daysOfUse === 'all' && blackout.length === 0;
+
 function whyNotValidOn(calendar: DiscountCalendar, date: string) {
   const { travelFrom, travelTo, daysOfUse, blackout } = calendar;
   if (date < (travelFrom ?? date) || date > (travelTo ?? date)) {
@@ -49,10 +57,11 @@ export function calendarRefusal(
   today: string,
 ): Refusal | undefined {
   const offSale = saleRefusal(calendar, validFrom, today);
-  if (offSale) {
+  if (offSale || isValidEveryDay(calendar)) {
     return offSale;
   }
-  for (const date of daysFrom(validFrom, days)) {
+  for (let day = 0; day < days; day += 1) {
+    const date = addDays(validFrom, day);
     const reason = whyNotValidOn(calendar, date);
     if (reason) {
       return { code: 'notValidThatDay', details: { reason, date } };

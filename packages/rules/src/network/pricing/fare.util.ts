@@ -13,6 +13,7 @@ import {
   hasExpressService,
   operatingTenths,
 } from '../routing/span.util';
+import { distinctValues } from '../short-list.util';
 import {
   companiesOn,
   countSpan,
@@ -41,6 +42,8 @@ export function priceAt<Price>(bands: Band<Price>[], tenths: number) {
   return undefined;
 }
 
+const tableOf = ({ from }: Span) => from.line.fareTable;
+
 /** Totals the distance for each fare table, looks each total up, and adds the prices. */
 function bandFare(
   { fareTables }: Network,
@@ -48,19 +51,16 @@ function bandFare(
   measure: (span: Span) => number,
   lookUp: (table: FareTable, tenths: number) => number | undefined,
 ): Fare | Refusal {
-  const rides: { table: string; tenths: number; parts: CompanyPart[] }[] = [];
-  for (const span of spans) {
-    const table = span.from.line.fareTable;
-    let ride = rides.find(counted => counted.table === table);
-    if (!ride) {
-      ride = { table, tenths: 0, parts: [] };
-      rides.push(ride);
-    }
-    ride.tenths += measure(span);
-    countSpan(ride.parts, span, measure);
-  }
   const fare: Fare = { parts: [], adultYen: 0 };
-  for (const { table, tenths, parts } of rides) {
+  for (const table of distinctValues(spans, tableOf)) {
+    let tenths = 0;
+    let parts: CompanyPart[] = [];
+    for (const span of spans) {
+      if (tableOf(span) === table) {
+        tenths += measure(span);
+        parts = countSpan(parts, span, measure);
+      }
+    }
     const yen = lookUp(known(fareTables.get(table)), tenths);
     if (yen === undefined) {
       return { code: 'noPrice' };
@@ -80,12 +80,12 @@ export function metersOf(
   links: readonly Span[],
   kind: TicketKind,
 ) {
-  const tables = [...new Set(links.map(({ from }) => from.line.fareTable))];
+  const tables = distinctValues(links, tableOf);
   const measure = MEASURES[kind];
   return tables.map(table => {
     const totals = new Array<number>(links.length + 1).fill(0);
     links.forEach((link, place) => {
-      const tenths = link.from.line.fareTable === table ? measure(link) : 0;
+      const tenths = tableOf(link) === table ? measure(link) : 0;
       totals[place + 1] = totals[place]! + tenths;
     });
     return { totals, bands: known(fareTables.get(table))[kind] };

@@ -19,10 +19,10 @@ const liesIn = (areas: Area[], { from, to }: Span) =>
 
 /** Whether unlimited rides, as a product or as a ticket sold, hold between two neighbouring stations. */
 export const ridesFreelyOn = (
-  { areas, partnerLines = [] }: Pick<SoldItem, 'areas' | 'partnerLines'>,
+  { areas, partnerLines }: Pick<SoldItem, 'areas' | 'partnerLines'>,
   link: Span,
 ) =>
-  (link.from.line.operator === 'main' || partnerLines.length > 0) &&
+  (link.from.line.operator === 'main' || !!partnerLines?.length) &&
   liesIn(areas, link);
 
 /** The partner track that lies in some areas, and the names of its lines. */

@@ -1,8 +1,10 @@
 import TinyQueue from 'tinyqueue';
 import { known } from '../lookup.util';
 import type { Graph } from '../network.type';
+import { compareCosts } from './graph.util';
 
-const byCost = (a: { cost: number }, b: { cost: number }) => a.cost - b.cost;
+const byCost = (a: { cost: number }, b: { cost: number }) =>
+  compareCosts(a.cost, b.cost);
 
 /** By node: the least cost between it and `start`, barred or not. */
 export function distancesFrom(arcsFrom: Graph['arcsFrom'], start: number) {

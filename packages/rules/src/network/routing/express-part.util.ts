@@ -15,25 +15,28 @@ interface Boarding {
   tenths: number;
 }
 
-/** A ride that ends before link `end`, from the first of `boardings` on. */
+/** A ride that ends before link `end`, from number `first` of `boardings` on. */
 interface Part {
   boardings: Boarding[];
+  first: number;
   end: number;
   tenths: number;
 }
 
-const lengthOf = ({ boardings, tenths }: Part) =>
-  tenths - known(boardings[0]).tenths;
+const lengthOf = ({ boardings, first, tenths }: Part) =>
+  tenths - known(boardings[first]).tenths;
 
 /** For each express stop, the longest ride to it that has an express charge. */
 function pricedParts(network: Network, links: Span[]) {
   const mayBePriced = expressChargeTest(network, links);
   const parts: Part[] = [];
   let boardings: Boarding[] = [];
+  let earliest = 0;
   let tenths = 0;
   links.forEach((link, index) => {
     if (!hasExpressService(link)) {
       boardings = [];
+      earliest = 0;
       return;
     }
     if (link.from.express === 'stop') {
@@ -42,15 +45,19 @@ function pricedParts(network: Network, links: Span[]) {
     tenths += operatingTenths(link);
     if (link.to.express === 'stop') {
       const end = index + 1;
-      const first = boardings.findIndex(boarding =>
-        mayBePriced(boarding.link, end),
-      );
-      if (first >= 0) {
-        parts.push({ boardings: boardings.slice(first), end, tenths });
+      let first = earliest;
+      while (
+        first < boardings.length &&
+        !mayBePriced(known(boardings[first]).link, end)
+      ) {
+        first += 1;
+      }
+      if (first < boardings.length) {
+        parts.push({ boardings, first, end, tenths });
       }
       // A ride beyond the last band only gets longer, but a pair fare may still price it.
       if (network.pairFares.express.size === 0) {
-        boardings = first >= 0 ? boardings.slice(first) : [];
+        earliest = first;
       }
     }
   });
@@ -73,7 +80,7 @@ export function longestExpressPart(
     if (!part) {
       break;
     }
-    const ride = links.slice(known(part.boardings.shift()).link, part.end);
+    const ride = links.slice(known(part.boardings[part.first]).link, part.end);
     const { from } = known(ride[0]);
     const { to } = known(ride.at(-1));
     const id = routeIdOf(from.station, to.station, ride);
@@ -81,7 +88,8 @@ export function longestExpressPart(
     if (!isRefusal(choice) && !isRefusal(expressFare(network, choice))) {
       return choice;
     }
-    if (part.boardings.length > 0) {
+    part.first += 1;
+    if ((part.boardings[part.first]?.link ?? Infinity) < part.end) {
       parts.push(part);
     }
   }

@@ -17,6 +17,10 @@ import {
 /** More than any route's fare km in tenths, so that operating km always decide first. */
 const COST_PER_TENTH = 2 ** 26;
 
+/** Not their difference, which is too large to return without allocating. */
+export const compareCosts = (a: number, b: number) =>
+  Number(a > b) - Number(a < b);
+
 /** The highest cost within the detour limit of a section with this shortest path. */
 export function detourLimit(shortestCost: number, maxDetourPercent: number) {
   const shortest = Math.floor(shortestCost / COST_PER_TENTH);
@@ -112,10 +116,9 @@ function nodeFor(
     nodeBefore = graph.nodeOf[known(stop.line.stops[index]).station.rank] ?? -1;
   }
   // The section's other end may have cut the same arc already.
+  const isCut = (arc: Arc) => runsThrough(arc, stop);
   const whole = known(
-    [...known(arcsFrom[nodeBefore]), ...known(arcsFrom.at(-1))].find(arc =>
-      runsThrough(arc, stop),
-    ),
+    arcsFrom[nodeBefore]?.find(isCut) ?? arcsFrom.at(-1)?.find(isCut),
   );
   const { from, to, tail, head } = whole;
   const node = arcsFrom.length;

@@ -1,5 +1,6 @@
 import { known } from '../lookup.util';
 import type { Arc } from '../network.type';
+import { compareCosts } from './graph.util';
 import { ANY_COURSE, type Course, type PathSearch } from './path-search.util';
 import { arcsOf } from './trail.util';
 
@@ -9,10 +10,7 @@ interface Family extends Course {
   cost: number;
 }
 
-function bestLast(b: Family, a: Family) {
-  if (a.cost !== b.cost) {
-    return a.cost - b.cost;
-  }
+function compareStations(a: Family, b: Family) {
   const fork = a.arcs.findIndex(
     (arc, place) => arc.nextRank !== b.arcs[place]?.nextRank,
   );
@@ -20,6 +18,9 @@ function bestLast(b: Family, a: Family) {
     ? a.arcs.length - b.arcs.length
     : known(a.arcs[fork]).nextRank - (b.arcs[fork]?.nextRank ?? -1);
 }
+
+const bestLast = (b: Family, a: Family) =>
+  compareCosts(a.cost, b.cost) || compareStations(a, b);
 
 function solve(
   search: PathSearch,
@@ -66,8 +67,10 @@ function branches(search: PathSearch, parent: Family, rest: readonly number[]) {
       }
     }
     if (exit) {
+      const arcs = parent.arcs.slice(0, place + 1);
+      arcs[place] = exit;
       families.push({
-        arcs: [...parent.arcs.slice(0, place), exit],
+        arcs,
         shared: place,
         shunned: [...ruledOut, taken.nextRank],
         solved: false,

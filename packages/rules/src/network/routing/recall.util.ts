@@ -1,5 +1,5 @@
 import type { SectionGraph } from './graph.util';
-import type { Trail } from './trail.util';
+import { hasPassed, type Trail } from './trail.util';
 
 export const NOTHING: readonly never[] = [];
 
@@ -46,22 +46,38 @@ export class Recall {
     for (let at: Trail | undefined = trail; at && !at.checked; at = at.before) {
       const { node } = at;
       at.checked = true;
-      if (timesReached[node]?.[1] && this.learnsIfPassed([node], at)) {
+      if (timesReached[node]?.[1] && hasPassed(at, node)) {
+        this.remember([node], at);
         broken = true;
       }
       const bars = this.isEnd(node) ? undefined : this.graph.barsAt[node];
       for (const bar of bars ?? NOTHING) {
-        const others = bar.filter(
-          other => other !== node && !this.isEnd(other),
-        );
-        broken = this.learnsIfPassed(others, at) || broken;
+        broken = this.learnsIfBarred(bar, at) || broken;
       }
     }
     return broken;
   }
 
-  /** If the trail passed all of `nodes` before its last one, they are remembered that far. */
-  private learnsIfPassed(nodes: number[], trail: Trail) {
+  private learnsIfBarred(bar: readonly number[], trail: Trail) {
+    for (const node of bar) {
+      if (this.isOnTheWay(node, trail) && !hasPassed(trail, node)) {
+        return false;
+      }
+    }
+    this.remember(
+      bar.filter(node => this.isOnTheWay(node, trail)),
+      trail,
+    );
+    return true;
+  }
+
+  /** Neither an end of the section nor where the trail now stands. */
+  private isOnTheWay(node: number, trail: Trail) {
+    return node !== trail.node && !this.isEnd(node);
+  }
+
+  /** The trail passed all of `nodes` before its last one, so they are remembered that far. */
+  private remember(nodes: number[], trail: Trail) {
     const needed = new Map<number, number>();
     let furthest = -Infinity;
     for (
@@ -74,14 +90,10 @@ export class Recall {
         needed.set(at.node, furthest);
       }
     }
-    if (needed.size < nodes.length) {
-      return false;
-    }
     this.until ??= this.distance.map(() => -Infinity);
     for (const [node, progress] of needed) {
       this.until[node] = Math.max(this.until[node] ?? progress, progress);
     }
-    return true;
   }
 
   private completesAny(

@@ -76,11 +76,12 @@ export interface RouteChoice {
 export function findRouteById(
   network: Network,
   routeId: string,
+  search = findRoutes,
 ): RouteChoice | Refusal {
   const { originId, destId } = endsOfRouteId(routeId);
   const origin = network.stationById.get(originId);
   const dest = network.stationById.get(destId);
-  const found = origin && dest ? findRoutes(network, origin, dest) : [];
+  const found = origin && dest ? search(network, origin, dest) : [];
   const among = isRefusal(found) ? [] : found;
   const route = among.find(({ id }) => id === routeId);
   return route ? { route, among } : { code: 'routeNotAllowed' };

@@ -1,4 +1,5 @@
 import type { Arc } from '../network.type';
+import { compareCosts } from './graph.util';
 
 /** A way from the search's source to `node`. Trails share their beginnings. */
 export interface Trail {
@@ -35,8 +36,13 @@ function compareStations(a: Trail, b: Trail) {
 }
 
 /** The order of routes: km, fare km, station ids; then which parallel links they take. */
-export const compareTrails = (a: Trail, b: Trail) =>
-  a.estimate - b.estimate || compareStations(a, b) || a.drawback - b.drawback;
+export function compareTrails(a: Trail, b: Trail) {
+  return (
+    compareCosts(a.estimate, b.estimate) ||
+    compareStations(a, b) ||
+    a.drawback - b.drawback
+  );
+}
 
 /** Whether `earlier`, which is no longer, can go on in every way that a trail in this state can. */
 export function outdoes(
@@ -53,6 +59,15 @@ export function outdoes(
     }
   }
   return true;
+}
+
+/** Whether a trail was at a node before its last one. */
+export function hasPassed(trail: Trail, node: number) {
+  let at = trail.before;
+  while (at && at.node !== node) {
+    at = at.before;
+  }
+  return at !== undefined;
 }
 
 export function arcsOf(trail: Trail) {

@@ -1,4 +1,11 @@
-import type { AllowedRoute, NetworkStation } from '../network.type';
+import type {
+  AllowedRoute,
+  LineStop,
+  NetworkLine,
+  NetworkStation,
+  Span,
+} from '../network.type';
+import { appended } from '../short-list.util';
 import type { RouteChoice } from './section.util';
 import { linksOf, stationsBetween } from './span.util';
 
@@ -36,6 +43,32 @@ function shortcutEnds({ route, among }: RouteChoice) {
   );
 }
 
+function reaches(spansOnLine: Span[], { index }: LineStop) {
+  for (const { from, to } of spansOnLine) {
+    if (
+      Math.min(from.index, to.index) <= index &&
+      index <= Math.max(from.index, to.index)
+    ) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Those of a route's stations that another route of its section does not pass. */
+function stationsOff({ spans }: AllowedRoute, stations: NetworkStation[]) {
+  const spansOn = new Map<NetworkLine, Span[]>();
+  for (const span of spans) {
+    const { line } = span.from;
+    spansOn.set(line, appended(spansOn.get(line) ?? [], span));
+  }
+  const isPassed = (stop: LineStop) => {
+    const onLine = spansOn.get(stop.line);
+    return onLine !== undefined && reaches(onLine, stop);
+  };
+  return stations.filter(({ stops }) => !stops.some(isPassed));
+}
+
 function landmarksOf({ route, among }: RouteChoice) {
   if (among.length === 1) {
     return [];
@@ -43,10 +76,7 @@ function landmarksOf({ route, among }: RouteChoice) {
   const stations = stationsBetween(route.spans);
   const differences = among
     .filter(other => other !== route)
-    .map(other => {
-      const theirs = new Set(stationsBetween(other.spans));
-      return stations.filter(station => !theirs.has(station));
-    })
+    .map(other => stationsOff(other, stations))
     .filter(difference => difference.length > 0)
     .sort((a, b) => a.length - b.length);
   // The others pass all of its stations too, by a longer way.

@@ -1,13 +1,10 @@
 import type { Refusal, Trip } from '@railticket/contract';
 import { isRefusal } from '../../refusal.util';
 import { known } from '../../network/lookup.util';
-import type { Network, NetworkStation, Span } from '../../network/network.type';
+import type { NetworkStation, Span } from '../../network/network.type';
 import { expressFare } from '../../network/pricing/fare.util';
 import { longestExpressPart } from '../../network/routing/express-part.util';
-import type {
-  findRouteById,
-  RouteChoice,
-} from '../../network/routing/section.util';
+import type { RouteChoice } from '../../network/routing/section.util';
 import { routeIdOf } from '../../network/routing/route-id.util';
 import {
   linksOf,
@@ -16,6 +13,7 @@ import {
 } from '../../network/routing/span.util';
 import { legsOfTrip, type Leg } from '../leg.util';
 import type { Stretch } from './stretch.util';
+import type { Track } from './track.util';
 
 export const PLAIN_KINDS = ['oneway', 'express'] as const;
 export type PlainKind = (typeof PLAIN_KINDS)[number];
@@ -32,11 +30,6 @@ export interface Course {
   placeOf: Map<string, number>;
   /** What every traveller must have covered. */
   needs: Cover;
-}
-
-export interface Track {
-  network: Network;
-  findRoute: typeof findRouteById;
 }
 
 export const routeIdOver = (

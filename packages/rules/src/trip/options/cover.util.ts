@@ -4,19 +4,20 @@ import type { Network } from '../../network/network.type';
 import { ridesFreelyOn } from '../../network/pricing/unlimited.util';
 import { findRoutes } from '../../network/routing/section.util';
 import { stationIdsOf } from '../../network/routing/span.util';
+import { appended } from '../../network/short-list.util';
 import { isRefusal } from '../../refusal.util';
 import { isPass, validityOn } from '../../ticket/status.util';
 import type { Leg } from '../leg.util';
-import type { Course, Cover, Track } from './course.util';
+import type { Course, Cover } from './course.util';
 import { countOf, type Holding } from './needs.util';
 import {
   NOWHERE,
-  followedBy,
   inOrder,
   linkCount,
   stretchesWhere,
   without,
 } from './stretch.util';
+import type { Track } from './track.util';
 
 /** An active ticket of the rider's. */
 export type HeldTicket = Pick<
@@ -43,7 +44,7 @@ function shared({ placeOf }: Course, path: readonly string[], step: 1 | -1) {
       if (last?.to === before) {
         last.to = place;
       } else {
-        runs = followedBy(runs, before, place);
+        runs = appended(runs, { from: before, to: place });
       }
     }
     before = place;

@@ -2,6 +2,7 @@ import type { Party, Quote } from '@railticket/contract';
 import { addDays } from '../../calendar/date.util';
 import { known } from '../../network/lookup.util';
 import type { Network, NetworkDiscount } from '../../network/network.type';
+import { appended } from '../../network/short-list.util';
 import { isRefusal } from '../../refusal.util';
 import type { Gap, OpenLeg } from './leg-gaps.util';
 import {
@@ -63,7 +64,7 @@ interface Helped {
 
 function helpedBy(product: NetworkDiscount, legs: OpenLeg[]) {
   const party = known(legs[0]).gaps;
-  const helped: Helped[] = [];
+  let helped: Helped[] = [];
   for (let traveller = 0; traveller < party.length; traveller += 1) {
     let sparedYen = 0;
     let changes = false;
@@ -75,7 +76,7 @@ function helpedBy(product: NetworkDiscount, legs: OpenLeg[]) {
     }
     if (changes) {
       const { child } = known(party[traveller]);
-      helped.push({ traveller, child, sparedYen });
+      helped = appended(helped, { traveller, child, sparedYen });
     }
   }
   return helped;
@@ -109,6 +110,18 @@ function takersOf(helped: Helped[], quote: Quote, legs: OpenLeg[]) {
   return gaining.length > 0 ? gaining : helped;
 }
 
+function leftBy(
+  product: NetworkDiscount,
+  takers: Helped[],
+  { book, gaps }: OpenLeg,
+): OpenLeg {
+  const left = gaps.slice();
+  for (const { traveller } of takers) {
+    left[traveller] = book.after(known(gaps[traveller]), product);
+  }
+  return { book, gaps: left };
+}
+
 /** One ticket of a product for these legs, with plain tickets for what it leaves. */
 function planWith(
   shop: Shop,
@@ -125,14 +138,7 @@ function planWith(
     return undefined;
   }
   const takers = takersOf(helped, sale.quote, legs);
-  const rest = legs.map(({ book, gaps }) => ({
-    book,
-    gaps: gaps.map((gap, index) =>
-      takers.some(({ traveller }) => traveller === index)
-        ? book.after(gap, product)
-        : gap,
-    ),
-  }));
+  const rest = legs.map(leg => leftBy(product, takers, leg));
   const { kind, productId, validFrom } = sale.selection;
   const { travellers, childCount } = partyOf(takers);
   const selection = { kind, productId, validFrom, travellers, childCount };

@@ -1,10 +1,11 @@
 import type { HeldCover } from '@railticket/contract';
 import { known } from '../../network/lookup.util';
-import type { Course, Track } from './course.util';
+import type { Course } from './course.util';
 import { holdingOf, isBundle, type HeldTicket } from './cover.util';
 import { countOf, remainderOf, sizeOf, type Holding } from './needs.util';
 import type { LegGaps, OpenLeg } from './leg-gaps.util';
 import { linkCount } from './stretch.util';
+import type { Track } from './track.util';
 
 /** Held bundles that fit either leg double the ways to share them out. */
 const MAX_SHARINGS = 32;

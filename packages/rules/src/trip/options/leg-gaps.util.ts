@@ -1,11 +1,12 @@
 import type { NetworkDiscount } from '../../network/network.type';
-import type { Course, Cover, PlainKind, Track } from './course.util';
+import type { Course, Cover, PlainKind } from './course.util';
 import { discountCover } from './cover.util';
 import { needsOf, remainderOf, sizeOf, type Holding } from './needs.util';
 import { UnsoldStretches } from './unsold-stretches.util';
 import { ticketsFor, yenFor } from './plain-tickets.util';
 import { SingleTickets, type Single } from './single-ticket.util';
 import type { Stretch } from './stretch.util';
+import type { Track } from './track.util';
 
 /** What one traveller still needs on a leg, and the plain tickets for it. */
 export interface Gap {
@@ -28,6 +29,9 @@ export interface OpenLeg {
 const keyOf = (stretches: readonly Stretch[]) =>
   stretches.reduce((key, { from, to }) => `${key}${from}-${to} `, '');
 
+const totalYen = (singles: Single[], child: boolean) =>
+  singles.reduce((sum, { adultYen }) => sum + yenFor(adultYen, child), 0);
+
 /** The gaps on one leg. Travellers and options mostly share them, so each is priced once. */
 export class LegGaps {
   private readonly gaps = new Map<string, Gap>();
@@ -41,7 +45,7 @@ export class LegGaps {
     private readonly track: Track,
     readonly course: Course,
   ) {
-    this.unsold = new UnsoldStretches(track.network, course);
+    this.unsold = new UnsoldStretches(track, course);
   }
 
   /** Every traveller's gap, adults first. Holdings that leave the same gaps get the same object. */
@@ -91,9 +95,7 @@ export class LegGaps {
     if (!gap) {
       const oneway = this.singlesFor('oneway', needs.oneway, child);
       const express = this.singlesFor('express', needs.express, child);
-      const yen = oneway
-        .concat(express)
-        .reduce((sum, { adultYen }) => sum + yenFor(adultYen, child), 0);
+      const yen = totalYen(oneway, child) + totalYen(express, child);
       gap = {
         child,
         needs,

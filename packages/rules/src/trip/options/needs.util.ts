@@ -1,12 +1,7 @@
 import type { Party } from '@railticket/contract';
+import { appended } from '../../network/short-list.util';
 import type { Course, Cover, PlainKind } from './course.util';
-import {
-  NOWHERE,
-  followedBy,
-  linkCount,
-  without,
-  type Stretch,
-} from './stretch.util';
+import { NOWHERE, linkCount, without, type Stretch } from './stretch.util';
 
 /** What one ticket covers of a leg, and for whom. */
 export interface Holding {
@@ -86,7 +81,7 @@ function uncovered(
         if (last?.to === from) {
           last.to = to;
         } else {
-          turns[turn] = followedBy(turns[turn]!, from, to);
+          turns[turn] = appended(turns[turn]!, { from, to });
         }
       }
       from = to;

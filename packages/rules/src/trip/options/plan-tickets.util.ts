@@ -1,7 +1,11 @@
 import type { ForTrip, Party, Selection } from '@railticket/contract';
+import {
+  appended,
+  distinctValues,
+  sortedBy,
+} from '../../network/short-list.util';
 import { PLAIN_KINDS, type PlainKind } from './course.util';
 import type { OpenLeg } from './leg-gaps.util';
-import { sortedBy } from './sorted-by.util';
 import type { Single } from './single-ticket.util';
 import type { Plan } from './plan.util';
 
@@ -13,7 +17,7 @@ export interface Wanted {
 
 /** Travellers who need the same ticket share one. The tickets are in order along the way. */
 function sharedSingles({ gaps }: OpenLeg, kind: PlainKind) {
-  const shared: (Party & { single: Single })[] = [];
+  let shared: (Party & { single: Single })[] = [];
   for (const { singles, child } of gaps) {
     for (const single of singles[kind]) {
       const same = shared.find(one => one.single.routeId === single.routeId);
@@ -21,7 +25,11 @@ function sharedSingles({ gaps }: OpenLeg, kind: PlainKind) {
         same.travellers += 1;
         same.childCount += Number(child);
       } else {
-        shared.push({ single, travellers: 1, childCount: Number(child) });
+        shared = appended(shared, {
+          single,
+          travellers: 1,
+          childCount: Number(child),
+        });
       }
     }
   }
@@ -60,4 +68,4 @@ export function ticketsOf({ discounts, plain }: Plan) {
 
 /** Names a plan by its discount products. */
 export const keyOf = ({ discounts }: Plan) =>
-  `discount:${[...new Set(discounts.map(({ selection }) => selection.productId))].join('+')}`;
+  `discount:${distinctValues(discounts, ({ selection }) => selection.productId).join('+')}`;

@@ -4,15 +4,11 @@ import type { Network } from '../../network/network.type';
 import { ticketFare } from '../../network/pricing/fare.util';
 import { hasExpressService } from '../../network/routing/span.util';
 import { isRefusal } from '../../refusal.util';
-import {
-  routeIdOver,
-  type Course,
-  type PlainKind,
-  type Track,
-} from './course.util';
+import { routeIdOver, type Course, type PlainKind } from './course.util';
 import type { UnsoldStretches } from './unsold-stretches.util';
 import { priceFloor } from './price-floor.util';
 import { contains, type Stretch } from './stretch.util';
+import type { Track } from './track.util';
 
 /** A plain ticket that can be sold for a stretch of a leg. */
 export interface Single extends Stretch {
@@ -35,12 +31,16 @@ function pairFaresAlong(
 ) {
   const pairs: Candidate[] = [];
   stations.forEach((station, from) => {
-    pairFares[kind].get(station.id)?.forEach(({ adultYen }, otherId) => {
+    const fares = pairFares[kind].get(station.id);
+    if (!fares) {
+      return;
+    }
+    for (const [otherId, { adultYen }] of fares) {
       const to = placeOf.get(otherId) ?? from;
       if (to > from) {
         pairs.push({ from, to, floorYen: adultYen });
       }
-    });
+    }
   });
   return pairs;
 }

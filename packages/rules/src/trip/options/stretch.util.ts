@@ -1,4 +1,4 @@
-import { sortedBy } from './sorted-by.util';
+import { appended, sortedBy } from '../../network/short-list.util';
 
 /** The links of a leg from its station number `from` to its station number `to`. */
 export interface Stretch {
@@ -7,14 +7,6 @@ export interface Stretch {
 }
 
 export const NOWHERE: readonly Stretch[] = [];
-
-/** Most lists hold one stretch, and `push` would reserve room for seventeen. */
-export const followedBy = (
-  stretches: readonly Stretch[],
-  from: number,
-  to: number,
-): readonly Stretch[] =>
-  stretches.length === 0 ? [{ from, to }] : [...stretches, { from, to }];
 
 /** The longest runs of links within `bounds` that pass a test. */
 export function stretchesWhere(
@@ -25,7 +17,7 @@ export function stretchesWhere(
   let from = bounds.from;
   for (let link = from; link <= bounds.to; link += 1) {
     if (link === bounds.to || !passes(link)) {
-      runs = link > from ? followedBy(runs, from, link) : runs;
+      runs = link > from ? appended(runs, { from, to: link }) : runs;
       from = link + 1;
     }
   }
@@ -46,13 +38,13 @@ export function without(
     for (const cut of taken) {
       if (cut.from < to && cut.to > from) {
         if (cut.from > from) {
-          left = followedBy(left, from, cut.from);
+          left = appended(left, { from, to: cut.from });
         }
         from = cut.to;
       }
     }
     if (from < to) {
-      left = followedBy(left, from, to);
+      left = appended(left, { from, to });
     }
   }
   return left;

@@ -15,19 +15,13 @@ import { daysBetween, saleWindow } from '../../calendar/date.util';
 import { known } from '../../network/lookup.util';
 import type { Network } from '../../network/network.type';
 import { quoteSelection } from '../../network/pricing/quote.util';
-import {
-  findRouteById,
-  reversedChoice,
-  type RouteChoice,
-} from '../../network/routing/section.util';
+import { findRouteById } from '../../network/routing/section.util';
 import { isRefusal, orRefuse } from '../../refusal.util';
-import { reversedRouteId } from '../leg.util';
 import {
   PLAIN_KINDS,
   coursesOf,
   routeIdOver,
   type Course,
-  type Track,
 } from './course.util';
 import type { HeldTicket } from './cover.util';
 import { discountPlans } from './discount-plan.util';
@@ -35,6 +29,7 @@ import { describeUse, notOnExpress, sharingsOf } from './holdings.util';
 import { LegGaps } from './leg-gaps.util';
 import { cheaper, joined, plainPlan, type Seller } from './plan.util';
 import { keyOf, ticketsOf, type Wanted } from './plan-tickets.util';
+import { createTrack, type Track } from './track.util';
 
 export interface TripContext {
   today: string;
@@ -42,23 +37,6 @@ export interface TripContext {
   birthDate?: string;
   /** The rider's active tickets that may count. */
   held: readonly HeldTicket[];
-}
-
-/** The way back mostly needs the tickets of the way out, from their other ends. */
-function searchingEachSectionOnce(
-  findRoute: Track['findRoute'],
-): Track['findRoute'] {
-  const found = new Map<string, RouteChoice | Refusal>();
-  return (network, routeId) => {
-    let choice = found.get(routeId);
-    if (!choice) {
-      const out = found.get(reversedRouteId(routeId));
-      const back = out && (isRefusal(out) ? out : reversedChoice(out));
-      choice = back ?? findRoute(network, routeId);
-      found.set(routeId, choice);
-    }
-    return choice;
-  };
 }
 
 interface Sale {
@@ -113,7 +91,7 @@ function wholeTickets(course: Course): Wanted[] {
   );
 }
 
-/** Spreading into a literal with further fields is several times slower, and this runs for every ticket. */
+/** Spreading into a literal with further fields is several times slower. */
 const merged = <Base extends object, More extends object>(
   base: Base,
   more: More,
@@ -127,13 +105,14 @@ function createOptionMaker(trip: Trip, { stations }: Course, sell: Seller) {
   });
   return (key: string, tickets: Wanted[]): TripOption => {
     const quotes = tickets.map(({ selection }) => orRefuse(sell(selection)));
+    const forLeg: Partial<Record<ForTrip['leg'], ForTrip>> = {};
     return {
       key,
       plain: key === PLAIN_OPTION,
       totalYen: quotes.reduce((sum, { priceYen }) => sum + priceYen, 0),
       selections: tickets.map(({ selection, leg }, index) =>
         merged(selection, {
-          forTrip: merged(bought, { leg, option: key }),
+          forTrip: (forLeg[leg] ??= merged(bought, { leg, option: key })),
           expectedPriceYen: known(quotes[index]).priceYen,
         }),
       ),
@@ -164,7 +143,7 @@ export function tripOptions(
   findRoute = findRouteById,
 ): TripOptions | Refusal {
   const { today, birthDate, held } = context;
-  const track = { network, findRoute: searchingEachSectionOnce(findRoute) };
+  const track = createTrack(network, findRoute);
   const sell = createSeller(track, context);
   const courses = coursesOf(track, trip);
   if (isRefusal(courses)) {

@@ -1,10 +1,9 @@
 import { known } from '../../network/lookup.util';
-import type { AllowedRoute, Network } from '../../network/network.type';
-import { findRoutes } from '../../network/routing/section.util';
+import type { AllowedRoute } from '../../network/network.type';
 import { operatingTenths } from '../../network/routing/span.util';
-import { isRefusal } from '../../refusal.util';
 import type { Course } from './course.util';
 import { contains, type Stretch } from './stretch.util';
+import type { Track } from './track.util';
 
 /** A stretch that is no allowed route, and what that proves of those that contain it. */
 interface Refused {
@@ -23,12 +22,12 @@ export class UnsoldStretches {
   private totals: number[] = [];
 
   constructor(
-    private readonly network: Network,
+    private readonly track: Track,
     private readonly course: Course,
   ) {}
 
   includes(stretch: Stretch) {
-    const percent = 100 + this.network.settings.maxDetourPercent;
+    const percent = 100 + this.track.network.settings.maxDetourPercent;
     return this.refused.some(({ least, most, shortestTenths }) => {
       const tenths = this.tenthsOf(stretch);
       const rivalTenths = shortestTenths + tenths - this.tenthsOf(least);
@@ -46,12 +45,10 @@ export class UnsoldStretches {
       this.totals = [0, ...links.map(link => (sum += operatingTenths(link)))];
     }
     const { from, to } = least;
-    const found = findRoutes(
-      this.network,
+    const rivals = this.track.routesBetween(
       known(stations[from]),
       known(stations[to]),
     );
-    const rivals = isRefusal(found) ? [] : found;
     const most = this.isOutranked(least, rivals)
       ? { from: this.beforeJunction(from, -1), to: this.beforeJunction(to, 1) }
       : least;
@@ -67,12 +64,12 @@ export class UnsoldStretches {
         kmTenths < this.tenthsOf(stretch) &&
         spans.every(span => span.from.line.operator === 'main'),
     );
-    return shorter.length >= this.network.settings.maxRoutes;
+    return shorter.length >= this.track.network.settings.maxRoutes;
   }
 
   /** Ranks may change at a junction, or at a station that a barred routing names. */
   private beforeJunction(start: number, step: 1 | -1) {
-    const { nodeOf } = this.network.junctionGraph;
+    const { nodeOf } = this.track.network.junctionGraph;
     for (let place = start; ; place += step) {
       const next = this.course.stations[place + step];
       if (!next || known(nodeOf[next.rank]) >= 0) {
