@@ -1,5 +1,5 @@
 import { known } from '../../network/lookup.util';
-import type { AllowedRoute } from '../../network/network.type';
+import type { AllowedRoute, Span } from '../../network/network.type';
 import { operatingTenths } from '../../network/routing/span.util';
 import type { Course } from './course.util';
 import { contains, type Stretch } from './stretch.util';
@@ -10,8 +10,12 @@ interface Refused {
   least: Stretch;
   /** Any longer one within this is outranked too. */
   most: Stretch;
+  /** Set where it only lost a tie, which another loses too if read from the same end. */
+  tieReadForward: boolean | undefined;
   shortestTenths: number;
 }
+
+const isOnOperator = ({ from }: Span) => from.line.operator === 'main';
 
 /**
  * The stretches of a leg that are known not to be allowed routes. Growing a stretch
@@ -28,14 +32,20 @@ export class UnsoldStretches {
 
   includes(stretch: Stretch) {
     const percent = 100 + this.track.network.settings.maxDetourPercent;
-    return this.refused.some(({ least, most, shortestTenths }) => {
-      const tenths = this.tenthsOf(stretch);
-      const rivalTenths = shortestTenths + tenths - this.tenthsOf(least);
-      return (
-        contains(stretch, least) &&
-        (contains(most, stretch) || tenths * 100 > rivalTenths * percent)
-      );
-    });
+    return this.refused.some(
+      ({ least, most, tieReadForward, shortestTenths }) => {
+        if (!contains(stretch, least)) {
+          return false;
+        }
+        const tenths = this.tenthsOf(stretch);
+        const rivalTenths = shortestTenths + tenths - this.tenthsOf(least);
+        const ranksAlike =
+          contains(most, stretch) &&
+          (tieReadForward === undefined ||
+            tieReadForward === this.readsForward(stretch));
+        return ranksAlike || tenths * 100 > rivalTenths * percent;
+      },
+    );
   }
 
   add(least: Stretch) {
@@ -49,11 +59,22 @@ export class UnsoldStretches {
       known(stations[from]),
       known(stations[to]),
     );
-    const most = this.isOutranked(least, rivals)
-      ? { from: this.beforeJunction(from, -1), to: this.beforeJunction(to, 1) }
-      : least;
+    const outranked = this.isOutranked(least, rivals);
+    const tied = !outranked && this.losesTie(least, rivals);
+    const most =
+      outranked || tied
+        ? {
+            from: this.beforeJunction(from, -1),
+            to: this.beforeJunction(to, 1),
+          }
+        : least;
     if (rivals[0]) {
-      this.refused.push({ least, most, shortestTenths: rivals[0].kmTenths });
+      this.refused.push({
+        least,
+        most,
+        tieReadForward: tied ? this.readsForward(least) : undefined,
+        shortestTenths: rivals[0].kmTenths,
+      });
     }
   }
 
@@ -61,10 +82,24 @@ export class UnsoldStretches {
   private isOutranked(stretch: Stretch, rivals: AllowedRoute[]) {
     const shorter = rivals.filter(
       ({ kmTenths, spans }) =>
-        kmTenths < this.tenthsOf(stretch) &&
-        spans.every(span => span.from.line.operator === 'main'),
+        kmTenths < this.tenthsOf(stretch) && spans.every(isOnOperator),
     );
     return shorter.length >= this.track.network.settings.maxRoutes;
+  }
+
+  /** On operator track, only its rank can keep a stretch off a full list of routes. */
+  private losesTie({ from, to }: Stretch, rivals: AllowedRoute[]) {
+    return (
+      rivals.length >= this.track.network.settings.maxRoutes &&
+      rivals.every(({ spans }) => spans.every(isOnOperator)) &&
+      this.course.links.slice(from, to).every(isOnOperator)
+    );
+  }
+
+  /** Routes of equal length are ranked by their stations, read from the end with the lower id. */
+  private readsForward({ from, to }: Stretch) {
+    const { stations } = this.course;
+    return known(stations[from]).rank < known(stations[to]).rank;
   }
 
   /** Ranks may change at a junction, or at a station that a barred routing names. */
