@@ -9,6 +9,9 @@ import { ROOT } from './sources.mjs';
 import { CHECKS, SUITES } from './suites.mjs';
 import { provideTools } from './tools.mjs';
 
+// Compilers make much short-lived garbage, which a larger nursery collects less often.
+const CHECK_ENV = { NODE_OPTIONS: '--max-semi-space-size=128', ...process.env };
+
 const isQuick = process.argv[2] === 'quick';
 const results = [];
 
@@ -23,7 +26,7 @@ const runCheck = ({ name, command }) =>
   new Promise(resolve => {
     exec(
       command,
-      { cwd: ROOT, maxBuffer: Infinity },
+      { cwd: ROOT, env: CHECK_ENV, maxBuffer: Infinity },
       (error, stdout, stderr) => {
         say(
           error

@@ -77,6 +77,7 @@ describeOnDatabases('backup and restore', kind => {
       expect(await run('backup', file)).toMatchObject({ code: 0 });
 
       await buyer.call(refundTicket, byId(refundedLater));
+      const onPhone = await buyer.call(getTicket, byId(refundedLater));
       await payByCard(buyer, paidLater);
       const boughtLater = await buyTicket(buyer);
       expect(await run('restore', file)).toMatchObject(
@@ -99,7 +100,11 @@ describeOnDatabases('backup and restore', kind => {
         cases.map(({ facts }) => JSON.parse(facts).ledgerId).sort(),
       ).toEqual([refundedLater.id, paidLater.id, boughtLater.id].sort());
       const rider = riderAt(after.url, buyer);
-      const { signed } = await rider.call(getTicket, byId(refundedLater));
+      const { signed, version } = await rider.call(
+        getTicket,
+        byId(refundedLater),
+      );
+      expect(version).toBeGreaterThan(onPhone.version);
       expect(signed!.keyId).not.toBe(refundedLater.signed!.keyId);
       await rider.call(refundTicket, byId(refundedLater));
       expect(await chargesAt(provider.url, refundedLater)).toEqual([
@@ -120,6 +125,9 @@ describeOnDatabases('backup and restore', kind => {
       const stored = await storedRelease('1.0.0', kind);
       const { dir, file, run } = await prepare(kind);
       const backUp = () => run('backup', file, '--database', stored.database);
+      expect(
+        await run('reconcile', '--database', stored.database),
+      ).toMatchObject(refusal('from an earlier release'));
       expect(await backUp()).toMatchObject({ code: 0 });
       expect(await backUp()).toMatchObject(refusal('exists already'));
       expect(

@@ -1,10 +1,11 @@
 import { existsSync } from 'node:fs';
+import { MINUTE_MS } from '../core/clock';
 import { writePrivately } from '../core/database/backup/backup-file.util';
 import { isPostgresUrl } from '../core/database/database';
 import { migrate } from '../core/database/migrate';
 import type { Settings } from '../core/settings';
 import { createKeyRepository } from '../core/signing/key.repository';
-import { withServerDatabase } from './database.util';
+import { withDatabaseOfAnyRelease } from './database.util';
 import { printDifferences, type LedgerOptions } from './reconcile.command';
 
 const print = (line: string) => process.stdout.write(`${line}\n`);
@@ -28,7 +29,7 @@ export async function backupCommand(
     throw new Error(`${file} exists already. Give the backup a new name.`);
   }
   const { write } = await formatOf(database);
-  await withServerDatabase(database, () =>
+  await withDatabaseOfAnyRelease(database, () =>
     writePrivately(file, draft => write(database, draft)),
   );
   print(`The backup is in ${file}.`);
@@ -59,8 +60,11 @@ export async function restoreCommand(
   }
 
   // The backup's key may since have been replaced because it leaked.
-  await withServerDatabase(database, async db => {
+  await withDatabaseOfAnyRelease(database, async db => {
     await migrate(db);
+    // A phone keeps the higher version of a ticket, which may be one that the backup never saw.
+    const version = Math.floor(Date.now() / MINUTE_MS);
+    await db.updateTable('tickets').set({ version }).execute();
     await createKeyRepository(db, keySecret).rotate(Date.now());
   }).catch(orLeaveToDo('`railticket restore` again'));
   print('A new key signs the tickets.');

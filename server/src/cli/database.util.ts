@@ -4,10 +4,11 @@ import {
   isPostgresUrl,
   openDatabase,
 } from '../core/database/database';
+import { isMigrated } from '../core/database/migrate';
 import type { Db } from '../core/database/tables';
 
 /** For commands on a server's database: a mistyped path must not make an empty one. */
-export async function withServerDatabase(
+export async function withDatabaseOfAnyRelease(
   target: string,
   work: (db: Db) => Promise<void>,
 ) {
@@ -28,3 +29,17 @@ export async function withServerDatabase(
     await db.destroy();
   }
 }
+
+/** A command does not migrate, since nodes of the earlier release may still be running. */
+export const withServerDatabase: typeof withDatabaseOfAnyRelease = (
+  target,
+  work,
+) =>
+  withDatabaseOfAnyRelease(target, async db => {
+    if (!(await isMigrated(db))) {
+      throw new Error(
+        'This database is from an earlier release. Start `railticket serve` on it once to upgrade it.',
+      );
+    }
+    await work(db);
+  });

@@ -1,7 +1,6 @@
 import { typedEmail } from '@railticket/contract';
-import { hasTable, openDatabase } from '../core/database/database';
+import { openDatabase } from '../core/database/database';
 import { migrate } from '../core/database/migrate';
-import type { Db } from '../core/database/tables';
 import {
   addStaff,
   listStaff,
@@ -19,16 +18,6 @@ function emailOf(typed: string) {
   return data;
 }
 
-const withStaffList = (database: string, work: (db: Db) => Promise<void>) =>
-  withServerDatabase(database, async db => {
-    if (!(await hasTable(db, 'staff'))) {
-      throw new Error(
-        "This database has no staff list yet. Start this release's server on it once.",
-      );
-    }
-    await work(db);
-  });
-
 /** Staff can be named before the first start. Upgrades are left to the server. */
 async function setUpIfEmpty(database: string) {
   const db = await openDatabase(database);
@@ -45,14 +34,14 @@ async function setUpIfEmpty(database: string) {
 export async function add(typed: string, database: string) {
   const email = emailOf(typed);
   await setUpIfEmpty(database);
-  await withStaffList(database, async db => {
+  await withServerDatabase(database, async db => {
     const isNew = await addStaff(db, email, Date.now());
     print(`${email} ${isNew ? 'may now use' : 'may already use'} the desk.`);
   });
 }
 
 export const remove = (typed: string, database: string) =>
-  withStaffList(database, async db => {
+  withServerDatabase(database, async db => {
     const email = emailOf(typed);
     if (!(await removeStaff(db, email, Date.now()))) {
       throw new Error(`${email} is not on the staff list.`);
@@ -61,7 +50,7 @@ export const remove = (typed: string, database: string) =>
   });
 
 export const list = (database: string) =>
-  withStaffList(database, async db => {
+  withServerDatabase(database, async db => {
     for (const email of await listStaff(db)) {
       print(email);
     }

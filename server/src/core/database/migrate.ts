@@ -20,17 +20,24 @@ const migrations = {
   '008-feeds': feeds,
 };
 
+const migratorOf = <Schema>(
+  db: Kysely<Schema>,
+  steps: Record<string, Migration>,
+  owner: string,
+) =>
+  new Migrator({
+    db,
+    provider: { getMigrations: async () => steps },
+    migrationTableName: `${owner}_migration`,
+  });
+
 /** Brings one owner's tables up to date, in one transaction. Nodes that start at once take turns. */
 export async function applyMigrations<Schema>(
   db: Kysely<Schema>,
   steps: Record<string, Migration>,
   owner: string,
 ) {
-  const { error } = await new Migrator({
-    db,
-    provider: { getMigrations: async () => steps },
-    migrationTableName: `${owner}_migration`,
-  }).migrateToLatest();
+  const { error } = await migratorOf(db, steps, owner).migrateToLatest();
   if (/previously executed migration .* is missing/.test(String(error))) {
     throw new Error(
       'A later release has migrated this database. Upgrade, or restore a backup from before.',
@@ -42,3 +49,8 @@ export async function applyMigrations<Schema>(
 }
 
 export const migrate = (db: Db) => applyMigrations(db, migrations, 'kysely');
+
+export const isMigrated = async (db: Db) =>
+  (await migratorOf(db, migrations, 'kysely').getMigrations()).every(
+    ({ executedAt }) => executedAt,
+  );
