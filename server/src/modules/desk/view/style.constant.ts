@@ -62,7 +62,7 @@ main.narrow { max-width: 680px; }
 .notice.success, .notice.danger { color: var(--ink); font-weight: 700; }
 .badge {
   display: inline-block; padding: 1px 8px; border-radius: 8px; white-space: nowrap; vertical-align: middle;
-  background: var(--soft); color: var(--ink); font-size: 12px; font-weight: 700;
+  background: var(--soft); color: var(--ink); font-size: 12px; font-weight: 700; line-height: 1.6;
 }
 .typed { white-space: pre-line; }
 
