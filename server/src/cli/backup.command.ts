@@ -7,8 +7,7 @@ import type { Settings } from '../core/settings';
 import { createKeyRepository } from '../core/signing/key.repository';
 import { withDatabaseOfAnyRelease } from './database.util';
 import { printDifferences, type LedgerOptions } from './reconcile.command';
-
-const print = (line: string) => process.stdout.write(`${line}\n`);
+import { print } from './print.util';
 
 async function formatOf(database: string) {
   if (isPostgresUrl(database)) {

@@ -1,8 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 import { startServer } from '../app/server';
 import type { Settings } from '../core/settings';
-
-const print = (line: string) => process.stdout.write(`${line}\n`);
+import { print } from './print.util';
 
 export async function serve(settings: Settings) {
   // Under load V8 otherwise lets the heap grow fourfold between collections.

@@ -7,8 +7,7 @@ import {
   removeStaff,
 } from '../modules/desk/staff/staff.repository';
 import { withServerDatabase } from './database.util';
-
-const print = (line: string) => process.stdout.write(`${line}\n`);
+import { print } from './print.util';
 
 function emailOf(typed: string) {
   const { data } = typedEmail.safeParse(typed);

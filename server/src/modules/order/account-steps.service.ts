@@ -2,7 +2,8 @@ import { RefusalError, addDays } from '@railticket/rules';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../../core/database/tables';
 import { deleteCards } from './card.repository';
-import { NEXT_VERSION, cancelUnpaid, readOrder } from './order.repository';
+import { cancelUnpaid, readOrder } from './order.repository';
+import { NEXT_VERSION } from './order.statements';
 import { selectPaidPasses } from './pass.repository';
 
 // What an account's orders forbid, and what its deletion does to them. Each step runs

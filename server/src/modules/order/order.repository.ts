@@ -18,8 +18,6 @@ import {
 } from './order.statements';
 import type { Order } from './order.type';
 
-export { NEXT_VERSION } from './order.statements';
-
 const TICKET_STATUS = { paid: 'active', cancelled: 'cancelled' } as const;
 
 export const findTicket = (db: Db, id: string) =>

@@ -2,7 +2,7 @@ import { PASS_KINDS } from '@railticket/contract';
 import { addDays, continuesPass } from '@railticket/rules';
 import type { Db } from '../../core/database/tables';
 import type { TicketRow } from '../../core/database/tables/order.tables';
-import { NEXT_VERSION } from './order.repository';
+import { NEXT_VERSION } from './order.statements';
 import { selectionOf } from './order.type';
 
 /** A row as the rules of passes read it. */

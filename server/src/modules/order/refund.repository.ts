@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { RefundSum } from '@railticket/contract';
 import type { Db } from '../../core/database/tables';
 import type { RefundRow } from '../../core/database/tables/order.tables';
-import { NEXT_VERSION, markNoted, moveOrder } from './order.repository';
+import { markNoted, moveOrder } from './order.repository';
+import { NEXT_VERSION } from './order.statements';
 import { ticketOf, type Order } from './order.type';
 import { sumOf } from './refund-sum.util';
 

@@ -1,7 +1,7 @@
 import type { Db } from '../../core/database/tables';
 import type { TicketRow } from '../../core/database/tables/order.tables';
 import { openCase } from './case.repository';
-import { NEXT_VERSION } from './order.repository';
+import { NEXT_VERSION } from './order.statements';
 
 const unstamped = (db: Db, id: string, status: TicketRow['status']) =>
   db
