@@ -65,6 +65,17 @@ describeOnDatabases('a provider in trouble', kind => {
     },
   );
 
+  it('does not let a look from before a cancellation undo it', async () => {
+    const { orders } = server.modules;
+    provider.set('mute');
+    await payByCard(rider, params);
+    const stale = await orders.readOrder(server.context.db, params.id);
+    await rider.call(cancelTicket, { params });
+    provider.set('up');
+    expect(await orders.advance(stale!)).toMatchObject({ status: 'cancelled' });
+    expect(await charges()).toEqual([[1410, 1410]]);
+  });
+
   it('lets the rider give up meanwhile, and returns the charge', async () => {
     provider.set('mute');
     await payByCard(rider, params);

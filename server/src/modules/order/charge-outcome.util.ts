@@ -12,6 +12,10 @@ export interface Look {
   givingUp: boolean;
 }
 
+/** As a charge may be that a restored backup had forgotten. */
+export const isReturned = ({ amountYen, refundedYen }: Charge) =>
+  refundedYen > 0 && refundedYen >= amountYen;
+
 function statusAfter(order: Order, { charge, isLast }: Look, today: string) {
   const state = charge?.state ?? 'pending';
   if (order.status !== 'pendingPayment' || (state === 'pending' && !isLast)) {
@@ -20,6 +24,7 @@ function statusAfter(order: Order, { charge, isLast }: Look, today: string) {
   const outcome = state === 'pending' ? 'timedOut' : state;
   const buysAll =
     charge?.amountYen === order.totalYen &&
+    !isReturned(charge) &&
     order.tickets.every(
       ticket => statusAfterPayment(ticket, outcome, today) === 'active',
     );

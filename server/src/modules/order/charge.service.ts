@@ -4,7 +4,7 @@ import type { Charge } from '../../core/provider/provider.schema';
 import { forgiveTry } from './caps.service';
 import { releaseTokens, saveCard } from './card.repository';
 import { openCase } from './case.repository';
-import { changesAfterLook, type Look } from './charge-outcome.util';
+import { changesAfterLook, isReturned, type Look } from './charge-outcome.util';
 import { lockAccounts, moveOrder, untilMoved } from './order.repository';
 import type { ChargeRequest, Order, Till } from './order.type';
 import { concernsPasses, type PassOrders } from './pass-order.service';
@@ -19,11 +19,17 @@ const requestOf = ({ chargeRequest }: Order) =>
     : (JSON.parse(chargeRequest) as ChargeRequest);
 
 /** A late charge goes back by itself. One of the wrong amount shows a fault, so staff decide. */
-async function oweCharge(trx: Db, order: Order, now: number) {
+async function oweCharge(trx: Db, order: Order, charge: Charge, now: number) {
   const { chargedYen, totalYen } = order;
   const whole = { ticketId: null, yen: chargedYen! };
   if (chargedYen === totalYen) {
-    return addRefund(trx, order, { ...whole, reason: 'lateCharge' }, now);
+    const state = isReturned(charge) ? 'returned' : undefined;
+    return addRefund(
+      trx,
+      order,
+      { ...whole, reason: 'lateCharge', state },
+      now,
+    );
   }
   const owing = await addRefund(
     trx,
@@ -77,13 +83,13 @@ export function createCharging(
   async function afterSuccess(
     trx: Db,
     order: Order,
-    { card }: Charge,
+    charge: Charge,
     now: number,
   ) {
-    const cardToKeep = order.savesCard === 1 ? card : undefined;
+    const cardToKeep = order.savesCard === 1 ? charge.card : undefined;
     if (order.status !== 'paid') {
       await releaseTokens(trx, cardToKeep ? [cardToKeep.token] : [], now);
-      return oweCharge(trx, order, now);
+      return oweCharge(trx, order, charge, now);
     }
     if (cardToKeep) {
       await saveCard(trx, order.payerUserId, cardToKeep, now);

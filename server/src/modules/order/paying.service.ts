@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   APP_RETURN_URL,
   type PaymentRequest,
@@ -23,6 +22,7 @@ import {
 } from './order.repository';
 import type { ChargeRequest, Order, Till } from './order.type';
 import { concernsPasses, type PassOrders } from './pass-order.service';
+import { chargeKeyOf } from './provider-key.util';
 
 export interface Payer {
   user: User;
@@ -71,7 +71,7 @@ export function createPaying(
       ticket => validityOn(ticket, localDate(now, zone)) === 'past',
     );
 
-  /** Commits the intent. Of requests that race, one sets the key, and all of them use it. */
+  /** Commits the intent. Of requests that race, one is stored, and all of them send that one. */
   async function begin(read: Order, payer: Payer, request: PaymentRequest) {
     const { user, session, source } = payer;
     const now = clock.now();
@@ -94,7 +94,7 @@ export function createPaying(
         handle,
         order,
         {
-          chargeKey: randomUUID(),
+          chargeKey: chargeKeyOf(order),
           method,
           chargeState: 'pending',
           chargeRequest: JSON.stringify(chargeRequest),

@@ -5,6 +5,7 @@ import type { RefundRow } from '../../core/database/tables/order.tables';
 import { markNoted, moveOrder } from './order.repository';
 import { NEXT_VERSION } from './order.statements';
 import { ticketOf, type Order } from './order.type';
+import { refundKeyOf } from './provider-key.util';
 import { sumOf } from './refund-sum.util';
 
 interface NewRefund
@@ -18,18 +19,6 @@ interface NewRefund
     > {
   /** Given, the refund ends the ticket. */
   sum?: RefundSum;
-}
-
-/**
- * Made from the charge's key and the refund's place, so that a restored backup cannot
- * return the same money again. The first has the key that the first release gave it.
- */
-function providerKeyOf(order: Order, ticketId: string | null, earlier: number) {
-  const place = order.tickets.findIndex(
-    ({ id }) => id === (ticketId ?? order.id),
-  );
-  const suffix = place + earlier === 0 ? '' : `-${place}-${earlier}`;
-  return `return-${order.chargeKey}${suffix}`;
 }
 
 const returnedAtOf = (state: RefundRow['state'], now: number) =>
@@ -83,7 +72,7 @@ export async function addRefund(
     feeYen: Math.max(0 - feesKeptYen, Math.min(feeYen, stillSoldYen - yen)),
     sum: sum ? JSON.stringify(sum) : null,
     providerKey:
-      given.providerKey ?? providerKeyOf(order, ticketId, earlier.length),
+      given.providerKey ?? refundKeyOf(order, ticketId, earlier.length),
     state,
     createdAt: now,
     returnedAt: returnedAtOf(state, now),
