@@ -1,18 +1,10 @@
+import { readFact } from '../core/database/facts';
 import type { Db } from '../core/database/tables';
 import { sha256 } from '../core/hash.util';
 import type { Log } from '../core/log';
 import { createProviderClient } from '../core/provider/provider.client';
 import type { Settings } from '../core/settings';
 import { refuseUnsafe, warningsOf, type Mode } from './settings-check';
-
-async function readFact(db: Db, name: string) {
-  const fact = await db
-    .selectFrom('serviceFacts')
-    .select('value')
-    .where('name', '=', name)
-    .executeTakeFirst();
-  return fact?.value;
-}
 
 /** The first value stands. */
 async function recordFact(db: Db, name: string, value: string) {

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
-import { MINUTE_MS } from '../core/clock';
 import { writePrivately } from '../core/database/backup/backup-file.util';
 import { isPostgresUrl } from '../core/database/database';
+import { RESTORED_AT, writeFact } from '../core/database/facts';
 import { migrate } from '../core/database/migrate';
 import type { Settings } from '../core/settings';
 import { createKeyRepository } from '../core/signing/key.repository';
@@ -58,12 +58,10 @@ export async function restoreCommand(
     );
   }
 
-  // The backup's key may since have been replaced because it leaked.
   await withDatabaseOfAnyRelease(database, async db => {
     await migrate(db);
-    // A phone keeps the higher version of a ticket, which may be one that the backup never saw.
-    const version = Math.floor(Date.now() / MINUTE_MS);
-    await db.updateTable('tickets').set({ version }).execute();
+    await writeFact(db, RESTORED_AT, `${Date.now()}`);
+    // The backup's key may since have been replaced because it leaked.
     await createKeyRepository(db, keySecret).rotate(Date.now());
   }).catch(orLeaveToDo('`railticket restore` again'));
   print('A new key signs the tickets.');

@@ -1,5 +1,6 @@
 import type { ZoneOffsets } from '@railticket/contract';
 import type { Network } from '@railticket/rules/network';
+import { readFact, writeFact } from '../../core/database/facts';
 import type { Db } from '../../core/database/tables';
 import type { LoadedNetwork } from '../network/pack/load-network.service';
 
@@ -22,19 +23,10 @@ export async function storeRailway(db: Db, { zone, editions }: LoadedNetwork) {
       settings: { operators },
     })),
   };
-  const value = JSON.stringify(railway);
-  await db
-    .insertInto('serviceFacts')
-    .values({ name: FACT, value })
-    .onConflict(conflict => conflict.column('name').doUpdateSet({ value }))
-    .execute();
+  await writeFact(db, FACT, JSON.stringify(railway));
 }
 
 export async function readRailway(db: Db) {
-  const fact = await db
-    .selectFrom('serviceFacts')
-    .select('value')
-    .where('name', '=', FACT)
-    .executeTakeFirst();
-  return fact && (JSON.parse(fact.value) as Railway);
+  const stored = await readFact(db, FACT);
+  return stored === undefined ? undefined : (JSON.parse(stored) as Railway);
 }

@@ -45,6 +45,8 @@ interface Needs {
   signer: Signer;
   colours: DayColours;
   disruptions: Disruptions;
+  /** Added to every version, since a phone keeps the higher one, which a backup may never have seen. */
+  restoredAt: number;
 }
 
 export function createTicketView({
@@ -53,6 +55,7 @@ export function createTicketView({
   signer,
   colours,
   disruptions,
+  restoredAt,
 }: Needs) {
   /** The ticket is signed only for its owner, on their display phone. */
   return (
@@ -88,7 +91,7 @@ export function createTicketView({
     }
     return {
       ...facts,
-      version: row.version,
+      version: restoredAt + row.version,
       order: {
         ticketIds: JSON.parse(order.ticketIds),
         totalYen: order.totalYen,

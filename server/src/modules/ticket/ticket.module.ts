@@ -10,6 +10,7 @@ import {
 } from '@railticket/contract';
 import { localDate } from '@railticket/rules';
 import type { Context } from '../../core/context';
+import { RESTORED_AT, readFact } from '../../core/database/facts';
 import type { TicketRow } from '../../core/database/tables/order.tables';
 import { createDayColours } from '../../core/signing/day-colour.service';
 import { createKeyRepository } from '../../core/signing/key.repository';
@@ -48,7 +49,15 @@ export async function createTicketModule(
   const signer = await createSigner(keys, clock.now());
   const colourKey = await keys.ensure('colour', clock.now());
   const colours = createDayColours(colourKey.privateKey);
-  const view = createTicketView({ zone, demo, signer, colours, disruptions });
+  const restoredAt = Number((await readFact(db, RESTORED_AT)) ?? 0);
+  const view = createTicketView({
+    zone,
+    demo,
+    signer,
+    colours,
+    disruptions,
+    restoredAt,
+  });
   const stamps = createStampService(context, zone, accounts.display);
 
   context.dueWork.register('pick up a new signing key', signer.refresh);
