@@ -44,6 +44,28 @@ const downwardOnly = (folder, layers) => {
     );
 };
 
+// What holds state, or reads it.
+const STATE = [
+  'node_modules/(@react-navigation|@tanstack|@reduxjs|react-redux|redux-persist)/',
+  '^app/src/config/query-client',
+  '^app/src/.*\\.(hook|slice|selector|repository|service|schema)\\.',
+];
+// These hooks know only the language, the theme, the screen and a timer.
+const DRAWING_HOOKS =
+  '^app/src/.*/(announcement|error-text|fitted-type|theme|ticket-conditions|ticking|wording)\\.hook\\.';
+const withRole = roles =>
+  `^app/src/(modules|shared)/(?!.*/store/).*\\.(${roles})\\.`;
+
+/** A type may be imported from anywhere, since it only names what is given. */
+const drawsOnly = (name, from, to) => ({
+  ...forbid(name, from),
+  to: {
+    path: to,
+    pathNot: [DRAWING_HOOKS, '^app/src/core/crash-report'],
+    dependencyTypesNot: ['type-only'],
+  },
+});
+
 export default {
   forbidden: [
     { name: 'cycle', severity: 'error', from: {}, to: { circular: true } },
@@ -57,6 +79,13 @@ export default {
     ...downwardOnly('app/src/modules', APP_MODULES),
     ...downwardOnly('server/src', SERVER_LAYERS),
     ...downwardOnly('packages', PACKAGES),
+    // Also what a component may import, so that it cannot reach state through another file.
+    drawsOnly(
+      'component-draws-what-it-is-given',
+      [withRole('component|style|util|constant|context'), DRAWING_HOOKS],
+      [...STATE, '\\.(view-model|screen)\\.'],
+    ),
+    drawsOnly('screen-asks-its-view-model', withRole('screen'), STATE),
     forbid('upward-to-app-root', '^app/src/[^/]+/', '^app/src/[^/]+$'),
     forbid(
       'provider-stands-alone',

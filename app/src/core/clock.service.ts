@@ -31,5 +31,7 @@ export function readClock(): { nowMs: number; verified: boolean } {
   };
 }
 
+export type Clock = typeof readClock;
+
 /** Today in the railway's time zone. */
 export const readToday = () => localDate(readClock().nowMs, select(selectZone));

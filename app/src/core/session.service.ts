@@ -9,7 +9,8 @@ import {
   sessionRevoked,
   userConfirmed,
 } from './session.slice';
-import { StorageError, dispatch, select } from './store-access.service';
+import { StorageError } from './storage-error.util';
+import { dispatch, select } from './store-access.service';
 import { retry } from './wait.util';
 
 const TOKEN = 'session';

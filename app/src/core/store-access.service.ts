@@ -1,4 +1,5 @@
 import type { Store, UnknownAction } from '@reduxjs/toolkit';
+import { StorageError } from './storage-error.util';
 import type { RootState } from './store.type';
 
 interface AttachedStore {
@@ -35,8 +36,6 @@ export function onChange<Value>(
     }
   });
 }
-
-export class StorageError extends Error {}
 
 /** Resolves once every change so far is on disk. */
 export async function saveStore() {

@@ -21,7 +21,7 @@ const PASS_FIRST_MS = 1000;
 
 const Stack = createNativeStackNavigator<Routes>();
 const PurchaseFollower = loadLater(
-  () => import('../modules/payment/components/purchase-follower.component'),
+  () => import('./purchase-follower.component'),
 );
 const BackgroundWork = loadLater(() => import('./background-work.component'));
 

@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { SignInAgainContext } from '../shared/components/sign-in-again.context';
+import { useSignInAgain } from '../shared/hooks/sign-in-again.hook';
 import { CrashBoundary } from './crash-boundary.component';
 
 function ScreenFrame({ children }: { children: ReactNode }) {
@@ -9,7 +11,11 @@ function ScreenFrame({ children }: { children: ReactNode }) {
   if (focused && !visited) {
     setVisited(true);
   }
-  return <CrashBoundary>{visited && children}</CrashBoundary>;
+  return (
+    <SignInAgainContext value={useSignInAgain()}>
+      <CrashBoundary>{visited && children}</CrashBoundary>
+    </SignInAgainContext>
+  );
 }
 
 export const frameScreen = ({ children }: { children: ReactNode }) => (

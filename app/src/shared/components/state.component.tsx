@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { hasCode } from '../../core/api-error.util';
@@ -9,6 +8,7 @@ import { space } from '../theme/theme';
 import { useColours } from '../theme/theme.hook';
 import { Button } from './button.component';
 import { Icon, type IconName } from './icon.component';
+import { SignInAgainContext } from './sign-in-again.context';
 import { Column } from './stack.component';
 import { Text } from './text.component';
 
@@ -71,7 +71,7 @@ export function ErrorState({
   onRetry: () => void;
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const signInAgain = useContext(SignInAgainContext);
   const errorText = useErrorText();
   return (
     <EmptyState
@@ -79,11 +79,8 @@ export function ErrorState({
       title={t('common.loadFailed')}
       text={errorText(error)}
     >
-      {hasCode(error, 'unauthenticated') ? (
-        <Button
-          label={t('auth.signInAgain')}
-          onPress={() => navigation.navigate('SignInAgain')}
-        />
+      {signInAgain && hasCode(error, 'unauthenticated') ? (
+        <Button label={t('auth.signInAgain')} onPress={signInAgain} />
       ) : (
         <Button
           look="secondary"

@@ -1,6 +1,6 @@
 import type { Refusal } from '@railticket/contract';
 import { ApiError } from '../../core/api-error.util';
-import { StorageError } from '../../core/store-access.service';
+import { StorageError } from '../../core/storage-error.util';
 import { formatKm, formatYen } from '../utils/format.util';
 import type { Wording } from '../utils/wording.util';
 import { useWording } from './wording.hook';

@@ -2,18 +2,23 @@ import { saleWindow } from '@railticket/rules';
 import { useToday } from './clock.hook';
 import { useNetwork } from './network.hook';
 
-/**
- * The day on sale nearest to the one chosen; today without a choice. The days on
- * sale move at midnight, and `moved` says that the choice fell outside them.
- */
+/** `date` is the day on sale nearest to the one chosen, or today. It can move at midnight. */
 export function useSaleDate(chosen?: string, forPass = false) {
   const today = useToday();
+  const network = useNetwork();
   const advanceDays =
-    useNetwork().data?.[forPass ? 'passAdvanceDays' : 'advanceDays'];
-  let date = chosen && chosen > today ? chosen : today;
-  if (advanceDays !== undefined) {
-    const { lastDate } = saleWindow(today, advanceDays);
-    date = date > lastDate ? lastDate : date;
-  }
-  return { date, moved: chosen !== undefined && chosen !== date };
+    network.data?.[forPass ? 'passAdvanceDays' : 'advanceDays'];
+  const days =
+    advanceDays === undefined ? undefined : saleWindow(today, advanceDays);
+  const wanted = chosen && chosen > today ? chosen : today;
+  const date = days && wanted > days.lastDate ? days.lastDate : wanted;
+  return {
+    chosen,
+    date,
+    today,
+    /** The days on sale, for `Loaded`. */
+    onSale: { ...network, data: days },
+  };
 }
+
+export type SaleDate = ReturnType<typeof useSaleDate>;

@@ -4,13 +4,12 @@ import {
   ErrorNotice,
   Notice,
 } from '../../../shared/components/notice.component';
-import { useDisplayMove } from '../hooks/display-move.hook';
+import type { DisplayMove } from '../hooks/display-move.hook';
 
-/** Says where the tickets show, and brings them here. Draws nothing on the display phone. */
-export function DisplayElsewhere() {
+/** Says where the tickets show, and brings them here. */
+export function DisplayElsewhere(display: DisplayMove) {
   const { t } = useTranslation();
-  const display = useDisplayMove();
-  return display ? (
+  return (
     <Notice
       icon="phone-portrait-outline"
       title={display.title}
@@ -25,5 +24,5 @@ export function DisplayElsewhere() {
         onPress={display.move}
       />
     </Notice>
-  ) : null;
+  );
 }

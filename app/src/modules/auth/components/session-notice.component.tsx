@@ -1,19 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { selectSessionExpired } from '../../../core/session.slice';
-import { useAppSelector } from '../../../core/store.hook';
 import { Button } from '../../../shared/components/button.component';
 import { Notice } from '../../../shared/components/notice.component';
 
-export function SessionNotice() {
+export function SessionNotice({ onSignIn }: { onSignIn: () => void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  return useAppSelector(selectSessionExpired) ? (
+  return (
     <Notice tone="warning" text={t('auth.expired')}>
-      <Button
-        label={t('auth.signInAgain')}
-        onPress={() => navigation.navigate('SignInAgain')}
-      />
+      <Button label={t('auth.signInAgain')} onPress={onSignIn} />
     </Notice>
-  ) : null;
+  );
 }

@@ -32,3 +32,5 @@ export function useDisplayMove() {
     move: () => mutate(),
   };
 }
+
+export type DisplayMove = NonNullable<ReturnType<typeof useDisplayMove>>;

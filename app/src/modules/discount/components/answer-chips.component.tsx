@@ -5,19 +5,18 @@ import { Tappable } from '../../../shared/components/tappable.component';
 import { Text } from '../../../shared/components/text.component';
 import { radius, space } from '../../../shared/theme/theme';
 import { themedStyles } from '../../../shared/theme/theme.hook';
-import { useAnswerLabel } from '../hooks/answer-label.hook';
-import type { Answered } from '../utils/wizard.util';
+import type { Answer, Answered, Step } from '../utils/wizard.util';
 
 interface Props {
   answered: Answered[];
+  label: (step: Step, answer: Answer) => string;
   onReopen: (index: number) => void;
 }
 
 /** The conditions so far. A tap goes back to that step. */
-export function AnswerChips({ answered, onReopen }: Props) {
+export function AnswerChips({ answered, label, onReopen }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const label = useAnswerLabel();
   return answered.length === 0 ? null : (
     <Row wrap>
       {answered.map(({ step, answer }, index) => (

@@ -1,4 +1,3 @@
-import type { DiscountProduct } from '@railticket/contract';
 import { Badge } from '../../../shared/components/badge.component';
 import { IconLine } from '../../../shared/components/icon-line.component';
 import { Column, Row } from '../../../shared/components/stack.component';
@@ -6,17 +5,14 @@ import { Text } from '../../../shared/components/text.component';
 import { useErrorText } from '../../../shared/hooks/error-text.hook';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { formatYen } from '../../../shared/utils/format.util';
-import { useAnswerLabel } from '../hooks/answer-label.hook';
-import { useConditionLines } from '../hooks/condition-lines.hook';
+import type { Facts } from '../hooks/product-facts.hook';
 import { hasAgeLimit } from '../utils/wizard.util';
 
 /** The inside of a product's card: what it covers, for whom, and at what price. */
-export function ProductFacts({ product }: { product: DiscountProduct }) {
+export function ProductFacts({ product, label, lines }: Facts) {
   const { t, name, section } = useWording();
   const errorText = useErrorText();
-  const label = useAnswerLabel();
   const { conditions, childYen } = product;
-  const lines = useConditionLines()(product);
   const reach =
     conditions.partnerLines.length > 0 ? 'unlimited' : 'operatorOnly';
   const ages = {

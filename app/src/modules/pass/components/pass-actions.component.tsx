@@ -1,14 +1,12 @@
-import type { Ticket } from '@railticket/contract';
 import { ListCard } from '../../../shared/components/card.component';
 import { ListRow } from '../../../shared/components/list-row.component';
 import { useWording } from '../../../shared/hooks/wording.hook';
-import { usePassActions } from '../hooks/pass-actions.hook';
+import type { usePassActionsViewModel } from './pass-actions.view-model';
 
 /** The ways on from a pass's details. Draws nothing for a ticket, or a pass that is done with. */
-export function PassActions({ pass }: { pass: Ticket }) {
+export function PassActions(model: ReturnType<typeof usePassActionsViewModel>) {
   const { t, date } = useWording();
-  const { online, shownElsewhere, opensOn, renew, chooseAgain, change } =
-    usePassActions(pass);
+  const { online, shownElsewhere, opensOn, renew, chooseAgain, change } = model;
   return renew || opensOn || change ? (
     <ListCard>
       {(renew || opensOn) && (

@@ -13,8 +13,8 @@ import { useWording } from '../../../shared/hooks/wording.hook';
 import { space } from '../../../shared/theme/theme';
 import { formatYen } from '../../../shared/utils/format.util';
 import { Perforation } from '../../ticket/components/perforation.component';
-import type { PassCardProps } from '../hooks/pass-cards.hook';
 import { readyQuote } from '../utils/renewal.util';
+import type { PassCardProps } from './pass-cards.view-model';
 import { PassSummary } from './pass-summary.component';
 import { GapNotice, RenewalNotices } from './renewal-notices.component';
 

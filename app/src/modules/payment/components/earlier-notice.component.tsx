@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/button.component';
 import { Notice } from '../../../shared/components/notice.component';
-import { useOrderName } from '../hooks/order-name.hook';
+import { useWording } from '../../../shared/hooks/wording.hook';
 import type { Outcome } from '../store/purchase.schema';
+import { orderName } from '../utils/order.util';
 
 interface Props {
   outcome: Outcome;
@@ -13,8 +13,9 @@ interface Props {
 
 /** Above the form for a new purchase: how the one before it ended. */
 export function EarlierNotice({ outcome, same, onShow }: Props) {
-  const { t } = useTranslation();
-  const order = useOrderName()(outcome.purchase);
+  const wording = useWording();
+  const { t } = wording;
+  const order = orderName(wording, outcome.purchase);
   const { reason } = outcome.ending;
   if (reason !== 'paid') {
     const money = reason === 'returned' ? 'returned' : 'earlierEnded';

@@ -7,11 +7,8 @@ import { Group } from '../../../shared/components/screen.component';
 import { Column, Row } from '../../../shared/components/stack.component';
 import { LoadingState } from '../../../shared/components/state.component';
 import { Text } from '../../../shared/components/text.component';
-import {
-  NEW_CARD,
-  WALLET,
-  type PaymentMethodChoice,
-} from '../hooks/payment-method.hook';
+import type { PaymentMethodChoice } from '../hooks/payment-method.hook';
+import { NEW_CARD, WALLET } from '../utils/payment-method.constant';
 import { CardFields } from './card-fields.component';
 
 export function MethodChoices({ method }: { method: PaymentMethodChoice }) {

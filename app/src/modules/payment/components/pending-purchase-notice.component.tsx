@@ -1,18 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/button.component';
 import { Notice } from '../../../shared/components/notice.component';
 import { Row } from '../../../shared/components/stack.component';
+import { useWording } from '../../../shared/hooks/wording.hook';
 import type { LeftPurchase } from '../hooks/left-purchase.hook';
-import { useOrderName } from '../hooks/order-name.hook';
+import { orderName } from '../utils/order.util';
 import { EndingNotice } from './ending-notice.component';
 
 export function PendingPurchaseNotice({ left }: { left?: LeftPurchase }) {
-  const { t } = useTranslation();
-  const nameOf = useOrderName();
+  const wording = useWording();
+  const { t } = wording;
   if (!left) {
     return null;
   }
   const { purchase, ending } = left;
+  const name = orderName(wording, purchase);
   if (!ending) {
     return (
       <Notice
@@ -21,7 +22,7 @@ export function PendingPurchaseNotice({ left }: { left?: LeftPurchase }) {
         title={t(
           purchase.closing ? 'payment.cancelWaitsTitle' : 'payment.unfinished',
         )}
-        text={nameOf(purchase)}
+        text={name}
       >
         <Button label={t('payment.resume')} onPress={left.resume} />
       </Notice>
@@ -31,7 +32,7 @@ export function PendingPurchaseNotice({ left }: { left?: LeftPurchase }) {
     <Button look="quiet" label={t('common.close')} onPress={left.dismiss} />
   );
   return ending.reason === 'paid' ? (
-    <Notice tone="success" title={t('payment.done')} text={nameOf(purchase)}>
+    <Notice tone="success" title={t('payment.done')} text={name}>
       <Row wrap spread>
         <Button
           look="secondary"
@@ -42,7 +43,7 @@ export function PendingPurchaseNotice({ left }: { left?: LeftPurchase }) {
       </Row>
     </Notice>
   ) : (
-    <EndingNotice ending={ending} orderName={nameOf(purchase)}>
+    <EndingNotice ending={ending} orderName={name}>
       {close}
     </EndingNotice>
   );

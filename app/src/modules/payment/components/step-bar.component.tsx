@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../../shared/components/action-bar.component';
 import { Button } from '../../../shared/components/button.component';
 import type { IconName } from '../../../shared/components/icon.component';
-import { useOnline } from '../../../shared/hooks/online.hook';
 
 export interface StepBarProps {
   priceYen?: number;
@@ -10,6 +9,7 @@ export interface StepBarProps {
   /** "Next" unless given. */
   label?: string;
   icon?: IconName;
+  online: boolean;
   ready: boolean;
   busy?: boolean;
   onPress: () => void;
@@ -20,11 +20,11 @@ export function StepBar({
   priceYen,
   note,
   label,
+  online,
   ready,
   ...button
 }: StepBarProps) {
   const { t } = useTranslation();
-  const online = useOnline();
   return (
     <ActionBar priceYen={priceYen} note={online ? note : t('common.offline')}>
       <Button

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dispatch } from '../../../core/store-access.service';
@@ -11,8 +12,9 @@ import {
   selectPendingPurchase,
 } from '../store/pending-purchase.slice';
 import type { Outcome } from '../store/purchase.schema';
-import { isSameOrder } from '../utils/order.util';
 import { useShowPaidOrder } from './paid-order.hook';
+
+const isSameOrder = (a: Checkout, b: Checkout) => hashKey([a]) === hashKey([b]);
 
 /**
  * The machine's purchase as one Payment screen sees it. It is the screen's own if

@@ -6,10 +6,8 @@ import { hasCode } from '../../../core/api-error.util';
 import { useNetwork } from '../../../shared/hooks/network.hook';
 import { tokeniseCard, useCards } from '../repositories/card.repository';
 import { cardForm } from '../utils/card-form.schema';
+import { NEW_CARD, WALLET } from '../utils/payment-method.constant';
 import { useNamedCards } from './named-cards.hook';
-
-export const NEW_CARD = 'newCard';
-export const WALLET = 'wallet';
 
 /** The choice of a saved card (by its id), a new card or the wallet. */
 export function usePaymentMethod() {

@@ -4,8 +4,10 @@ import {
   type Quote,
   type Selection,
 } from '@railticket/contract';
-import { hashKey } from '@tanstack/react-query';
+import { formatYen } from '../../../shared/utils/format.util';
+import type { Wording } from '../../../shared/utils/wording.util';
 import type { Checkout } from '../../draft/store/draft.slice';
+import type { Purchase } from '../store/purchase.schema';
 
 export const totalOf = (quotes: Quote[]) =>
   quotes.reduce((sum, { priceYen }) => sum + priceYen, 0);
@@ -30,8 +32,20 @@ export function checkoutOn(today: string, chosen: Checkout): Checkout {
   };
 }
 
-export const isSameOrder = (a: Checkout, b: Checkout) =>
-  hashKey([a]) === hashKey([b]);
+/** An order in one line. */
+export function orderName(
+  { t, list, scope, section }: Wording,
+  { quotes, checkout }: Purchase,
+) {
+  const trip = checkout.selections[0].forTrip;
+  return list([
+    trip && quotes.length > 1
+      ? section(trip.origin, trip.dest, trip.returnOn !== undefined)
+      : scope(quotes[0].item),
+    quotes.length > 1 && t('payment.tickets', { count: quotes.length }),
+    formatYen(totalOf(quotes)),
+  ]);
+}
 
 export interface OrderLine {
   selection: Selection;
@@ -53,7 +67,7 @@ export function legOf({
 /** Neighbours with the same section, day and party, such as a fare and its express. */
 export function groupLines(lines: OrderLine[]) {
   const keyOf = ({ selection, quote: { item, validFrom } }: OrderLine) =>
-    hashKey([
+    JSON.stringify([
       item.section?.origin.id,
       item.section?.dest.id,
       item.section?.via,

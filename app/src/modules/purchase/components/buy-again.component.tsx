@@ -12,9 +12,9 @@ import { Text } from '../../../shared/components/text.component';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { space } from '../../../shared/theme/theme';
 import type { Wording } from '../../../shared/utils/wording.util';
-import { useBuyAgain, type RepeatOffer } from '../hooks/buy-again.hook';
 import { daysAway, type RecentTrip } from '../utils/recent-trip.util';
 import { ticketsOfTrip } from '../utils/trip-wording.util';
+import type { BuyAgainModel, RepeatOffer } from './buy-again.view-model';
 
 /** A trip or a discount ticket in two lines. */
 function wordsOf(wording: Wording, recent: RecentTrip) {
@@ -96,9 +96,8 @@ function RepeatCard(offer: RepeatOffer) {
 }
 
 /** Recent trips, one tap from Payment. Draws nothing until there is one. */
-export function BuyAgain() {
+export function BuyAgain({ offers, failure, retry }: BuyAgainModel) {
   const { t } = useWording();
-  const { offers, failure, retry } = useBuyAgain();
   return offers.length === 0 && !failure ? null : (
     <Group title={t('purchase.again.title')}>
       {offers.map(offer => (

@@ -10,7 +10,7 @@ import { Row } from '../../../shared/components/stack.component';
 import { Loaded } from '../../../shared/components/state.component';
 import { StationSign } from '../../../shared/components/station-sign.component';
 import type { BoardView } from '../hooks/boards.hook';
-import { useMyStationCardViewModel } from './my-station-card.view-model';
+import type { useMyStationCardViewModel } from './my-station-card.view-model';
 import { NextTrains } from './next-trains.component';
 
 const drawStation = (view: BoardView) => (
@@ -23,10 +23,14 @@ const drawStation = (view: BoardView) => (
   </TappableCard>
 );
 
-/** Home's part: each station's next train in every direction. Its own view-model keeps polls from redrawing Home. */
-export function MyStationCard() {
+/** Home's part: each station's next train in every direction. */
+export function MyStationCard({
+  boards,
+  hidden,
+  online,
+  add,
+}: ReturnType<typeof useMyStationCardViewModel>) {
   const { t } = useTranslation();
-  const { boards, hidden, online, add } = useMyStationCardViewModel();
   return hidden ? null : (
     <Group title={t('common.tabs.MyStation')}>
       <Loaded query={boards}>

@@ -1,5 +1,6 @@
 import type { TicketFace, ZoneOffsets } from '@railticket/contract';
 import { isPass } from '@railticket/rules';
+import type { Clock } from '../../../core/clock.service';
 import {
   isRideable,
   type TicketState,
@@ -16,9 +17,21 @@ type Facts =
   | { state: TicketState; face: TicketFace }
   | { state: VoidState; face: Printed };
 
-export type ShownTicketProps = Facts & { zone: ZoneOffsets; today: string };
+export type ShownTicketProps = Facts & {
+  zone: ZoneOffsets;
+  today: string;
+  clock: Clock;
+  /** The band rests while nobody can see it. */
+  inView: boolean;
+};
 
-export function ShownTicket({ zone, today, ...facts }: ShownTicketProps) {
+export function ShownTicket({
+  zone,
+  today,
+  clock,
+  inView,
+  ...facts
+}: ShownTicketProps) {
   const { state } = facts;
   const paper = { printed: facts.face, zone, today };
   if (state === 'upcoming') {
@@ -34,8 +47,8 @@ export function ShownTicket({ zone, today, ...facts }: ShownTicketProps) {
       {...paper}
       band={
         <>
-          <LiveBand face={face} today={today} />
-          <StaffAlerts face={face} today={today} />
+          <LiveBand face={face} today={today} clock={clock} moving={inView} />
+          <StaffAlerts face={face} today={today} clock={clock} />
         </>
       }
       stamp={
@@ -43,6 +56,7 @@ export function ShownTicket({ zone, today, ...facts }: ShownTicketProps) {
           <StampStrip
             usedAt={face.usedAt}
             zone={zone}
+            clock={clock}
             oneRide={face.item.section !== null}
           />
         )

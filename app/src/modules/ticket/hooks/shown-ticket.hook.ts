@@ -1,4 +1,8 @@
 import type { Ticket } from '@railticket/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { readClock } from '../../../core/clock.service';
 import { selectZone } from '../../../core/clock.slice';
 import { useAppSelector } from '../../../core/store.hook';
 import { useToday } from '../../../shared/hooks/clock.hook';
@@ -6,6 +10,14 @@ import type { ShownTicketProps } from '../components/shown-ticket.component';
 import { useFace } from '../repositories/face.repository';
 import { selectWaiting } from '../store/ticket-outbox.slice';
 import { isRefunding, stateOf, withStamp } from '../utils/ticket-state.util';
+
+function useInView() {
+  const onTop = useIsFocused();
+  const inFront = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+  return onTop && inFront;
+}
 
 /**
  * What to draw for one of the rider's own tickets, for `Loaded`; null when this phone has no
@@ -16,11 +28,12 @@ export function useShownTicket(ticket: Ticket) {
   const zone = useAppSelector(selectZone);
   const waiting = useAppSelector(selectWaiting);
   const query = useFace(ticket);
+  const now = { today, clock: readClock, inView: useInView() };
 
   function shown(): ShownTicketProps | null | undefined {
     if (ticket.status !== 'active') {
       const state = isRefunding(ticket, waiting) ? 'refunding' : ticket.status;
-      return { state, face: ticket, zone, today };
+      return { state, face: ticket, zone, ...now };
     }
     const face = ticket.signed ? query.data : null;
     return (
@@ -28,7 +41,7 @@ export function useShownTicket(ticket: Ticket) {
         state: stateOf({ ...face, status: 'active' }, waiting, today),
         face: withStamp(face, waiting),
         zone: face.zone,
-        today,
+        ...now,
       }
     );
   }

@@ -1,10 +1,8 @@
 import { listTickets } from '@railticket/contract';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { send } from '../../../core/api.service';
-import { useAppSelector } from '../../../core/store.hook';
 import { storeTickets } from '../services/ticket-cache.service';
-import { fetchTicket, syncQuery } from '../services/ticket-sync.service';
-import { selectTicket } from '../store/ticket-cache.slice';
+import { syncQuery } from '../services/ticket-sync.service';
 import { ticketKeys } from './ticket-keys.constant';
 
 // These queries say how a read stands. What they read goes to the ticket store.
@@ -29,15 +27,3 @@ export const usePastPages = (enabled: boolean) =>
     getNextPageParam: page => page.nextCursor,
     enabled,
   });
-
-/** One ticket, for `Loaded`. The sync keeps an active one up to date; any other is read again when a screen asks. */
-export function useTicket(id: string) {
-  const ticket = useAppSelector(state => selectTicket(state, id));
-  const { error, isPaused, isFetching, refetch } = useQuery({
-    queryKey: ticketKeys.one(id),
-    queryFn: () => fetchTicket(id),
-    enabled: ticket?.status !== 'active',
-    staleTime: 0,
-  });
-  return { data: ticket, error, isPaused, isFetching, refetch };
-}

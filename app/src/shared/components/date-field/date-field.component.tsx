@@ -1,9 +1,7 @@
-import { daysBetween, saleWindow } from '@railticket/rules';
+import { daysBetween } from '@railticket/rules';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useToday } from '../../hooks/clock.hook';
-import { useNetwork } from '../../hooks/network.hook';
-import { useSaleDate } from '../../hooks/sale-date.hook';
+import type { SaleDate } from '../../hooks/sale-date.hook';
 import { useWording } from '../../hooks/wording.hook';
 import { space } from '../../theme/theme';
 import { Badge } from '../badge.component';
@@ -21,14 +19,10 @@ const NEAR_DAYS = ['today', 'tomorrow'] as const;
 /** Says so when the chosen day has gone off sale, and which day took its place. */
 export function DateMovedNotice({
   chosen,
-  forPass,
-}: {
-  chosen?: string;
-  forPass?: boolean;
-}) {
+  date,
+}: Pick<SaleDate, 'chosen' | 'date'>) {
   const wording = useWording();
-  const { date, moved } = useSaleDate(chosen, forPass);
-  return moved && chosen ? (
+  return chosen && chosen !== date ? (
     <Notice
       tone="warning"
       text={wording.t('purchase.date.moved', {
@@ -41,19 +35,14 @@ export function DateMovedNotice({
 
 interface Props {
   label: string;
-  /** What the rider chose, if anything. The day that counts is `useSaleDate(value).date`. */
-  value: string | undefined;
-  /** Passes go on sale their own number of days ahead. */
-  forPass?: boolean;
+  day: SaleDate;
   closed?: ClosedDays;
   onChange: (date: string) => void;
 }
 
-export function DateField({ label, value, forPass, closed, onChange }: Props) {
+export function DateField({ label, day, closed, onChange }: Props) {
   const wording = useWording();
-  const network = useNetwork();
-  const today = useToday();
-  const { date } = useSaleDate(value, forPass);
+  const { date, today, onSale } = day;
   const [open, setOpen] = useState(false);
   const near = NEAR_DAYS[daysBetween(today, date)];
   return (
@@ -77,17 +66,17 @@ export function DateField({ label, value, forPass, closed, onChange }: Props) {
         </Column>
         <Icon name="chevron-down" size={18} ink="muted" />
       </TappableCard>
-      <DateMovedNotice chosen={value} forPass={forPass} />
+      <DateMovedNotice {...day} />
       <Sheet open={open} title={label} onClose={() => setOpen(false)}>
-        <Loaded query={network}>
-          {({ advanceDays, passAdvanceDays }) => (
+        <Loaded query={onSale}>
+          {days => (
             <Calendar
-              {...saleWindow(today, forPass ? passAdvanceDays : advanceDays)}
+              {...days}
               closed={closed}
               value={date}
-              onChange={day => {
+              onChange={picked => {
                 setOpen(false);
-                onChange(day);
+                onChange(picked);
               }}
             />
           )}

@@ -1,6 +1,7 @@
 import type { Line } from '@railticket/contract';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import type { Directory } from '../../hooks/station-search.hook';
 import { useWording } from '../../hooks/wording.hook';
 import { radius, space } from '../../theme/theme';
 import { themedStyles, useColours } from '../../theme/theme.hook';
@@ -12,7 +13,6 @@ import { linesByName, stationFinder } from './directory.util';
 import { listRow } from './list-row.style';
 import { StationList } from './station-list.component';
 import { StationRow, type StationChoice } from './station-row.component';
-import type { Directory } from './station-search.hook';
 
 function Heading({ text }: { text: string }) {
   return (

@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
+import type { Search } from '../../hooks/station-search.hook';
 import { MIN_TARGET, space } from '../../theme/theme';
 import { themedStyles } from '../../theme/theme.hook';
 import { IconButton } from '../button.component';
@@ -10,53 +11,28 @@ import { EmptyState, Loaded } from '../state.component';
 import { TextField } from '../text-field.component';
 import { StationBrowser } from './station-browser.component';
 import { StationList } from './station-list.component';
-import { StationRow, type StationChoice } from './station-row.component';
-import { useDirectory, useStationMatches } from './station-search.hook';
+import { StationRow } from './station-row.component';
 
 const MAX_QUERY_LENGTH = 100;
 
-interface Props extends StationChoice {
-  /** The section's other end, which decides what is blocked. */
-  originId?: string;
+interface Props extends Search {
   /** Station ids, latest first. */
   recent?: string[];
 }
 
 /** Fills the height it is given: put it in an `unscrolled` screen. */
-export function StationSearch({ originId, recent = [], ...choice }: Props) {
+export function StationSearch({ recent = [], ...search }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const input = useRef<TextInput>(null);
-  const [text, setText] = useState('');
-  const typed = text.trim();
-  const matches = useStationMatches(typed, originId);
-  const directory = useDirectory(originId);
-
-  // The search key may come before the matches do, and then waits for them.
-  const [submitted, setSubmitted] = useState(false);
-  const { onChoose, unrestricted } = choice;
-  const arrived = matches.isPlaceholderData ? undefined : matches.data;
-  useEffect(() => {
-    if (submitted && arrived) {
-      setSubmitted(false);
-      const [best] = arrived;
-      if (best && (unrestricted || !best.blocked)) {
-        onChoose(best);
-      }
-    }
-  }, [submitted, arrived, unrestricted, onChoose]);
-
-  const type = (next: string) => {
-    setSubmitted(false);
-    setText(next);
-  };
+  const { choice, text, matches, directory, onType, onSubmit } = search;
   const clear = () => {
-    type('');
+    onType('');
     input.current?.focus();
   };
 
   function results() {
-    if (typed && matches.data?.length) {
+    if (matches?.data?.length) {
       return (
         <StationList
           // New matches start at the top.
@@ -66,12 +42,12 @@ export function StationSearch({ originId, recent = [], ...choice }: Props) {
         />
       );
     }
-    if (!typed && directory.data) {
+    if (!matches && directory.data) {
       return <StationBrowser {...directory.data} recent={recent} {...choice} />;
     }
     return (
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-        <Loaded<unknown> query={typed ? matches : directory}>
+        <Loaded<unknown> query={matches ?? directory}>
           {() => (
             <EmptyState
               icon="search-outline"
@@ -96,8 +72,8 @@ export function StationSearch({ originId, recent = [], ...choice }: Props) {
           enterKeyHint="search"
           maxLength={MAX_QUERY_LENGTH}
           value={text}
-          onChangeText={type}
-          onSubmitEditing={() => setSubmitted(typed !== '')}
+          onChangeText={onType}
+          onSubmitEditing={onSubmit}
           style={styles.input}
         />
         {text === '' ? (

@@ -11,7 +11,7 @@ import { usePhonesViewModel } from './phones.view-model';
 
 export default function PhonesScreen() {
   const { t } = useTranslation();
-  const { query, zone, online, signingOut } = usePhonesViewModel();
+  const { query, zone, online, elsewhere, signingOut } = usePhonesViewModel();
   const leaving = signingOut.phone;
   return (
     <Screen onRefresh={query.refetch}>
@@ -29,7 +29,7 @@ export default function PhonesScreen() {
           ))
         }
       </Loaded>
-      <DisplayElsewhere />
+      {elsewhere && <DisplayElsewhere {...elsewhere} />}
       {leaving && (
         <ConfirmSheet
           open

@@ -6,6 +6,7 @@ import { selectZone } from '../../../../core/clock.slice';
 import { useAppSelector } from '../../../../core/store.hook';
 import { showToast } from '../../../../shared/components/toast.component';
 import { useOnline } from '../../../../shared/hooks/online.hook';
+import { useDisplayMove } from '../../hooks/display-move.hook';
 import { refreshAccount } from '../../repositories/account.repository';
 import { phonesQuery, signOutPhone } from '../../repositories/phone.repository';
 
@@ -32,6 +33,7 @@ export function usePhonesViewModel() {
     query,
     zone: useAppSelector(selectZone),
     online: useOnline(),
+    elsewhere: useDisplayMove(),
     signingOut: {
       // The sheet closes when the phone has left the list, also after a lost reply.
       phone: query.data?.find(({ id }) => id === leavingId),

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { BoundField } from '../../../../shared/components/bound-field.component';
 import { Button } from '../../../../shared/components/button.component';
-import { DiscardGuard } from '../../../../shared/components/discard-guard.component';
+import { DiscardSheet } from '../../../../shared/components/discard-sheet.component';
 import { ErrorNotice } from '../../../../shared/components/notice.component';
 import { Screen } from '../../../../shared/components/screen.component';
 import { Text } from '../../../../shared/components/text.component';
@@ -9,7 +9,7 @@ import { useProfileViewModel } from './profile.view-model';
 
 export default function ProfileScreen() {
   const { t } = useTranslation();
-  const { editing, form, leaving } = useProfileViewModel();
+  const { editing, form, leaving, discard } = useProfileViewModel();
   const thenGoTo = (next: 'nameKana' | 'birthDate') =>
     ({
       enterKeyHint: 'next',
@@ -61,7 +61,7 @@ export default function ProfileScreen() {
           onPress={leaving.start}
         />
       )}
-      <DiscardGuard active={form.unsaved} />
+      <DiscardSheet {...discard} />
     </Screen>
   );
 }

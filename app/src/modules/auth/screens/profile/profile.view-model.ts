@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { selectUser } from '../../../../core/session.slice';
 import { useAppSelector } from '../../../../core/store.hook';
 import { showToast } from '../../../../shared/components/toast.component';
+import { useDiscardGuard } from '../../../../shared/hooks/discard-guard.hook';
 import {
   changeProfile,
   refreshAccount,
@@ -59,11 +60,11 @@ export function useProfileViewModel() {
       control,
       setFocus,
       readingOptional: name.trim() !== '' && !needsReading(name),
-      unsaved: editing && isDirty && !save.isSuccess,
       busy: save.isPending,
       error: save.error ?? leave.error,
       submit: () => handleSubmit(values => save.mutate(changedOf(values)))(),
     },
+    discard: useDiscardGuard(editing && isDirty && !save.isSuccess),
     leaving: { busy: leave.isPending, start: () => leave.mutate() },
   };
 }

@@ -11,14 +11,12 @@ import {
 import { Text } from '../../../../shared/components/text.component';
 import { AnswerChips } from '../../components/answer-chips.component';
 import { ProductFacts } from '../../components/product-facts.component';
-import { useAnswerLabel } from '../../hooks/answer-label.hook';
 import { STEPS } from '../../utils/wizard.util';
 import { useSearchViewModel } from './search.view-model';
 
 export default function SearchScreen() {
   const { t } = useTranslation();
-  const label = useAnswerLabel();
-  const { network, onSale, matches, earlier, question, open } =
+  const { network, onSale, matches, earlier, question, label, factsOf, open } =
     useSearchViewModel();
 
   const asked = question && (
@@ -61,7 +59,7 @@ export default function SearchScreen() {
             >
               <Row>
                 <Column grow>
-                  <ProductFacts product={product} />
+                  <ProductFacts {...factsOf(product)} />
                 </Column>
                 <Icon name="chevron-forward" size={18} ink="muted" />
               </Row>
@@ -73,7 +71,7 @@ export default function SearchScreen() {
 
   return (
     <Screen>
-      <AnswerChips {...earlier} />
+      <AnswerChips label={label} {...earlier} />
       <Loaded query={network}>
         {() => <Loaded query={onSale}>{drawMatches}</Loaded>}
       </Loaded>

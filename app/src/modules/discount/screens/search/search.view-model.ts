@@ -9,6 +9,8 @@ import { useState } from 'react';
 import { useToday } from '../../../../shared/hooks/clock.hook';
 import { useNetwork } from '../../../../shared/hooks/network.hook';
 import { changeDraft, useDraft } from '../../../draft/hooks/draft.hook';
+import { useAnswerLabel } from '../../hooks/answer-label.hook';
+import { useFactsOf } from '../../hooks/product-facts.hook';
 import { discountsQuery } from '../../repositories/discount.repository';
 import {
   STEPS,
@@ -39,6 +41,8 @@ export function useSearchViewModel() {
     network: useNetwork(),
     onSale,
     matches,
+    label: useAnswerLabel(),
+    factsOf: useFactsOf(),
     earlier: {
       answered,
       // Later answers go too: they were chosen from what this one left.

@@ -20,7 +20,8 @@ import { useChosenProduct, useTripViewModel } from './trip.view-model';
 function TripChoices({ product }: { product: DiscountProduct }) {
   const wording = useWording();
   const { t, period, list } = wording;
-  const { date, party, price, quote, next } = useTripViewModel(product);
+  const { facts, date, party, price, quote, chooseAgain, next } =
+    useTripViewModel(product);
   const adultsOnly = product.childYen === null;
 
   const valid =
@@ -40,7 +41,7 @@ function TripChoices({ product }: { product: DiscountProduct }) {
     >
       <Column>
         <Card>
-          <ProductFacts product={product} />
+          <ProductFacts {...facts} />
         </Card>
         <DateField label={t('purchase.date.start')} {...date} />
         {!hasAgeLimit(product) && (
@@ -63,7 +64,7 @@ function TripChoices({ product }: { product: DiscountProduct }) {
           />
         )}
       </Column>
-      <OnSale query={price}>
+      <OnSale query={price} onChooseAgain={chooseAgain}>
         {loaded => <PriceBreakdown quote={loaded} />}
       </OnSale>
     </Screen>

@@ -1,16 +1,19 @@
 import type { DiscountProduct, Party, Selection } from '@railticket/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useToday } from '../../../../shared/hooks/clock.hook';
+import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
 import {
   changeDraft,
   useDraft,
   useDraftSteps,
 } from '../../../draft/hooks/draft.hook';
+import { useChooseAgain } from '../../../payment/hooks/choose-again.hook';
 import { stillOnSale } from '../../../payment/utils/sale-refusal.util';
 import { useOwnParty } from '../../../purchase/hooks/party.hook';
 import { usePrice } from '../../../purchase/repositories/sale.repository';
 import { useClosedDays } from '../../hooks/closed-days.hook';
+import { useFactsOf } from '../../hooks/product-facts.hook';
 import { discountsQuery } from '../../repositories/discount.repository';
 import { firstOpenDay } from '../../utils/period.util';
 import { partyFor } from '../../utils/wizard.util';
@@ -28,8 +31,8 @@ export function useTripViewModel(product: DiscountProduct) {
   const draft = useDraft();
   const { checkOut } = useDraftSteps();
   const today = useToday();
-  const day = draft.validFrom ?? firstOpenDay(product, today);
-  const validFrom = useSaleDate(day).date;
+  const day = useSaleDate(draft.validFrom ?? firstOpenDay(product, today));
+  const validFrom = day.date;
   const ownParty = useOwnParty(validFrom);
   const party = partyFor(product, draft.party ?? ownParty);
   const selection: Selection = {
@@ -42,15 +45,18 @@ export function useTripViewModel(product: DiscountProduct) {
   const quote = stillOnSale(price);
 
   return {
+    facts: useFactsOf()(product),
     date: {
-      value: day,
+      day,
       closed: useClosedDays(product),
       onChange: (next: string) => changeDraft({ validFrom: next }),
     },
     party: { party, onChange: (next: Party) => changeDraft({ party: next }) },
     price,
     quote,
+    chooseAgain: useChooseAgain(),
     next: {
+      online: useOnline(),
       ready: quote !== undefined,
       onPress: () =>
         checkOut('Recipient', {

@@ -7,10 +7,13 @@ import { UpdateNotice } from '../../../../shared/components/update-notice.compon
 import { DisplayElsewhere } from '../../../auth/components/display-elsewhere.component';
 import { SessionNotice } from '../../../auth/components/session-notice.component';
 import { DisruptionNotices } from '../../../disruption/components/disruption-notices.component';
-import { RenewalCards } from '../../../pass/components/renewal-cards.component';
+import { PassCards } from '../../../pass/components/pass-cards.component';
+import { usePassCardsViewModel } from '../../../pass/components/pass-cards.view-model';
 import { PendingPurchaseNotice } from '../../../payment/components/pending-purchase-notice.component';
 import { BuyAgain } from '../../../purchase/components/buy-again.component';
+import { useBuyAgainViewModel } from '../../../purchase/components/buy-again.view-model';
 import { MyStationCard } from '../../../station/components/my-station-card.component';
+import { useMyStationCardViewModel } from '../../../station/components/my-station-card.view-model';
 import { OfflineBadge } from '../../../ticket/components/offline-badge.component';
 import { RefusalNotices } from '../../../ticket/components/refusal-notices.component';
 import {
@@ -19,6 +22,11 @@ import {
 } from '../../components/buy-buttons.component';
 import { HomeTickets } from '../../components/home-tickets.component';
 import { useHomeViewModel } from './home.view-model';
+
+// Each has a view-model of its own, so that its polls and taps do not redraw all of Home.
+const Passes = () => <PassCards cards={usePassCardsViewModel()} />;
+const RecentTrips = () => <BuyAgain {...useBuyAgainViewModel()} />;
+const Stations = () => <MyStationCard {...useMyStationCardViewModel()} />;
 
 export default function HomeScreen() {
   const { t } = useTranslation();
@@ -36,9 +44,9 @@ export default function HomeScreen() {
       }
       onRefresh={refresh}
     >
-      <SessionNotice />
+      {notices.lapsed && <SessionNotice {...notices.lapsed} />}
       <UpdateNotice need={notices.updateNeed} />
-      {legs.holdsAny && <DisplayElsewhere />}
+      {notices.elsewhere && <DisplayElsewhere {...notices.elsewhere} />}
       <PendingPurchaseNotice left={notices.leftPurchase} />
       <RefusalNotices {...notices.refused} />
       {legs.unverified && (
@@ -46,15 +54,15 @@ export default function HomeScreen() {
       )}
       <DisruptionNotices disruptions={notices.disruptions} />
       {legs.forToday && <HomeTickets {...legs} />}
-      <RenewalCards />
+      <Passes />
       {!legs.forToday && <HomeTickets {...legs} />}
       <OtherBuyButtons
         online={online}
         pass={buy.pass}
         discount={buy.discount}
       />
-      <BuyAgain />
-      <MyStationCard />
+      <RecentTrips />
+      <Stations />
       {railway && (
         <Column gap="none">
           <Text size="caption" ink="muted" bold centred>

@@ -5,7 +5,9 @@ import { selectUpdateNeed } from '../../../../core/app-update.slice';
 import { useAppSelector } from '../../../../core/store.hook';
 import { useNetwork } from '../../../../shared/hooks/network.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
+import { useLapsedSession } from '../../../../shared/hooks/sign-in-again.hook';
 import { useWording } from '../../../../shared/hooks/wording.hook';
+import { useDisplayMove } from '../../../auth/hooks/display-move.hook';
 import { useCurrentDisruptions } from '../../../disruption/hooks/disruptions.hook';
 import { useDraftSteps } from '../../../draft/hooks/draft.hook';
 import { useLeftPurchase } from '../../../payment/hooks/left-purchase.hook';
@@ -31,11 +33,15 @@ export function useHomeViewModel() {
   const { start } = useDraftSteps();
   const queries = useQueryClient();
   const network = useNetwork().data;
+  const legs = useHomeLegs();
+  const elsewhere = useDisplayMove();
   useRefreshOnReturn();
   return {
     online: useOnline(),
-    legs: useHomeLegs(),
+    legs,
     notices: {
+      lapsed: useLapsedSession(),
+      elsewhere: legs.holdsAny ? elsewhere : undefined,
       updateNeed: useAppSelector(selectUpdateNeed),
       leftPurchase: useLeftPurchase(),
       refused: useLateRefusals(),

@@ -15,13 +15,18 @@ import { Loaded } from '../../../../shared/components/state.component';
 import { useWording } from '../../../../shared/hooks/wording.hook';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
 import { PassActions } from '../../../pass/components/pass-actions.component';
+import { usePassActionsViewModel } from '../../../pass/components/pass-actions.view-model';
 import { MissingTicketOffer } from '../../../ticket/components/missing-ticket-offer.component';
 import { MoneyNotes } from '../../../ticket/components/money-notes.component';
 import { RefusalNotices } from '../../../ticket/components/refusal-notices.component';
 import { StateBadge } from '../../../ticket/components/state-badge.component';
-import { useTicket } from '../../../ticket/repositories/ticket.repository';
+import { useOpenedTicket } from '../../../ticket/screens/opened-ticket.view-model';
 import { OtherTickets } from '../../components/other-tickets.component';
 import { useTicketDetailViewModel } from './ticket-detail.view-model';
+
+const WaysOn = ({ pass }: { pass: Ticket }) => (
+  <PassActions {...usePassActionsViewModel(pass)} />
+);
 
 function TicketDetail({ ticket }: { ticket: Ticket }) {
   const { t } = useWording();
@@ -69,7 +74,7 @@ function TicketDetail({ ticket }: { ticket: Ticket }) {
         standings={trip.mates}
         onOpen={trip.open}
       />
-      {pass && <PassActions pass={ticket} />}
+      {pass && <WaysOn pass={ticket} />}
       {missing && !missing.needed && <MissingTicketOffer {...missing} />}
       {openReceipt && (
         <ListCard>
@@ -107,7 +112,7 @@ export default function TicketDetailScreen({
   route,
 }: ScreenProps<'TicketDetail'>) {
   return (
-    <Loaded query={useTicket(route.params.ticketId)}>
+    <Loaded query={useOpenedTicket(route.params.ticketId)}>
       {ticket => <TicketDetail key={ticket.id} ticket={ticket} />}
     </Loaded>
   );

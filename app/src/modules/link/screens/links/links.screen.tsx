@@ -52,7 +52,7 @@ export default function LinksScreen() {
         {invites.open.map(invite => (
           <InviteCard
             key={invite.id}
-            invite={invite}
+            {...invite}
             onWithdraw={() => invites.withdraw(invite.id)}
           />
         ))}

@@ -6,6 +6,7 @@ import { offerNotifications } from '../../../../core/push-permission.service';
 import { showToast } from '../../../../shared/components/toast.component';
 import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useInviteEntry } from '../../hooks/invite-entry.hook';
+import { useOpenInvites } from '../../hooks/open-invites.hook';
 import {
   endLink,
   invite,
@@ -50,7 +51,7 @@ export function useLinksViewModel() {
     refresh: () => queries.refetchQueries({ queryKey: linksQuery.queryKey }),
     linked: links.filter(isActiveLink),
     invites: {
-      open: links.filter(link => link.state === 'invited'),
+      open: useOpenInvites(links),
       busy: create.isPending,
       error: create.error ?? withdraw.error,
       create() {

@@ -21,7 +21,7 @@ import { usePassChoiceViewModel } from './pass-choice.view-model';
 
 export default function PassChoiceScreen() {
   const { t, list, date } = useWording();
-  const { query, holder, change, choices, start, offer, next } =
+  const { query, holder, change, choices, start, offer, chooseAgain, next } =
     usePassChoiceViewModel();
   const { products, product, shorter } = offer;
   const { termMonths, choose } = choices;
@@ -48,7 +48,7 @@ export default function PassChoiceScreen() {
 
   return (
     <Screen footer={footer}>
-      <OnSale query={query}>
+      <OnSale query={query} onChooseAgain={chooseAgain}>
         {({ route, traveller, replaces }) => (
           <>
             <RouteHeading route={route} />
@@ -63,9 +63,8 @@ export default function PassChoiceScreen() {
                 />
                 {!change?.startsToday && (
                   <DateField
-                    forPass
                     label={t('purchase.date.start')}
-                    value={start.wanted}
+                    day={start.day}
                     onChange={start.choose}
                   />
                 )}

@@ -3,8 +3,10 @@ import { addDays, levelsOnOffer, purposeOfLevel } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useNetwork } from '../../../../shared/hooks/network.hook';
+import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
 import { changeDraft, useDraftSteps } from '../../../draft/hooks/draft.hook';
+import { useChooseAgain } from '../../../payment/hooks/choose-again.hook';
 import { stillOnSale } from '../../../payment/utils/sale-refusal.util';
 import { usePassChange } from '../../hooks/pass-change.hook';
 import { usePassHolder } from '../../hooks/pass-holder.hook';
@@ -24,8 +26,8 @@ export function usePassChoiceViewModel() {
   const { termMonths = 1, use = 'work', replacesTicketId } = pass;
   const holder = usePassHolder();
   const change = usePassChange();
-  const wanted = change?.startsToday ? undefined : start;
-  const validFrom = useSaleDate(wanted, true).date;
+  const day = useSaleDate(change?.startsToday ? undefined : start, true);
+  const validFrom = day.date;
 
   const wish = { validFrom, ownerUserId: holder.userId, replacesTicketId };
   const query = usePassOffers(routeId, wish);
@@ -80,10 +82,10 @@ export function usePassChoiceViewModel() {
     change,
     choices: { use, levels, level, enrolled, termMonths, choose },
     start: {
-      wanted,
-      choose: (day: string) => move({ validFrom: day }),
+      day,
+      choose: (date: string) => move({ validFrom: date }),
       afterHeld:
-        held && !afterHeld.moved && !change?.startsToday
+        afterHeld.date === afterHeld.chosen && !change?.startsToday
           ? afterHeld.date
           : undefined,
     },
@@ -104,7 +106,9 @@ export function usePassChoiceViewModel() {
         navigation.navigate('BuyProduct', undefined, { pop: true });
       },
     },
+    chooseAgain: useChooseAgain(),
     next: {
+      online: useOnline(),
       missing,
       priceYen: term?.priceYen,
       ready: !!selection && !missing && !query.isPlaceholderData,

@@ -21,7 +21,7 @@ import { useRenewalViewModel } from './renewal.view-model';
 
 export default function RenewalScreen({ route }: ScreenProps<'Renewal'>) {
   const { t, date } = useWording();
-  const { query, today, canBuy, offer, gap, openTickets, buyNew } =
+  const { query, today, online, canBuy, offer, gap, openTickets, buyNew } =
     useRenewalViewModel(route.params.ticketId);
 
   if (!offer) {
@@ -54,6 +54,7 @@ export default function RenewalScreen({ route }: ScreenProps<'Renewal'>) {
   const { renewal, held, fits, onSale, quote } = offer;
   const footer = onSale && fits && (
     <StepBar
+      online={online}
       ready={canBuy}
       priceYen={quote?.priceYen}
       note={quote && t('pass.renewal.next')}

@@ -15,6 +15,7 @@ export function useRenewalViewModel(ticketId: string) {
   const shownElsewhere = useAppSelector(selectPhone)?.displays === false;
   const passes = useAppSelector(selectActivePasses);
   const query = useBriefPlaceholder(useRenewals());
+  const online = useOnline();
   const steps = usePassSteps();
   const renewal = query.data?.find(({ pass }) => pass.id === ticketId);
   const own = renewal?.pass.ownerUserId === userId;
@@ -23,7 +24,8 @@ export function useRenewalViewModel(ticketId: string) {
   return {
     query,
     today: useToday(),
-    canBuy: useOnline() && !query.isPlaceholderData,
+    online,
+    canBuy: online && !query.isPlaceholderData,
     offer: renewal && {
       renewal,
       held: { pass: renewal.pass, last: renewal.pass, own },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DateMovedNotice } from '../../../../shared/components/date-field/date-field.component';
-import { DiscardGuard } from '../../../../shared/components/discard-guard.component';
+import { DiscardSheet } from '../../../../shared/components/discard-sheet.component';
 import {
   ErrorNotice,
   Notice,
@@ -61,7 +61,7 @@ function PaymentForm(model: PaymentViewModel) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { notes, order, method, riderName, pay } = model;
-  const { query, selections } = order;
+  const { query, selections, chooseAgain } = order;
   const explainedBelow = notes.ending?.reason === 'refused' && !pay;
   return (
     <Screen key={notes.key} footer={<PayBar {...model} />}>
@@ -77,13 +77,13 @@ function PaymentForm(model: PaymentViewModel) {
           text={errorText(notes.error)}
         />
       ) : null}
-      <DateMovedNotice chosen={notes.movedFrom} />
-      <OnSale query={query}>
+      <DateMovedNotice {...notes.day} />
+      <OnSale query={query} onChooseAgain={chooseAgain}>
         {quotes => (
           <>
             <ErrorNotice error={query.error} onRetry={query.refetch} />
             <DisruptionNotices buying disruptions={notes.disruptions} />
-            <AlreadyHeldNotice />
+            {notes.alreadyHeld && <AlreadyHeldNotice />}
             <OrderCard
               selections={selections}
               quotes={quotes}
@@ -94,7 +94,7 @@ function PaymentForm(model: PaymentViewModel) {
             ))}
             <MethodChoices method={method} />
             <RailwayPages compact support={model.support} />
-            <DiscardGuard active={method.cardUnsent} />
+            <DiscardSheet {...model.discard} />
           </>
         )}
       </OnSale>
@@ -119,8 +119,8 @@ function Payment(props: { checkout: Checkout; resumedId?: string }) {
           text={t('payment.earlier')}
         />
       )}
-      {model.sessionExpired ? (
-        <SessionNotice />
+      {model.lapsed ? (
+        <SessionNotice {...model.lapsed} />
       ) : (
         <PurchaseProgress {...progress} />
       )}

@@ -3,22 +3,23 @@ import { useEffect, useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { selectUpdateNeed } from '../../../../core/app-update.slice';
 import { reportCrash } from '../../../../core/crash-report.service';
-import {
-  selectSessionExpired,
-  selectUser,
-} from '../../../../core/session.slice';
+import { selectUser } from '../../../../core/session.slice';
 import { select } from '../../../../core/store-access.service';
 import { useAppSelector } from '../../../../core/store.hook';
 import { useToday } from '../../../../shared/hooks/clock.hook';
+import { useDiscardGuard } from '../../../../shared/hooks/discard-guard.hook';
 import { useNetwork } from '../../../../shared/hooks/network.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
+import { useLapsedSession } from '../../../../shared/hooks/sign-in-again.hook';
 import { useCurrentDisruptions } from '../../../disruption/hooks/disruptions.hook';
+import { useDraft } from '../../../draft/hooks/draft.hook';
 import {
   selectCheckout,
   type Checkout,
 } from '../../../draft/store/draft.slice';
+import { useChooseAgain } from '../../hooks/choose-again.hook';
 import { useFollowedPurchase } from '../../hooks/followed-purchase.hook';
-import { NEW_CARD, usePaymentMethod } from '../../hooks/payment-method.hook';
+import { usePaymentMethod } from '../../hooks/payment-method.hook';
 import { useRiderName } from '../../hooks/rider-name.hook';
 import { useOrderQuotes } from '../../repositories/quote.repository';
 import * as machine from '../../services/purchase-machine.service';
@@ -29,6 +30,7 @@ import {
 } from '../../store/pending-purchase.slice';
 import type { Purchase } from '../../store/purchase.schema';
 import { checkoutOn, totalOf } from '../../utils/order.util';
+import { NEW_CARD } from '../../utils/payment-method.constant';
 import { stillOnSale } from '../../utils/sale-refusal.util';
 
 function openProviderPage() {
@@ -77,7 +79,7 @@ export function usePaymentViewModel(chosen: Checkout, resumedId?: string) {
     riderName: isOwnRide
       ? (personal && user?.nameKanji) || undefined
       : linkedName,
-    sessionExpired: useAppSelector(selectSessionExpired),
+    lapsed: useLapsedSession(),
     underWay: shown && {
       purchase: shown,
       isEarlier: pending?.isEarlier ?? false,
@@ -100,16 +102,23 @@ export function usePaymentViewModel(chosen: Checkout, resumedId?: string) {
           : own?.ending,
       earlier,
       updateNeed: useAppSelector(selectUpdateNeed),
-      movedFrom:
-        chosen.selections[0].validFrom === checkout.selections[0].validFrom
-          ? undefined
-          : chosen.selections[0].validFrom,
+      day: {
+        chosen: chosen.selections[0].validFrom,
+        date: checkout.selections[0].validFrom,
+      },
+      alreadyHeld: useDraft().alreadyHeld,
       disruptions: useCurrentDisruptions(quotes ?? []),
     },
-    order: { query, selections: checkout.selections },
+    order: {
+      query,
+      selections: checkout.selections,
+      chooseAgain: useChooseAgain(),
+    },
     method,
+    discard: useDiscardGuard(!shown && !!quotes && method.cardUnsent),
     support: useNetwork().data?.support,
     pay: quotes && {
+      online,
       priceYen: totalOf(quotes),
       savesCard: newCard?.saveCard ?? false,
       opensCardPage: newCard?.onProviderPage ?? false,

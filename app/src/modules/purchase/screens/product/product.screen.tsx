@@ -14,12 +14,23 @@ import { TripHeading } from '../../components/trip-heading.component';
 import { useProductViewModel } from './product.view-model';
 
 export default function ProductScreen() {
-  const { heading, disruptions, form, offers, price, passes, next } =
-    useProductViewModel();
+  const {
+    heading,
+    disruptions,
+    form,
+    offers,
+    price,
+    passes,
+    chooseAgain,
+    next,
+  } = useProductViewModel();
   const { advice } = price;
   return (
     <Screen footer={<TripBar choice={advice?.choice} {...next} />}>
-      <DateMovedNotice chosen={heading.wishedDay} />
+      <DateMovedNotice
+        chosen={heading.wishedDay}
+        date={heading.choices.validFrom}
+      />
       <Column>
         <TripHeading {...heading} />
         <DisruptionNotices buying disruptions={disruptions} />
@@ -27,11 +38,11 @@ export default function ProductScreen() {
           {...form.party}
           firstRow={<ReturnRow {...form.wayBack} />}
         />
-        <OnSale query={offers}>
+        <OnSale query={offers} onChooseAgain={chooseAgain}>
           {loaded => (
             <>
               <TicketChoices offers={loaded} {...form.tickets} />
-              <OnSale query={price.query}>
+              <OnSale query={price.query} onChooseAgain={chooseAgain}>
                 {() => advice && <TripAdvice {...advice} />}
               </OnSale>
             </>

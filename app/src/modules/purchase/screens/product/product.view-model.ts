@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { hasCode } from '../../../../core/api-error.util';
 import { useToday } from '../../../../shared/hooks/clock.hook';
 import { useNetwork } from '../../../../shared/hooks/network.hook';
+import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useCurrentDisruptions } from '../../../disruption/hooks/disruptions.hook';
 import {
   changeDraft,
@@ -12,6 +13,7 @@ import {
   useDraftSteps,
 } from '../../../draft/hooks/draft.hook';
 import type { Draft } from '../../../draft/store/draft.slice';
+import { useChooseAgain } from '../../../payment/hooks/choose-again.hook';
 import { useRiderName } from '../../../payment/hooks/rider-name.hook';
 import { stillOnSale } from '../../../payment/utils/sale-refusal.util';
 import { useRetryAll } from '../../hooks/retry-all.hook';
@@ -95,7 +97,9 @@ export function useProductViewModel() {
         navigation.navigate('PassChoice');
       },
     },
+    chooseAgain: useChooseAgain(),
     next: {
+      online: useOnline(),
       ready: !!choice && !!stillOnSale(offers),
       // Recipient prices the trip for itself, so a price that is still on its way holds nobody up.
       onPress: () =>

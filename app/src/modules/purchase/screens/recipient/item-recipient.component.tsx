@@ -1,5 +1,3 @@
-import type { Selection } from '@railticket/contract';
-import { isPass } from '@railticket/rules';
 import { Card } from '../../../../shared/components/card.component';
 import { DateMovedNotice } from '../../../../shared/components/date-field/date-field.component';
 import { ItemSummary } from '../../../../shared/components/item-summary.component';
@@ -10,12 +8,14 @@ import { useWording } from '../../../../shared/hooks/wording.hook';
 import { formatYen } from '../../../../shared/utils/format.util';
 import { OnSale } from '../../../payment/components/on-sale.component';
 import { StepBar } from '../../../payment/components/step-bar.component';
-import { useItemRecipientViewModel } from './recipient.view-model';
+import type { useItemRecipientViewModel } from './recipient.view-model';
 import { LinkAnother, RiderChoices } from './rider-choices.component';
 
-export function ItemRecipient({ wished }: { wished: Selection }) {
+export function ItemRecipient(
+  model: ReturnType<typeof useItemRecipientViewModel>,
+) {
   const { t, party } = useWording();
-  const { order, riders, links, next } = useItemRecipientViewModel(wished);
+  const { order, riders, links, chooseAgain, next } = model;
   const { priced, needsLevel } = order;
   const selection = priced?.selection ?? order.selection;
   const holder = riders.chosen?.name;
@@ -33,8 +33,8 @@ export function ItemRecipient({ wished }: { wished: Selection }) {
   );
   return (
     <Screen footer={footer}>
-      <DateMovedNotice chosen={wished.validFrom} forPass={isPass(wished)} />
-      <OnSale query={order.price}>
+      <DateMovedNotice {...order.day} />
+      <OnSale query={order.price} onChooseAgain={chooseAgain}>
         {quote => (
           <>
             <Card>

@@ -1,16 +1,22 @@
-import { useDraft } from '../../../draft/hooks/draft.hook';
+import type { Selection } from '@railticket/contract';
 import { ItemRecipient } from './item-recipient.component';
+import {
+  useItemRecipientViewModel,
+  useTripRecipientViewModel,
+  useWishedSelection,
+} from './recipient.view-model';
 import { TripRecipient } from './trip-recipient.component';
 
+const ForTrip = () => <TripRecipient {...useTripRecipientViewModel()} />;
+
+const ForItem = ({ wished }: { wished: Selection }) => (
+  <ItemRecipient {...useItemRecipientViewModel(wished)} />
+);
+
 export default function RecipientScreen() {
-  const selection = useDraft().checkout?.selections[0];
-  // A paid purchase clears the draft while this screen is still closing.
+  const selection = useWishedSelection();
   if (!selection) {
     return null;
   }
-  return selection.forTrip ? (
-    <TripRecipient />
-  ) : (
-    <ItemRecipient wished={selection} />
-  );
+  return selection.forTrip ? <ForTrip /> : <ForItem wished={selection} />;
 }

@@ -2,9 +2,11 @@ import type { Selection } from '@railticket/contract';
 import { isPass } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
+import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
 import { useDraft, useDraftSteps } from '../../../draft/hooks/draft.hook';
 import { tripOptionsQuery } from '../../../draft/repositories/trip-options.repository';
+import { useChooseAgain } from '../../../payment/hooks/choose-again.hook';
 import {
   saleRefusalOf,
   stillOnSale,
@@ -16,6 +18,9 @@ import { riderPriceQuery } from '../../repositories/rider-price.repository';
 import { usePrice } from '../../repositories/sale.repository';
 import { checkoutOf, chooseAmong } from '../../utils/trip-choice.util';
 import { usePeople, useRiders, waitingFor } from './riders.hook';
+
+/** Undefined once a paid purchase has cleared the draft, while this screen is still closing. */
+export const useWishedSelection = () => useDraft().checkout?.selections[0];
 
 /** A trip is priced for each rider, since each has their own tickets and age. */
 export function useTripRecipientViewModel() {
@@ -49,7 +54,9 @@ export function useTripRecipientViewModel() {
     riders,
     links: people.links,
     advice: useTripAdvice(choice, choices, chosen ?? {}),
+    chooseAgain: useChooseAgain(),
     next: {
+      online: useOnline(),
       ready: choice !== undefined,
       busy: waitingFor(chosen),
       onPress: () =>
@@ -62,8 +69,8 @@ export function useTripRecipientViewModel() {
 export function useItemRecipientViewModel(wished: Selection) {
   const navigation = useNavigation();
   const { checkOut } = useDraftSteps();
-  const { date } = useSaleDate(wished.validFrom, isPass(wished));
-  const selection = { ...wished, validFrom: date };
+  const day = useSaleDate(wished.validFrom, isPass(wished));
+  const selection = { ...wished, validFrom: day.date };
   const price = usePrice(selection);
   const people = usePeople();
   const refetch = useRetryAll();
@@ -91,6 +98,7 @@ export function useItemRecipientViewModel(wished: Selection) {
 
   return {
     order: {
+      day,
       selection,
       price: { ...price, refetch },
       priced,
@@ -100,7 +108,9 @@ export function useItemRecipientViewModel(wished: Selection) {
     },
     riders,
     links: people.links,
+    chooseAgain: useChooseAgain(),
     next: {
+      online: useOnline(),
       priceYen: needsLevel
         ? undefined
         : (priced?.quote ?? stillOnSale(price))?.priceYen,

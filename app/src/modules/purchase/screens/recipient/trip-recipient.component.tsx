@@ -5,13 +5,14 @@ import { OnSale } from '../../../payment/components/on-sale.component';
 import { TripAdvice } from '../../components/trip-advice.component';
 import { TripBar } from '../../components/trip-bar.component';
 import { TripHeading } from '../../components/trip-heading.component';
-import { useTripRecipientViewModel } from './recipient.view-model';
+import type { useTripRecipientViewModel } from './recipient.view-model';
 import { LinkAnother, RiderChoices } from './rider-choices.component';
 
-export function TripRecipient() {
+export function TripRecipient(
+  model: ReturnType<typeof useTripRecipientViewModel>,
+) {
   const { t } = useTranslation();
-  const { heading, onSale, riders, links, advice, next } =
-    useTripRecipientViewModel();
+  const { heading, onSale, riders, links, advice, chooseAgain, next } = model;
   const footer = (
     <TripBar
       choice={advice?.choice}
@@ -22,9 +23,12 @@ export function TripRecipient() {
   );
   return (
     <Screen footer={footer}>
-      <DateMovedNotice chosen={heading.wishedDay} />
+      <DateMovedNotice
+        chosen={heading.wishedDay}
+        date={heading.choices.validFrom}
+      />
       <TripHeading {...heading} />
-      <OnSale query={onSale}>
+      <OnSale query={onSale} onChooseAgain={chooseAgain}>
         {() => (
           <>
             <RiderChoices {...riders} />

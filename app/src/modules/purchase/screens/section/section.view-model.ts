@@ -2,6 +2,8 @@ import type { Route } from '@railticket/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useNetwork } from '../../../../shared/hooks/network.hook';
+import { useOnline } from '../../../../shared/hooks/online.hook';
+import { useSaleDate } from '../../../../shared/hooks/sale-date.hook';
 import type { SectionEnd } from '../../../../shared/routes/purchase-routes.type';
 import { changeDraft, useDraft } from '../../../draft/hooks/draft.hook';
 import {
@@ -23,6 +25,7 @@ export function useSectionViewModel() {
     forPass ? undefined : route?.id,
     route?.express !== 'none',
   );
+  const day = useSaleDate(draft.validFrom, forPass);
   const price = useTripPrice(trip);
   // The prices are then there when the next screen opens.
   useQuery(offersQuery(rideOf(trip)));
@@ -61,8 +64,7 @@ export function useSectionViewModel() {
     date: changesPass
       ? undefined
       : {
-          forPass,
-          value: draft.validFrom,
+          day,
           onChange: (validFrom: string) => changeDraft({ validFrom }),
         },
     routes: {
@@ -76,6 +78,7 @@ export function useSectionViewModel() {
     },
     choices,
     next: {
+      online: useOnline(),
       priceYen: price.query.isPlaceholderData
         ? undefined
         : price.choice?.chosen.totalYen,

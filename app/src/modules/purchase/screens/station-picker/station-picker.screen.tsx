@@ -6,10 +6,10 @@ import { useStationPickerViewModel } from './station-picker.view-model';
 export default function StationPickerScreen({
   route: { params },
 }: ScreenProps<'StationPicker'>) {
-  const search = useStationPickerViewModel(params.end);
+  const search = useStationPickerViewModel(params);
   return (
     <Screen unscrolled>
-      <StationSearch originId={params.otherEndId} {...search} />
+      <StationSearch {...search} />
     </Screen>
   );
 }

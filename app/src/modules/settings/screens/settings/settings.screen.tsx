@@ -29,11 +29,19 @@ const LANGUAGES = [null, 'ja', 'en'] as const;
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
-  const { user, support, open, signOut, autoShow, notifications, language } =
-    useSettingsViewModel();
+  const {
+    user,
+    lapsed,
+    support,
+    open,
+    signOut,
+    autoShow,
+    notifications,
+    language,
+  } = useSettingsViewModel();
   return (
     <Screen title={t('common.tabs.Settings')}>
-      <SessionNotice />
+      {lapsed && <SessionNotice {...lapsed} />}
       <TappableCard testID="profile" onPress={() => open('EditProfile')}>
         <Row>
           <Person

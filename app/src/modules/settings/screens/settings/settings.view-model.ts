@@ -14,6 +14,7 @@ import {
 import { autoShowChosen, selectUser } from '../../../../core/session.slice';
 import { useAppDispatch, useAppSelector } from '../../../../core/store.hook';
 import { useNetwork } from '../../../../shared/hooks/network.hook';
+import { useLapsedSession } from '../../../../shared/hooks/sign-in-again.hook';
 import { useSignOut } from '../../hooks/sign-out.hook';
 
 type Page =
@@ -36,6 +37,7 @@ export function useSettingsViewModel() {
 
   return {
     user,
+    lapsed: useLapsedSession(),
     support: useNetwork().data?.support,
     open: (page: Page) => navigation.navigate(page),
     signOut: useSignOut(),

@@ -7,7 +7,7 @@ import { styles } from './add-station.style';
 import { useAddStationViewModel } from './add-station.view-model';
 
 export default function AddStationScreen() {
-  const { error, saving, choose } = useAddStationViewModel();
+  const { error, saving, search } = useAddStationViewModel();
   return (
     <Screen unscrolled footer={saving && <LoadingState />}>
       {error && (
@@ -15,7 +15,7 @@ export default function AddStationScreen() {
           <ErrorNotice error={error} />
         </View>
       )}
-      <StationSearch unrestricted onChoose={choose} />
+      <StationSearch {...search} />
     </Screen>
   );
 }

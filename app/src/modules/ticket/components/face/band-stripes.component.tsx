@@ -27,12 +27,15 @@ const PlainStripe = ({ bright }: Props) => (
 );
 
 /** If the gradient fails, plain stripes move in its place. */
-export function BandStripes(colours: Props) {
+export function BandStripes({
+  moving,
+  ...colours
+}: Props & { moving: boolean }) {
   const length = Math.ceil(WIDEST_BAND / STRIPE_WIDTH) + 2;
   const row = (Stripe: typeof PlainStripe) =>
     Array.from({ length }, (_, at) => <Stripe key={at} {...colours} />);
   return (
-    <SlidingTrack testID="ticket-band" style={styles.track}>
+    <SlidingTrack moving={moving} testID="ticket-band" style={styles.track}>
       <Dispensable instead={row(PlainStripe)}>{row(ShadedStripe)}</Dispensable>
     </SlidingTrack>
   );

@@ -1,17 +1,36 @@
-import { DAY_COLOURS, type TicketFace } from '@railticket/contract';
+import {
+  DAY_COLOURS,
+  type TicketFace,
+  type ZoneOffsets,
+} from '@railticket/contract';
 import { colourOn, localTime } from '@railticket/rules';
 import { StyleSheet, View } from 'react-native';
-import { readClock } from '../../../../core/clock.service';
+import type { Clock } from '../../../../core/clock.service';
 import { Column, Row } from '../../../../shared/components/stack.component';
 import { Text } from '../../../../shared/components/text.component';
-import { useClockValue } from '../../../../shared/hooks/clock.hook';
+import { useTicking } from '../../../../shared/hooks/ticking.hook';
 import { dayColours, noDayColour, space } from '../../../../shared/theme/theme';
 import { useFittedType } from '../../hooks/fitted-type.hook';
 import { BandStripes } from './band-stripes.component';
 import { FACE_MAX_SCALE, FaceText, japanese } from './face-text.component';
 
-function LiveClock({ zone, ink }: Pick<TicketFace, 'zone'> & { ink: string }) {
-  const time = useClockValue(() => localTime(readClock().nowMs, zone));
+interface Props {
+  face: TicketFace;
+  today: string;
+  clock: Clock;
+  moving: boolean;
+}
+
+function LiveClock({
+  clock,
+  zone,
+  ink,
+}: {
+  clock: Clock;
+  zone: ZoneOffsets;
+  ink: string;
+}) {
+  const time = useTicking(() => localTime(clock().nowMs, zone));
   const fitted = useFittedType();
   return (
     <Text
@@ -27,7 +46,7 @@ function LiveClock({ zone, ink }: Pick<TicketFace, 'zone'> & { ink: string }) {
 }
 
 /** What a picture cannot copy: the running clock, today's colour and the moving stripes. */
-export function LiveBand({ face, today }: { face: TicketFace; today: string }) {
+export function LiveBand({ face, today, clock, moving }: Props) {
   // A later server may know more colours than this release.
   const colour = DAY_COLOURS[colourOn(face, today) ?? -1];
   const { deep, bright, ink } = colour ? dayColours[colour.id] : noDayColour;
@@ -39,7 +58,7 @@ export function LiveBand({ face, today }: { face: TicketFace; today: string }) {
           <Text size="label" bold {...caption}>
             {japanese.date(today)}
           </Text>
-          <LiveClock zone={face.zone} ink={ink} />
+          <LiveClock clock={clock} zone={face.zone} ink={ink} />
         </Column>
         {colour && (
           <Column gap="none" style={styles.colour} testID="ticket-colour">
@@ -57,7 +76,7 @@ export function LiveBand({ face, today }: { face: TicketFace; today: string }) {
         )}
       </Row>
       <View style={styles.stripes}>
-        <BandStripes deep={deep} bright={bright} />
+        <BandStripes deep={deep} bright={bright} moving={moving} />
       </View>
     </View>
   );

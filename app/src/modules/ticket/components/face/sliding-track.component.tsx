@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, {
   Easing,
@@ -13,16 +11,15 @@ import Animated, {
 } from 'react-native-reanimated';
 import { STRIPE_MS, STRIPE_WIDTH } from './stripe.constant';
 
-const useInFront = () =>
-  useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-
 /** Slides by one stripe and starts again, which reads as endless. */
-export function SlidingTrack({ style, ...view }: ViewProps) {
-  const onTop = useIsFocused();
-  const seen = useInFront() && onTop;
+export function SlidingTrack({
+  moving,
+  style,
+  ...view
+}: ViewProps & { moving: boolean }) {
   const shift = useSharedValue(0);
   useEffect(() => {
-    if (seen) {
+    if (moving) {
       // The movement is what tells a ticket from a picture, so Reduce Motion leaves it on.
       const reduceMotion = ReduceMotion.Never;
       const slide = withTiming(STRIPE_WIDTH, {
@@ -34,7 +31,7 @@ export function SlidingTrack({ style, ...view }: ViewProps) {
       shift.set(withRepeat(slide, -1, false, undefined, reduceMotion));
     }
     return () => cancelAnimation(shift);
-  }, [seen, shift]);
+  }, [moving, shift]);
   const sliding = useAnimatedStyle(() => ({
     transform: [{ translateX: shift.get() }],
   }));

@@ -2,8 +2,12 @@ import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { STRIPE_MS, STRIPE_WIDTH } from './stripe.constant';
 
 /** A browser animates this by itself, from the first frame and with no library to load. */
-export const SlidingTrack = ({ style, ...view }: ViewProps) => (
-  <View style={[style, styles.sliding]} {...view} />
+export const SlidingTrack = ({
+  moving,
+  style,
+  ...view
+}: ViewProps & { moving: boolean }) => (
+  <View style={[style, moving && styles.sliding]} {...view} />
 );
 
 const styles = StyleSheet.create({

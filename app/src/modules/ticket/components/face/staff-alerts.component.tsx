@@ -4,10 +4,10 @@ import {
   colourOn,
   isLongUnconfirmed,
 } from '@railticket/rules';
-import { readClock } from '../../../../core/clock.service';
+import type { Clock } from '../../../../core/clock.service';
 import { Icon } from '../../../../shared/components/icon.component';
 import { Row } from '../../../../shared/components/stack.component';
-import { useClockValue } from '../../../../shared/hooks/clock.hook';
+import { useTicking } from '../../../../shared/hooks/ticking.hook';
 import { space } from '../../../../shared/theme/theme';
 import { themedStyles } from '../../../../shared/theme/theme.hook';
 import type { Wording } from '../../../../shared/utils/wording.util';
@@ -27,13 +27,15 @@ function Alert({ say }: { say: (wording: Wording) => string }) {
 export function StaffAlerts({
   face,
   today,
+  clock,
 }: {
   face: TicketFace;
   today: string;
+  clock: Clock;
 }) {
-  const clockVerified = useClockValue(() => readClock().verified);
-  const unconfirmed = useClockValue(() =>
-    isLongUnconfirmed(face.confirmedAt, readClock().nowMs),
+  const clockVerified = useTicking(() => clock().verified);
+  const unconfirmed = useTicking(() =>
+    isLongUnconfirmed(face.confirmedAt, clock().nowMs),
   );
   const { day } = localMoment(face.confirmedAt, face.zone);
   const { birthDate } = face.holder;

@@ -1,9 +1,9 @@
 import type { ZoneOffsets } from '@railticket/contract';
 import { View } from 'react-native';
-import { readClock } from '../../../../core/clock.service';
+import type { Clock } from '../../../../core/clock.service';
 import { Row } from '../../../../shared/components/stack.component';
 import { Text } from '../../../../shared/components/text.component';
-import { useClockValue } from '../../../../shared/hooks/clock.hook';
+import { useTicking } from '../../../../shared/hooks/ticking.hook';
 import { radius, space } from '../../../../shared/theme/theme';
 import { themedStyles } from '../../../../shared/theme/theme.hook';
 import { localMoment, timeSince } from '../../utils/ticket-format.util';
@@ -12,14 +12,15 @@ import { FaceText, japanese } from './face-text.component';
 interface Props {
   usedAt: string | null;
   zone: ZoneOffsets;
+  clock: Clock;
   /** The ticket is good for one ride, so the stamp's age matters. */
   oneRide: boolean;
 }
 
 /** A stamp from the morning must not look fresh at night. */
-function StampAge({ usedAt }: { usedAt: string }) {
-  const minutes = useClockValue(() =>
-    Math.floor((readClock().nowMs - Date.parse(usedAt)) / 60_000),
+function StampAge({ usedAt, clock }: { usedAt: string; clock: Clock }) {
+  const minutes = useTicking(() =>
+    Math.floor((clock().nowMs - Date.parse(usedAt)) / 60_000),
   );
   return (
     <FaceText
@@ -32,7 +33,7 @@ function StampAge({ usedAt }: { usedAt: string }) {
 }
 
 /** The place for the gate stamp: an empty dashed box, or the stamp with its time. */
-export function StampStrip({ usedAt, zone, oneRide }: Props) {
+export function StampStrip({ usedAt, zone, clock, oneRide }: Props) {
   const styles = useStyles();
   if (!usedAt) {
     return (
@@ -54,7 +55,7 @@ export function StampStrip({ usedAt, zone, oneRide }: Props) {
         maxScale={1}
         say={({ t }) => t('ticket.state.stamped')}
       />
-      {oneRide && <StampAge usedAt={usedAt} />}
+      {oneRide && <StampAge clock={clock} usedAt={usedAt} />}
       <View style={styles.seal}>
         <Text size="caption" bold centred ink="onAccent" maxScale={1}>
           {japanese.date(day, 'short')}

@@ -42,8 +42,7 @@ function OlderTickets({ pages }: { pages: ReturnType<typeof usePastPages> }) {
 
 export default function MyTicketsScreen() {
   const { t } = useTranslation();
-  const { online, holdsAny, refused, tabs, list, older, buy } =
-    useMyTicketsViewModel();
+  const { online, notices, tabs, list, older, buy } = useMyTicketsViewModel();
   const empty = () => (
     <EmptyState
       icon="ticket-outline"
@@ -81,9 +80,9 @@ export default function MyTicketsScreen() {
                 label: t(`ticket.list.${option.value}`),
               }))}
             />
-            <SessionNotice />
-            {holdsAny && <DisplayElsewhere />}
-            <RefusalNotices {...refused} />
+            {notices.lapsed && <SessionNotice {...notices.lapsed} />}
+            {notices.elsewhere && <DisplayElsewhere {...notices.elsewhere} />}
+            <RefusalNotices {...notices.refused} />
           </Column>
         }
         ListEmptyComponent={

@@ -5,6 +5,8 @@ import { useCallback, useState } from 'react';
 import { useAppSelector } from '../../../../core/store.hook';
 import { useToday } from '../../../../shared/hooks/clock.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
+import { useLapsedSession } from '../../../../shared/hooks/sign-in-again.hook';
+import { useDisplayMove } from '../../../auth/hooks/display-move.hook';
 import { useDraftSteps } from '../../../draft/hooks/draft.hook';
 import { useLateRefusals } from '../../hooks/late-refusals.hook';
 import { useCardOf } from '../../hooks/leg-card.hook';
@@ -63,11 +65,15 @@ export function useMyTicketsViewModel() {
   };
   const legs = tab === 'past' ? pastLegs(inTab('past')) : current[tab];
   const holdsAny = current.active.length + current.upcoming.length > 0;
+  const elsewhere = useDisplayMove();
 
   return {
     online,
-    holdsAny,
-    refused: useLateRefusals(),
+    notices: {
+      lapsed: useLapsedSession(),
+      elsewhere: holdsAny ? elsewhere : undefined,
+      refused: useLateRefusals(),
+    },
     tabs: {
       value: tab,
       change: setTab,

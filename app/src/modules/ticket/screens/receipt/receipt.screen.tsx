@@ -13,8 +13,8 @@ import { Column } from '../../../../shared/components/stack.component';
 import { Loaded } from '../../../../shared/components/state.component';
 import { Text } from '../../../../shared/components/text.component';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
-import { useTicket } from '../../repositories/ticket.repository';
 import type { ReceiptText } from '../../utils/receipt-text.util';
+import { useOpenedTicket } from '../opened-ticket.view-model';
 import { styles } from './receipt.style';
 import { useReceiptViewModel } from './receipt.view-model';
 
@@ -87,7 +87,7 @@ function Receipts({ ticket }: { ticket: Ticket }) {
 
 export default function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
   return (
-    <Loaded query={useTicket(route.params.ticketId)}>
+    <Loaded query={useOpenedTicket(route.params.ticketId)}>
       {ticket => <Receipts ticket={ticket} />}
     </Loaded>
   );

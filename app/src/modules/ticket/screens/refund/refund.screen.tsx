@@ -14,13 +14,20 @@ import type { ScreenProps } from '../../../../shared/routes/routes.type';
 import { formatYen } from '../../../../shared/utils/format.util';
 import { DisplayElsewhere } from '../../../auth/components/display-elsewhere.component';
 import { RefusalNotices } from '../../components/refusal-notices.component';
-import { useTicket } from '../../repositories/ticket.repository';
+import { useOpenedTicket } from '../opened-ticket.view-model';
 import { RefundCard } from './refund-card.component';
 import { useRefundViewModel } from './refund.view-model';
 
 type Model = ReturnType<typeof useRefundViewModel>;
 
-function Footer({ list, outcome, start, close, openReceipt }: Model) {
+function Footer({
+  list,
+  outcome,
+  elsewhere,
+  start,
+  close,
+  openReceipt,
+}: Model) {
   const { t } = useTranslation();
   if (outcome.done) {
     return (
@@ -37,7 +44,7 @@ function Footer({ list, outcome, start, close, openReceipt }: Model) {
   const several = list.rows.length > 1;
   const note = several ? t('ticket.refund.total') : undefined;
   return (
-    start.displays && (
+    !elsewhere && (
       <ActionBar
         priceYen={several ? (list.totalYen ?? 0) : undefined}
         note={start.online ? note : t('ticket.refund.offline')}
@@ -60,7 +67,7 @@ function Footer({ list, outcome, start, close, openReceipt }: Model) {
 function Refund({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
   const model = useRefundViewModel(ticket);
-  const { list, outcome, confirmation } = model;
+  const { list, outcome, elsewhere, confirmation } = model;
   const nothingBack = list.totalYen === 0;
   const nothingBackNotice = nothingBack && !outcome.done && (
     <Notice
@@ -87,7 +94,7 @@ function Refund({ ticket }: { ticket: Ticket }) {
           )}
         />
       ) : (
-        <DisplayElsewhere />
+        elsewhere && <DisplayElsewhere {...elsewhere} />
       )}
       {outcome.waiting && (
         <Notice
@@ -146,7 +153,7 @@ function Refund({ ticket }: { ticket: Ticket }) {
 
 export default function RefundScreen({ route }: ScreenProps<'Refund'>) {
   return (
-    <Loaded query={useTicket(route.params.ticketId)}>
+    <Loaded query={useOpenedTicket(route.params.ticketId)}>
       {ticket => <Refund ticket={ticket} />}
     </Loaded>
   );

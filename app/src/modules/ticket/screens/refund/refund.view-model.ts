@@ -3,9 +3,8 @@ import { groupIntoLegs } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { selectPhone } from '../../../../core/session.slice';
-import { useAppSelector } from '../../../../core/store.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
+import { useDisplayMove } from '../../../auth/hooks/display-move.hook';
 import {
   dismissRefusal,
   useLateRefusals,
@@ -114,9 +113,9 @@ export function useRefundViewModel(ticket: Ticket) {
       refusals: useRefusalsInView(rows.map(row => row.standing.ticket.id)),
       error: done || waiting ? null : sending.error,
     },
+    elsewhere: useDisplayMove(),
     start: {
       online,
-      displays: useAppSelector(selectPhone)?.displays ?? true,
       count: toSend.length,
       enabled:
         online &&

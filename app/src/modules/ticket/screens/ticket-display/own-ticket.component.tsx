@@ -21,20 +21,20 @@ import {
   RefundButton,
   TicketActions,
 } from '../../components/ticket-actions.component';
-import {
-  useOwnTicketViewModel,
-  type OwnTicketProps,
-} from './own-ticket.view-model';
+import type { OwnTicketModel } from './own-ticket.view-model';
 import { useStyles } from './ticket-display.style';
 
-type Model = ReturnType<typeof useOwnTicketViewModel>;
-
-function NoCopy({ moved, damaged, online, retry }: Model['lacking']) {
+function NoCopy({
+  elsewhere,
+  damaged,
+  online,
+  retry,
+}: OwnTicketModel['lacking']) {
   const { t } = useTranslation();
   const styles = useStyles();
-  return moved ? (
+  return elsewhere ? (
     <View style={styles.notice}>
-      <DisplayElsewhere />
+      <DisplayElsewhere {...elsewhere} />
     </View>
   ) : (
     <EmptyState
@@ -54,10 +54,9 @@ function NoCopy({ moved, damaged, online, retry }: Model['lacking']) {
   );
 }
 
-export function OwnTicket(props: OwnTicketProps) {
+export function OwnTicket(model: OwnTicketModel) {
   const { t, date } = useWording();
-  const { paper, standing, stamping, missing, refund, notes, lacking } =
-    useOwnTicketViewModel(props);
+  const { paper, standing, stamping, missing, refund, notes, lacking } = model;
 
   const draw = (shown: ShownTicketProps) => (
     <>

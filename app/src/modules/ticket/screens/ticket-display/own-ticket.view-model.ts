@@ -2,10 +2,9 @@ import type { Ticket } from '@railticket/contract';
 import { continuesPass, isPass, passToShow } from '@railticket/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { selectPhone } from '../../../../core/session.slice';
-import { useAppSelector } from '../../../../core/store.hook';
 import { useToday } from '../../../../shared/hooks/clock.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
+import { useDisplayMove } from '../../../auth/hooks/display-move.hook';
 import { useLateRefusals } from '../../hooks/late-refusals.hook';
 import { useMissingTicket } from '../../hooks/missing-ticket.hook';
 import { useOwnTickets } from '../../hooks/own-tickets.hook';
@@ -82,10 +81,12 @@ export function useOwnTicketViewModel({
       coveredUntil: useCoveredUntil(ticket),
     },
     lacking: {
-      moved: useAppSelector(selectPhone)?.displays === false,
+      elsewhere: useDisplayMove(),
       damaged: ticket.signed !== undefined,
       online,
       retry: refreshTickets,
     },
   };
 }
+
+export type OwnTicketModel = ReturnType<typeof useOwnTicketViewModel>;

@@ -13,8 +13,16 @@ import type { ScreenProps } from '../../../../shared/routes/routes.type';
 import { OfflineBadge } from '../../components/offline-badge.component';
 import { TicketSwitcher } from '../../components/ticket-switcher.component';
 import { OwnTicket } from './own-ticket.component';
+import {
+  useOwnTicketViewModel,
+  type OwnTicketProps,
+} from './own-ticket.view-model';
 import { useStyles } from './ticket-display.style';
 import { useTicketDisplayViewModel } from './ticket-display.view-model';
+
+const Own = (props: OwnTicketProps) => (
+  <OwnTicket {...useOwnTicketViewModel(props)} />
+);
 
 export default function TicketDisplayScreen({
   route: { params },
@@ -27,7 +35,7 @@ export default function TicketDisplayScreen({
 
   const draw = (ticket: Ticket) =>
     shown.isOwn(ticket) ? (
-      <OwnTicket
+      <Own
         key={ticket.id}
         ticket={ticket}
         leg={shown.leg}

@@ -10,15 +10,15 @@ import { useFollowedPass } from '../../hooks/followed-pass.hook';
 import { useGateMode } from '../../hooks/gate-mode.hook';
 import { useOwnTickets } from '../../hooks/own-tickets.hook';
 import { useLegs } from '../../hooks/trip.hook';
-import { useTicket } from '../../repositories/ticket.repository';
 import { legHolding, tabsAround } from '../../utils/leg-order.util';
+import { useOpenedTicket } from '../opened-ticket.view-model';
 
 /** Which ticket the screen is on, and the ways to the others. */
 export function useTicketDisplayViewModel(opened: Routes['TicketDisplay']) {
   const navigation = useNavigation();
   const today = useToday();
   const userId = useAppSelector(selectUser)?.id;
-  const query = useTicket(opened.ticketId);
+  const query = useOpenedTicket(opened.ticketId);
   const followed = useFollowedPass(query.data);
   const ticketId = followed?.id ?? opened.ticketId;
   useGateMode();

@@ -6,10 +6,10 @@ import { useToday } from '../../../shared/hooks/clock.hook';
 import { useOnline } from '../../../shared/hooks/online.hook';
 import { selectActivePasses } from '../store/active-passes.selector';
 import { isOnSale, readyQuote } from '../utils/renewal.util';
-import { useHeldPasses } from './held-passes.hook';
-import { usePassSteps } from './pass-steps.hook';
+import { useHeldPasses } from '../hooks/held-passes.hook';
+import { usePassSteps } from '../hooks/pass-steps.hook';
 
-export function usePassActions(pass: Ticket) {
+export function usePassActionsViewModel(pass: Ticket) {
   const today = useToday();
   const userId = useAppSelector(selectUser)?.id;
   const active = useAppSelector(selectActivePasses);

@@ -14,8 +14,8 @@ import { useToday } from '../../../shared/hooks/clock.hook';
 import { useOnline } from '../../../shared/hooks/online.hook';
 import { passHidden } from '../store/hidden-passes.slice';
 import { isOnSale, readyQuote } from '../utils/renewal.util';
-import { useHeldPasses } from './held-passes.hook';
-import { usePassSteps } from './pass-steps.hook';
+import { useHeldPasses } from '../hooks/held-passes.hook';
+import { usePassSteps } from '../hooks/pass-steps.hook';
 
 interface Renewing {
   /** Unknown until the server has answered; Renew then leads to the Renewal screen. */
@@ -26,7 +26,7 @@ interface Renewing {
 }
 
 /** Home's cards, each with what can be done from it today. */
-export function usePassCards() {
+export function usePassCardsViewModel() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const today = useToday();
@@ -92,4 +92,4 @@ export function usePassCards() {
   });
 }
 
-export type PassCardProps = ReturnType<typeof usePassCards>[number];
+export type PassCardProps = ReturnType<typeof usePassCardsViewModel>[number];

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { followPurchases } from '../services/purchase-machine.service';
+import { followPurchases } from '../modules/payment/services/purchase-machine.service';
 
 /** Keeps the purchase machine running for as long as a rider is signed in. */
 export default function PurchaseFollower() {

@@ -11,9 +11,9 @@ import { useDraftSteps } from '../../draft/hooks/draft.hook';
 import { linksQuery } from '../../link/repositories/link.repository';
 import { prepareRepeat } from '../services/repeat-purchase.service';
 import { returnDayOf, type RecentTrip } from '../utils/recent-trip.util';
-import { useRecentTrips } from './recent-trips.hook';
+import { useRecentTrips } from '../hooks/recent-trips.hook';
 
-export function useBuyAgain() {
+export function useBuyAgainViewModel() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queries = useQueryClient();
@@ -84,4 +84,5 @@ export function useBuyAgain() {
   };
 }
 
-export type RepeatOffer = ReturnType<typeof useBuyAgain>['offers'][number];
+export type BuyAgainModel = ReturnType<typeof useBuyAgainViewModel>;
+export type RepeatOffer = BuyAgainModel['offers'][number];

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../../shared/components/screen.component';
-import { usePassCards } from '../hooks/pass-cards.hook';
 import { PassCard } from './pass-card.component';
+import type { PassCardProps } from './pass-cards.view-model';
 
-export function RenewalCards() {
+export function PassCards({ cards }: { cards: PassCardProps[] }) {
   const { t } = useTranslation();
-  const cards = usePassCards();
   return cards.length > 0 ? (
     <Group title={t('pass.passes')}>
       {cards.map(card => (

@@ -1,10 +1,11 @@
 import { searchStations, type Line, type Station } from '@railticket/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { send } from '../../../core/api.service';
-import { useAllStations } from '../../hooks/all-stations.hook';
-import { useBriefPlaceholder } from '../../hooks/brief-placeholder.hook';
-import { useNetwork } from '../../hooks/network.hook';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { send } from '../../core/api.service';
+import type { StationChoice } from '../components/station-search/station-row.component';
+import { useAllStations } from './all-stations.hook';
+import { useBriefPlaceholder } from './brief-placeholder.hook';
+import { useNetwork } from './network.hook';
 
 const STATIONS_STALE_MS = 600_000;
 
@@ -19,7 +20,7 @@ const stationsQuery = (query: {
 });
 
 /** The stations that match what is typed; the last matches stay while the next load. */
-export function useStationMatches(typed: string, originId?: string) {
+function useStationMatches(typed: string, originId?: string) {
   return useBriefPlaceholder(
     useQuery({
       ...stationsQuery({ q: typed, originId }),
@@ -35,7 +36,7 @@ export interface Directory {
 }
 
 /** Every station and line, as one query for `Loaded`. */
-export function useDirectory(originId?: string) {
+function useDirectory(originId?: string) {
   const all = useAllStations();
   const network = useNetwork();
   const blocked = useQuery({
@@ -61,3 +62,39 @@ export function useDirectory(originId?: string) {
     refetch: () => Promise.all(missing.map(part => part.refetch())),
   };
 }
+
+/** What `StationSearch` draws. `originId` is the section's other end, which decides what is blocked. */
+export function useStationSearch(choice: StationChoice, originId?: string) {
+  const [text, setText] = useState('');
+  const typed = text.trim();
+  const matches = useStationMatches(typed, originId);
+
+  // The search key may come before the matches do, and then waits for them.
+  const [submitted, setSubmitted] = useState(false);
+  const arrived = matches.isPlaceholderData ? undefined : matches.data;
+  const chooseBest = useEffectEvent(([best]: Station[]) => {
+    if (best && (choice.unrestricted || !best.blocked)) {
+      choice.onChoose(best);
+    }
+  });
+  useEffect(() => {
+    if (submitted && arrived) {
+      setSubmitted(false);
+      chooseBest(arrived);
+    }
+  }, [submitted, arrived]);
+
+  return {
+    choice,
+    text,
+    matches: typed ? matches : undefined,
+    directory: useDirectory(originId),
+    onType(next: string) {
+      setSubmitted(false);
+      setText(next);
+    },
+    onSubmit: () => setSubmitted(typed !== ''),
+  };
+}
+
+export type Search = ReturnType<typeof useStationSearch>;

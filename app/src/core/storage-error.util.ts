@@ -1,0 +1,2 @@
+/** The device could not store a change. */
+export class StorageError extends Error {}
