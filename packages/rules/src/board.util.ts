@@ -60,12 +60,14 @@ export function nextTrains(trains: BoardTrain[], nowMs: number, count: number) {
 }
 
 /** Each direction of several timetables once, as the first of them names it. */
-export const directionsOf = (
+export function directionsOf(
   ...days: ({ directions: Direction[] } | undefined)[]
-) =>
-  days
+) {
+  const seen = new Set<string>();
+  return days
     .flatMap(day => day?.directions ?? [])
-    .filter((one, at, all) => all.findIndex(({ id }) => id === one.id) === at);
+    .filter(({ id }) => !seen.has(id) && seen.add(id));
+}
 
 /** A rider's stations after an edit. A move does nothing once either station has gone. */
 export function editedStations(ids: string[], edit: StationsEdit): string[] {

@@ -173,7 +173,7 @@ describe('the rows of a trip', () => {
     expect(await listed([feed], 'kozai', '2030-05-01')).toBe('00:05 none');
   });
 
-  it.each(['香西行き', '香西行', '香西方面', '香西駅'])(
+  it.each(['香西行き', '香西行', '香西方面ゆき', '香西止まり', '香西駅'])(
     'keeps the headsign %s as written, and finds its English',
     async sign => {
       const feed = noonFeed();

@@ -21,19 +21,31 @@ async function open(location: string, signal: AbortSignal) {
   return response.body;
 }
 
-/** Reads a file or an http(s) URL whole, and stops at the first byte past the limit. */
-export async function readLocation(
-  location: string,
-  { maxBytes, signal }: ReadLimits,
+/** Reads a stream whole, and stops at the first byte past the limit. */
+export async function readAtMost(
+  stream: AsyncIterable<Uint8Array>,
+  maxBytes: number,
+  refusal: string,
 ): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
   let size = 0;
-  for await (const chunk of await open(location, signal)) {
+  for await (const chunk of stream) {
     size += chunk.length;
     if (size > maxBytes) {
-      throw new Error(`the feed is larger than ${maxBytes / MEGABYTE} MB`);
+      throw new Error(refusal);
     }
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);
 }
+
+/** Reads a file or an http(s) URL. */
+export const readLocation = async (
+  location: string,
+  { maxBytes, signal }: ReadLimits,
+) =>
+  readAtMost(
+    await open(location, signal),
+    maxBytes,
+    `the feed is larger than ${maxBytes / MEGABYTE} MB`,
+  );

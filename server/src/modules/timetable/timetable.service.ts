@@ -114,8 +114,9 @@ export function createTimetableService(
           ({ departsAt }) => localDate(Date.parse(departsAt), zone) === date,
         ),
       ].sort(byTime);
+      const taken = new Set(departures.map(one => one.directionId));
       const directions = directionsOf(planned, extra).filter(({ id }) =>
-        departures.some(({ directionId }) => directionId === id),
+        taken.has(id),
       );
       return { ...planned, departures, directions, pattern: undefined };
     },

@@ -4,7 +4,7 @@ import { placeOf, terminusIndex, type Timetable } from './timetable.index';
 
 /** 香西行き names the place 香西. */
 const placeOnSign = (sign: string) =>
-  sign.replace(/(?<=.)\s?(行き?|ゆき|方面(行き?)?)$/, '');
+  sign.replace(/(?<=.)\s?((方面)?(行き?|ゆき)|方面|止ま?り)$/, '');
 
 /** What a departure board calls the train at one of its stops. */
 export function describeTrain(

@@ -1,5 +1,12 @@
+import { addTo } from '../collection.util';
 import type { FeedTables } from './feed-table.util';
-import { dateCell, idCell, parseFeedDate } from './feed-value.util';
+import {
+  countCell,
+  dateCell,
+  idCell,
+  optionCell,
+  parseFeedDate,
+} from './feed-value.util';
 import type { Calendar, DateSpan } from './schedule.types';
 
 const WEEKDAYS = [
@@ -11,6 +18,9 @@ const WEEKDAYS = [
   'friday',
   'saturday',
 ];
+
+/** GTFS gives a service one row, but some feeds write one for each season. */
+const MAX_SERVICE_ROWS = 100;
 
 /** The span that holds both. */
 export const widened = (
@@ -34,7 +44,7 @@ async function readDeclaredSpan(tables: FeedTables) {
 
 /** Reads the weekly patterns and their exceptions. A feed may have either or both. */
 export async function readCalendar(tables: FeedTables): Promise<Calendar> {
-  const weekly = new Map<string, DateSpan & { on: boolean[] }>();
+  const weekly = new Map<string, (DateSpan & { on: boolean[] })[]>();
   const exceptions = new Map<string, boolean>();
   const spans: Calendar['spans'] = new Map();
   const hasExceptions = tables.has('calendar_dates.txt');
@@ -44,22 +54,25 @@ export async function readCalendar(tables: FeedTables): Promise<Calendar> {
       const id = idCell(cell, 'service_id');
       const from = dateCell(cell, 'start_date');
       const to = dateCell(cell, 'end_date');
-      const on = WEEKDAYS.map(day => cell(day) === '1');
-      weekly.set(id, { from, to, on });
+      const on = WEEKDAYS.map(day => optionCell(cell, day) === 1);
+      if (weekly.get(id)?.length === MAX_SERVICE_ROWS) {
+        throw new Error(`a service may have at most ${MAX_SERVICE_ROWS} rows`);
+      }
+      addTo(weekly, id, { from, to, on });
       if (on.includes(true)) {
-        spans.set(id, { from, to });
+        spans.set(id, widened({ from, to }, spans.get(id)));
       }
     });
   }
   if (hasExceptions) {
     await tables.read('calendar_dates.txt', cell => {
-      const type = cell('exception_type');
-      if (type !== '1' && type !== '2') {
+      const type = countCell(cell, 'exception_type');
+      if (type !== 1 && type !== 2) {
         throw new Error(`exception_type "${type}" is not 1 or 2`);
       }
       const [date, id] = [dateCell(cell, 'date'), idCell(cell, 'service_id')];
-      exceptions.set(date + id, type === '1');
-      if (type === '1') {
+      exceptions.set(date + id, type === 1);
+      if (type === 1) {
         spans.set(id, widened({ from: date, to: date }, spans.get(id)));
       }
     });
@@ -68,15 +81,11 @@ export async function readCalendar(tables: FeedTables): Promise<Calendar> {
   return {
     spans,
     declared: await readDeclaredSpan(tables),
-    runsOn(serviceId, date) {
-      const week = weekly.get(serviceId);
-      return (
-        exceptions.get(date + serviceId) ??
-        (week !== undefined &&
-          week.from <= date &&
-          date <= week.to &&
-          week.on[new Date(date).getUTCDay()] === true)
-      );
-    },
+    runsOn: (serviceId, date) =>
+      exceptions.get(date + serviceId) ??
+      (weekly.get(serviceId) ?? []).some(
+        ({ from, to, on }) =>
+          from <= date && date <= to && on[new Date(date).getUTCDay()],
+      ),
   };
 }

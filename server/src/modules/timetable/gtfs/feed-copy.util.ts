@@ -1,9 +1,13 @@
 import { createHash } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
+import { MEGABYTE, readAtMost } from '../feed-location.util';
 import type { FeedFiles } from './feed-files.util';
 import { TABLE_NAMES, tableFile } from './feed-table.util';
+
+/** The copy is encoded and stored in one piece, while other requests wait. */
+const MAX_PACKED_BYTES = 20 * MEGABYTE;
+const TOO_LARGE = `the timetable's tables take over ${MAX_PACKED_BYTES / MEGABYTE} MB zipped`;
 
 type PackedTables = Record<string, { size: number; gzip: string }>;
 
@@ -19,9 +23,16 @@ export async function copyFeed(
 ): Promise<FeedCopy> {
   const packed: PackedTables = {};
   const hash = createHash('sha256');
+  let room = MAX_PACKED_BYTES;
   for (const name of TABLE_NAMES.filter(one => files.has(one))) {
     const { size, open } = tableFile(files, name);
-    const gzip = await pipeline(await open(), createGzip(), buffer, { signal });
+    const gzip = await pipeline(
+      await open(),
+      createGzip(),
+      stream => readAtMost(stream, room, TOO_LARGE),
+      { signal },
+    );
+    room -= gzip.length;
     hash.update(name).update(gzip);
     packed[name] = { size, gzip: gzip.toString('base64') };
   }

@@ -18,7 +18,8 @@ export type FeedFiles = Map<string, FeedFile>;
 
 async function folderFiles(folder: string): Promise<FeedFiles> {
   const files: FeedFiles = new Map();
-  for (const name of await readdir(folder)) {
+  const names = await readdir(folder);
+  for (const name of names.filter(one => /^\w+\.txt$/.test(one))) {
     const path = join(folder, name);
     files.set(name, {
       size: (await stat(path)).size,

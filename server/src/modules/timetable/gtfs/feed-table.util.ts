@@ -90,7 +90,9 @@ async function readTable(
         if (columns) {
           visit(cell);
         } else {
-          columns = new Map(row.map((title, index) => [title.trim(), index]));
+          columns = new Map(
+            row.map((title, index) => [title.trim().toLowerCase(), index]),
+          );
         }
       }
       rowNumber++;

@@ -77,6 +77,46 @@ describe('reading a GTFS feed', () => {
     expect((await read(saved)).trips).toEqual((await read()).trips);
   });
 
+  it('reads 1.0 as 1, and a header in capitals', async () => {
+    const text = SMALL_FEED['stop_times.txt']!.replace(
+      'pickup_type',
+      'PICKUP_TYPE',
+    ).replace('30,1', '30.0,1.0');
+    expect((await read({ 'stop_times.txt': text })).trips).toEqual(
+      (await read()).trips,
+    );
+  });
+
+  it('runs a service by each of its calendar rows', async () => {
+    const { runsOn } = await read(
+      edited(
+        'calendar.txt',
+        '\n',
+        '\nweekday,1,0,0,0,0,0,0,20300501,20300531\n',
+      ),
+    );
+    expect(
+      ['04-02', '05-06', '05-07'].map(day => runsOn('weekday', `2030-${day}`)),
+    ).toEqual([true, true, false]);
+  });
+
+  it('repeats a trip past midnight, and once where two rows overlap', async () => {
+    const { trips } = await read({
+      'frequencies.txt':
+        'trip_id,start_time,end_time,headway_secs\nrapid,22:00,23:01,3600\nrapid,23:00,0:30,3600',
+    });
+    expect(trips.get('rapid')?.shifts.map(shift => 9 + shift / 3600)).toEqual([
+      22, 23, 24,
+    ]);
+  });
+
+  it('cuts a sign at 100 characters', async () => {
+    const { trips } = await read(
+      edited('trips.txt', '松山', '松'.repeat(9999)),
+    );
+    expect(trips.get('rapid')?.headsign?.name).toBe('松'.repeat(100));
+  });
+
   it('loses nothing where a large table is cut into slices', async () => {
     const names = Array.from(
       { length: 30_000 },
@@ -163,7 +203,27 @@ describe('reading a GTFS feed', () => {
         'frequencies.txt':
           'trip_id,start_time,end_time,headway_secs\nrapid,09:00:00,10:00:00,0',
       },
-      'frequencies.txt, row 2: repeats may add at most',
+      'frequencies.txt, row 2: headway_secs is 0',
+    ],
+    [
+      edited('trips.txt', 'weekday,night', 'holiday,morning'),
+      'trips.txt, row 4: "morning" is defined twice',
+    ],
+    [
+      edited('stop_times.txt', ',101,20', ',101,10'),
+      'trip "morning" has two stops with stop_sequence 10',
+    ],
+    [
+      edited('calendar.txt', 'weekday,1', 'weekday,TRUE'),
+      'calendar.txt, row 2: monday "TRUE" is not a whole number',
+    ],
+    [
+      edited('routes.txt', 'route_id,', 'route_id;'),
+      'route_id is empty, or is not in the comma-separated header',
+    ],
+    [
+      edited('trips.txt', 'night', 'x'.repeat(256)),
+      'is not an id of up to 255 characters',
     ],
     [
       {

@@ -1,10 +1,18 @@
 import { readCalendar } from './calendar.reader';
 import type { FeedFiles } from './feed-files.util';
 import { type FeedTables, feedTables } from './feed-table.util';
-import { idCell, referenceCell } from './feed-value.util';
+import {
+  addRecord,
+  idCell,
+  optionCell,
+  referenceCell,
+  shortened,
+} from './feed-value.util';
 import type { FeedText, Schedule, Stop, Trip } from './schedule.types';
 import { readStopTimes } from './stop-time.reader';
 import { readTranslations, type Translate } from './translation.reader';
+
+const MAX_TRIPS = 100_000;
 
 async function readTimeZone(tables: FeedTables) {
   let timeZone: string | undefined;
@@ -31,9 +39,9 @@ async function readStops(tables: FeedTables, translate: Translate) {
       code: cell('stop_code'),
       lat: parseFloat(cell('stop_lat')),
       lon: parseFloat(cell('stop_lon')),
-      platform: cell('platform_code'),
+      platform: shortened(cell('platform_code')),
     };
-    stops.set(id, stop);
+    addRecord(stops, id, stop);
     parentIds.set(stop, cell('parent_station'));
   });
   for (const [stop, parentId] of parentIds) {
@@ -49,18 +57,23 @@ async function readTrips(tables: FeedTables, translate: Translate) {
     const field = cell('route_short_name')
       ? 'route_short_name'
       : 'route_long_name';
-    routeNames.set(id, translate(field, cell(field), id));
+    addRecord(routeNames, id, translate(field, cell(field), id));
   });
 
   const trips = new Map<string, Trip>();
   await tables.read('trips.txt', cell => {
     const id = idCell(cell, 'trip_id');
     const headsign = cell('trip_headsign');
-    trips.set(id, {
+    if (trips.size === MAX_TRIPS) {
+      throw new Error(`a feed may have at most ${MAX_TRIPS} trips`);
+    }
+    addRecord(trips, id, {
       id,
       serviceId: idCell(cell, 'service_id'),
       routeId: cell('route_id'),
-      directionId: cell('direction_id'),
+      directionId: cell('direction_id')
+        ? optionCell(cell, 'direction_id')
+        : undefined,
       routeName: referenceCell(cell, 'route_id', routeNames),
       headsign: headsign ? translate('trip_headsign', headsign, id) : undefined,
       stopTimes: [],

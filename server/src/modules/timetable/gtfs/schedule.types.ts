@@ -34,7 +34,7 @@ export interface Trip {
   id: string;
   serviceId: string;
   routeId: string;
-  directionId: string;
+  directionId: number | undefined;
   routeName: FeedText;
   headsign: FeedText | undefined;
   /** In travel order. */

@@ -1,6 +1,11 @@
 import { forEachPaced } from '../pace.util';
 import type { Cell, FeedTables } from './feed-table.util';
-import { countCell, referenceCell, timeCell } from './feed-value.util';
+import {
+  countCell,
+  optionCell,
+  referenceCell,
+  timeCell,
+} from './feed-value.util';
 import type { Schedule, StopTime, Trip } from './schedule.types';
 import type { Translate } from './translation.reader';
 
@@ -21,6 +26,8 @@ const isOnDemand = (cell: Cell) =>
     'location_group_id',
     'start_pickup_drop_off_window',
     'end_pickup_drop_off_window',
+    // As the drafts spelled it.
+    'start_pickup_dropoff_window',
   ].some(column => cell(column));
 
 const isTimed = ({ departure }: StopTime) => departure !== UNTIMED;
@@ -51,6 +58,15 @@ function completeTimes(stopTimes: StopTime[]) {
 
 function orderStops(trip: Trip, partlyOnDemand: boolean) {
   const all = trip.stopTimes.sort((a, b) => a.sequence - b.sequence);
+  const twice = all.find(
+    (row, at) =>
+      row.sequence === all[at + 1]?.sequence && row.stop !== all[at + 1]?.stop,
+  );
+  if (twice) {
+    throw new Error(
+      `stop_times.txt: trip "${trip.id}" has two stops with stop_sequence ${twice.sequence}`,
+    );
+  }
   trip.stopTimes = all.slice(
     all.findIndex(isTimed),
     all.findLastIndex(isTimed) + 1,
@@ -64,30 +80,34 @@ function orderStops(trip: Trip, partlyOnDemand: boolean) {
 }
 
 async function readFrequencies(tables: FeedTables, trips: Schedule['trips']) {
-  const repeated = new Set<Trip>();
+  // Rows that overlap name some runs twice.
+  const shiftsOf = new Map<Trip, Set<number>>();
   let calls = 0;
   await tables.read('frequencies.txt', cell => {
     const trip = referenceCell(cell, 'trip_id', trips);
     const start = timeCell(cell, 'start_time');
     const headway = countCell(cell, 'headway_secs');
-    const runs = Math.ceil((timeCell(cell, 'end_time') - start) / headway);
-    calls += Math.max(runs, 0) * Math.max(trip.stopTimes.length, 1);
+    const end = pastMidnight(timeCell(cell, 'end_time'), start);
+    if (headway === 0 || end < start) {
+      throw new Error('headway_secs is 0, or end_time is before start_time');
+    }
+    const runs = Math.ceil((end - start) / headway);
+    calls += runs * Math.max(trip.stopTimes.length, 1);
     if (!(calls <= MAX_CALLS)) {
       throw new Error(`repeats may add at most ${MAX_CALLS} stop times`);
     }
-    if (!repeated.has(trip)) {
-      repeated.add(trip);
-      trip.shifts = [];
-    }
-    if (trip.shifts.length + runs > MAX_DEPARTURES) {
+    const shifts = shiftsOf.get(trip) ?? new Set();
+    shiftsOf.set(trip, shifts);
+    if (shifts.size + runs > MAX_DEPARTURES) {
       throw new Error(`a trip may run at most ${MAX_DEPARTURES} times a day`);
     }
-    trip.byHeadway ||= cell('exact_times') !== '1';
+    trip.byHeadway ||= optionCell(cell, 'exact_times') !== 1;
     const firstShift = start - (trip.stopTimes[0]?.departure ?? 0);
     for (let run = 0; run < runs; run++) {
-      trip.shifts.push(firstShift + run * headway);
+      shifts.add(firstShift + run * headway);
     }
   });
+  await forEachPaced(shiftsOf, ([trip, shifts]) => (trip.shifts = [...shifts]));
 }
 
 /** Fills each trip's stop times and repeats. */
@@ -116,8 +136,8 @@ export async function readStopTimes(
       firstSequence: sequence,
       arrival: arrival ?? departure ?? UNTIMED,
       departure: departure ?? arrival ?? UNTIMED,
-      picksUp: cell('pickup_type') !== '1',
-      dropsOff: cell('drop_off_type') !== '1',
+      picksUp: optionCell(cell, 'pickup_type') !== 1,
+      dropsOff: optionCell(cell, 'drop_off_type') !== 1,
       headsign: headsign
         ? translate('stop_headsign', headsign, trip.id, cell('stop_sequence'))
         : undefined,

@@ -1,4 +1,5 @@
 import type { FeedTables } from './feed-table.util';
+import { shortened } from './feed-value.util';
 import type { FeedText } from './schedule.types';
 
 /** A field's text with its English, if any. Equal texts share one object. */
@@ -22,15 +23,15 @@ export async function readTranslations(tables: FeedTables): Promise<Translate> {
 
   if (tables.has('translations.txt')) {
     await tables.read('translations.txt', cell => {
-      const english = cell('translation');
+      const english = shortened(cell('translation'));
       if (!english || !/^en(-|$)/i.test(cell('language') || cell('lang'))) {
         return;
       }
       if (cell('record_id')) {
-        byRecord.set(
-          key(cell('field_name'), cell('record_id'), cell('record_sub_id')),
-          english,
-        );
+        const field = cell('field_name');
+        // Only a stop time has a second id. Some feeds fill the others with NONE.
+        const subId = field === 'stop_headsign' ? cell('record_sub_id') : '';
+        byRecord.set(key(field, cell('record_id'), subId), english);
       } else {
         byValue.set(cell('field_value') || cell('trans_id'), english);
       }
@@ -43,7 +44,7 @@ export async function readTranslations(tables: FeedTables): Promise<Translate> {
     const textKey = own ? key(name, own) : name;
     let text = texts.get(textKey);
     if (!text) {
-      text = { name, nameEn: own || byValue.get(name) };
+      text = { name: shortened(name), nameEn: own || byValue.get(name) };
       texts.set(textKey, text);
     }
     return text;

@@ -68,7 +68,7 @@ function listedRun(
     id: '',
     serviceId: '',
     routeId,
-    directionId: '',
+    directionId: undefined,
     routeName: routeNames.get(routeId) ?? { name: '' },
     headsign: undefined,
     stopTimes: joinWaits(timetable, rows),

@@ -53,7 +53,7 @@ function namedTrips(schedule: Schedule, named: TripDescriptor): Trip[] {
     const trip = schedule.trips.get(tripId);
     return trip && (!routeId || routeId === trip.routeId) ? [trip] : [];
   }
-  const direction = String(sent(named, 'directionId') ?? '');
+  const direction = sent(named, 'directionId');
   return routeId && startDate && startTime
     ? tripsOfRoute(schedule, routeId).filter(
         trip => trip.directionId === direction,
