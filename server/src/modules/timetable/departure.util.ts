@@ -10,8 +10,7 @@ import { HOUR_MS, toInstant } from '../../core/clock';
 import { addTo, lowest } from './collection.util';
 import type { Editions } from './editions.util';
 import { MAX_DEPARTURES } from './gtfs/stop-time.reader';
-import { type Boarding, hopsBetween, type Timetable } from './timetable.index';
-import type { Hop } from './track-map.util';
+import type { Boarding, Timetable } from './timetable.index';
 import { describeTrain } from './train-name.util';
 
 const SHORTEST_DAY_MS = 23 * HOUR_MS;
@@ -41,12 +40,10 @@ export const byTime = (a: Departure, b: Departure) =>
 /** Trains as the API lists them, with the directions that they take. */
 export function listingOf(leavings: Leaving[], zone: ZoneOffsets): Listing {
   const byDirection = new Map<string, Departure[]>();
-  const lineOf = new Map<string, Hop['line'] | undefined>();
+  const lineOf = new Map<string, Boarding['line']>();
   for (const { timetable, boarding, at } of leavings) {
-    const { station, trip, stopTime, next } = boarding;
-    const [hop] = hopsBetween(timetable, stopTime.stop, next.stop);
-    const directionId = hop?.to.id ?? (next.stop.parent ?? next.stop).id;
-    lineOf.set(directionId, hop?.line);
+    const { station, directionId, line, trip, stopTime } = boarding;
+    lineOf.set(directionId, line);
     addTo(byDirection, directionId, {
       stationId: station.id,
       tripId: trip.id,
@@ -84,7 +81,8 @@ function* leavingsAround(
         start + lastTime * 1000 >= dayStart &&
         timetable.schedule.runsOn(serviceId, date)
       ) {
-        for (const boarding of boardings) {
+        const holds = (way: Boarding) => editions.on(date, way) === timetable;
+        for (const boarding of boardings.filter(holds)) {
           for (const shift of boarding.trip.shifts) {
             const at = start + (shift + boarding.stopTime.departure) * 1000;
             yield { timetable, boarding, at };
@@ -113,9 +111,8 @@ export function departuresOn(
       throw new RefusalError('unavailable');
     }
   }
-  const span = editions.on(date)?.stations.get(station)?.span;
   return {
     ...listingOf(leavings, zone),
-    noTimetable: !span || date < span.from || span.to < date || undefined,
+    noTimetable: !editions.covers(station, date) || undefined,
   };
 }

@@ -1,16 +1,18 @@
 import { addDays, localDate } from '@railticket/rules';
 import type { Context } from '../../core/context';
 import type { LoadedNetwork } from '../network/pack/load-network.service';
+import { addTo } from './collection.util';
 import { editionsOf, type Editions, stillInUse } from './editions.util';
 import {
+  deleteCopy,
   findCopy,
-  keepOnlyCopies,
   listCopies,
   saveCopy,
 } from './feed-copy.repository';
 import { copyFeed, type FeedCopy, filesOfCopy } from './gtfs/feed-copy.util';
 import type { FeedFiles } from './gtfs/feed-files.util';
 import { readSchedule } from './gtfs/schedule.reader';
+import { forEachPaced } from './pace.util';
 import { indexTimetable, type Timetable } from './timetable.index';
 
 /** GTFS asks that a published feed holds for at least this long. */
@@ -20,7 +22,7 @@ type Edition = Timetable & { digest: string };
 
 /**
  * Reads the published feed, and keeps those that it replaced for the days before it
- * starts. They are kept in the database too, for a restart and for a new node.
+ * starts. All are kept in the database too, for a restart and for a new node.
  */
 export function createEditionReader(
   { clock, db, log }: Pick<Context, 'clock' | 'db' | 'log'>,
@@ -42,44 +44,59 @@ export function createEditionReader(
     return timetable;
   }
 
-  const heldAs = (digest: string) => held.find(one => one.digest === digest);
+  const heldAs = (digest: string, among = held) =>
+    among.find(one => one.digest === digest);
   const parse = async (copy: FeedCopy, signal: AbortSignal) => ({
     ...(await index(filesOfCopy(copy), signal)),
     digest: copy.digest,
   });
+  function hold(...latestFirst: Edition[]) {
+    held = stillInUse([...new Set([...latestFirst, ...held])], today());
+  }
+
+  async function readStored(signal: AbortSignal, known = held) {
+    const stored: Edition[] = [];
+    for (const { digest } of await listCopies(db)) {
+      const edition =
+        heldAs(digest, known) ??
+        (await parse(await findCopy(db, digest), signal).catch(
+          (err: unknown) => {
+            signal.throwIfAborted();
+            // A later release or pack can refuse what an earlier one read.
+            log.warn({ err }, 'stored timetable not read');
+          },
+        ));
+      stored.push(...(edition ? [edition] : []));
+    }
+    return stored;
+  }
 
   async function shareWithDatabase(
     latest: Edition,
     copy: FeedCopy,
     signal: AbortSignal,
   ) {
-    const stored = await listCopies(db);
-    const earlier: Edition[] = [];
-    for (const { digest } of stillInUse(
-      latest,
-      [...stored, ...held],
-      today(),
-    )) {
-      earlier.push(
-        heldAs(digest) ?? (await parse(await findCopy(db, digest), signal)),
-      );
+    const rows = await listCopies(db);
+    hold(latest, ...(await readStored(signal, [latest, ...held])));
+    if (rows[0]?.digest !== copy.digest) {
+      await saveCopy(db, (rows[0]?.edition ?? 0) + 1, copy);
     }
-    held = [latest, ...earlier];
-    await keepOnlyCopies(
-      db,
-      held.map(one => one.firstDate),
-    );
-    const inItsPlace = stored.find(one => one.firstDate === latest.firstDate);
-    if (inItsPlace?.digest !== copy.digest) {
-      await saveCopy(db, latest.firstDate, copy);
+    for (const { digest } of rows.filter(row => !heldAs(row.digest))) {
+      await deleteCopy(db, digest);
     }
   }
 
-  function warnOfEnd({ latest: { span }, on }: Editions) {
-    if (!on(today())) {
-      log.warn({ ...span }, 'no current timetable');
-    } else if (!on(addDays(today(), NOTICE_DAYS))) {
-      log.warn({ ...span }, 'the timetable ends within a week');
+  async function warnOfEnd({ latest, covers }: Editions) {
+    const findings = new Map<string, string[]>();
+    await forEachPaced(latest.stations.keys(), station => {
+      if (!covers(station, today())) {
+        addTo(findings, 'no current timetable', station.id);
+      } else if (!covers(station, addDays(today(), NOTICE_DAYS))) {
+        addTo(findings, 'the timetable ends within a week', station.id);
+      }
+    });
+    for (const [message, stations] of findings) {
+      log.warn({ ...latest.span, stations }, message);
     }
   }
 
@@ -87,16 +104,25 @@ export function createEditionReader(
     readSample: async (files: FeedFiles, signal: AbortSignal) =>
       editionsOf(await index(files, signal)),
 
+    /** What any node read last, for a start at which the feed cannot be read. */
+    async recall(signal: AbortSignal) {
+      hold(...(await readStored(signal)));
+      const [latest, ...earlier] = held;
+      return latest && editionsOf(latest, ...earlier);
+    },
+
     async read(files: FeedFiles, signal: AbortSignal) {
       const copy = await copyFeed(files, signal);
       const latest = heldAs(copy.digest) ?? (await parse(copy, signal));
-      await shareWithDatabase(latest, copy, signal).catch((err: unknown) =>
-        log.warn({ err }, 'stored timetables not updated'),
-      );
-      const earlier = stillInUse(latest, held, today());
-      held = [latest, ...earlier];
-      const editions = editionsOf(latest, ...earlier);
-      warnOfEnd(editions);
+      if (latest.stations.size === 0) {
+        throw new Error('no train leaves from a station of the network');
+      }
+      await shareWithDatabase(latest, copy, signal).catch((err: unknown) => {
+        hold(latest);
+        log.warn({ err }, 'stored timetables not updated');
+      });
+      const editions = editionsOf(latest, ...held.slice(1));
+      await warnOfEnd(editions);
       return editions;
     },
   };

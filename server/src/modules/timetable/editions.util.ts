@@ -1,70 +1,98 @@
 import { addDays } from '@railticket/rules';
+import { isCovered } from './coverage.util';
+import type { Trip } from './gtfs/schedule.types';
 import {
   DAYS_BACK,
   type ServiceDay,
   serviceDayStart,
   serviceDaysAround,
 } from './gtfs/service-day.util';
-import type { Timetable } from './timetable.index';
+import { boardingsOf, type Timetable, type Way } from './timetable.index';
 
-type Dated = Pick<Timetable, 'firstDate'>;
-
-/** A service day with the timetable in force on it. */
+/** A service day of one timetable. */
 export interface EditionDay extends ServiceDay {
   timetable: Timetable;
 }
 
 export type Editions = ReturnType<typeof editionsOf>;
 
-/** The published timetable and those before it, latest first. Each holds until the next one starts. */
+/** The day on which a feed takes over. In a merged feed, one company's lines can start later than another's. */
+const startOf = (timetable: Timetable, way?: Way) =>
+  timetable.schedule.declared.from ??
+  (way && timetable.stations.get(way.station)?.starts.get(way.directionId)) ??
+  timetable.firstDate ??
+  '';
+
+const waysOf = (timetable: Timetable, station: Way['station']): Way[] =>
+  [...(timetable.stations.get(station)?.starts.keys() ?? [])].map(
+    directionId => ({ station, directionId }),
+  );
+
+/** The published timetable and those before it, latest first. Each holds until a later one starts. */
 export function editionsOf(latest: Timetable, ...earlier: Timetable[]) {
   const all = [latest, ...earlier];
 
-  function on(date: string) {
-    const begun = all.findIndex(({ firstDate }) => firstDate <= date);
+  function on(date: string, way?: Way) {
+    const begun = all.findIndex(one => startOf(one, way) <= date);
     // A feed may list trains before its first date. They serve where nothing else does.
     return all
       .slice(0, begun < 0 ? undefined : begun + 1)
-      .findLast(({ span }) => span.from <= date && date <= span.to);
+      .findLast(({ span }) => span && span.from <= date && date <= span.to);
   }
 
-  function dayOf(date: string): EditionDay | undefined {
-    const timetable = on(date);
-    return (
-      timetable && {
-        date,
-        start: serviceDayStart(date, timetable.schedule.timeZone),
-        timetable,
-      }
-    );
-  }
+  const daysOf = (date: string): EditionDay[] =>
+    all.map(timetable => ({
+      date,
+      start: serviceDayStart(date, timetable.schedule.timeZone),
+      timetable,
+    }));
 
   return {
     latest,
     all,
     on,
-    dayOf,
+    daysOf,
     daysAround: (instant: number) =>
-      serviceDaysAround(instant, latest.schedule.timeZone).flatMap(
-        ({ date }) => dayOf(date) ?? [],
+      serviceDaysAround(instant, latest.schedule.timeZone).flatMap(({ date }) =>
+        daysOf(date),
+      ),
+
+    /** Whether the day's timetable is the one in force anywhere on a trip. */
+    holdsFor({ timetable, date }: EditionDay, trip: Trip) {
+      const ways = earlier.length > 0 ? boardingsOf(timetable, trip) : [];
+      return ways.length === 0 || ways.some(way => on(date, way) === timetable);
+    },
+
+    /** Whether a station has a timetable for a date. */
+    covers: (station: Way['station'], date: string) =>
+      all.some(
+        feed =>
+          waysOf(feed, station).some(way => on(date, way) === feed) &&
+          isCovered(
+            feed.schedule,
+            [...feed.stations.get(station)!.byService.keys()],
+            date,
+          ),
       ),
   };
 }
 
-/** The feeds that start before `latest` and whose trains may still run, latest first. */
-export function stillInUse<Feed extends Dated>(
-  latest: Dated,
+/** Of feeds that come latest first, the first and those whose trains may still run somewhere. */
+export function stillInUse<Feed extends Timetable>(
   feeds: Feed[],
   today: string,
 ): Feed[] {
-  let next = latest;
-  return feeds
-    .toSorted((a, b) => b.firstDate.localeCompare(a.firstDate))
-    .filter(feed => {
-      const used =
-        feed.firstDate < next.firstDate &&
-        next.firstDate > addDays(today, -DAYS_BACK);
-      next = used ? feed : next;
-      return used;
-    });
+  const since = addDays(today, -DAYS_BACK);
+  return feeds.filter((feed, index) => {
+    const precedes = (way: Way) =>
+      feeds.slice(0, index).every(later => {
+        const start = startOf(later, way);
+        return start > since && start > startOf(feed, way);
+      });
+    return (
+      index === 0 ||
+      ((feed.span?.to ?? '') >= since &&
+        [...feed.stations.keys()].some(at => waysOf(feed, at).some(precedes)))
+    );
+  });
 }

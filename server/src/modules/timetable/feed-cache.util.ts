@@ -2,6 +2,8 @@ import { setTimeout } from 'node:timers/promises';
 
 interface FeedCacheOptions<T> {
   read(): Promise<T>;
+  /** A reading from before the start, to serve until `read` gives one. */
+  recall?(): Promise<T | undefined>;
   now(): number;
   onFailure(error: unknown): void;
   /** How long a result serves before the feed is read again. */
@@ -17,13 +19,15 @@ interface FeedCacheOptions<T> {
  * one read runs at a time, and a slow or failed one leaves the last in place.
  */
 export function createFeedCache<T>(options: FeedCacheOptions<T>) {
-  const { read, now, onFailure, refreshMs, retryMs, patienceMs } = options;
+  const { read, recall, now, onFailure, refreshMs, retryMs, patienceMs } =
+    options;
   let value: T | undefined;
   let last = { at: 0, holdsMs: 0 };
   let reading: Promise<unknown> | undefined;
 
   async function renew() {
     const at = now();
+    value ??= (await recall?.().catch(onFailure)) ?? undefined;
     try {
       value = await read();
       last = { at, holdsMs: refreshMs };

@@ -1,12 +1,12 @@
 import type { Db } from '../../core/database/tables';
 import type { FeedCopy } from './gtfs/feed-copy.util';
 
-/** The stored feeds, the latest to start first. */
+/** The stored feeds, the last one published first. */
 export const listCopies = (db: Db) =>
   db
     .selectFrom('timetableFeeds')
-    .select(['firstDate', 'digest'])
-    .orderBy('firstDate', 'desc')
+    .select(['digest', 'edition'])
+    .orderBy('edition', 'desc')
     .execute();
 
 export const findCopy = (db: Db, digest: string) =>
@@ -16,15 +16,12 @@ export const findCopy = (db: Db, digest: string) =>
     .where('digest', '=', digest)
     .executeTakeFirstOrThrow();
 
-export const saveCopy = (db: Db, firstDate: string, copy: FeedCopy) =>
+export const saveCopy = (db: Db, edition: number, copy: FeedCopy) =>
   db
     .insertInto('timetableFeeds')
-    .values({ firstDate, ...copy })
-    .onConflict(conflict => conflict.column('firstDate').doUpdateSet(copy))
+    .values({ edition, ...copy })
+    .onConflict(conflict => conflict.column('digest').doUpdateSet({ edition }))
     .execute();
 
-export const keepOnlyCopies = (db: Db, firstDates: string[]) =>
-  db
-    .deleteFrom('timetableFeeds')
-    .where('firstDate', 'not in', firstDates)
-    .execute();
+export const deleteCopy = (db: Db, digest: string) =>
+  db.deleteFrom('timetableFeeds').where('digest', '=', digest).execute();

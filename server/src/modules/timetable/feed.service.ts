@@ -27,6 +27,8 @@ const REALTIME = {
   timeoutMs: 10_000,
 };
 
+type Read<T> = (signal: AbortSignal) => Promise<T | undefined>;
+
 export type Feeds = ReturnType<typeof createFeeds>;
 
 /** A fetch error's message can quote the URL, and a URL can hold an API key. */
@@ -44,34 +46,41 @@ export function createFeeds(
 ) {
   const { clock, log, onClose } = context;
   const running = new Set<AbortController>();
-  onClose(() => running.forEach(read => read.abort()));
+  let closed = false;
+  onClose(() => {
+    closed = true;
+    running.forEach(read => read.abort());
+  });
 
-  function cached<T>(
+  async function within<T>(timeoutMs: number, read: Read<T>) {
+    const control = new AbortController();
+    const timer = setTimeout(
+      () => control.abort(new Error('the feed timed out')),
+      timeoutMs,
+    );
+    running.add(control);
+    try {
+      return closed ? undefined : await read(control.signal);
+    } finally {
+      clearTimeout(timer);
+      running.delete(control);
+    }
+  }
+
+  const cached = <T>(
     feed: string,
     { timeoutMs, ...timing }: typeof SCHEDULE,
-    read: (signal: AbortSignal) => Promise<T>,
-  ) {
-    return createFeedCache({
+    read: Read<T>,
+    recall?: Read<T>,
+  ) =>
+    createFeedCache({
       ...timing,
       now: () => clock.now(),
       onFailure: error =>
         log.warn({ feed, reason: loggable(error) }, 'feed not read'),
-      async read() {
-        const control = new AbortController();
-        const timer = setTimeout(
-          () => control.abort(new Error('the feed timed out')),
-          timeoutMs,
-        );
-        running.add(control);
-        try {
-          return await read(control.signal);
-        } finally {
-          clearTimeout(timer);
-          running.delete(control);
-        }
-      },
+      read: () => within(timeoutMs, read),
+      recall: recall && (() => within(timeoutMs, recall)),
     });
-  }
 
   const scheduleTiming = sources.sample ? SAMPLE_SCHEDULE : SCHEDULE;
   const reader = createEditionReader(context, network);
@@ -81,6 +90,7 @@ export function createFeeds(
     scheduleTiming,
     async signal =>
       sources.schedule && readEditions(await sources.schedule(signal), signal),
+    sources.schedule && !sources.sample ? reader.recall : undefined,
   );
 
   const realtimeFeed = <T>(

@@ -1,4 +1,6 @@
 import type { Network, NetworkStation } from '@railticket/rules/network';
+import { addTo } from './collection.util';
+import { firstDateOf } from './coverage.util';
 import { widened } from './gtfs/calendar.reader';
 import type {
   DateSpan,
@@ -12,12 +14,22 @@ import { forEachPaced } from './pace.util';
 import { createStopMatcher, plainName } from './stop-match.util';
 import { createTrackMap, type Hop, type TrackMap } from './track-map.util';
 
-/** A stop of a trip at which riders can board, with the stop after it. */
-export interface Boarding {
+/** At one station. Each day's list looks at all of them. */
+const MAX_SERVICES = 5_000;
+
+/** One way out of a station. */
+export interface Way {
   station: NetworkStation;
+  /** The next station on the track, or the next stop where that is off the network. */
+  directionId: string;
+}
+
+/** A stop of a trip at which riders can board. */
+export interface Boarding extends Way {
+  line: Hop['line'] | undefined;
   trip: Trip;
   stopTime: StopTime;
-  next: StopTime;
+  index: number;
 }
 
 /** The trains of one service at one station. */
@@ -30,24 +42,24 @@ interface ServiceTrains {
 
 interface StationTrains {
   byService: Map<string, ServiceTrains>;
-  /** In a merged feed, one company's calendar can end before another's. */
-  span: DateSpan;
+  /** The first date of each direction's trains. */
+  starts: Map<string, string | undefined>;
 }
 
 /** A feed's schedule laid onto the network. */
 export interface Timetable {
   schedule: Schedule;
-  /** The day on which it takes over from an earlier feed. */
-  firstDate: string;
+  /** The day on which its trains start. A feed with none on the network has no dates. */
+  firstDate: string | undefined;
   /** The dates that it says anything about. */
-  span: DateSpan;
+  span: DateSpan | undefined;
   tracks: TrackMap;
   stationOf: Map<Stop, NetworkStation>;
   stationByName: Map<string, NetworkStation>;
   stations: Map<NetworkStation, StationTrains>;
 }
 
-type StopMap = Pick<Timetable, 'stationOf'>;
+type StopMap = Pick<Timetable, 'stationOf' | 'tracks'>;
 
 /** What all platforms of one station have in common. */
 export const placeOf = ({ stationOf }: StopMap, stop: Stop) =>
@@ -77,25 +89,34 @@ export function joinWaits(map: StopMap, rows: StopTime[]): StopTime[] {
 export const terminusIndex = ({ stopTimes }: Trip) =>
   stopTimes.findLastIndex(stopTime => stopTime.dropsOff);
 
-export const boardingsOf = ({ stationOf }: StopMap, trip: Trip): Boarding[] =>
+export const boardingsOf = (map: StopMap, trip: Trip): Boarding[] =>
   trip.stopTimes
     .slice(0, Math.max(terminusIndex(trip), 0))
     .flatMap((stopTime, index) => {
-      const station = stationOf.get(stopTime.stop);
-      const next = trip.stopTimes[index + 1];
-      return station && next && stopTime.picksUp
-        ? { station, trip, stopTime, next }
-        : [];
+      const station = map.stationOf.get(stopTime.stop);
+      if (!station || !stopTime.picksUp) {
+        return [];
+      }
+      const next = trip.stopTimes[index + 1]!.stop;
+      const [hop] = hopsBetween(map, stopTime.stop, next);
+      const directionId = (hop?.to ?? next.parent ?? next).id;
+      return { station, directionId, line: hop?.line, trip, stopTime, index };
     });
 
-function addBoarding({ byService }: StationTrains, boarding: Boarding) {
+function addBoarding(stations: Timetable['stations'], boarding: Boarding) {
   const { station, trip, stopTime } = boarding;
+  if (!stations.has(station)) {
+    stations.set(station, { byService: new Map(), starts: new Map() });
+  }
+  const { byService } = stations.get(station)!;
   const trains = byService.get(trip.serviceId) ?? {
     boardings: [],
     runs: 0,
     lastTime: 0,
   };
-  byService.set(trip.serviceId, trains);
+  if (byService.set(trip.serviceId, trains).size > MAX_SERVICES) {
+    throw new Error(`${station.id} has over ${MAX_SERVICES} calendars`);
+  }
   trains.boardings.push(boarding);
   trains.runs += trip.shifts.length;
   trains.lastTime = Math.max(
@@ -104,6 +125,18 @@ function addBoarding({ byService }: StationTrains, boarding: Boarding) {
   );
   if (trains.runs > MAX_DEPARTURES) {
     throw new Error(`${station.id} has over ${MAX_DEPARTURES} trains a day`);
+  }
+}
+
+function noteStarts(schedule: Schedule, { byService, starts }: StationTrains) {
+  const byDirection = new Map<string, string[]>();
+  for (const [serviceId, { boardings }] of byService) {
+    for (const id of new Set(boardings.map(one => one.directionId))) {
+      addTo(byDirection, id, serviceId);
+    }
+  }
+  for (const [id, serviceIds] of byDirection) {
+    starts.set(id, firstDateOf(schedule, serviceIds));
   }
 }
 
@@ -120,37 +153,29 @@ export async function indexTimetable(
     }
   });
 
+  const map = { stationOf, tracks: createTrackMap(network.lines) };
   const stations: Timetable['stations'] = new Map();
-  const spans: { anywhere?: DateSpan; onNetwork?: DateSpan } = {};
+  // A feed can hold buses too, whose dates say nothing about the trains.
+  const serviceIds = new Set<string>();
+  let span: DateSpan | undefined;
   await forEachPaced(schedule.trips.values(), trip => {
-    trip.stopTimes = joinWaits({ stationOf }, trip.stopTimes);
+    trip.stopTimes = joinWaits(map, trip.stopTimes);
     const runs = schedule.spans.get(trip.serviceId);
-    if (!runs || trip.stopTimes.length === 0) {
-      return;
-    }
-    const span = widened(runs, schedule.declared);
-    spans.anywhere = widened(span, spans.anywhere);
-    for (const boarding of boardingsOf({ stationOf }, trip)) {
-      const { station } = boarding;
-      const trains = stations.get(station) ?? { byService: new Map(), span };
-      addBoarding(trains, boarding);
-      trains.span = widened(span, trains.span);
-      stations.set(station, trains);
-      spans.onNetwork = widened(span, spans.onNetwork);
+    const boardings = boardingsOf(map, trip);
+    if (runs && boardings.length > 0) {
+      boardings.forEach(boarding => addBoarding(stations, boarding));
+      serviceIds.add(trip.serviceId);
+      span = widened(runs, span);
     }
   });
+  await forEachPaced(stations.values(), trains => noteStarts(schedule, trains));
 
-  // A feed can hold buses too, whose dates say nothing about the trains.
-  const span = spans.onNetwork ?? spans.anywhere;
-  if (!span) {
-    throw new Error('no trip runs on any date');
-  }
+  const firstDate = firstDateOf(schedule, [...serviceIds]);
   return {
     schedule,
-    firstDate: schedule.declared.from ?? span.from,
-    span,
-    tracks: createTrackMap(network.lines),
-    stationOf,
+    firstDate,
+    span: span && widened(span, schedule.declared),
+    ...map,
     stationByName: new Map(
       network.stations.map(station => [plainName(station.name), station]),
     ),
@@ -160,7 +185,7 @@ export async function indexTimetable(
 
 /** The track between two stops; none where either is off the network. */
 export function hopsBetween(
-  { stationOf, tracks }: Timetable,
+  { stationOf, tracks }: StopMap,
   from: Stop,
   to: Stop,
 ): Hop[] {

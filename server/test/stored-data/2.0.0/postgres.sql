@@ -432,8 +432,8 @@ CREATE TABLE public.tickets (
 --
 
 CREATE TABLE public."timetableFeeds" (
-    "firstDate" text NOT NULL,
     digest text NOT NULL,
+    edition integer NOT NULL,
     tables text NOT NULL
 );
 
@@ -460,101 +460,101 @@ CREATE TABLE public.users (
 -- Data for Name: auditTrail; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."auditTrail" VALUES ('8ba80e0c-fa70-45af-91b4-d2fd1af4c907', 1799274904596, 'railticket staff', 'addStaff', NULL, NULL, 'clerk@railway.example', NULL, NULL, NULL);
-INSERT INTO public."auditTrail" VALUES ('7ead0cc7-5a1c-4e04-9848-0e72134330a0', 1799274904622, 'clerk@railway.example', 'signIn', NULL, NULL, NULL, NULL, NULL, NULL);
-INSERT INTO public."auditTrail" VALUES ('ad9b1126-b0d5-4d33-9a20-630196cc87cf', 1799274904644, 'clerk@railway.example', 'postDisruption', NULL, NULL, 'ごめん・なはり線 2027-01-07 – 2027-01-07', NULL, 'The rider called', NULL);
+INSERT INTO public."auditTrail" VALUES ('07f380c7-ff6c-415b-92d6-e06f834ddfbb', 1799279892033, 'railticket staff', 'addStaff', NULL, NULL, 'clerk@railway.example', NULL, NULL, NULL);
+INSERT INTO public."auditTrail" VALUES ('cfcd3e59-fd1c-4602-b0b2-7068f2a8f17a', 1799279892062, 'clerk@railway.example', 'signIn', NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO public."auditTrail" VALUES ('48f1e489-a581-4ae5-a945-dd9291ebe299', 1799279892082, 'clerk@railway.example', 'postDisruption', NULL, NULL, 'ごめん・なはり線 2027-01-07 – 2027-01-07', NULL, 'The rider called', NULL);
 
 
 --
 -- Data for Name: caps; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.caps VALUES ('lAlY6mNpiTibT7Cq_fbuZSz73zVJDU0dv6vp2EQeu6Y', '[]', 1799278503432);
-INSERT INTO public.caps VALUES ('lhO-kRNiFCgXmoObg03oratxqkJQJrL3S_jhMuIwYbQ', '[]', 1799278503463);
-INSERT INTO public.caps VALUES ('m_lsi6Pz2_1X2PluJFHtVP3FrnjktgP6s3g4UbsORAQ', '[]', 1799278503463);
-INSERT INTO public.caps VALUES ('80RgkQUJgvCv9cNF2_n0Jbx68rHDKHi6tefhV_z8iwM', '[]', 1799278503962);
-INSERT INTO public.caps VALUES ('sjY8q8vysoauHFYdfgh5dvAh4_AILfq32mER5e5sYPA', '[]', 1799278503976);
-INSERT INTO public.caps VALUES ('62TISTmmEh7tLRqtfR05RqbzB4aMM2XAsYjt1TSbw8E', '[]', 1799278503976);
-INSERT INTO public.caps VALUES ('tMAQE-pUCj-QZ04pHwUn8UoVb4eMFJDFIjs29bP3E2s', '[]', 1799278504037);
-INSERT INTO public.caps VALUES ('4DaisARzrl12wNpugKHxUQbbJjYO7nVIXGAsHHvzb00', '[]', 1799278504607);
-INSERT INTO public.caps VALUES ('IGb_RtcLcZxdd_dQVFaexNTUZzPkLQFfSybYBv3jzHs', '[]', 1799278504618);
-INSERT INTO public.caps VALUES ('EUxfysMOEpWU7RHnM6--uSdJQmXmGHFMS11W5HXp4Gk', '[]', 1799278504618);
-INSERT INTO public.caps VALUES ('XT3ay0SGcHXbWnNTZteovwRqSrM95fVwQP288zWm2dU', '[]', 1799278504752);
-INSERT INTO public.caps VALUES ('9XCqs3-hBqfI6sjfRWn-eXqKDxmF9eI7_8BNCLtF9aU', '[]', 1799278504763);
-INSERT INTO public.caps VALUES ('dYZBkXiw_7ffQp6PkHM6op9iYB-6XQjL6MlJDUtOLso', '[]', 1799278504763);
-INSERT INTO public.caps VALUES ('F8AFXJAqxg9Fkhg0d6nUX4inqMkSJDW64tHjcsYqYxg', '[]', 1799278504797);
-INSERT INTO public.caps VALUES ('dX_B4kkF85Oar5lnAitXbMZLbfgSeUL6C5E1HIRCtzU', '[]', 1799278504806);
-INSERT INTO public.caps VALUES ('HoTgwyPv9F2TYHjbrztLJ27k-hSb3juO8wukd5-zi8M', '[]', 1799278504806);
-INSERT INTO public.caps VALUES ('ndBOGw8_1VrEcjZGyo0jNfKjNVCi1Kki_S1-k1dn7_E', '[]', 1799278504921);
+INSERT INTO public.caps VALUES ('8cAb7ZqppKOJ9jBrkzTsmrXofDeqhz7Dc5NXG7DLRDE', '[]', 1799283491158);
+INSERT INTO public.caps VALUES ('Txc1RkIxwRZEJvFObd3rcPEeAmZrD50gBI7YvG7IMRM', '[]', 1799283491182);
+INSERT INTO public.caps VALUES ('u9jjUvlAB5nkYxNjEIzUT-EQe_XCfuO2_sp5wJ6bIMw', '[]', 1799283491182);
+INSERT INTO public.caps VALUES ('pUhpAG0NLVw9jWgWmtMqWPqPhytfijqj3vSM6X1Elcc', '[]', 1799283491635);
+INSERT INTO public.caps VALUES ('F8MpqonPsM4rPosZVXJSy7PR49TXj2jF_xNac5FTwWM', '[]', 1799283491649);
+INSERT INTO public.caps VALUES ('UQWYvvN-BVbeWLl4fDmKdW1N30bU8u5JNZRNbi2K2U0', '[]', 1799283491649);
+INSERT INTO public.caps VALUES ('4_aHMRWtt9CepDEyc7IiccJxaGBt4sAn6tbUlV8dJrk', '[]', 1799283491677);
+INSERT INTO public.caps VALUES ('4DaisARzrl12wNpugKHxUQbbJjYO7nVIXGAsHHvzb00', '[]', 1799283492045);
+INSERT INTO public.caps VALUES ('IGb_RtcLcZxdd_dQVFaexNTUZzPkLQFfSybYBv3jzHs', '[]', 1799283492059);
+INSERT INTO public.caps VALUES ('EUxfysMOEpWU7RHnM6--uSdJQmXmGHFMS11W5HXp4Gk', '[]', 1799283492059);
+INSERT INTO public.caps VALUES ('gq4Inghpl1o1NsBx8cG2WtYOdF9qeSGtyzLwgbKdYkY', '[]', 1799283492170);
+INSERT INTO public.caps VALUES ('SPF5IX_-tpH-9KaIExiyi3dLFA_pinGCWcyL_IUmiLg', '[]', 1799283492182);
+INSERT INTO public.caps VALUES ('08sycwQDgaCEPM9BMJZqu2jXfKAEzPxAjQCZsdt87g8', '[]', 1799283492182);
+INSERT INTO public.caps VALUES ('_XDDUbmoov86cMHa43w4yM2PaATMg_jfJazR8oKBPVw', '[]', 1799283492210);
+INSERT INTO public.caps VALUES ('9abJeda01XcwwxSgbe4E046JzmL3R1s1cnWx_ercWwQ', '[]', 1799283492214);
+INSERT INTO public.caps VALUES ('UWkrJKV07acqGD8oslRyzOpFoUioR5jvTCI_uuZRTZE', '[]', 1799283492214);
+INSERT INTO public.caps VALUES ('5uLETh2UBIaHDrbuKmLYQH4gutY_hJhLaAf9MNISGFQ', '[]', 1799283492255);
 
 
 --
 -- Data for Name: cardRemovals; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."cardRemovals" VALUES ('saved_727db0dc-3c3d-4aa4-aac0-156ce3e0697f', 1799274904887);
+INSERT INTO public."cardRemovals" VALUES ('saved_a0a76c9d-db7c-8ba2-86cd-594e5a71a54a', 1799279892244);
 
 
 --
 -- Data for Name: cards; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.cards VALUES ('7b6f7643-206e-4162-992d-62931ff0de6e', '28755b29-a57b-451a-8890-52d2403d79ef', 'saved_bbf998f7-98e3-48a3-a8ac-224be00041cc', 'tok_ok', 'Visa', '4242', 1799274903861);
+INSERT INTO public.cards VALUES ('eab0f315-fcfa-44c1-8619-17985bbeee98', '459c19ee-48b9-40d6-a952-968ea479d414', 'saved_46d2ed60-3a93-85b3-86f3-35a697cf59b3', 'tok_ok', 'Visa', '4242', 1799279891552);
 
 
 --
 -- Data for Name: cases; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.cases VALUES ('a591ec37-6b29-4b64-aec0-229b86b825e5', 'lateStamp:35dbe5c6-89a2-4fc4-bf88-a58e8bd858d4', 'lateStamp', 'ca6c981c-ef89-4323-8cb6-a13cfe3e2e0b', '35dbe5c6-89a2-4fc4-bf88-a58e8bd858d4', NULL, '{"usedAt":1799274904450}', 1799274904450, 1799274904461, 'clerk@railway.example', 'A slip');
+INSERT INTO public.cases VALUES ('4ddfd864-20a8-49ff-9b3f-6f6a55534539', 'lateStamp:5338fae4-c7ff-40e6-abc1-36ca95934927', 'lateStamp', '670b7373-29f0-4f68-b204-9e5bfbb16618', '5338fae4-c7ff-40e6-abc1-36ca95934927', NULL, '{"usedAt":1799279891951}', 1799279891951, 1799279891957, 'clerk@railway.example', 'A slip');
 
 
 --
 -- Data for Name: deletedSessions; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."deletedSessions" VALUES ('I4YepWVvK0eOPTYB8odkY_DjuJIYYJdjTiV_Wc0iytA', 1833834904810);
+INSERT INTO public."deletedSessions" VALUES ('CcN_z9i7CVjwU7-rYrakdjUcB3PUo5-ECK3yuUYsUZw', 1833839892216);
 
 
 --
 -- Data for Name: disruptions; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.disruptions VALUES ('ad9b1126-b0d5-4d33-9a20-630196cc87cf', '[{"id":"gomen-nahari","name":"ごめん・なはり線","nameEn":"Gomen-Nahari Line","operator":"partner"}]', '2027-01-07', '2027-01-07', '台風のため運休', '台風のため運休', '2027-02-06', 1799274904646, 'clerk@railway.example', NULL);
+INSERT INTO public.disruptions VALUES ('48f1e489-a581-4ae5-a945-dd9291ebe299', '[{"id":"gomen-nahari","name":"ごめん・なはり線","nameEn":"Gomen-Nahari Line","operator":"partner"}]', '2027-01-07', '2027-01-07', '台風のため運休', '台風のため運休', '2027-02-06', 1799279892083, 'clerk@railway.example', NULL);
 
 
 --
 -- Data for Name: keys; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.keys VALUES ('ticket', 1, '2bed38f723d5d4a4', '3c8876aa990ab76cda2a960b1d9878edc2b855148241ce55a9f7b1649922fd98', '-----BEGIN ENCRYPTED PRIVATE KEY-----
-MIGbMFcGCSqGSIb3DQEFDTBKMCkGCSqGSIb3DQEFDDAcBAhr6uvyZa2qcwICCAAw
-DAYIKoZIhvcNAgkFADAdBglghkgBZQMEASoEEJEfJNNGVKd1SJxgTlOt5X0EQI4m
-rI3EzjDNHlCFBdR70pw2MbQmo8qYsZQqTAxwJq/n1eDRKpIb+ZYRUjgonQIA+nXm
-+ybegAJ9y+j8HQgWuSA=
+INSERT INTO public.keys VALUES ('ticket', 1, '303e10501f37cdac', 'edceb6ae7bde8692a1f0973551a4c3f492e2e27116df5c8bfef77836910c2618', '-----BEGIN ENCRYPTED PRIVATE KEY-----
+MIGbMFcGCSqGSIb3DQEFDTBKMCkGCSqGSIb3DQEFDDAcBAjsd6ATdwpHEgICCAAw
+DAYIKoZIhvcNAgkFADAdBglghkgBZQMEASoEEA6QXRfqU6pTxEEjNvfeHlAEQFDJ
++ls+AYMSu1xUeoxLlPEFlGa8ioGMGkSaLWtMLwSAiWf5dD/1GlEVMyWP7v+yF8XG
+zksmkJsWEZBjDg9GJ+0=
 -----END ENCRYPTED PRIVATE KEY-----
-', 1799274903355);
-INSERT INTO public.keys VALUES ('colour', 1, 'ae7217f519fcdd3b', '943333c8f1ffb5041b6548a8caca7bb2915050595ecbd5d88793245a67797bd8', '-----BEGIN ENCRYPTED PRIVATE KEY-----
-MIGbMFcGCSqGSIb3DQEFDTBKMCkGCSqGSIb3DQEFDDAcBAgZSe0YwGS5fwICCAAw
-DAYIKoZIhvcNAgkFADAdBglghkgBZQMEASoEELAYeLwkwrX+HwCeHLlw+MMEQKlu
-Z5wcnLLykT03qjLP0CY5fGyTjRT89A4T09iFTKH6tFLRf61sVILxODX9ofrNd9L5
-qDMJ6kHp/yZI+jgqISE=
+', 1799279891057);
+INSERT INTO public.keys VALUES ('colour', 1, '613e867020132884', '3322dfbc88ee3d75d0bd0cd2645ac5356fa35e6ac730ab44a17cff9bd3d346a6', '-----BEGIN ENCRYPTED PRIVATE KEY-----
+MIGbMFcGCSqGSIb3DQEFDTBKMCkGCSqGSIb3DQEFDDAcBAjyfArlEWSYLgICCAAw
+DAYIKoZIhvcNAgkFADAdBglghkgBZQMEASoEEL4h6IYia2lY2MmyjS3ooaIEQDhG
+L5RU8xcDQYV+uaEHsolJrNn0/QKrd9rvxqVdQgUOim+qA+Qg0qscbP9YBj8otOqS
+dzHMwjXG24kqariDjFE=
 -----END ENCRYPTED PRIVATE KEY-----
-', 1799274903363);
+', 1799279891062);
 
 
 --
 -- Data for Name: kysely_migration; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.kysely_migration VALUES ('001-account', '2027-01-06T22:35:03.123Z');
-INSERT INTO public.kysely_migration VALUES ('002-money', '2027-01-06T22:35:03.136Z');
-INSERT INTO public.kysely_migration VALUES ('003-timetable', '2027-01-06T22:35:03.138Z');
-INSERT INTO public.kysely_migration VALUES ('004-orders', '2027-01-06T22:35:03.173Z');
-INSERT INTO public.kysely_migration VALUES ('005-phones', '2027-01-06T22:35:03.189Z');
-INSERT INTO public.kysely_migration VALUES ('006-desk', '2027-01-06T22:35:03.202Z');
-INSERT INTO public.kysely_migration VALUES ('007-node', '2027-01-06T22:35:03.205Z');
-INSERT INTO public.kysely_migration VALUES ('008-feeds', '2027-01-06T22:35:03.207Z');
+INSERT INTO public.kysely_migration VALUES ('001-account', '2027-01-06T23:58:10.703Z');
+INSERT INTO public.kysely_migration VALUES ('002-money', '2027-01-06T23:58:10.716Z');
+INSERT INTO public.kysely_migration VALUES ('003-timetable', '2027-01-06T23:58:10.718Z');
+INSERT INTO public.kysely_migration VALUES ('004-orders', '2027-01-06T23:58:10.749Z');
+INSERT INTO public.kysely_migration VALUES ('005-phones', '2027-01-06T23:58:10.762Z');
+INSERT INTO public.kysely_migration VALUES ('006-desk', '2027-01-06T23:58:10.773Z');
+INSERT INTO public.kysely_migration VALUES ('007-node', '2027-01-06T23:58:10.776Z');
+INSERT INTO public.kysely_migration VALUES ('008-feeds', '2027-01-06T23:58:10.778Z');
 
 
 --
@@ -568,87 +568,87 @@ INSERT INTO public.kysely_migration_lock VALUES ('migration_lock', 0);
 -- Data for Name: links; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.links VALUES ('6fbbde42-ce4c-4f15-b208-c27bd649dd76', '28755b29-a57b-451a-8890-52d2403d79ef', '167cb132-c6d9-4bb7-96c6-7b3b724c64d2', 'AWMV72', 'active', 1799361304021);
-INSERT INTO public.links VALUES ('432595ad-d8f9-44ef-9817-79f19ad1487b', '28755b29-a57b-451a-8890-52d2403d79ef', NULL, 'QHZMBN', 'invited', 1799361304062);
+INSERT INTO public.links VALUES ('e7afc5a1-9feb-42ec-8fd5-921e85a97e41', '459c19ee-48b9-40d6-a952-968ea479d414', 'f2bb1080-956e-47e3-a330-a77a1c3b4fe6', 'ASV2JK', 'active', 1799366291666);
+INSERT INTO public.links VALUES ('d4b44d3e-401a-478f-87fa-80690fbde20d', '459c19ee-48b9-40d6-a952-968ea479d414', NULL, '27TZYA', 'invited', 1799366291689);
 
 
 --
 -- Data for Name: myStations; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."myStations" VALUES ('28755b29-a57b-451a-8890-52d2403d79ef', 'kochi', 0);
+INSERT INTO public."myStations" VALUES ('459c19ee-48b9-40d6-a952-968ea479d414', 'kochi', 0);
 
 
 --
 -- Data for Name: nodes; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.nodes VALUES ('11a4846f-dcfe-4cc0-8de1-7ad48e4b5200', 'node-1', '[{"firstDay":null,"digest":"znktWtrlsGBx"}]', 1799274963397);
+INSERT INTO public.nodes VALUES ('34c78675-7ec3-4236-8f45-02f6055b137d', 'node-1', '[{"firstDay":null,"digest":"znktWtrlsGBx"}]', 1799279951092);
 
 
 --
 -- Data for Name: notices; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.notices VALUES ('23523820-0a1e-4d6f-af09-b7d9ac86adc6', '0d4de621-2f23-409f-afa1-6deed82a42fa', '{"to":"0671e173-c335-4743-830b-69bb9761eaa6@example.com","subject":"【四国サンプル鉄道】きっぷを表示する端末が変わりました / Your tickets now show on another phone","text":"きっぷを表示する端末が「Pixel 9」に変わりました。\nお心当たりがない場合は、アプリの「設定」の「ログイン中の端末」でその端末をログアウトさせてください。\n\nYour tickets now show on \"Pixel 9\".\nIf that was not you, open Settings in the app, then Signed-in phones, and sign that phone out.\n\n四国サンプル鉄道 / Shikoku Sample Railway\n"}', 1799274904789, 1799534104789);
+INSERT INTO public.notices VALUES ('ebe02dd3-feac-466d-8aec-eeedffbb2666', '23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', '{"to":"1e673448-d3d8-4635-a957-fc02c379e007@example.com","subject":"【四国サンプル鉄道】きっぷを表示する端末が変わりました / Your tickets now show on another phone","text":"きっぷを表示する端末が「Pixel 9」に変わりました。\nお心当たりがない場合は、アプリの「設定」の「ログイン中の端末」でその端末をログアウトさせてください。\n\nYour tickets now show on \"Pixel 9\".\nIf that was not you, open Settings in the app, then Signed-in phones, and sign that phone out.\n\n四国サンプル鉄道 / Shikoku Sample Railway\n"}', 1799279892201, 1799539092201);
 
 
 --
 -- Data for Name: orders; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.orders VALUES ('cf794b73-40b5-4601-9bd4-b83ed626183c', 2, '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', '["cf794b73-40b5-4601-9bd4-b83ed626183c"]', 1410, 'paid', 1799274903586, 1799274903640, NULL, NULL, NULL, '983ac7e2-50da-4124-aa7d-f2db886037e7', 'card', 'succeeded', NULL, 0, 'test_983ac7e2-50da-4124-aa7d-f2db886037e7', NULL, 1410, 1799274903640);
-INSERT INTO public.orders VALUES ('1b83b2ef-2b15-4469-a511-6cda94478d8e', 0, '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', '["1b83b2ef-2b15-4469-a511-6cda94478d8e"]', 1410, 'pendingPayment', 1799274903770, 1799274903770, 1799275803770, NULL, NULL, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, NULL);
-INSERT INTO public.orders VALUES ('7609c377-0535-41ef-8522-bc65e7ac8db2', 2, '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', '["7609c377-0535-41ef-8522-bc65e7ac8db2"]', 1410, 'pendingPayment', 1799274903790, 1799274903820, 1799274913820, NULL, NULL, '24863577-2e29-46c4-9015-45ec927e0512', 'qr', 'pending', '{"payerRef":"28755b29-a57b-451a-8890-52d2403d79ef","email":"2075b46d-e805-4171-bd2d-ce72ce070f8c@example.com"}', 0, 'test_24863577-2e29-46c4-9015-45ec927e0512', 'http://127.0.0.1:43443/test-provider/approvals/24863577-2e29-46c4-9015-45ec927e0512', NULL, NULL);
-INSERT INTO public.orders VALUES ('579d8cae-71ff-42d6-b2fe-69af8b31c52a', 4, '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', '["579d8cae-71ff-42d6-b2fe-69af8b31c52a"]', 1410, 'paid', 1799274903834, 1799274903919, NULL, NULL, NULL, 'bbf998f7-98e3-48a3-a8ac-224be00041cc', 'card', 'succeeded', NULL, 1, 'test_bbf998f7-98e3-48a3-a8ac-224be00041cc', NULL, 1410, 1799274903861);
-INSERT INTO public.orders VALUES ('7f83ee01-d713-48c3-969f-dafef56e0ee3', 2, '28755b29-a57b-451a-8890-52d2403d79ef', '167cb132-c6d9-4bb7-96c6-7b3b724c64d2', '["7f83ee01-d713-48c3-969f-dafef56e0ee3"]', 2400, 'paid', 1799274904137, 1799274904164, NULL, NULL, NULL, 'a267778d-eccd-4ff7-bade-a3ccc7a2ba03', 'card', 'succeeded', NULL, 0, 'test_a267778d-eccd-4ff7-bade-a3ccc7a2ba03', NULL, 2400, 1799274904164);
-INSERT INTO public.orders VALUES ('ca6c981c-ef89-4323-8cb6-a13cfe3e2e0b', 6, '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', '["ca6c981c-ef89-4323-8cb6-a13cfe3e2e0b","35dbe5c6-89a2-4fc4-bf88-a58e8bd858d4","55373b9d-02e2-4c88-855c-d327508a3ca2"]', 5640, 'paid', 1799274904284, 1799274904441, NULL, NULL, 1799274904461, 'd5939d66-9f19-4296-8258-5339ee01fbcb', 'card', 'succeeded', NULL, 0, 'test_d5939d66-9f19-4296-8258-5339ee01fbcb', NULL, 5640, 1799274904321);
-INSERT INTO public.orders VALUES ('a080b998-f97b-4f1d-81ba-927bb710e062', 2, '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', '["a080b998-f97b-4f1d-81ba-927bb710e062"]', 19840, 'paid', 1799274904509, 1799274904567, NULL, NULL, NULL, 'fabb4590-a27c-4357-ae53-2b9cf5a786ba', 'card', 'succeeded', NULL, 0, 'test_fabb4590-a27c-4357-ae53-2b9cf5a786ba', NULL, 19840, 1799274904567);
-INSERT INTO public.orders VALUES ('b806395b-8ec5-483d-9f2d-c79106b25ffe', 3, '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', '["b806395b-8ec5-483d-9f2d-c79106b25ffe"]', 49140, 'paid', 1799274903707, 1799274904567, NULL, NULL, NULL, '0599c6b2-d922-4074-870d-0c0a0c289f55', 'card', 'succeeded', NULL, 0, 'test_0599c6b2-d922-4074-870d-0c0a0c289f55', NULL, 49140, 1799274903733);
-INSERT INTO public.orders VALUES ('d176edcf-8dca-46d9-891e-bbeac4ca3c30', 2, '0d4de621-2f23-409f-afa1-6deed82a42fa', '0d4de621-2f23-409f-afa1-6deed82a42fa', '["d176edcf-8dca-46d9-891e-bbeac4ca3c30"]', 1410, 'paid', 1799274904722, 1799274904743, NULL, NULL, NULL, '26680bbf-4971-4f4f-a014-af33de23efae', 'card', 'succeeded', NULL, 0, 'test_26680bbf-4971-4f4f-a014-af33de23efae', NULL, 1410, 1799274904743);
-INSERT INTO public.orders VALUES ('eedf9b28-d996-4655-83b6-d47c6561c348', 2, 'dceb0ed4-271e-4020-9b83-79b2e1ef870a', 'dceb0ed4-271e-4020-9b83-79b2e1ef870a', '["eedf9b28-d996-4655-83b6-d47c6561c348"]', 1410, 'paid', 1799274904842, 1799274904869, NULL, NULL, NULL, '727db0dc-3c3d-4aa4-aac0-156ce3e0697f', 'card', 'succeeded', NULL, 1, 'test_727db0dc-3c3d-4aa4-aac0-156ce3e0697f', NULL, 1410, 1799274904869);
+INSERT INTO public.orders VALUES ('187b4624-f507-4900-8039-10e0efeabec4', 2, '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', '["187b4624-f507-4900-8039-10e0efeabec4"]', 1410, 'paid', 1799279891305, 1799279891359, NULL, NULL, NULL, 'd1862523-1070-844b-85db-a1ccf883b5d3', 'card', 'succeeded', NULL, 0, 'test_d1862523-1070-844b-85db-a1ccf883b5d3', NULL, 1410, 1799279891359);
+INSERT INTO public.orders VALUES ('7c901730-056f-4d67-8d7b-4da1bf0e97a6', 0, '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', '["7c901730-056f-4d67-8d7b-4da1bf0e97a6"]', 1410, 'pendingPayment', 1799279891479, 1799279891479, 1799280791479, NULL, NULL, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, NULL);
+INSERT INTO public.orders VALUES ('7715329c-b893-42b8-8484-be7934b60663', 2, '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', '["7715329c-b893-42b8-8484-be7934b60663"]', 1410, 'pendingPayment', 1799279891494, 1799279891508, 1799279901508, NULL, NULL, '7e3a0ca0-860e-8702-8b9d-b475111dbe96', 'qr', 'pending', '{"payerRef":"459c19ee-48b9-40d6-a952-968ea479d414","email":"c10ed7f5-be63-4c93-81dd-2c1128144072@example.com"}', 0, 'test_7e3a0ca0-860e-8702-8b9d-b475111dbe96', 'http://127.0.0.1:44851/test-provider/approvals/7e3a0ca0-860e-8702-8b9d-b475111dbe96', NULL, NULL);
+INSERT INTO public.orders VALUES ('d53e9585-ebdc-454c-b9ed-5b170cb940c8', 4, '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', '["d53e9585-ebdc-454c-b9ed-5b170cb940c8"]', 1410, 'paid', 1799279891519, 1799279891614, NULL, NULL, NULL, '46d2ed60-3a93-85b3-86f3-35a697cf59b3', 'card', 'succeeded', NULL, 1, 'test_46d2ed60-3a93-85b3-86f3-35a697cf59b3', NULL, 1410, 1799279891552);
+INSERT INTO public.orders VALUES ('9005a217-e548-414e-a3f3-cd54eb149ba8', 2, '459c19ee-48b9-40d6-a952-968ea479d414', 'f2bb1080-956e-47e3-a330-a77a1c3b4fe6', '["9005a217-e548-414e-a3f3-cd54eb149ba8"]', 2400, 'paid', 1799279891759, 1799279891784, NULL, NULL, NULL, '625629c3-9f6f-8cad-8d35-a36189e31cc8', 'card', 'succeeded', NULL, 0, 'test_625629c3-9f6f-8cad-8d35-a36189e31cc8', NULL, 2400, 1799279891784);
+INSERT INTO public.orders VALUES ('670b7373-29f0-4f68-b204-9e5bfbb16618', 6, '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', '["670b7373-29f0-4f68-b204-9e5bfbb16618","5338fae4-c7ff-40e6-abc1-36ca95934927","b11c9c1c-9668-426c-ba3d-1bdf88d915b1"]', 5640, 'paid', 1799279891843, 1799279891946, NULL, NULL, 1799279891957, 'fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8', 'card', 'succeeded', NULL, 0, 'test_fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8', NULL, 5640, 1799279891853);
+INSERT INTO public.orders VALUES ('db6f6be4-1594-4c75-9733-3fec0fbddd17', 2, '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', '["db6f6be4-1594-4c75-9733-3fec0fbddd17"]', 19840, 'paid', 1799279891981, 1799279892012, NULL, NULL, NULL, '9c3dfb73-9bfc-8933-8ec5-25d3582e39db', 'card', 'succeeded', NULL, 0, 'test_9c3dfb73-9bfc-8933-8ec5-25d3582e39db', NULL, 19840, 1799279892012);
+INSERT INTO public.orders VALUES ('5816863c-5794-42a2-87d0-693aedd875ec', 3, '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', '["5816863c-5794-42a2-87d0-693aedd875ec"]', 49140, 'paid', 1799279891405, 1799279892012, NULL, NULL, NULL, '5d7c5795-73a0-8dba-8e5b-44f88ed8f9a9', 'card', 'succeeded', NULL, 0, 'test_5d7c5795-73a0-8dba-8e5b-44f88ed8f9a9', NULL, 49140, 1799279891451);
+INSERT INTO public.orders VALUES ('b86c7fc7-b996-41ce-9f7c-568c4411a81e', 2, '23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', '23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', '["b86c7fc7-b996-41ce-9f7c-568c4411a81e"]', 1410, 'paid', 1799279892128, 1799279892151, NULL, NULL, NULL, '24f0fe4d-90b8-8b6a-864e-da50ae27018e', 'card', 'succeeded', NULL, 0, 'test_24f0fe4d-90b8-8b6a-864e-da50ae27018e', NULL, 1410, 1799279892151);
+INSERT INTO public.orders VALUES ('51f9ac89-6259-4f03-86a1-2babfaabfe6b', 2, '82893e88-edb1-4870-891f-0f5c5bb7df66', '82893e88-edb1-4870-891f-0f5c5bb7df66', '["51f9ac89-6259-4f03-86a1-2babfaabfe6b"]', 1410, 'paid', 1799279892225, 1799279892238, NULL, NULL, NULL, 'a0a76c9d-db7c-8ba2-86cd-594e5a71a54a', 'card', 'succeeded', NULL, 1, 'test_a0a76c9d-db7c-8ba2-86cd-594e5a71a54a', NULL, 1410, 1799279892238);
 
 
 --
 -- Data for Name: providerCharges; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."providerCharges" VALUES ('983ac7e2-50da-4124-aa7d-f2db886037e7', 'cf794b73-40b5-4601-9bd4-b83ed626183c', 1410, 0, 'succeeded', 'tok_ok', NULL, 1799274903635, 'card', NULL);
-INSERT INTO public."providerCharges" VALUES ('0599c6b2-d922-4074-870d-0c0a0c289f55', 'b806395b-8ec5-483d-9f2d-c79106b25ffe', 49140, 0, 'succeeded', 'tok_ok', NULL, 1799274903730, 'card', NULL);
-INSERT INTO public."providerCharges" VALUES ('24863577-2e29-46c4-9015-45ec927e0512', '7609c377-0535-41ef-8522-bc65e7ac8db2', 1410, 0, 'pending', NULL, NULL, 1799274903815, 'qr', NULL);
-INSERT INTO public."providerCharges" VALUES ('bbf998f7-98e3-48a3-a8ac-224be00041cc', '579d8cae-71ff-42d6-b2fe-69af8b31c52a', 1410, 1190, 'succeeded', 'tok_ok', NULL, 1799274903858, 'card', '28755b29-a57b-451a-8890-52d2403d79ef');
-INSERT INTO public."providerCharges" VALUES ('a267778d-eccd-4ff7-bade-a3ccc7a2ba03', '7f83ee01-d713-48c3-969f-dafef56e0ee3', 2400, 0, 'succeeded', 'tok_ok', NULL, 1799274904159, 'card', NULL);
-INSERT INTO public."providerCharges" VALUES ('d5939d66-9f19-4296-8258-5339ee01fbcb', 'ca6c981c-ef89-4323-8cb6-a13cfe3e2e0b', 5640, 3000, 'succeeded', 'tok_ok', NULL, 1799274904318, 'card', NULL);
-INSERT INTO public."providerCharges" VALUES ('fabb4590-a27c-4357-ae53-2b9cf5a786ba', 'a080b998-f97b-4f1d-81ba-927bb710e062', 19840, 0, 'succeeded', 'tok_ok', NULL, 1799274904563, 'card', NULL);
-INSERT INTO public."providerCharges" VALUES ('26680bbf-4971-4f4f-a014-af33de23efae', 'd176edcf-8dca-46d9-891e-bbeac4ca3c30', 1410, 0, 'succeeded', 'tok_ok', NULL, 1799274904740, 'card', NULL);
-INSERT INTO public."providerCharges" VALUES ('727db0dc-3c3d-4aa4-aac0-156ce3e0697f', 'eedf9b28-d996-4655-83b6-d47c6561c348', 1410, 0, 'succeeded', 'tok_ok', NULL, 1799274904866, 'card', 'dceb0ed4-271e-4020-9b83-79b2e1ef870a');
+INSERT INTO public."providerCharges" VALUES ('d1862523-1070-844b-85db-a1ccf883b5d3', '187b4624-f507-4900-8039-10e0efeabec4', 1410, 0, 'succeeded', 'tok_ok', NULL, 1799279891353, 'card', NULL);
+INSERT INTO public."providerCharges" VALUES ('5d7c5795-73a0-8dba-8e5b-44f88ed8f9a9', '5816863c-5794-42a2-87d0-693aedd875ec', 49140, 0, 'succeeded', 'tok_ok', NULL, 1799279891444, 'card', NULL);
+INSERT INTO public."providerCharges" VALUES ('7e3a0ca0-860e-8702-8b9d-b475111dbe96', '7715329c-b893-42b8-8484-be7934b60663', 1410, 0, 'pending', NULL, NULL, 1799279891506, 'qr', NULL);
+INSERT INTO public."providerCharges" VALUES ('46d2ed60-3a93-85b3-86f3-35a697cf59b3', 'd53e9585-ebdc-454c-b9ed-5b170cb940c8', 1410, 1190, 'succeeded', 'tok_ok', NULL, 1799279891549, 'card', '459c19ee-48b9-40d6-a952-968ea479d414');
+INSERT INTO public."providerCharges" VALUES ('625629c3-9f6f-8cad-8d35-a36189e31cc8', '9005a217-e548-414e-a3f3-cd54eb149ba8', 2400, 0, 'succeeded', 'tok_ok', NULL, 1799279891780, 'card', NULL);
+INSERT INTO public."providerCharges" VALUES ('fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8', '670b7373-29f0-4f68-b204-9e5bfbb16618', 5640, 3000, 'succeeded', 'tok_ok', NULL, 1799279891852, 'card', NULL);
+INSERT INTO public."providerCharges" VALUES ('9c3dfb73-9bfc-8933-8ec5-25d3582e39db', 'db6f6be4-1594-4c75-9733-3fec0fbddd17', 19840, 0, 'succeeded', 'tok_ok', NULL, 1799279892011, 'card', NULL);
+INSERT INTO public."providerCharges" VALUES ('24f0fe4d-90b8-8b6a-864e-da50ae27018e', 'b86c7fc7-b996-41ce-9f7c-568c4411a81e', 1410, 0, 'succeeded', 'tok_ok', NULL, 1799279892149, 'card', NULL);
+INSERT INTO public."providerCharges" VALUES ('a0a76c9d-db7c-8ba2-86cd-594e5a71a54a', '51f9ac89-6259-4f03-86a1-2babfaabfe6b', 1410, 0, 'succeeded', 'tok_ok', NULL, 1799279892237, 'card', '82893e88-edb1-4870-891f-0f5c5bb7df66');
 
 
 --
 -- Data for Name: providerRefunds; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."providerRefunds" VALUES ('bbf998f7-98e3-48a3-a8ac-224be00041cc', 'return-bbf998f7-98e3-48a3-a8ac-224be00041cc');
-INSERT INTO public."providerRefunds" VALUES ('d5939d66-9f19-4296-8258-5339ee01fbcb', 'return-d5939d66-9f19-4296-8258-5339ee01fbcb-1-0');
-INSERT INTO public."providerRefunds" VALUES ('d5939d66-9f19-4296-8258-5339ee01fbcb', 'return-d5939d66-9f19-4296-8258-5339ee01fbcb-2-0');
+INSERT INTO public."providerRefunds" VALUES ('46d2ed60-3a93-85b3-86f3-35a697cf59b3', 'return-46d2ed60-3a93-85b3-86f3-35a697cf59b3');
+INSERT INTO public."providerRefunds" VALUES ('fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8', 'return-fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8-1-0');
+INSERT INTO public."providerRefunds" VALUES ('fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8', 'return-fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8-2-0');
 
 
 --
 -- Data for Name: provider_migration; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.provider_migration VALUES ('001-ledger', '2027-01-06T22:35:03.338Z');
-INSERT INTO public.provider_migration VALUES ('002-card-page', '2027-01-06T22:35:03.340Z');
+INSERT INTO public.provider_migration VALUES ('001-ledger', '2027-01-06T23:58:11.039Z');
+INSERT INTO public.provider_migration VALUES ('002-card-page', '2027-01-06T23:58:11.041Z');
 
 
 --
 -- Data for Name: refunds; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.refunds VALUES ('b21471fa-99a9-4fc3-858c-0c4cafec6908', '579d8cae-71ff-42d6-b2fe-69af8b31c52a', 0, '579d8cae-71ff-42d6-b2fe-69af8b31c52a', 'rider', NULL, NULL, 1190, 220, '{"formula":"months","priceYen":1410,"usedMonths":0,"oneMonthYen":0,"feeYen":220,"returnedYen":1190}', 'return-bbf998f7-98e3-48a3-a8ac-224be00041cc', 'returned', 1799274903893, 1799274903919);
-INSERT INTO public.refunds VALUES ('9028c9cd-11be-42be-934c-ea08fb0d8530', 'ca6c981c-ef89-4323-8cb6-a13cfe3e2e0b', 0, '35dbe5c6-89a2-4fc4-bf88-a58e8bd858d4', 'rider', NULL, NULL, 2600, 220, '{"formula":"months","priceYen":2820,"usedMonths":0,"oneMonthYen":0,"feeYen":220,"returnedYen":2600}', 'return-d5939d66-9f19-4296-8258-5339ee01fbcb-1-0', 'returned', 1799274904371, 1799274904396);
-INSERT INTO public.refunds VALUES ('209aeac9-aca6-44e0-9f2a-8a73c29c6d7c', 'ca6c981c-ef89-4323-8cb6-a13cfe3e2e0b', 1, '55373b9d-02e2-4c88-855c-d327508a3ca2', 'staff', 'clerk@railway.example', 'The train was late', 400, 0, NULL, 'return-d5939d66-9f19-4296-8258-5339ee01fbcb-2-0', 'returned', 1799274904408, 1799274904441);
-INSERT INTO public.refunds VALUES ('57913b03-2672-48e6-bf08-f7f7815f43d3', 'b806395b-8ec5-483d-9f2d-c79106b25ffe', 0, 'b806395b-8ec5-483d-9f2d-c79106b25ffe', 'passChange', NULL, NULL, 0, 0, '{"formula":"months","priceYen":49140,"usedMonths":1,"oneMonthYen":49140,"feeYen":220,"returnedYen":0}', 'return-0599c6b2-d922-4074-870d-0c0a0c289f55', 'returned', 1799274904567, 1799274904567);
+INSERT INTO public.refunds VALUES ('304a5940-52b8-4b9b-9b20-af34c6fda5fa', 'd53e9585-ebdc-454c-b9ed-5b170cb940c8', 0, 'd53e9585-ebdc-454c-b9ed-5b170cb940c8', 'rider', NULL, NULL, 1190, 220, '{"formula":"months","priceYen":1410,"usedMonths":0,"oneMonthYen":0,"feeYen":220,"returnedYen":1190}', 'return-46d2ed60-3a93-85b3-86f3-35a697cf59b3', 'returned', 1799279891586, 1799279891614);
+INSERT INTO public.refunds VALUES ('2ccaf4ad-e83c-40c9-8037-777322599bac', '670b7373-29f0-4f68-b204-9e5bfbb16618', 0, '5338fae4-c7ff-40e6-abc1-36ca95934927', 'rider', NULL, NULL, 2600, 220, '{"formula":"months","priceYen":2820,"usedMonths":0,"oneMonthYen":0,"feeYen":220,"returnedYen":2600}', 'return-fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8-1-0', 'returned', 1799279891895, 1799279891916);
+INSERT INTO public.refunds VALUES ('d50e20d2-67b9-40f7-a91b-1050c6f3a791', '670b7373-29f0-4f68-b204-9e5bfbb16618', 1, 'b11c9c1c-9668-426c-ba3d-1bdf88d915b1', 'staff', 'clerk@railway.example', 'The train was late', 400, 0, NULL, 'return-fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8-2-0', 'returned', 1799279891935, 1799279891946);
+INSERT INTO public.refunds VALUES ('8e58e03d-87a0-4cae-9a48-1437834f2899', '5816863c-5794-42a2-87d0-693aedd875ec', 0, '5816863c-5794-42a2-87d0-693aedd875ec', 'passChange', NULL, NULL, 0, 0, '{"formula":"months","priceYen":49140,"usedMonths":1,"oneMonthYen":49140,"feeYen":220,"returnedYen":0}', 'return-5d7c5795-73a0-8dba-8e5b-44f88ed8f9a9', 'returned', 1799279892012, 1799279892012);
 
 
 --
@@ -663,100 +663,100 @@ INSERT INTO public."serviceFacts" VALUES ('railway', '{"zone":[{"since":0,"minut
 -- Data for Name: sessions; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.sessions VALUES ('MJgKiU11jUojXrDIB5rl4fnU8ixa2pv2839Rg9Y-2vI', '28755b29-a57b-451a-8890-52d2403d79ef', 1833834903475, 'f52be65f-1092-4785-b643-05d4ee093e22', NULL, NULL, 1799274903475, NULL);
-INSERT INTO public.sessions VALUES ('2LSx0P9Gk62rl8ZcvWhBRQ3NlQrY4kMxbkeJ5aDaHYo', '167cb132-c6d9-4bb7-96c6-7b3b724c64d2', 1833834903985, 'fb8f56cc-d46b-4765-8867-da511d2ebabd', NULL, NULL, 1799274903985, NULL);
-INSERT INTO public.sessions VALUES ('zR3kc-uzwzEhPzYttTEX6tNiV6Mdv3EydmMwtWeNiM8', '0d4de621-2f23-409f-afa1-6deed82a42fa', 1833834904695, 'f7426075-55ed-4c41-a2c1-54ec230ee776', 'A06_JzxtMCfS8azYhTWgfrys6n0lnElHTEJognYXyTk', 'Pixel 9', 1799274904695, NULL);
-INSERT INTO public.sessions VALUES ('90AMk4QxOOr8KPkYs6a03RHyT_Uk-cHm5nZvmtU2rKw', '0d4de621-2f23-409f-afa1-6deed82a42fa', 1833834904768, '651e265d-ef06-4eed-aceb-465e6a2f64d7', '1Iwq0qMkDBc7FyTshvX0U3N8ayZrweERdrZ62oshLp0', 'Pixel 9', 1799274904768, NULL);
+INSERT INTO public.sessions VALUES ('jcwTsUFed4LR7Qx4wjW-NYOmWzB6Wzslqi6F9Lrlan0', '459c19ee-48b9-40d6-a952-968ea479d414', 1833839891189, '7aa5e3f1-cffe-4271-a9f0-51d40dfb1f3e', NULL, NULL, 1799279891189, NULL);
+INSERT INTO public.sessions VALUES ('AkEOgFTnIU09qgXM447Yo4-dT5787pm-ot6drTH0bqk', 'f2bb1080-956e-47e3-a330-a77a1c3b4fe6', 1833839891654, '35371d7f-27ea-4e9e-a641-df74832261a6', NULL, NULL, 1799279891654, NULL);
+INSERT INTO public.sessions VALUES ('hTSP2Uzk0VaoGljJyx033Hf4z5jysy391sm341roBjs', '23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', 1833839892111, '735182cc-22c2-4a41-824a-aaff8caf573c', 'gKmIW9LDmu7qxmFrfuK02d1BxM5v6V13quboOjKvb04', 'Pixel 9', 1799279892111, NULL);
+INSERT INTO public.sessions VALUES ('r3u6KMzWrZ6PAtIKEKl36scVzFjmUJnuKPfSXI6wYEk', '23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', 1833839892189, 'f9870656-f5ad-4f9e-9c95-0e4e7ef15f77', 'nnDuwMhRJeByAGddCI-N0lWMqZqNLRxdjDWAyQ2Zhb8', 'Pixel 9', 1799279892189, NULL);
 
 
 --
 -- Data for Name: shares; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.shares VALUES ('cf794b73-40b5-4601-9bd4-b83ed626183c', 'main', 330);
-INSERT INTO public.shares VALUES ('cf794b73-40b5-4601-9bd4-b83ed626183c', 'partner', 1080);
-INSERT INTO public.shares VALUES ('b806395b-8ec5-483d-9f2d-c79106b25ffe', 'main', 10260);
-INSERT INTO public.shares VALUES ('b806395b-8ec5-483d-9f2d-c79106b25ffe', 'partner', 38880);
-INSERT INTO public.shares VALUES ('1b83b2ef-2b15-4469-a511-6cda94478d8e', 'main', 330);
-INSERT INTO public.shares VALUES ('1b83b2ef-2b15-4469-a511-6cda94478d8e', 'partner', 1080);
-INSERT INTO public.shares VALUES ('7609c377-0535-41ef-8522-bc65e7ac8db2', 'main', 330);
-INSERT INTO public.shares VALUES ('7609c377-0535-41ef-8522-bc65e7ac8db2', 'partner', 1080);
-INSERT INTO public.shares VALUES ('579d8cae-71ff-42d6-b2fe-69af8b31c52a', 'main', 330);
-INSERT INTO public.shares VALUES ('579d8cae-71ff-42d6-b2fe-69af8b31c52a', 'partner', 1080);
-INSERT INTO public.shares VALUES ('7f83ee01-d713-48c3-969f-dafef56e0ee3', 'main', 2400);
-INSERT INTO public.shares VALUES ('ca6c981c-ef89-4323-8cb6-a13cfe3e2e0b', 'main', 330);
-INSERT INTO public.shares VALUES ('ca6c981c-ef89-4323-8cb6-a13cfe3e2e0b', 'partner', 1080);
-INSERT INTO public.shares VALUES ('35dbe5c6-89a2-4fc4-bf88-a58e8bd858d4', 'main', 660);
-INSERT INTO public.shares VALUES ('35dbe5c6-89a2-4fc4-bf88-a58e8bd858d4', 'partner', 2160);
-INSERT INTO public.shares VALUES ('55373b9d-02e2-4c88-855c-d327508a3ca2', 'main', 330);
-INSERT INTO public.shares VALUES ('55373b9d-02e2-4c88-855c-d327508a3ca2', 'partner', 1080);
-INSERT INTO public.shares VALUES ('a080b998-f97b-4f1d-81ba-927bb710e062', 'main', 19840);
-INSERT INTO public.shares VALUES ('d176edcf-8dca-46d9-891e-bbeac4ca3c30', 'main', 330);
-INSERT INTO public.shares VALUES ('d176edcf-8dca-46d9-891e-bbeac4ca3c30', 'partner', 1080);
-INSERT INTO public.shares VALUES ('eedf9b28-d996-4655-83b6-d47c6561c348', 'main', 330);
-INSERT INTO public.shares VALUES ('eedf9b28-d996-4655-83b6-d47c6561c348', 'partner', 1080);
+INSERT INTO public.shares VALUES ('187b4624-f507-4900-8039-10e0efeabec4', 'main', 330);
+INSERT INTO public.shares VALUES ('187b4624-f507-4900-8039-10e0efeabec4', 'partner', 1080);
+INSERT INTO public.shares VALUES ('5816863c-5794-42a2-87d0-693aedd875ec', 'main', 10260);
+INSERT INTO public.shares VALUES ('5816863c-5794-42a2-87d0-693aedd875ec', 'partner', 38880);
+INSERT INTO public.shares VALUES ('7c901730-056f-4d67-8d7b-4da1bf0e97a6', 'main', 330);
+INSERT INTO public.shares VALUES ('7c901730-056f-4d67-8d7b-4da1bf0e97a6', 'partner', 1080);
+INSERT INTO public.shares VALUES ('7715329c-b893-42b8-8484-be7934b60663', 'main', 330);
+INSERT INTO public.shares VALUES ('7715329c-b893-42b8-8484-be7934b60663', 'partner', 1080);
+INSERT INTO public.shares VALUES ('d53e9585-ebdc-454c-b9ed-5b170cb940c8', 'main', 330);
+INSERT INTO public.shares VALUES ('d53e9585-ebdc-454c-b9ed-5b170cb940c8', 'partner', 1080);
+INSERT INTO public.shares VALUES ('9005a217-e548-414e-a3f3-cd54eb149ba8', 'main', 2400);
+INSERT INTO public.shares VALUES ('670b7373-29f0-4f68-b204-9e5bfbb16618', 'main', 330);
+INSERT INTO public.shares VALUES ('670b7373-29f0-4f68-b204-9e5bfbb16618', 'partner', 1080);
+INSERT INTO public.shares VALUES ('5338fae4-c7ff-40e6-abc1-36ca95934927', 'main', 660);
+INSERT INTO public.shares VALUES ('5338fae4-c7ff-40e6-abc1-36ca95934927', 'partner', 2160);
+INSERT INTO public.shares VALUES ('b11c9c1c-9668-426c-ba3d-1bdf88d915b1', 'main', 330);
+INSERT INTO public.shares VALUES ('b11c9c1c-9668-426c-ba3d-1bdf88d915b1', 'partner', 1080);
+INSERT INTO public.shares VALUES ('db6f6be4-1594-4c75-9733-3fec0fbddd17', 'main', 19840);
+INSERT INTO public.shares VALUES ('b86c7fc7-b996-41ce-9f7c-568c4411a81e', 'main', 330);
+INSERT INTO public.shares VALUES ('b86c7fc7-b996-41ce-9f7c-568c4411a81e', 'partner', 1080);
+INSERT INTO public.shares VALUES ('51f9ac89-6259-4f03-86a1-2babfaabfe6b', 'main', 330);
+INSERT INTO public.shares VALUES ('51f9ac89-6259-4f03-86a1-2babfaabfe6b', 'partner', 1080);
 
 
 --
 -- Data for Name: signInCodes; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."signInCodes" VALUES ('33253bfc-2322-4078-8f84-e09147f4297c', '-7wCe0zmlypcQ9VOM85CvykPkpbGj0ryYmmj0GMQmIM', '00XkX9p4k1uweeM6YJFadWagvVtSj42T-a3o4nRmLOg', 1, 'EsoXtJryKJQ28wPgFmAwoh5SXSZuIJJnQzgBqP1AcaA', '{}', 1799275504921, NULL);
+INSERT INTO public."signInCodes" VALUES ('44a9c7d8-9512-4998-b701-11025673fcf9', 'PEKCGZrWXv_dXf_cVYvBoqDaUngIQPUMiGuNMrWQqdU', 'wXGSEqVyfNv6M02p6zDCEY54F3heQ3gDtApL1LZXP0E', 1, 'EsoXtJryKJQ28wPgFmAwoh5SXSZuIJJnQzgBqP1AcaA', '{}', 1799280492255, NULL);
 
 
 --
 -- Data for Name: staff; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.staff VALUES ('clerk@railway.example', 1799274904596);
+INSERT INTO public.staff VALUES ('clerk@railway.example', 1799279892033);
 
 
 --
 -- Data for Name: staffSessions; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."staffSessions" VALUES ('8s9U-led4jOJFTqty4xCeVN-lo4palacPzJ0btri1Nw', 'clerk@railway.example', 1799318104622);
+INSERT INTO public."staffSessions" VALUES ('ffizWfQiPHbXrO7lJB7Ky__Pes-lm5A7D0Rdd-I8lJ0', 'clerk@railway.example', 1799323092062);
 
 
 --
 -- Data for Name: ticketCopies; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."ticketCopies" VALUES ('0d4de621-2f23-409f-afa1-6deed82a42fa', 'f7426075-55ed-4c41-a2c1-54ec230ee776', 'd176edcf-8dca-46d9-891e-bbeac4ca3c30', '2027-01-07');
+INSERT INTO public."ticketCopies" VALUES ('23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', '735182cc-22c2-4a41-824a-aaff8caf573c', 'b86c7fc7-b996-41ce-9f7c-568c4411a81e', '2027-01-07');
 
 
 --
 -- Data for Name: tickets; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.tickets VALUES ('b806395b-8ec5-483d-9f2d-c79106b25ffe', 2, 'b806395b-8ec5-483d-9f2d-c79106b25ffe', '392884623153', '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', 'commuter', 'commuter-work-1', '2027-01-07', '2027-02-06', 49140, 49140, 220, 10, 'months', 0, 'refunded', 1799274903707, 1799274903733, NULL, NULL, NULL, NULL, NULL, '勅使河原 瑠璃', 'テシガワラ ルリ', '1971-11-23', '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"commuter","routeId":"kochi~nahari~4wz9ym","termMonths":1,"purpose":"work"}', '{"name":"通勤定期 1か月","nameEn":"Commuter pass · Work · 1 month","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":true},"areas":[],"coversFare":true,"coversExpress":false,"personal":true,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('1b83b2ef-2b15-4469-a511-6cda94478d8e', 0, '1b83b2ef-2b15-4469-a511-6cda94478d8e', '779817073848', '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'pendingPayment', 1799274903770, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('7609c377-0535-41ef-8522-bc65e7ac8db2', 0, '7609c377-0535-41ef-8522-bc65e7ac8db2', '472383356031', '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'pendingPayment', 1799274903790, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('579d8cae-71ff-42d6-b2fe-69af8b31c52a', 3, '579d8cae-71ff-42d6-b2fe-69af8b31c52a', '353003622760', '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'refunded', 1799274903834, 1799274903861, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('cf794b73-40b5-4601-9bd4-b83ed626183c', 2, 'cf794b73-40b5-4601-9bd4-b83ed626183c', '785069713745', '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799274903586, 1799274903640, 1799274904079, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('7f83ee01-d713-48c3-969f-dafef56e0ee3', 1, '7f83ee01-d713-48c3-969f-dafef56e0ee3', '601341580485', '167cb132-c6d9-4bb7-96c6-7b3b724c64d2', '28755b29-a57b-451a-8890-52d2403d79ef', 'discount', 'all-1-local', '2027-01-07', '2027-01-07', 2400, 0, 220, 10, 'months', 0, 'active', 1799274904137, 1799274904164, NULL, NULL, NULL, NULL, NULL, '山田 花子', 'ヤマダ ハナコ', NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"discount","productId":"all-1-local"}', '{"name":"全線普通列車きっぷ 1日間","nameEn":"All Lines Local Train Pass 1 Day","section":null,"areas":[{"id":"all","name":"全線","nameEn":"Whole network"}],"coversFare":true,"coversExpress":false,"personal":false}');
-INSERT INTO public.tickets VALUES ('ca6c981c-ef89-4323-8cb6-a13cfe3e2e0b', 1, 'ca6c981c-ef89-4323-8cb6-a13cfe3e2e0b', '668754853036', '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799274904284, 1799274904321, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('35dbe5c6-89a2-4fc4-bf88-a58e8bd858d4', 3, 'ca6c981c-ef89-4323-8cb6-a13cfe3e2e0b', '267604440067', '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 2820, 0, 220, 10, 'months', 0, 'refunded', 1799274904284, 1799274904321, NULL, 1799274904450, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":2,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('d176edcf-8dca-46d9-891e-bbeac4ca3c30', 1, 'd176edcf-8dca-46d9-891e-bbeac4ca3c30', '191509464877', '0d4de621-2f23-409f-afa1-6deed82a42fa', '0d4de621-2f23-409f-afa1-6deed82a42fa', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799274904722, 1799274904743, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('55373b9d-02e2-4c88-855c-d327508a3ca2', 3, 'ca6c981c-ef89-4323-8cb6-a13cfe3e2e0b', '514139540058', '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799274904284, 1799274904321, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('a080b998-f97b-4f1d-81ba-927bb710e062', 1, 'a080b998-f97b-4f1d-81ba-927bb710e062', '731828088863', '28755b29-a57b-451a-8890-52d2403d79ef', '28755b29-a57b-451a-8890-52d2403d79ef', 'commuter', 'commuter-work-1', '2027-01-07', '2027-02-06', 19840, 19840, 220, 10, 'months', 0, 'active', 1799274904509, 1799274904567, NULL, NULL, NULL, NULL, 'b806395b-8ec5-483d-9f2d-c79106b25ffe', '勅使河原 瑠璃', 'テシガワラ ルリ', '1971-11-23', '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"commuter","routeId":"kochi~sakawa~eeprh2","termMonths":1,"purpose":"work"}', '{"name":"通勤定期 1か月","nameEn":"Commuter pass · Work · 1 month","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"sakawa","name":"佐川","nameEn":"Sakawa","kana":"さかわ","numbers":["K13"],"operator":"main"},"via":[],"operatingKm":27.6,"bothWays":true},"areas":[],"coversFare":true,"coversExpress":false,"personal":true,"stationIds":["kochi","iriake","engyojiguchi","asahi","kochi-shogyomae","asakura","edagawa","ino","hakawa","omurajinjamae","kusaka","okabana","tosa-kamo","nishi-sakawa","sakawa"],"lineIds":["dosan"]}');
-INSERT INTO public.tickets VALUES ('eedf9b28-d996-4655-83b6-d47c6561c348', 1, 'eedf9b28-d996-4655-83b6-d47c6561c348', '677269519710', 'dceb0ed4-271e-4020-9b83-79b2e1ef870a', 'dceb0ed4-271e-4020-9b83-79b2e1ef870a', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799274904842, 1799274904869, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('5816863c-5794-42a2-87d0-693aedd875ec', 2, '5816863c-5794-42a2-87d0-693aedd875ec', '423276259840', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'commuter', 'commuter-work-1', '2027-01-07', '2027-02-06', 49140, 49140, 220, 10, 'months', 0, 'refunded', 1799279891405, 1799279891451, NULL, NULL, NULL, NULL, NULL, '勅使河原 瑠璃', 'テシガワラ ルリ', '1971-11-23', '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"commuter","routeId":"kochi~nahari~4wz9ym","termMonths":1,"purpose":"work"}', '{"name":"通勤定期 1か月","nameEn":"Commuter pass · Work · 1 month","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":true},"areas":[],"coversFare":true,"coversExpress":false,"personal":true,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('7c901730-056f-4d67-8d7b-4da1bf0e97a6', 0, '7c901730-056f-4d67-8d7b-4da1bf0e97a6', '201629594968', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'pendingPayment', 1799279891479, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('7715329c-b893-42b8-8484-be7934b60663', 0, '7715329c-b893-42b8-8484-be7934b60663', '604355367057', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'pendingPayment', 1799279891494, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('d53e9585-ebdc-454c-b9ed-5b170cb940c8', 3, 'd53e9585-ebdc-454c-b9ed-5b170cb940c8', '976869912523', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'refunded', 1799279891519, 1799279891552, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('187b4624-f507-4900-8039-10e0efeabec4', 2, '187b4624-f507-4900-8039-10e0efeabec4', '879608433374', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799279891305, 1799279891359, 1799279891708, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('9005a217-e548-414e-a3f3-cd54eb149ba8', 1, '9005a217-e548-414e-a3f3-cd54eb149ba8', '293107365663', 'f2bb1080-956e-47e3-a330-a77a1c3b4fe6', '459c19ee-48b9-40d6-a952-968ea479d414', 'discount', 'all-1-local', '2027-01-07', '2027-01-07', 2400, 0, 220, 10, 'months', 0, 'active', 1799279891759, 1799279891784, NULL, NULL, NULL, NULL, NULL, '山田 花子', 'ヤマダ ハナコ', NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"discount","productId":"all-1-local"}', '{"name":"全線普通列車きっぷ 1日間","nameEn":"All Lines Local Train Pass 1 Day","section":null,"areas":[{"id":"all","name":"全線","nameEn":"Whole network"}],"coversFare":true,"coversExpress":false,"personal":false}');
+INSERT INTO public.tickets VALUES ('670b7373-29f0-4f68-b204-9e5bfbb16618', 1, '670b7373-29f0-4f68-b204-9e5bfbb16618', '991061622460', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799279891843, 1799279891853, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('5338fae4-c7ff-40e6-abc1-36ca95934927', 3, '670b7373-29f0-4f68-b204-9e5bfbb16618', '623860538157', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 2820, 0, 220, 10, 'months', 0, 'refunded', 1799279891843, 1799279891853, NULL, 1799279891951, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":2,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('b86c7fc7-b996-41ce-9f7c-568c4411a81e', 1, 'b86c7fc7-b996-41ce-9f7c-568c4411a81e', '427207193226', '23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', '23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799279892128, 1799279892151, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('b11c9c1c-9668-426c-ba3d-1bdf88d915b1', 3, '670b7373-29f0-4f68-b204-9e5bfbb16618', '836797318096', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799279891843, 1799279891853, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('db6f6be4-1594-4c75-9733-3fec0fbddd17', 1, 'db6f6be4-1594-4c75-9733-3fec0fbddd17', '431974481461', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'commuter', 'commuter-work-1', '2027-01-07', '2027-02-06', 19840, 19840, 220, 10, 'months', 0, 'active', 1799279891981, 1799279892012, NULL, NULL, NULL, NULL, '5816863c-5794-42a2-87d0-693aedd875ec', '勅使河原 瑠璃', 'テシガワラ ルリ', '1971-11-23', '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"commuter","routeId":"kochi~sakawa~eeprh2","termMonths":1,"purpose":"work"}', '{"name":"通勤定期 1か月","nameEn":"Commuter pass · Work · 1 month","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"sakawa","name":"佐川","nameEn":"Sakawa","kana":"さかわ","numbers":["K13"],"operator":"main"},"via":[],"operatingKm":27.6,"bothWays":true},"areas":[],"coversFare":true,"coversExpress":false,"personal":true,"stationIds":["kochi","iriake","engyojiguchi","asahi","kochi-shogyomae","asakura","edagawa","ino","hakawa","omurajinjamae","kusaka","okabana","tosa-kamo","nishi-sakawa","sakawa"],"lineIds":["dosan"]}');
+INSERT INTO public.tickets VALUES ('51f9ac89-6259-4f03-86a1-2babfaabfe6b', 1, '51f9ac89-6259-4f03-86a1-2babfaabfe6b', '267235436158', '82893e88-edb1-4870-891f-0f5c5bb7df66', '82893e88-edb1-4870-891f-0f5c5bb7df66', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799279892225, 1799279892238, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
 
 
 --
 -- Data for Name: timetableFeeds; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."timetableFeeds" VALUES ('2027-01-01', '7d01be1245a436277aa2e91f6a6d680ba59f0b23d260d98669c193cb28e5ce68', '{"agency.txt":{"size":26,"gzip":"H4sIAAAAAAAAA0tMT81LrowvycxNrcrPS+VyLM5M1A/Jz67MBwA0tySIGgAAAA=="},"calendar.txt":{"size":125,"gzip":"H4sIAAAAAAAAA1XLMQqAMAyF4d2zZGjqoLcpwUQsaIU0VXp7MU7yhv9bXhW98iIpMxxnYepgTerbW7h8sq2pY9X8ppI1dTR/VCO1xGQCUtgxMOW9A/4WQ5wCBseMccQHWQJiCX0AAAA="},"routes.txt":{"size":38,"gzip":"H4sIAAAAAAAAAyvKLy1Jjc9M0SkCM4oz8otK4vMSc1O5cvKTE3N0ns1c97JhFgBpSDYEJgAAAA=="},"stop_times.txt":{"size":201,"gzip":"H4sIAAAAAAAAAy2LQQ7DIAwE732LD4E2l34GWcFRLBLsgqnU31cELiPtjG2FNXCEaqKh0qdR3giwFP7iGYwvgkiKxVqhMe9LjqC8pabBfkoQi2iQfR/rlA2NJQeOjyySwYHz72WZNEx4odU2or/1OpncsM++3f3iVkicsR480qtLv0wePUjCP6wo8VnJAAAA"},"stops.txt":{"size":143,"gzip":"H4sIAAAAAAAAA1WIOw7CMAxAd5/FS3uhyKJBjUziqDYLM4eAgaEDLEVCYkbtaaDkFqiChel91CS70KAuTBQ9Zup8MqdGFiRh3pCtpYtuJY0HI6ZIplssw+F1GoFlRwHL5fg+T8DVz/C7K+D6/9TAIZG2Acv1Me97aJcQJpyH2/PefwA/DM3fjwAAAA=="},"trips.txt":{"size":74,"gzip":"H4sIAAAAAAAAAyvKLy1Jjc9M0SlOLSrLTAYzS4oyC0B0SmZRanJJZn4eXDAjNTGlODM9jysnPzkxRyclMTOnUicvPz9Px0AHAOhx+uFKAAAA"}}');
+INSERT INTO public."timetableFeeds" VALUES ('7d01be1245a436277aa2e91f6a6d680ba59f0b23d260d98669c193cb28e5ce68', 1, '{"agency.txt":{"size":26,"gzip":"H4sIAAAAAAAAA0tMT81LrowvycxNrcrPS+VyLM5M1A/Jz67MBwA0tySIGgAAAA=="},"calendar.txt":{"size":125,"gzip":"H4sIAAAAAAAAA1XLMQqAMAyF4d2zZGjqoLcpwUQsaIU0VXp7MU7yhv9bXhW98iIpMxxnYepgTerbW7h8sq2pY9X8ppI1dTR/VCO1xGQCUtgxMOW9A/4WQ5wCBseMccQHWQJiCX0AAAA="},"routes.txt":{"size":38,"gzip":"H4sIAAAAAAAAAyvKLy1Jjc9M0SkCM4oz8otK4vMSc1O5cvKTE3N0ns1c97JhFgBpSDYEJgAAAA=="},"stop_times.txt":{"size":201,"gzip":"H4sIAAAAAAAAAy2LQQ7DIAwE732LD4E2l34GWcFRLBLsgqnU31cELiPtjG2FNXCEaqKh0qdR3giwFP7iGYwvgkiKxVqhMe9LjqC8pabBfkoQi2iQfR/rlA2NJQeOjyySwYHz72WZNEx4odU2or/1OpncsM++3f3iVkicsR480qtLv0wePUjCP6wo8VnJAAAA"},"stops.txt":{"size":143,"gzip":"H4sIAAAAAAAAA1WIOw7CMAxAd5/FS3uhyKJBjUziqDYLM4eAgaEDLEVCYkbtaaDkFqiChel91CS70KAuTBQ9Zup8MqdGFiRh3pCtpYtuJY0HI6ZIplssw+F1GoFlRwHL5fg+T8DVz/C7K+D6/9TAIZG2Acv1Me97aJcQJpyH2/PefwA/DM3fjwAAAA=="},"trips.txt":{"size":74,"gzip":"H4sIAAAAAAAAAyvKLy1Jjc9M0SlOLSrLTAYzS4oyC0B0SmZRanJJZn4eXDAjNTGlODM9jysnPzkxRyclMTOnUicvPz9Px0AHAOhx+uFKAAAA"}}');
 
 
 --
 -- Data for Name: users; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.users VALUES ('28755b29-a57b-451a-8890-52d2403d79ef', '2075b46d-e805-4171-bd2d-ce72ce070f8c@example.com', '勅使河原 瑠璃', 'テシガワラ ルリ', '1971-11-23', 0, 1799274903471, 'f52be65f-1092-4785-b643-05d4ee093e22', NULL, NULL);
-INSERT INTO public.users VALUES ('167cb132-c6d9-4bb7-96c6-7b3b724c64d2', '68b1e57e-06ce-4788-98c4-4db20d8fba97@example.com', '山田 花子', 'ヤマダ ハナコ', '1985-06-15', 0, 1799274903983, 'fb8f56cc-d46b-4765-8867-da511d2ebabd', NULL, NULL);
-INSERT INTO public.users VALUES ('0d4de621-2f23-409f-afa1-6deed82a42fa', '0671e173-c335-4743-830b-69bb9761eaa6@example.com', '山田 花子', 'ヤマダ ハナコ', '1985-06-15', 0, 1799274904691, '651e265d-ef06-4eed-aceb-465e6a2f64d7', '["2027-01-07"]', NULL);
+INSERT INTO public.users VALUES ('459c19ee-48b9-40d6-a952-968ea479d414', 'c10ed7f5-be63-4c93-81dd-2c1128144072@example.com', '勅使河原 瑠璃', 'テシガワラ ルリ', '1971-11-23', 0, 1799279891186, '7aa5e3f1-cffe-4271-a9f0-51d40dfb1f3e', NULL, NULL);
+INSERT INTO public.users VALUES ('f2bb1080-956e-47e3-a330-a77a1c3b4fe6', 'c0290f30-7068-4a52-8ad2-d463a63a6245@example.com', '山田 花子', 'ヤマダ ハナコ', '1985-06-15', 0, 1799279891652, '35371d7f-27ea-4e9e-a641-df74832261a6', NULL, NULL);
+INSERT INTO public.users VALUES ('23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', '1e673448-d3d8-4635-a957-fc02c379e007@example.com', '山田 花子', 'ヤマダ ハナコ', '1985-06-15', 0, 1799279892108, 'f9870656-f5ad-4f9e-9c95-0e4e7ef15f77', '["2027-01-07"]', NULL);
 
 
 --
@@ -1004,7 +1004,7 @@ ALTER TABLE ONLY public.tickets
 --
 
 ALTER TABLE ONLY public."timetableFeeds"
-    ADD CONSTRAINT "timetableFeeds_pkey" PRIMARY KEY ("firstDate");
+    ADD CONSTRAINT "timetableFeeds_pkey" PRIMARY KEY (digest);
 
 
 --

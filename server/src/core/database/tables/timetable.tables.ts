@@ -1,5 +1,5 @@
 export interface TimetableTables {
   myStations: { userId: string; stationId: string; position: number };
-  /** The GTFS feeds still in use, each by its first day. `tables` is a packed copy. */
-  timetableFeeds: { firstDate: string; digest: string; tables: string };
+  /** The GTFS feeds still in use, numbered as they were published. `tables` is a packed copy. */
+  timetableFeeds: { digest: string; edition: number; tables: string };
 }

@@ -47,6 +47,7 @@ export async function readCalendar(tables: FeedTables): Promise<Calendar> {
   const weekly = new Map<string, (DateSpan & { on: boolean[] })[]>();
   const exceptions = new Map<string, boolean>();
   const spans: Calendar['spans'] = new Map();
+  const weeklySpans: Calendar['spans'] = new Map();
   const hasExceptions = tables.has('calendar_dates.txt');
 
   if (tables.has('calendar.txt') || !hasExceptions) {
@@ -60,7 +61,9 @@ export async function readCalendar(tables: FeedTables): Promise<Calendar> {
       }
       addTo(weekly, id, { from, to, on });
       if (on.includes(true)) {
-        spans.set(id, widened({ from, to }, spans.get(id)));
+        const span = widened({ from, to }, spans.get(id));
+        spans.set(id, span);
+        weeklySpans.set(id, span);
       }
     });
   }
@@ -80,6 +83,7 @@ export async function readCalendar(tables: FeedTables): Promise<Calendar> {
 
   return {
     spans,
+    weeklySpans,
     declared: await readDeclaredSpan(tables),
     runsOn: (serviceId, date) =>
       exceptions.get(date + serviceId) ??

@@ -55,6 +55,8 @@ export interface Calendar {
   runsOn(serviceId: string, date: string): boolean;
   /** From each service's first date to its last. One that never runs has none. */
   spans: Map<string, DateSpan>;
+  /** The same by calendar.txt alone. */
+  weeklySpans: Map<string, DateSpan>;
   /** The dates for which feed_info.txt says that the feed is complete. */
   declared: Partial<DateSpan>;
 }

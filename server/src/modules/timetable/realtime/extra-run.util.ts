@@ -81,6 +81,16 @@ function listedRun(
     : undefined;
 }
 
+function dayInForce(editions: Editions, date: string, tripId: string) {
+  const days = editions.daysOf(date);
+  return (
+    days.find(day => {
+      const trip = day.timetable.schedule.trips.get(tripId);
+      return trip && editions.holdsFor(day, trip);
+    }) ?? days.find(({ timetable }) => timetable === editions.on(date))
+  );
+}
+
 /**
  * The run that a DUPLICATED, NEW, ADDED or REPLACEMENT update describes, if it says
  * enough. One that is `listed` has no plan to be late against.
@@ -89,11 +99,11 @@ export function extraRun(editions: Editions, update: TripUpdate, now: number) {
   const copy = isRelated(update.trip, DUPLICATED);
   const { startDate, startTime } =
     (copy && update.tripProperties) || update.trip;
-  const date = parseFeedDate(startDate ?? '');
-  const day = date
-    ? editions.dayOf(date)
-    : editions.daysAround(now).findLast(({ start }) => start <= now);
-  if (!day || (startDate && !date)) {
+  const date = startDate
+    ? parseFeedDate(startDate)
+    : editions.daysAround(now).findLast(({ start }) => start <= now)?.date;
+  const day = date && dayInForce(editions, date, update.trip.tripId ?? '');
+  if (!day) {
     return undefined;
   }
   const { trips } = day.timetable.schedule;

@@ -72,13 +72,19 @@ function shiftStartingAt({ stopTimes: [first], ...trip }: Trip, time: number) {
   return shift !== undefined && gap(shift) <= START_SLACK ? shift : undefined;
 }
 
-function runsOnDay(day: EditionDay, named: TripDescriptor, time?: number) {
+function runsOnDay(
+  editions: Editions,
+  day: EditionDay,
+  named: TripDescriptor,
+  time?: number,
+) {
   const { timetable, date, start } = day;
   return namedTrips(timetable.schedule, named).flatMap(trip => {
     const [only] = trip.shifts.length === 1 ? trip.shifts : [];
     const shift = time === undefined ? only : shiftStartingAt(trip, time);
     return shift !== undefined &&
-      timetable.schedule.runsOn(trip.serviceId, date)
+      timetable.schedule.runsOn(trip.serviceId, date) &&
+      editions.holdsFor(day, trip)
       ? { timetable, trip, origin: start + shift * 1000 }
       : [];
   });
@@ -93,8 +99,12 @@ export function createRunFinder(editions: Editions, now: number) {
 
   function dated(named: TripDescriptor, date: string, time?: number) {
     const on = (serviceDate: string, start?: number) => {
-      const day = editions.dayOf(serviceDate);
-      return day ? runsOnDay(day, named, start) : [];
+      return (
+        editions
+          .daysOf(serviceDate)
+          .map(day => runsOnDay(editions, day, named, start))
+          .find(runs => runs.length > 0) ?? []
+      );
     };
     const runs = on(date, time);
     // Some feeds name Friday's 24:10 as Saturday's 00:10.
@@ -108,7 +118,7 @@ export function createRunFinder(editions: Editions, now: number) {
     const away = (run: Run) => msOutsideRun(run, instant);
     const runs = nearDays.flatMap(day => {
       const isToday = day.start <= now && now < day.start + DAY_MS;
-      return runsOnDay(day, named, time).filter(
+      return runsOnDay(editions, day, named, time).filter(
         run => isToday || away(run) <= OTHER_DAY_MS,
       );
     });
