@@ -1,4 +1,4 @@
-import { UNNAMED_PHONE, type Phone } from '@railticket/contract';
+import { UNNAMED_PHONE, type Phone, type Refusal } from '@railticket/contract';
 import {
   DISPLAY_MOVES,
   RefusalError,
@@ -212,27 +212,31 @@ export function createDisplay(
       );
     },
 
-    /** Call it first in the refund's transaction: its lock holds off a move until that ends. */
-    async checkRefund(trx: Db, session: SessionKey, ticketId: string) {
-      const user = await lockOwnUser(trx, session.userId);
-      if (user.displaySessionId !== session.id) {
-        throw new RefusalError('notDisplayPhone');
+    /** Why this phone may not refund a ticket. The caller's lock on the account holds off a move. */
+    async refundRefusal(
+      trx: Db,
+      { id, userId }: SessionKey,
+      ticketId: string,
+    ): Promise<Refusal | undefined> {
+      if ((await readDisplaySession(trx, userId))?.id !== id) {
+        return { code: 'notDisplayPhone' };
       }
-      const lastDay = (await readCopies(trx, user.id))
+      const lastDay = (await readCopies(trx, userId))
         .filter(copy => copy.ticketId === ticketId)
         .map(copy => copy.lastDay)
         .sort()
         .at(-1);
-      if (lastDay && lastDay >= today()) {
-        const date = addDays(lastDay, 1);
-        const activeThen = await readActiveTickets(trx, user.id, date);
-        throw new RefusalError(
-          'otherPhoneMayShow',
-          activeThen.some(({ id }) => id === ticketId)
-            ? { date }
-            : { reason: 'untilItEnds' },
-        );
+      if (!lastDay || lastDay < today()) {
+        return undefined;
       }
+      const date = addDays(lastDay, 1);
+      const activeThen = await readActiveTickets(trx, userId, date);
+      return {
+        code: 'otherPhoneMayShow',
+        details: activeThen.some(ticket => ticket.id === ticketId)
+          ? { date }
+          : { reason: 'untilItEnds' },
+      };
     },
 
     /** For staff: leaves room for at least one more move. */

@@ -27,8 +27,9 @@ export function createAdvance(
 
   return async function advance(
     read: Order,
-    { givingUp = false } = {},
+    { cancelling = false } = {},
   ): Promise<Order> {
+    const givingUp = cancelling || (await passOrders.isCalledOff(db, read));
     // Decided before the provider is asked, so that the last look comes after the deadline.
     const isLast = givingUp || clock.now() >= paymentDeadline(read);
     let order = read;

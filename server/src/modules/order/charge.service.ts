@@ -6,17 +6,12 @@ import { releaseTokens, saveCard } from './card.repository';
 import { openCase } from './case.repository';
 import { changesAfterLook, isReturned, type Look } from './charge-outcome.util';
 import { lockAccounts, moveOrder, untilMoved } from './order.repository';
-import type { ChargeRequest, Order, Till } from './order.type';
+import { chargeRequestOf, type Order, type Till } from './order.type';
 import { concernsPasses, type PassOrders } from './pass-order.service';
 import { addRefund } from './refund.repository';
 
 /** How long a charge that the provider has never heard of is watched before its key is closed. */
 const UNSEEN_CHARGE_WATCH_MS = 7 * DAY_MS;
-
-const requestOf = ({ chargeRequest }: Order) =>
-  chargeRequest === null
-    ? undefined
-    : (JSON.parse(chargeRequest) as ChargeRequest);
 
 /** A late charge goes back by itself. One of the wrong amount shows a fault, so staff decide. */
 async function oweCharge(trx: Db, order: Order, charge: Charge, now: number) {
@@ -54,9 +49,9 @@ export function createCharging(
 ) {
   async function ask(order: Order, { isLast, givingUp }: Omit<Look, 'charge'>) {
     const key = order.chargeKey!;
-    const request = requestOf(order);
+    const request = chargeRequestOf(order);
     if (request && !isLast && order.providerRef === null) {
-      const { counted: _, ...sent } = request;
+      const { counted: _counted, sessionId: _session, ...sent } = request;
       return provider
         .charge(key, {
           ...sent,
@@ -112,12 +107,18 @@ export function createCharging(
       if (concernsPasses(order) || order.savesCard === 1) {
         await lockAccounts(trx, [order.ownerUserId, order.payerUserId]);
       }
+      if (
+        changes.status === 'paid' &&
+        (await passOrders.isCalledOff(trx, order))
+      ) {
+        changes.status = 'cancelled';
+      }
       const moved = await moveOrder(trx, order, changes, now);
       if (moved?.chargeState !== 'succeeded') {
         return moved;
       }
       const finished = await afterSuccess(trx, moved, look.charge!, now);
-      const counted = requestOf(order)?.counted;
+      const counted = chargeRequestOf(order)?.counted;
       if (counted) {
         await forgiveTry(trx, counted);
       }

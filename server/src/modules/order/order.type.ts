@@ -23,6 +23,8 @@ export interface ChargeRequest {
   email?: string;
   /** What the try was counted against, so that a success can take it back. */
   counted?: { subjects: string[]; at: number };
+  /** The phone that began the payment. */
+  sessionId?: string;
 }
 
 /** What the services of this module share. */
@@ -39,6 +41,11 @@ export const itemOf = (row: Pick<TicketRow, 'item'>) =>
 
 export const selectionOf = (row: Pick<TicketRow, 'selection'>) =>
   JSON.parse(row.selection) as Selection;
+
+export const chargeRequestOf = ({ chargeRequest }: Order) =>
+  chargeRequest === null
+    ? undefined
+    : (JSON.parse(chargeRequest) as ChargeRequest);
 
 export const ticketOf = (order: Order, ticketId: string) =>
   order.tickets.find(({ id }) => id === ticketId)!;

@@ -4,6 +4,7 @@ import {
   getTicket,
   payTicket,
   refundTicket,
+  takeDisplay,
   type Ticket,
 } from '@railticket/contract';
 import { beforeEach, expect, it, onTestFinished } from 'vitest';
@@ -155,6 +156,30 @@ describeOnDatabases('an order with a pass', kind => {
     expect(await read(change)).toMatchObject({ status: 'active' });
     expect(await charges(old)).toEqual([[56_450, 36_390]]);
   });
+
+  it.each([
+    ['closes the page of', false, 0],
+    ['returns the charge of', true, 1],
+  ])(
+    '%s a change once another phone shows the old pass',
+    async (_, approved, chargeCount) => {
+      const old = await buyTicket(rider, PASS);
+      const change = await orderChange(rider, old);
+      const { approvalUrl } = await payByCard(rider, change, 'tok_approval');
+      const otherPhone = await server.signIn(rider.user.email);
+      await otherPhone.call(takeDisplay);
+      if (approved) {
+        await decide(approvalUrl, true);
+      }
+      expect(await read(change)).toMatchObject({ status: 'cancelled' });
+
+      await decide(approvalUrl, true);
+      expect(await charges(change)).toEqual(
+        Array(chargeCount).fill([change.priceYen, change.priceYen]),
+      );
+      expect(await read(old)).toMatchObject({ status: 'active' });
+    },
+  );
 
   it('replaces only a pass that the caller may refund', async () => {
     const [parent, stranger] = [await server.signUp(), await server.signUp()];

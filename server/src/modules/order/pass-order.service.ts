@@ -10,7 +10,7 @@ import type { Db } from '../../core/database/tables';
 import type { TicketRow } from '../../core/database/tables/order.tables';
 import type { CallerSession } from '../../core/http/mount';
 import { findTicket, lockOrder, readOrder } from './order.repository';
-import { ticketOf, type Order, type Till } from './order.type';
+import { chargeRequestOf, ticketOf, type Order, type Till } from './order.type';
 import {
   asPass,
   linkPasses,
@@ -70,11 +70,12 @@ export function createPassOrders({ zone, display }: Till) {
       throw new RefusalError('notRefundable');
     }
     const wanted = asPass(order.tickets[0]!);
-    const refusal = passChangeRefusal(asPass(old), wanted, dayOf(order));
+    const refusal =
+      passChangeRefusal(asPass(old), wanted, dayOf(order)) ??
+      (await display.refundRefusal(trx, session, old.id));
     if (refusal) {
       throw new RefusalError(refusal.code, refusal.details);
     }
-    await display.checkRefund(trx, session, old.id);
   }
 
   return {
@@ -101,6 +102,19 @@ export function createPassOrders({ zone, display }: Till) {
         throw new RefusalError('paymentInProgress');
       }
       refuseOverlaps(order, held);
+    },
+
+    /** Whether a change that is being paid for would now refund a pass which another phone may show. */
+    async isCalledOff(handle: Db, order: Order) {
+      const replacedId = replacedIdOf(order);
+      const id = replacedId && chargeRequestOf(order)?.sessionId;
+      if (!id || (await findTicket(handle, replacedId))!.status !== 'active') {
+        return false;
+      }
+      const phone = { id, userId: order.ownerUserId };
+      return (
+        (await display.refundRefusal(handle, phone, replacedId)) !== undefined
+      );
     },
 
     /** In the transaction that activates `order`, so that the holder never has both or neither. */

@@ -88,6 +88,7 @@ export function createPaying(
       payerRef: user.id,
       email: user.email,
       counted: capped ? tryOf(user.id, source, now) : undefined,
+      sessionId: session.id,
     };
     const setKey = (handle: Db, order: Order) =>
       moveOrder(
@@ -140,7 +141,7 @@ export function createPaying(
     /** Goes through even if the provider is silent: a charge that turns up later is returned. */
     async cancel(userId: string, ticketId: string) {
       const read = await orderPaidBy(userId, ticketId);
-      const looked = await advance(read, { givingUp: true });
+      const looked = await advance(read, { cancelling: true });
       return untilMoved(db, looked, async order => {
         if (order.status !== 'pendingPayment') {
           return order;

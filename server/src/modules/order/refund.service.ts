@@ -65,7 +65,10 @@ export function createRefunds(
           return order;
         }
         const sum = await sumNow(trx, order, ticket);
-        await display.checkRefund(trx, session, id);
+        const refusal = await display.refundRefusal(trx, session, id);
+        if (refusal) {
+          throw new RefusalError(refusal.code, refusal.details);
+        }
         if ((expectedYen ?? sum.returnedYen) !== sum.returnedYen) {
           throw new RefusalError('priceChanged', { priceYen: sum.returnedYen });
         }

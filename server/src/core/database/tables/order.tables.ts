@@ -20,7 +20,7 @@ export interface OrderRow {
   updatedAt: number;
   /** When the sweep must next look at the order; null once nothing is open. */
   dueAt: number | null;
-  /** When the payer cancelled it, which also closes the provider's page. */
+  /** When the payer called it off, which also closes the provider's page. */
   givenUpAt: number | null;
   /** When staff last wrote on one of its refunds or cases, so that an account's deletion finds the notes. */
   notedAt: number | null;
