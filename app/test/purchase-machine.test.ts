@@ -11,7 +11,7 @@ import { focusManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { selectionFor } from '../../server/test/support/buy-ticket';
-import type { Rider } from '../../server/test/support/client';
+import { createCaller, type Rider } from '../../server/test/support/client';
 import { decide, ledgerAt } from '../../server/test/support/provider';
 import { startSession } from '../src/core/session.service';
 import { saveStore, select } from '../src/core/store-access.service';
@@ -166,6 +166,13 @@ it('closes the provider’s card page when the rider cancels', async () => {
   await waitFor(async () =>
     expect(await (await fetch(approvalUrl!)).text()).not.toContain('<form'),
   );
+});
+
+it('reads Cancel on the provider’s card page as cancelled, not declined', async () => {
+  await pay({ method: 'card' });
+  const page = createCaller(select(selectProgress).approvalUrl!);
+  await page.send('POST', '', { cancel: 'true' });
+  expect(await ending()).toEqual({ reason: 'cancelled' });
 });
 
 it('says that an order nobody approved ran out of time, also after a restart', async () => {

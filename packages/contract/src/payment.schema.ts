@@ -27,6 +27,8 @@ export const payment = z.object({
   state: z.enum(['pending', 'succeeded', 'failed', 'refunded']),
   /** A cancelled ticket's payment stays pending for as long as its charge is watched. */
   ticketStatus,
+  /** True where the payer ended it, here or on the provider's page, so a failure is no decline. */
+  calledOff: z.boolean().optional(),
   updatedAt: instant,
   /** Set while the rider must approve, or enter a card, on the provider's page. */
   approvalUrl: z.string().optional(),

@@ -32,7 +32,7 @@ input { width: 100%; min-height: 48px; padding: 8px 12px; font: 1rem system-ui, 
 input[aria-invalid=true] { border-color: var(--bad) }
 button, a { font: inherit; font-weight: 700; min-height: 56px; padding: 8px; border-radius: 8px; cursor: pointer;
   border: 1px solid var(--action); background: var(--action); color: var(--on-action); text-decoration: none }
-button[value=false] { background: none; border-color: var(--soft); color: var(--text) }
+button[value=false], button[name=cancel] { background: none; border-color: var(--soft); color: var(--text) }
 button:active, a:active { opacity: .7 }`;
 
 const styleHash = createHash('sha256').update(STYLE).digest('base64');
@@ -46,7 +46,8 @@ const HEADINGS = {
   card: both('カード情報の入力', 'Enter your card'),
   pending: both('お支払いを承認しますか？', 'Approve this payment?'),
   succeeded: both('お支払いを承認しました', 'Payment approved'),
-  failed: both('お支払いを中止しました', 'Nothing was charged'),
+  failed: both('お支払いは行われませんでした', 'Nothing was charged'),
+  cancelled: both('お支払いを中止しました', 'Payment cancelled'),
 };
 
 const FIELDS = {
@@ -94,7 +95,7 @@ const cardEntry = (refill?: Refill) =>
   html`<form method="post">
     ${(['number', 'expiry', 'cvc'] as const).map(name => cardField(name, refill))}
     <button>${both('支払う', 'Pay')}</button>
-    <button name="approve" value="false">${both('やめる', 'Cancel')}</button>
+    <button name="cancel" value="true">${both('やめる', 'Cancel')}</button>
   </form>`;
 
 function meansOfPayment({ method, cardToken }: ChargeRow) {

@@ -12,7 +12,7 @@ export interface ChargeRow {
   ticketId: string;
   amountYen: number;
   refundedYen: number;
-  state: Charge['state'];
+  state: Charge['state'] | 'cancelled';
   method: ChargeOrder['method'] | null;
   /** A test card's own token. Null for the wallet, and until a card is entered. */
   cardToken: string | null;

@@ -41,7 +41,9 @@ export function chargeOf(row: ChargeRow, baseUrl: string): Charge {
   const card = cardOfToken(row.cardToken);
   return {
     ref: `test_${row.key}`,
-    state: row.state,
+    ...(row.state === 'cancelled'
+      ? { state: 'failed', cancelled: true }
+      : { state: row.state }),
     amountYen: row.amountYen,
     refundedYen: row.refundedYen,
     approvalUrl:
@@ -141,6 +143,8 @@ export function createLedger(db: LedgerDb, { approveEveryCard = false } = {}) {
         })
       );
     },
+
+    cancel: (key: string) => change(key, { state: 'cancelled' }),
 
     async removeCard(token: string) {
       await forgetCard(db, token.slice(SAVED.length));

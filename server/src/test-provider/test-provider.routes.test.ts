@@ -105,6 +105,7 @@ describe('the test provider', () => {
   it.each([
     [{ expiry: '１２９９' }, 'succeeded', 'Payment approved'],
     [{ number: '4000-0000-0000-0002' }, 'failed', 'Nothing was charged'],
+    [{ cancel: 'true' }, 'failed', 'Payment cancelled'],
     [{ number: '4000000000003220' }, 'pending', 'Approve this payment?'],
     [{ number: '"><b>' }, 'pending', 'value="&quot;&gt;&lt;b&gt;"'],
     [{ expiry: '01/20' }, 'pending', 'Give a future MM/YY'],

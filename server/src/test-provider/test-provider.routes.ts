@@ -21,6 +21,7 @@ const byRefundKey = z.object({ key, refundKey: key });
 const savedCard = z.object({ token: z.string().max(200) });
 const pageAnswer = z.union([
   z.object({ approve: z.union([z.boolean(), z.stringbool()]) }),
+  z.object({ cancel: z.literal('true') }),
   z.record(cardForm.keyof(), z.string().max(100)),
 ]);
 const ledgerQuery = z
@@ -91,7 +92,7 @@ export async function testProvider(
   );
 
   http.post('/charges/:key/cancel', async request =>
-    answer(request, await ledger.decide(keyOf(request), false)),
+    answer(request, await ledger.cancel(keyOf(request))),
   );
 
   http.put('/charges/:key/refunds/:refundKey', async request => {
@@ -136,6 +137,8 @@ export async function testProvider(
       let row = found(await ledger.find(keyOf(request)));
       if ('approve' in sent) {
         row = found(await ledger.decide(row.key, sent.approve));
+      } else if ('cancel' in sent) {
+        row = found(await ledger.cancel(row.key));
       } else {
         const { data, error } = cardForm.safeParse(sent);
         if (error) {

@@ -69,7 +69,7 @@ export function faultyProvider(world: World, ledger: Ledger): PaymentProvider {
       }
       return charge;
     },
-    cancel: key => call(async () => view((await ledger.decide(key, false))!)),
+    cancel: key => call(async () => view((await ledger.cancel(key))!)),
     removeCard: token => call(() => ledger.removeCard(token)),
     ledger: ledger.page,
   };

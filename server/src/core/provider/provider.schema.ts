@@ -37,6 +37,8 @@ export const charge = z.object({
   ref: z.string().max(200),
   /** `succeeded` and `failed` are final. */
   state: z.enum(['pending', 'succeeded', 'failed']),
+  /** Tells a failed charge that was cancelled, as on the provider's page, from a decline. */
+  cancelled: z.boolean().optional(),
   amountYen: yen,
   refundedYen: yen,
   approvalUrl: webUrl.optional(),

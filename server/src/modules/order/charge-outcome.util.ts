@@ -44,6 +44,8 @@ export function changesAfterLook(
   const { charge } = look;
   const status = statusAfter(order, look, localDate(now, zone));
   const stillOpen = status === 'pendingPayment';
+  const isGivenUp =
+    status === 'cancelled' && (look.givingUp || charge?.cancelled);
   const news = {
     status,
     chargeState: charge?.state ?? 'pending',
@@ -51,8 +53,7 @@ export function changesAfterLook(
     approvalUrl: stillOpen
       ? (order.approvalUrl ?? charge?.approvalUrl ?? null)
       : null,
-    givenUpAt:
-      order.givenUpAt ?? (look.givingUp && status !== 'paid' ? now : null),
+    givenUpAt: order.givenUpAt ?? (isGivenUp ? now : null),
   } satisfies OrderChanges;
   const fields = Object.keys(news) as (keyof typeof news)[];
   if (fields.every(field => news[field] === order[field])) {

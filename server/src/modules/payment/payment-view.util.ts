@@ -30,6 +30,7 @@ export const paymentOf = (
   amountYen: order.totalYen,
   state: paymentStateOf(order),
   ticketStatus: statusOn(ticketOf(order, ticketId), today),
+  calledOff: order.givenUpAt !== null || undefined,
   updatedAt: toInstant(order.updatedAt),
   approvalUrl: order.approvalUrl ?? undefined,
 });

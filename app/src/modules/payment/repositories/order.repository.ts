@@ -55,7 +55,7 @@ async function newsOfTicket(
 }
 
 async function newsOfPayment(
-  { state, ticketStatus, approvalUrl, updatedAt }: Payment,
+  { state, ticketStatus, calledOff, approvalUrl, updatedAt }: Payment,
   purchase: Purchase,
 ): Promise<News> {
   if (ticketStatus === 'pendingPayment') {
@@ -67,6 +67,9 @@ async function newsOfPayment(
   }
   if (ticket.refund) {
     return { reason: 'returned' };
+  }
+  if (calledOff) {
+    return { reason: 'cancelled' };
   }
   // A charge also fails when its page expires at the provider.
   const openMs = Date.parse(updatedAt) - Date.parse(ticket.createdAt);
