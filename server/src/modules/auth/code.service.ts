@@ -30,10 +30,15 @@ const CODE_DIGITS = 6;
 const MAX_LIVE_CODES = 3;
 const WRONG_TRIES_PER_SOURCE = 5;
 const MAIL_PATIENCE_MS = 4000;
+const REPLY_HEAD_START_MS = 50;
 
 /** A code opens only what it was sent for. */
 interface Subject extends Asker {
   scope: CodeScope;
+}
+
+interface CodeRequest extends Subject {
+  language?: Language;
 }
 
 interface Try extends Subject {
@@ -47,6 +52,9 @@ type CodeListener = (email: string, code: string) => void;
 const hashAddress = ({ scope, email }: Subject) =>
   sha256(scope === 'signIn' ? email : `${scope} ${email}`);
 const hashCode = (id: string, code: string) => sha256(`${id} ${code}`);
+
+const newCode = () =>
+  `${randomInt(10 ** CODE_DIGITS)}`.padStart(CODE_DIGITS, '0');
 
 const triesOf = (code: SignInCodeRow) =>
   JSON.parse(code.wrongTries) as Record<string, number>;
@@ -105,23 +113,40 @@ export function createCodes(
     });
   }
 
-  async function mailAndStore(subject: Subject, language: Language) {
-    const { email, scope } = subject;
+  const capsOf = (asker: Asker) =>
+    settings.testControls ? [] : mailCaps(asker);
+
+  const countMail = async (trx: Db, asker: Asker, now: number) =>
+    (await holdCaps(trx, capsOf(asker), now))();
+
+  const mail = ({ email, scope, language = 'ja' }: CodeRequest, code: string) =>
+    post(
+      mails.code(email, code, scope, language),
+      `Sign-in code for ${email}: ${code}`,
+    );
+
+  /** Even opening an SMTP connection would show in the time of the reply. */
+  async function mailAfterReply(request: CodeRequest, code: string) {
+    if (settings.smtpUrl) {
+      await sleep(REPLY_HEAD_START_MS);
+    }
+    await mail(request, code);
+  }
+
+  async function mailAndStore(request: CodeRequest) {
     const now = clock.now();
-    const caps = settings.testControls ? [] : mailCaps(subject);
-    await transact(async trx => (await holdCaps(trx, caps, now))());
-    const code = `${randomInt(10 ** CODE_DIGITS)}`.padStart(CODE_DIGITS, '0');
+    await transact(trx => countMail(trx, request, now));
+    const code = newCode();
     try {
-      const mail = mails.code(email, code, scope, language);
-      await post(mail, `Sign-in code for ${email}: ${code}`);
+      await mail(request, code);
     } catch (error) {
       // A mail that was not taken does not count, or an outage would lock riders out for an hour.
-      await transact(trx => uncountCaps(trx, caps, now));
+      await transact(trx => uncountCaps(trx, capsOf(request), now));
       throw error;
     }
     // Stored once it is on its way, so that a failed mail pushes out no live code.
-    await transact(trx => store(trx, subject, code));
-    codeSent?.(email, code);
+    await transact(trx => store(trx, request, code));
+    codeSent?.(request.email, code);
   }
 
   /** Uses the code up; or else answers with the refusal. */
@@ -155,11 +180,24 @@ export function createCodes(
 
   return {
     /** Refuses when the mail server is slow, but the mail goes on, and its code works if it arrives. */
-    send: ({
-      language = 'ja',
-      ...subject
-    }: Subject & { language?: Language }) =>
-      Promise.race([mailAndStore(subject, language), giveUpWaiting()]),
+    send: (request: CodeRequest) =>
+      Promise.race([mailAndStore(request), giveUpWaiting()]),
+
+    /**
+     * Does not betray `isMailed`: a code is counted and stored either way, and nothing
+     * waits for the mail. The mailer logs a failure.
+     */
+    async sendSecretlyIf(isMailed: boolean, request: CodeRequest) {
+      const code = newCode();
+      await transact(async trx => {
+        await countMail(trx, request, clock.now());
+        await store(trx, request, code);
+      });
+      if (isMailed) {
+        mailAfterReply(request, code).catch(() => {});
+        codeSent?.(request.email, code);
+      }
+    },
 
     /** Runs `work` in the transaction that uses the code up, so a refusal there leaves it live. */
     async redeem<Result>(attempt: Try, work: (trx: Db) => Promise<Result>) {

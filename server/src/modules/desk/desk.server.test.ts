@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getMe, verifyCode } from '@railticket/contract';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   CLERK,
   clerkOf,
@@ -13,12 +13,17 @@ import { serverForSuite } from '../../../test/support/server';
 import { startSmtp } from '../../../test/support/smtp';
 import { startTestServer } from '../../../test/support/test-server';
 import { HOUR_MS, type SettableClock } from '../../core/clock';
-import { WRONG_TRIES_PER_ADDRESS_HOUR } from '../auth/code-cap.service';
+import {
+  MAILS_PER_ASKER_HOUR,
+  WRONG_TRIES_PER_ADDRESS_HOUR,
+} from '../auth/code-cap.service';
 import { addStaff, removeStaff } from './staff/staff.repository';
 
+const MAIL_WAIT = { interval: 10, timeout: 20_000 };
+
 /** A service that is published, so that only the staff list admits. */
-async function publishedDesk() {
-  const smtp = await startSmtp();
+async function publishedDesk(mailServer?: Parameters<typeof startSmtp>[0]) {
+  const smtp = await startSmtp(mailServer);
   const server = await startTestServer({
     deskPort: 0,
     testControls: false,
@@ -29,10 +34,16 @@ async function publishedDesk() {
   onTestFinished(server.close);
   const { db, clock } = server.context;
   const { url, routes } = server.desk!;
-  const lastCode = () => /\d{6}/.exec(smtp.received.at(-1)!.subject!)![0];
+  const nextCode = async () => {
+    const { subject } = await vi.waitUntil(
+      () => smtp.received.shift(),
+      MAIL_WAIT,
+    );
+    return /\d{6}/.exec(subject!)![0];
+  };
   async function hire(email: string) {
     await addStaff(db, email, clock.now());
-    return signInToDesk(url, email, lastCode);
+    return signInToDesk(url, email, nextCode);
   }
   return {
     server,
@@ -41,14 +52,14 @@ async function publishedDesk() {
     url,
     routes,
     smtp,
-    lastCode,
+    nextCode,
     hire,
   };
 }
 
 describe('a published desk', () => {
   it('refuses every call to a rider, a removed clerk, an ended sign-in and a form from another site', async () => {
-    const { server, db, clock, url, routes, lastCode, hire } =
+    const { server, db, clock, url, routes, nextCode, hire } =
       await publishedDesk();
     const expired = await hire('yesterday@railway.example');
     clock.set(clock.now() + 12 * HOUR_MS);
@@ -61,7 +72,7 @@ describe('a published desk', () => {
     await server.guest.send('POST', '/auth/code', { email: CLERK });
     const verified = await server.guest.send('POST', '/auth/verify', {
       email: CLERK,
-      code: lastCode(),
+      code: await nextCode(),
     });
     const { token } = verified.body as { token: string };
     await createCaller(server.url, { authorization: `Bearer ${token}` }).call(
@@ -137,23 +148,36 @@ describe('a published desk', () => {
     }
   });
 
-  it('mails a code only to staff, and answers others alike', async () => {
-    const { db, url, smtp } = await publishedDesk();
+  it('mails a code only to staff, and answers others alike, whatever the mail server does', async () => {
+    const held: { address: string; refuse(error: Error): void }[] = [];
+    const { db, url } = await publishedDesk({
+      onRcptTo: ({ address }, _session, refuse) =>
+        held.push({ address, refuse }),
+    });
     await addStaff(db, CLERK, 0);
-    const ask = async (email: string) =>
-      (await deskCaller(url).post('/sign-in', { email })).text.replace(
-        email,
-        '',
-      );
-    expect(await ask('stranger@example.com')).toBe(await ask(CLERK));
-    expect(smtp.received.map(({ to }) => to![0]!.address)).toEqual([CLERK]);
+    async function probe(email: string) {
+      const round = [{ email }, ...Array(3).fill({ email, code: 'wrong!' })];
+      const answers = [];
+      for (const form of Array(MAILS_PER_ASKER_HOUR + 1)
+        .fill(round)
+        .flat()) {
+        const { status, text } = await deskCaller(url).post('/sign-in', form);
+        answers.push(`${status} ${text.replace(email, '')}`);
+      }
+      return answers;
+    }
+    expect(await probe('stranger@example.com')).toEqual(await probe(CLERK));
+    await expect
+      .poll(() => held.map(({ address }) => address), MAIL_WAIT)
+      .toEqual(Array(MAILS_PER_ASKER_HOUR).fill(CLERK));
+    held.forEach(({ refuse }) => refuse(new Error('Try later')));
   });
 
   it("takes neither a rider's code, nor that of a clerk who was removed meanwhile", async () => {
-    const { server, db, url, lastCode } = await publishedDesk();
+    const { server, db, url, nextCode } = await publishedDesk();
     const guest = deskCaller(url);
-    const redeem = () =>
-      guest.post('/sign-in', { email: CLERK, code: lastCode() });
+    const redeem = async () =>
+      guest.post('/sign-in', { email: CLERK, code: await nextCode() });
     await addStaff(db, CLERK, 0);
     await server.guest.send('POST', '/auth/code', { email: CLERK });
     expect((await redeem()).text).toContain('This code is wrong');
@@ -163,8 +187,9 @@ describe('a published desk', () => {
   });
 
   it("lets a clerk in whose address strangers have locked at the riders' port", async () => {
-    const { server, hire } = await publishedDesk();
+    const { server, hire, nextCode } = await publishedDesk();
     await server.guest.send('POST', '/auth/code', { email: CLERK });
+    await nextCode();
     const guessFrom = (host: number) =>
       createCaller(server.url, {
         'x-forwarded-for': `192.0.2.${host}`,
@@ -177,7 +202,7 @@ describe('a published desk', () => {
   });
 
   it('keeps the sign-in from scripts, other sites and, once on TLS, plain connections', async () => {
-    const { db, url, lastCode } = await publishedDesk();
+    const { db, url, nextCode } = await publishedDesk();
     await addStaff(db, CLERK, 0);
     const guest = deskCaller(url, {
       origin: 'https://desk.example',
@@ -186,7 +211,7 @@ describe('a published desk', () => {
     await guest.post('/sign-in', { email: ' ＣＬＥＲＫ@railway.example ' });
     const { headers } = await guest.post('/sign-in', {
       email: CLERK,
-      code: lastCode(),
+      code: await nextCode(),
     });
     expect(headers.get('set-cookie')).toMatch(
       /Max-Age=43200; Path=\/; HttpOnly; Secure; SameSite=Strict$/,

@@ -76,14 +76,16 @@ export function signInRoutes(
     ]);
   }
 
-  /** Shows the same page for every address, so that it does not name the staff. */
+  /** Answers every address alike, and as fast, so that it does not name the staff. */
   async function sendCode(visit: Visit) {
     const { fields, language, request } = visit;
     const { email } = parseForm(address, fields);
-    if (await sessions.admits(db, email)) {
-      const source = sourceOf(request.ip);
-      await accounts.codes.send({ scope: 'desk', email, source, language });
-    }
+    await accounts.codes.sendSecretlyIf(await sessions.admits(db, email), {
+      scope: 'desk',
+      email,
+      source: sourceOf(request.ip),
+      language,
+    });
     return askCode(visit, { values: { email }, errors: {} });
   }
 
