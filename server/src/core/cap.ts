@@ -35,20 +35,22 @@ export async function lockHits(trx: Db, subject: string, now: number) {
 }
 
 /**
- * Holds a cap on how often something happens in any one hour. Refuses if it is
- * reached; else gives the function that counts one more.
+ * Holds a cap on how often something happens in any one hour, or a shorter `periodMs`.
+ * Refuses if it is reached; else gives the function that counts one more.
  */
 export async function holdCap(
   trx: Db,
   subject: string,
-  perHour: number,
+  most: number,
   now: number,
+  periodMs = HOUR_MS,
 ) {
   const { hits, save } = await lockHits(trx, subject, now);
-  if (hits.length >= perHour) {
-    throw tooManyRequests(Math.min(...hits) + HOUR_MS - now);
+  const recent = hits.filter(time => time > now - periodMs);
+  if (recent.length >= most) {
+    throw tooManyRequests(Math.min(...recent) + periodMs - now);
   }
-  return () => save([...hits, now]);
+  return () => save([...recent, now]);
 }
 
 /** Takes back the hit that was counted at `time`. */

@@ -9,6 +9,7 @@ import { describeOnDatabases } from '../../../test/support/databases';
 import { lastPrintedCode } from '../../../test/support/process';
 import { serverForSuite } from '../../../test/support/server';
 import { lockHits } from '../../core/cap';
+import { MINUTE_MS, type SettableClock } from '../../core/clock';
 import {
   MAILS_PER_ASKER_HOUR,
   MAILS_PER_MAILBOX_HOUR,
@@ -66,6 +67,32 @@ describeOnDatabases('the caps on codes, with no test controls', kind => {
     expect(guesses.indexOf(429)).toBe(WRONG_TRIES_PER_SOURCE_HOUR);
 
     expect(await ask(email, RIDER)).toBe(200);
+    expect(await verify(RIDER, await lastMailTo(email))).toBe(200);
+  });
+
+  it('let a rider in after a stranger has used many sources of one IPv6 site', async () => {
+    const email = newEmail();
+    await repeat(WRONG_TRIES_PER_ADDRESS_HOUR, async n => {
+      await ask(email, `2001:db8:0:${n}::1`);
+      return verify(`2001:db8:0:${n}::1`, { email, code: 'wrong!' });
+    });
+    expect(await ask(email, RIDER)).toBe(200);
+    expect(await verify(RIDER, await lastMailTo(email))).toBe(200);
+  });
+
+  it("keep a working code in the inbox when many strangers have used up a rider's mails", async () => {
+    const { email } = (await server.signIn('hana.ko@gmail.com')).user;
+    await repeat(MAILS_PER_MAILBOX_HOUR, n =>
+      ask(`hanako+${n}@gmail.com`, `198.51.100.${n}`),
+    );
+    const clock = server.context.clock as SettableClock;
+    clock.set(clock.now() + 11 * MINUTE_MS);
+    server.printed.length = 0;
+
+    for (const address of ['h.anako@gmail.com', email, email]) {
+      expect(await ask(address, RIDER)).toBe(429);
+    }
+    expect(server.printed).toHaveLength(1);
     expect(await verify(RIDER, await lastMailTo(email))).toBe(200);
   });
 

@@ -37,7 +37,7 @@ interface Subject extends Asker {
   scope: CodeScope;
 }
 
-interface CodeRequest extends Subject {
+export interface CodeRequest extends Subject {
   language?: Language;
 }
 

@@ -1,7 +1,9 @@
 import type { requestCode, verifyCode } from '@railticket/contract';
+import { RefusalError } from '@railticket/rules';
 import type * as z from 'zod';
 import type { Context } from '../../core/context';
-import type { Codes } from './code.service';
+import { mailboxOf } from './code-cap.service';
+import type { CodeRequest, Codes } from './code.service';
 import type { Display } from './display.service';
 import { sessionOnDevice, type Sessions } from './session.service';
 import { findOrCreateUser, findUserByEmail } from './user.repository';
@@ -10,6 +12,13 @@ interface Needs {
   codes: Codes;
   sessions: Sessions;
   display: Display;
+}
+
+function asCapRefusal(error: unknown) {
+  if (error instanceof RefusalError && error.code === 'tooManyRequests') {
+    return error;
+  }
+  throw error;
 }
 
 export function createSignIn(
@@ -26,13 +35,35 @@ export function createSignIn(
       : subject;
   }
 
+  /**
+   * Strangers may have used up the mails, so a rider who is refused must find a working code
+   * in the inbox. A mailbox has endless aliases, so only those with an account get one.
+   */
+  async function sendSpare(request: CodeRequest) {
+    const { email } = request;
+    const hasAccount = Boolean(await findUserByEmail(db, email));
+    await codes
+      .sendSecretlyIf(hasAccount || email === mailboxOf(email), {
+        ...request,
+        spare: true,
+      })
+      .catch(asCapRefusal);
+  }
+
   return {
     async sendCode(
       { email, deviceId, language }: z.output<typeof requestCode.body>,
       source: string,
     ) {
-      const subject = await subjectOf(email, source, deviceId);
-      await codes.send({ ...subject, language });
+      const request = {
+        ...(await subjectOf(email, source, deviceId)),
+        language,
+      };
+      const refusal = await codes.send(request).catch(asCapRefusal);
+      if (refusal) {
+        await sendSpare(request);
+        throw refusal;
+      }
     },
 
     async verify(
