@@ -88,6 +88,9 @@ const departureChange = z.object({
   hidden: z.boolean().optional(),
   /** It leaves from another platform; empty if that has no number. */
   platform: z.string().optional(),
+  /** It is bound for another place than was planned. */
+  destination: z.string().optional(),
+  destinationEn: z.string().optional(),
 });
 export type DepartureChange = z.infer<typeof departureChange>;
 

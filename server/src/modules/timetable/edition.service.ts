@@ -17,6 +17,7 @@ import { indexTimetable, type Timetable } from './timetable.index';
 
 /** GTFS asks that a published feed holds for at least this long. */
 const NOTICE_DAYS = 7;
+const NO_TIMETABLE = 'no current timetable';
 
 type Edition = Timetable & { digest: string };
 
@@ -90,11 +91,14 @@ export function createEditionReader(
     const findings = new Map<string, string[]>();
     await forEachPaced(latest.stations.keys(), station => {
       if (!covers(station, today())) {
-        addTo(findings, 'no current timetable', station.id);
+        addTo(findings, NO_TIMETABLE, station.id);
       } else if (!covers(station, addDays(today(), NOTICE_DAYS))) {
         addTo(findings, 'the timetable ends within a week', station.id);
       }
     });
+    if (latest.stations.size === 0) {
+      findings.set(NO_TIMETABLE, []);
+    }
     for (const [message, stations] of findings) {
       log.warn({ ...latest.span, stations }, message);
     }
@@ -114,9 +118,6 @@ export function createEditionReader(
     async read(files: FeedFiles, signal: AbortSignal) {
       const copy = await copyFeed(files, signal);
       const latest = heldAs(copy.digest) ?? (await parse(copy, signal));
-      if (latest.stations.size === 0) {
-        throw new Error('no train leaves from a station of the network');
-      }
       await shareWithDatabase(latest, copy, signal).catch((err: unknown) => {
         hold(latest);
         log.warn({ err }, 'stored timetables not updated');

@@ -5,7 +5,7 @@ import type { Editions } from './editions.util';
 import { createFeedCache } from './feed-cache.util';
 import type { FeedSources, RealtimeSource } from './feed-source.service';
 import { matchForecasts } from './realtime/forecasts.util';
-import { readRealtime, type RealtimeFeed } from './realtime/realtime.reader';
+import { readRealtime, type PackedFeed } from './realtime/realtime.reader';
 import { matchTrains } from './realtime/trains.util';
 
 const SCHEDULE = {
@@ -96,7 +96,12 @@ export function createFeeds(
   const realtimeFeed = <T>(
     feed: string,
     source: RealtimeSource | undefined,
-    match: (known: Editions, message: RealtimeFeed, now: number) => Promise<T>,
+    match: (
+      known: Editions,
+      message: PackedFeed,
+      now: number,
+      signal: AbortSignal,
+    ) => Promise<T>,
   ) =>
     cached(feed, REALTIME, async signal => {
       const known = await editions();
@@ -104,7 +109,7 @@ export function createFeeds(
         return undefined;
       }
       const bytes = await source(known, clock.now(), signal);
-      return match(known, readRealtime(bytes), clock.now());
+      return match(known, readRealtime(bytes), clock.now(), signal);
     });
 
   const forecasts = realtimeFeed(
@@ -117,8 +122,11 @@ export function createFeeds(
     hasTimetable: sources.schedule !== undefined,
     editions,
     forecasts,
-    trains: realtimeFeed('gtfs-positions', sources.positions, (...reading) =>
-      matchTrains(...reading, forecasts),
+    trains: realtimeFeed(
+      'gtfs-positions',
+      sources.positions,
+      (known, message, now, signal) =>
+        matchTrains(known, message, now, forecasts, signal),
     ),
   };
 }

@@ -6,12 +6,14 @@ const SLICE_MS = 2;
 export async function forEachPaced<T>(
   items: Iterable<T>,
   visit: (item: T) => void,
+  signal?: AbortSignal,
 ): Promise<void> {
   let sliceEnd = performance.now() + SLICE_MS;
   for (const item of items) {
     visit(item);
     if (performance.now() > sliceEnd) {
       await setImmediate();
+      signal?.throwIfAborted();
       sliceEnd = performance.now() + SLICE_MS;
     }
   }

@@ -65,6 +65,8 @@ type StopMap = Pick<Timetable, 'stationOf' | 'tracks'>;
 export const placeOf = ({ stationOf }: StopMap, stop: Stop) =>
   stationOf.get(stop) ?? stop.parent ?? stop;
 
+export const rowsOf = (stopTime: StopTime) => stopTime.rows ?? [stopTime];
+
 /** Makes one stop of neighbouring rows at one station: a wait, or a move between platforms. */
 export function joinWaits(map: StopMap, rows: StopTime[]): StopTime[] {
   const stops: StopTime[] = [];
@@ -73,7 +75,7 @@ export function joinWaits(map: StopMap, rows: StopTime[]): StopTime[] {
     if (before && placeOf(map, before.stop) === placeOf(map, row.stop)) {
       stops[stops.length - 1] = {
         ...row,
-        firstSequence: before.firstSequence,
+        rows: [...rowsOf(before), row],
         arrival: before.arrival,
         picksUp: before.picksUp || row.picksUp,
         dropsOff: before.dropsOff || row.dropsOff,

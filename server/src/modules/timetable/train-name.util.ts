@@ -6,6 +6,26 @@ import { placeOf, terminusIndex, type Timetable } from './timetable.index';
 const placeOnSign = (sign: string) =>
   sign.replace(/(?<=.)\s?((方面)?(行き?|ゆき)|方面|止ま?り)$/, '');
 
+/** A trip with other stops. If it now ends elsewhere, its planned signs no longer hold. */
+export function rerouted(
+  timetable: Timetable,
+  planned: Trip,
+  stopTimes: StopTime[],
+): Trip {
+  const trip = { ...planned, stopTimes };
+  const [before, after] = [planned, trip].map(one => {
+    const last = one.stopTimes[terminusIndex(one)];
+    return last && placeOf(timetable, last.stop);
+  });
+  return before === after
+    ? trip
+    : {
+        ...trip,
+        headsign: undefined,
+        stopTimes: stopTimes.map(stop => ({ ...stop, headsign: undefined })),
+      };
+}
+
 /** What a departure board calls the train at one of its stops. */
 export function describeTrain(
   timetable: Timetable,

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { pipeline } from 'node:stream/promises';
+import { addAbortSignal, pipeline } from 'node:stream';
 import { createGunzip, createGzip } from 'node:zlib';
 import { MEGABYTE, readAtMost } from '../feed-location.util';
 import type { FeedFiles } from './feed-files.util';
@@ -26,11 +26,12 @@ export async function copyFeed(
   let room = MAX_PACKED_BYTES;
   for (const name of TABLE_NAMES.filter(one => files.has(one))) {
     const { size, open } = tableFile(files, name);
-    const gzip = await pipeline(
-      await open(),
-      createGzip(),
-      stream => readAtMost(stream, room, TOO_LARGE),
-      { signal },
+    // A failure reaches the reader through the last stream.
+    const stream = pipeline(await open(), createGzip(), () => {});
+    const gzip = await readAtMost(
+      addAbortSignal(signal, stream),
+      room,
+      TOO_LARGE,
     );
     room -= gzip.length;
     hash.update(name).update(gzip);

@@ -96,5 +96,10 @@ export async function readSchedule(
   const stops = await readStops(tables, translate);
   const { routeNames, trips } = await readTrips(tables, translate);
   await readStopTimes(tables, { stops, trips }, translate);
+  const runs = (trip: Trip) =>
+    trip.stopTimes.length > 0 && calendar.spans.has(trip.serviceId);
+  if (![...trips.values()].some(runs)) {
+    throw new Error('no trip runs on any date');
+  }
   return { ...calendar, timeZone, stops, routeNames, trips };
 }

@@ -21,8 +21,8 @@ export type FeedText = Pick<Named, 'name'> & Partial<Named>;
 export interface StopTime {
   stop: Stop;
   sequence: number;
-  /** Lower than `sequence` where the feed spreads one wait over several rows. */
-  firstSequence: number;
+  /** Where the feed spreads one wait over several rows. The stop has the last one's sequence. */
+  rows?: StopTime[];
   arrival: number;
   departure: number;
   picksUp: boolean;

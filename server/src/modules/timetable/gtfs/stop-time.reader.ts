@@ -13,7 +13,7 @@ const MAX_CALLS = 1_000_000;
 export const MAX_TRIP_STOPS = 1_000;
 /** At one station in a day. It bounds the work and the size of every answer. */
 export const MAX_DEPARTURES = 5_000;
-const UNTIMED = -1;
+export const UNTIMED = -1;
 const DAY = 24 * 3600;
 
 const optionalTime = (cell: Cell, column: string) =>
@@ -37,7 +37,7 @@ const pastMidnight = (time: number, earlier: number) =>
   time < earlier - DAY / 2 ? time + DAY : time;
 
 /** Spaces the untimed stops evenly between their timed neighbours. */
-function completeTimes(stopTimes: StopTime[]) {
+export function completeTimes(stopTimes: StopTime[]) {
   let left = 0;
   let untimed: StopTime[] = [];
   for (const stopTime of stopTimes) {
@@ -133,7 +133,6 @@ export async function readStopTimes(
     trip.stopTimes.push({
       stop: referenceCell(cell, 'stop_id', stops),
       sequence,
-      firstSequence: sequence,
       arrival: arrival ?? departure ?? UNTIMED,
       departure: departure ?? arrival ?? UNTIMED,
       picksUp: optionCell(cell, 'pickup_type') !== 1,

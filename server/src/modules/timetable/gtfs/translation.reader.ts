@@ -10,6 +10,8 @@ export type Translate = (
   recordSubId?: string,
 ) => FeedText;
 
+export const isEnglish = (language: string) => /^en(-|$)/i.test(language);
+
 const key = (...parts: string[]) => parts.join('\n');
 
 /**
@@ -24,7 +26,7 @@ export async function readTranslations(tables: FeedTables): Promise<Translate> {
   if (tables.has('translations.txt')) {
     await tables.read('translations.txt', cell => {
       const english = shortened(cell('translation'));
-      if (!english || !/^en(-|$)/i.test(cell('language') || cell('lang'))) {
+      if (!english || !isEnglish(cell('language') || cell('lang'))) {
         return;
       }
       if (cell('record_id')) {

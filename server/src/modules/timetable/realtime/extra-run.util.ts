@@ -1,23 +1,31 @@
-import { DAY_MS } from '../../../core/clock';
 import type { EditionDay, Editions } from '../editions.util';
-import { parseFeedDate, parseFeedTime } from '../gtfs/feed-value.util';
+import {
+  MAX_ID_LENGTH,
+  parseFeedDate,
+  parseFeedTime,
+} from '../gtfs/feed-value.util';
 import type { StopTime, Trip } from '../gtfs/schedule.types';
 import { joinWaits } from '../timetable.index';
+import type { FindStop } from './new-stop.util';
 import {
   epochMs,
   isRelated,
   sent,
-  statedInstant,
+  type StopEvent,
   STOP_RELATION,
   TRIP_RELATION,
   type TripUpdate,
 } from './realtime.reader';
-import type { Run } from './run.util';
+import { MAX_REACH, type Run, standInId } from './run.util';
+import { changedRow } from './stop-update.util';
 
 const { ADDED, DUPLICATED } = TRIP_RELATION;
 
-/** A stop further than this from its service day is a mistake. */
-const MAX_REACH_MS = 5 * DAY_MS;
+interface Reading {
+  editions: Editions;
+  findStop: FindStop;
+  now: number;
+}
 
 /** The id by which the feed's vehicles name an extra train. */
 export const extraTripId = ({ trip, tripProperties }: TripUpdate) =>
@@ -36,30 +44,32 @@ function copiedRun(
     : { timetable, trip, origin: start + (time - first.departure) * 1000 };
 }
 
-/** A trip whose every stop the update lists with its time. */
+/** A trip whose every stop the update lists. A stop without a scheduled time is planned for its predicted one. */
 function listedRun(
   { timetable, start: origin }: EditionDay,
   update: TripUpdate,
   planned: Trip | undefined,
+  findStop: FindStop,
 ): Run | undefined {
-  const { stops, routeNames } = timetable.schedule;
-  const served = (update.stopTimeUpdate ?? []).filter(
-    one => one.scheduleRelationship !== STOP_RELATION.SKIPPED,
-  );
+  const { routeNames } = timetable.schedule;
+  const served = update.stopTimeUpdate ?? [];
+  function timeOf(event: StopEvent | null | undefined) {
+    const instant = epochMs(event?.scheduledTime) ?? epochMs(event?.time);
+    return instant === undefined ? undefined : (instant - origin) / 1000;
+  }
   const rows = served.flatMap((one, index): StopTime | [] => {
-    const stop = stops.get(one.stopId ?? '');
-    const leaves = statedInstant(one) ?? Infinity;
-    const sequence = sent(one, 'stopSequence') ?? index;
-    return stop && Math.abs(leaves - origin) < MAX_REACH_MS
+    const stop = findStop(timetable, one.stopId);
+    const departure = timeOf(one.departure) ?? timeOf(one.arrival) ?? Infinity;
+    return stop && Math.abs(departure) < MAX_REACH
       ? {
           stop,
-          sequence,
-          firstSequence: sequence,
-          arrival: ((epochMs(one.arrival?.time) ?? leaves) - origin) / 1000,
-          departure: (leaves - origin) / 1000,
+          sequence: sent(one, 'stopSequence') ?? index,
+          arrival: timeOf(one.arrival) ?? departure,
+          departure,
           picksUp: true,
           dropsOff: true,
           headsign: undefined,
+          ...changedRow(one),
         }
       : [];
   });
@@ -93,9 +103,12 @@ function dayInForce(editions: Editions, date: string, tripId: string) {
 
 /**
  * The run that a DUPLICATED, NEW, ADDED or REPLACEMENT update describes, if it says
- * enough. One that is `listed` has no plan to be late against.
+ * enough. With it comes the part of the update that is about that run's stops.
  */
-export function extraRun(editions: Editions, update: TripUpdate, now: number) {
+export function extraRun(
+  { editions, findStop, now }: Reading,
+  update: TripUpdate,
+) {
   const copy = isRelated(update.trip, DUPLICATED);
   const { startDate, startTime } =
     (copy && update.tripProperties) || update.trip;
@@ -112,9 +125,23 @@ export function extraRun(editions: Editions, update: TripUpdate, now: number) {
     planned && isRelated(update.trip, DUPLICATED, ADDED)
       ? copiedRun(day, planned, startTime ?? '')
       : undefined;
-  const run = copy ? copied : (copied ?? listedRun(day, update, planned));
-  // News is matched to a departure by its trip id, so it cannot share a planned trip's.
-  const name = extraTripId(update);
-  const id = trips.has(name) ? `${name}+` : name;
-  return run && { ...run, trip: { ...run.trip, id }, listed: !copied };
+  const served = {
+    ...update,
+    // The times of a listed trip include any delay.
+    delay: 0,
+    stopTimeUpdate: update.stopTimeUpdate?.filter(
+      one => one.scheduleRelationship !== STOP_RELATION.SKIPPED,
+    ),
+  };
+  const run = copy
+    ? copied
+    : (copied ?? listedRun(day, served, planned, findStop));
+  const name = extraTripId(update).slice(0, MAX_ID_LENGTH);
+  const id = trips.has(name) ? standInId(name) : name;
+  return (
+    run && {
+      run: { ...run, trip: { ...run.trip, id } },
+      update: copied ? update : served,
+    }
+  );
 }

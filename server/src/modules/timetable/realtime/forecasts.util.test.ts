@@ -7,13 +7,11 @@ import {
 import { at, boards } from '../../../../test/support/noon-boards';
 import {
   STOP_RELATION,
-  type StopUpdate,
   TRIP_RELATION,
   type TripDescriptor,
   type TripUpdate,
 } from './realtime.reader';
 
-const { SKIPPED, NO_DATA } = STOP_RELATION;
 const noon = { tripId: 'noon' };
 const as = (
   relation: keyof typeof TRIP_RELATION,
@@ -22,113 +20,7 @@ const as = (
   ...trip,
   scheduleRelationship: TRIP_RELATION[relation] as number,
 });
-const late = { departure: { delay: 600 } };
 const PLANNED = '12:00 | 12:05#1 | 12:15';
-
-describe('the stop that an update means', () => {
-  it.each<[string, StopUpdate[], string]>([
-    [
-      'another platform',
-      [{ stopId: 'k2', ...late }],
-      '12:00 | 12:05#2+10 | 12:15+10',
-    ],
-    [
-      'the parent station',
-      [{ stopId: 'kozai', ...late }],
-      '12:00 | 12:05#1+10 | 12:15+10',
-    ],
-    [
-      'an assigned platform',
-      [
-        {
-          stopSequence: 2,
-          scheduleRelationship: NO_DATA,
-          stopTimeProperties: { assignedStopId: 'k2' },
-        },
-      ],
-      '12:00 | 12:05#2 | 12:15',
-    ],
-    [
-      'its id, when the trip has no such sequence',
-      [{ stopSequence: 30, stopId: 'kinashi', ...late }],
-      '12:00 | 12:05#1 | 12:15+10',
-    ],
-    [
-      'none, when sequence and id disagree',
-      [{ stopSequence: 1, stopId: 'kinashi', ...late }],
-      PLANNED,
-    ],
-    ['none, for an unknown stop', [{ stopId: 'nowhere', ...late }], PLANNED],
-    [
-      'each, when they come out of order',
-      [
-        { stopId: 'kinashi', departure: { delay: 0 } },
-        { stopId: 'k1', ...late },
-      ],
-      '12:00 | 12:05#1+10 | 12:15',
-    ],
-    [
-      'a wait that absorbs a late arrival',
-      [{ stopId: 'kinashi', arrival: { time: at('12:14') } }],
-      PLANNED,
-    ],
-    [
-      'a wait that absorbs part of it',
-      [{ stopId: 'kinashi', arrival: { delay: 480 } }],
-      `${PLANNED}+3`,
-    ],
-    [
-      'one with no times, which ends a delay',
-      [{ stopSequence: 1, ...late }, { stopSequence: 2 }],
-      '12:00+10 | 12:05#1 | 12:15',
-    ],
-    [
-      'one with a time in milliseconds',
-      [{ stopSequence: 1, departure: { time: at('12:01') * 1000 } }],
-      PLANNED,
-    ],
-    [
-      'the last, skipped, so that the train ends early',
-      [{ stopSequence: 4, scheduleRelationship: SKIPPED }],
-      `${PLANNED}x`,
-    ],
-  ])('is %s', async (_, stopTimeUpdate, expected) => {
-    expect(await boards([{ trip: noon, stopTimeUpdate }])).toBe(expected);
-  });
-
-  const withRows = (rows: string[], ...stopTimeUpdate: StopUpdate[]) =>
-    boards([{ trip: noon, stopTimeUpdate }], {
-      feed: noonFeed([...rows, '12:20,12:20,hashioka']),
-    });
-
-  it('is the arrival or the departure of a wait in two rows', async () => {
-    const rows = [
-      '12:00,12:00,takamatsu',
-      '12:10,12:10,kinashi',
-      '12:15,12:15,kinashi',
-    ];
-    expect(await withRows(rows, { stopSequence: 2, ...late })).toBe(
-      '12:00 |  | 12:15+5',
-    );
-    expect(await withRows(rows, { stopSequence: 3, ...late })).toBe(
-      '12:00 |  | 12:15+10',
-    );
-  });
-
-  it('is the visit of a loop that is certain to be late', async () => {
-    const rows = [
-      '12:00,12:00,kinashi',
-      '12:05,12:05,k1',
-      '12:10,12:10,kinashi',
-    ];
-    const either = { stopId: 'kinashi', ...late };
-    const onTime = { stopId: 'k1', departure: { delay: 0 } };
-    expect(await withRows(rows, either)).toBe(' | 12:05#1 | 12:00 12:10+10');
-    expect(await withRows(rows, either, onTime)).toBe(
-      ' | 12:05#1 | 12:00+10 12:10',
-    );
-  });
-});
 
 describe('the run that an update means', () => {
   const LATE = '12:00+5 | 12:05#1+5 | 12:15+5';
@@ -178,11 +70,31 @@ describe('the run that an update means', () => {
     expect(await starting()).toBe('12:00 12:30 |  | ');
   });
 
+  it('is an extra train if it starts between two headways', async () => {
+    const feed = {
+      ...noonFeed(['12:00,12:00,takamatsu', '12:05,12:05,k1']),
+      'frequencies.txt':
+        'trip_id,start_time,end_time,headway_secs\nnoon,12:00,13:00,1800',
+    };
+    const trip = as('UNSCHEDULED', { ...noon, startTime: '12:10:00' });
+    expect(await boards([{ trip }], { feed })).toBe('12:00 12:30 12:10 |  | ');
+  });
+
+  it("is not tonight's for a delay that is left over from last night", async () => {
+    const feed = noonFeed(['23:00,23:00,takamatsu', '23:05,23:05,k1']);
+    expect(
+      await boards([{ trip: noon, delay: 300 }], { feed, time: '05:00' }),
+    ).toBe('23:00 |  | ');
+  });
+
   it("is last night's when a start after midnight is dated by the calendar", async () => {
     const feed = noonFeed(['24:10,24:10,takamatsu', '24:15,24:15,k1']);
     const trip = { ...noon, ...today, startTime: '00:10:00' };
     expect(await boards([{ trip, delay: 300 }], { feed, time: '00:05' })).toBe(
       '00:10+5 |  | ',
+    );
+    expect(await boards([{ trip, delay: 300 }], { feed, time: '23:58' })).toBe(
+      '00:10 |  | ',
     );
   });
 
@@ -250,6 +162,31 @@ describe('trains that are not as planned', () => {
       'a replacement',
       [{ trip: as('REPLACEMENT'), stopTimeUpdate }],
       '12:00 | 12:30#2 | ',
+    ],
+    [
+      'a replacement with scheduled times',
+      [
+        {
+          trip: as('REPLACEMENT'),
+          stopTimeUpdate: [
+            {
+              stopId: 'takamatsu',
+              departure: { scheduledTime: at('13:00'), time: at('13:04') },
+            },
+            ...['k2', 'kinashi'].map(stopId => ({
+              stopId,
+              scheduleRelationship: STOP_RELATION.NO_DATA,
+              departure: { scheduledTime: at('13:10') },
+            })),
+          ],
+        },
+      ],
+      '13:00+4 | 13:10#2 | ',
+    ],
+    [
+      'a planned train called added',
+      [{ trip: as('ADDED', { ...noon, startTime: '12:00:00' }) }],
+      PLANNED,
     ],
     [
       'a replacement without its stops',

@@ -4,7 +4,7 @@ import type { Point, StopTime, Trip } from '../gtfs/schedule.types';
 import { hopsBetween, type Timetable } from '../timetable.index';
 import type { Hop } from '../track-map.util';
 import { realtime, sent, type Vehicle } from './realtime.reader';
-import { namedStops } from './stop-update.util';
+import { createStopFinder } from './stop-update.util';
 
 const { STOPPED_AT, INCOMING_AT } = realtime.VehiclePosition.VehicleStopStatus;
 
@@ -46,8 +46,11 @@ export function placeVehicle(
     Number.isFinite(position.latitude + position.longitude)
       ? { lat: position.latitude, lon: position.longitude }
       : undefined;
-  const sequence = sent(vehicle, 'currentStopSequence');
-  const { indexes } = namedStops(timetable, trip, sequence, stopId);
+  const stopSequence = sent(vehicle, 'currentStopSequence');
+  const { indexes } = createStopFinder(
+    timetable,
+    trip,
+  )({ stopSequence, stopId });
   const [index = -1] = indexes.length === 1 ? indexes : [];
   const named = trip.stopTimes[index];
   const coming = approach(timetable, trip, index);

@@ -1,16 +1,7 @@
-import type { StopTime } from '../gtfs/schedule.types';
-import { placeOf } from '../timetable.index';
-import {
-  epochMs,
-  sent,
-  STOP_RELATION,
-  type StopUpdate,
-  type TripUpdate,
-} from './realtime.reader';
-import type { Run } from './run.util';
-import { updatesByStop } from './stop-update.util';
-
-const { SKIPPED, NO_DATA } = STOP_RELATION;
+import type { Departure } from '@railticket/contract';
+import type { Trip } from '../gtfs/schedule.types';
+import { describeTrain, rerouted } from '../train-name.util';
+import type { Report } from './report.util';
 
 /** A longer delay is a mistake, such as a wrong date or a time in milliseconds. */
 const MAX_DELAY = 18 * 3600;
@@ -19,92 +10,53 @@ export interface StopForecast {
   /** Whole minutes late; 0 also when early or unknown. */
   arrivalDelayMin: number;
   delayMin: number;
-  /** The delay is the whole trip's, which says nothing of stops already made. */
-  ofWholeTrip: boolean;
-  cancelled: boolean;
-  platform?: string;
+  /** Only where the train is bound for another place than was planned. */
+  sign?: Pick<Departure, 'destination' | 'destinationEn'>;
 }
 
-const minutes = (delay: number) =>
+const minutes = (delay = 0) =>
   delay > 0 && delay <= MAX_DELAY ? Math.floor(delay / 60) : 0;
 
-/** Seconds late at a stop, as its own update says. An absolute time wins over a delay. */
-function statedDelays(update: StopUpdate, stopTime: StopTime, origin: number) {
-  function lateBy(event: StopUpdate['arrival'], planned: number) {
-    const time = epochMs(event?.time);
-    return time === undefined
-      ? sent(event, 'delay')
-      : (time - origin) / 1000 - planned;
+/** The trip with the stops that it skips and the signs that it shows; the planned one if they are the same. */
+function tripAsRun({ run, news = [], headsign }: Report): Trip {
+  const { timetable, trip } = run;
+  const changes = news.map(stop => stop?.changes ?? {});
+  if (!headsign && changes.every(one => Object.keys(one).length === 0)) {
+    return trip;
   }
-  // Of a wait that takes several rows, only the last says when the train leaves.
-  const sequence = sent(update, 'stopSequence') ?? stopTime.sequence;
-  const waits =
-    stopTime.firstSequence <= sequence && sequence < stopTime.sequence;
-  const arrival = lateBy(
-    update.arrival ?? (waits ? update.departure : null),
-    stopTime.arrival,
-  );
-  // A train that arrives late can still leave on time, by cutting its wait short.
-  const departure =
-    lateBy(waits ? null : update.departure, stopTime.departure) ??
-    (arrival ?? 0) - Math.max(stopTime.departure - stopTime.arrival, 0);
-  return { arrival: arrival ?? departure, departure };
-}
-
-function changedPlatform(
-  { timetable }: Run,
-  { stop: planned }: StopTime,
-  update: StopUpdate | undefined,
-) {
-  const stop = timetable.schedule.stops.get(
-    update?.stopTimeProperties?.assignedStopId || update?.stopId || '',
-  );
-  return stop &&
-    stop !== planned.parent &&
-    stop.platform !== planned.platform &&
-    placeOf(timetable, stop) === placeOf(timetable, planned)
-    ? stop.platform
-    : undefined;
-}
-
-/** What a trip update means at every stop: a delay holds for later stops until another update. */
-export function forecastRun(run: Run, update: TripUpdate) {
-  const { stopTimes } = run.trip;
-  const updates = updatesByStop(run, update.stopTimeUpdate ?? []);
-  const skips = (index: number) =>
-    updates.get(index)?.scheduleRelationship === SKIPPED;
-  const lastServed = stopTimes.findLastIndex((_, index) => !skips(index));
-  const cutShort = lastServed < stopTimes.length - 1;
-
-  const wholeTrip = {
-    arrival: update.delay ?? 0,
-    departure: update.delay ?? 0,
+  const served = trip.stopTimes.map((stop, at) => ({
+    ...stop,
+    ...changes[at],
+  }));
+  const routed = rerouted(timetable, trip, served);
+  return {
+    ...routed,
+    stopTimes: routed.stopTimes.map((stop, at) => ({
+      ...stop,
+      headsign: changes[at]?.headsign ?? headsign ?? stop.headsign,
+    })),
   };
-  let carried = wholeTrip;
-  return new Map<StopTime, StopForecast>(
-    stopTimes.map((stopTime, index) => {
-      const stop = updates.get(index);
-      let delays = carried;
-      if (stop && !skips(index)) {
-        const stated = stop.scheduleRelationship === NO_DATA ? {} : stop;
-        delays = statedDelays(stated, stopTime, run.origin);
-        carried = { ...delays, arrival: delays.departure };
-      }
-      const arrivesOnly =
-        (sent(stop, 'stopSequence') ?? Infinity) < stopTime.sequence;
-      return [
-        stopTime,
-        {
-          arrivalDelayMin: minutes(delays.arrival),
-          delayMin: minutes(delays.departure),
-          ofWholeTrip: delays === wholeTrip,
-          // A train that skips all the rest of its stops does not leave.
-          cancelled: skips(index) || (cutShort && index === lastServed),
-          platform: arrivesOnly
-            ? undefined
-            : changedPlatform(run, stopTime, stop),
-        },
-      ];
-    }),
-  );
+}
+
+/** A report in the terms that riders see. */
+export function forecastRun(report: Report) {
+  const { timetable, trip } = report.run;
+  const asRun = tripAsRun(report);
+  function changedSign(index: number) {
+    const signOf = (one: Trip) =>
+      describeTrain(timetable, one, one.stopTimes[index]!);
+    const { destination, destinationEn } = signOf(asRun);
+    return destination === signOf(trip).destination
+      ? undefined
+      : { destination, destinationEn };
+  }
+  const stops = trip.stopTimes.map((_, index): StopForecast => {
+    const late = report.news?.[index]?.late;
+    return {
+      arrivalDelayMin: minutes(late?.arrival),
+      delayMin: minutes(late?.departure),
+      sign: asRun === trip ? undefined : changedSign(index),
+    };
+  });
+  return { asRun, stops };
 }

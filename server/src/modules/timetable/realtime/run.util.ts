@@ -5,7 +5,12 @@ import type { EditionDay, Editions } from '../editions.util';
 import { parseFeedDate, parseFeedTime } from '../gtfs/feed-value.util';
 import type { Schedule, Trip } from '../gtfs/schedule.types';
 import type { Timetable } from '../timetable.index';
-import { sent, type TripDescriptor } from './realtime.reader';
+import {
+  sent,
+  statedInstant,
+  type TripDescriptor,
+  type TripUpdate,
+} from './realtime.reader';
 
 /** An undated message means another day's run only if that is this near. */
 const OTHER_DAY_MS = 4 * HOUR_MS;
@@ -13,14 +18,25 @@ const DAY = DAY_MS / 1000;
 /** Feeds often round a start to the minute. */
 const START_SLACK = MINUTE_MS / 1000 - 1;
 
+/** A stop further than this from its service day, in seconds, is a mistake. */
+export const MAX_REACH = 5 * DAY;
+
 /** One running of a trip. Its stop times count from `origin`, in epoch milliseconds. */
 export interface Run {
   timetable: Timetable;
   trip: Trip;
   origin: number;
+  /** It keeps no exact times, and starts when the timetable lists no train. */
+  betweenHeadways?: boolean;
 }
 
 export const runKey = ({ trip, origin }: Run) => `${origin} ${trip.id}`;
+
+/** News is matched to a departure by its trip id, so an extra train cannot share a planned trip's. */
+export const standInId = (tripId: string) => `${tripId}+`;
+
+export const firstInstant = ({ stopTimeUpdate }: TripUpdate) =>
+  stopTimeUpdate?.map(statedInstant).find(Boolean);
 
 const outside = (value: number, from: number, to: number) =>
   Math.max(from - value, value - to, 0);
@@ -56,38 +72,59 @@ function namedTrips(schedule: Schedule, named: TripDescriptor): Trip[] {
   const direction = sent(named, 'directionId');
   return routeId && startDate && startTime
     ? tripsOfRoute(schedule, routeId).filter(
-        trip => trip.directionId === direction,
+        trip => trip.directionId === direction && !trip.byHeadway,
       )
     : [];
 }
 
-/** The shift of the run that starts `time` seconds into its service day. */
-function shiftStartingAt({ stopTimes: [first], ...trip }: Trip, time: number) {
-  if (!first || trip.byHeadway) {
-    return first && time - first.departure;
-  }
-  const gap = (shift: number) =>
-    outside(time - shift, first.arrival, first.departure);
-  const shift = lowest(trip.shifts, gap);
+/** The shift of the listed run that starts `time` seconds into its service day. */
+function shiftStartingAt({ stopTimes, shifts }: Trip, time: number) {
+  const { arrival = 0, departure = 0 } = stopTimes[0] ?? {};
+  const gap = (shift: number) => outside(time - shift, arrival, departure);
+  const shift = lowest(shifts, gap);
   return shift !== undefined && gap(shift) <= START_SLACK ? shift : undefined;
 }
 
-function runsOnDay(
+const runsOn = (editions: Editions, day: EditionDay, trip: Trip) =>
+  day.timetable.schedule.runsOn(trip.serviceId, day.date) &&
+  editions.holdsFor(day, trip);
+
+const runOf = (
+  { timetable, start }: EditionDay,
+  trip: Trip,
+  shift: number,
+): Run => ({
+  timetable,
+  trip,
+  origin: start + shift * 1000,
+});
+
+/** Every run that a day lists for a trip. */
+export function plannedRuns(
   editions: Editions,
   day: EditionDay,
-  named: TripDescriptor,
-  time?: number,
+  tripId: string,
 ) {
-  const { timetable, date, start } = day;
-  return namedTrips(timetable.schedule, named).flatMap(trip => {
-    const [only] = trip.shifts.length === 1 ? trip.shifts : [];
-    const shift = time === undefined ? only : shiftStartingAt(trip, time);
-    return shift !== undefined &&
-      timetable.schedule.runsOn(trip.serviceId, date) &&
-      editions.holdsFor(day, trip)
-      ? { timetable, trip, origin: start + shift * 1000 }
-      : [];
-  });
+  const trip = day.timetable.schedule.trips.get(tripId);
+  return trip && runsOn(editions, day, trip)
+    ? trip.shifts.map(shift => runOf(day, trip, shift))
+    : [];
+}
+
+function runStartingAt(
+  day: EditionDay,
+  trip: Trip,
+  time?: number,
+): Run | undefined {
+  const only = trip.shifts.length === 1 ? trip.shifts[0] : undefined;
+  const shift = time === undefined ? only : shiftStartingAt(trip, time);
+  if (shift !== undefined) {
+    return runOf(day, trip, shift);
+  }
+  const first = trip.stopTimes[0];
+  return trip.byHeadway && first && time !== undefined
+    ? { ...runOf(day, trip, time - first.departure), betweenHeadways: true }
+    : undefined;
 }
 
 /**
@@ -97,40 +134,58 @@ function runsOnDay(
 export function createRunFinder(editions: Editions, now: number) {
   const nearDays = editions.daysAround(now);
 
-  function dated(named: TripDescriptor, date: string, time?: number) {
-    const on = (serviceDate: string, start?: number) => {
-      return (
-        editions
-          .daysOf(serviceDate)
-          .map(day => runsOnDay(editions, day, named, start))
-          .find(runs => runs.length > 0) ?? []
-      );
-    };
+  const runsOnDay = (day: EditionDay, named: TripDescriptor, time?: number) =>
+    namedTrips(day.timetable.schedule, named)
+      .map(trip => runStartingAt(day, trip, time))
+      .filter(run => run !== undefined)
+      .filter(({ trip }) => runsOn(editions, day, trip));
+
+  function dated(
+    named: TripDescriptor,
+    date: string,
+    instant: number,
+    time?: number,
+  ) {
+    const on = (serviceDate: string, start?: number) =>
+      editions
+        .daysOf(serviceDate)
+        .map(day => runsOnDay(day, named, start))
+        .find(runs => runs.length > 0) ?? [];
+    const only = (runs: Run[]) => (runs.length === 1 ? runs : []);
     const runs = on(date, time);
-    // Some feeds name Friday's 24:10 as Saturday's 00:10.
-    if (runs.length === 0 && time !== undefined) {
-      runs.push(...on(addDays(date, -1), time + DAY));
+    if (runs.length > 0 || time === undefined) {
+      return only(runs)[0];
     }
-    return runs.length === 1 ? runs[0] : undefined;
+    // Some feeds write Friday's 24:10 as 00:10, and date it Saturday or Friday.
+    return lowest(
+      [addDays(date, -1), date].flatMap(day => only(on(day, time + DAY))),
+      run => msOutsideRun(run, instant),
+    );
   }
 
   function undated(named: TripDescriptor, instant: number, time?: number) {
     const away = (run: Run) => msOutsideRun(run, instant);
     const runs = nearDays.flatMap(day => {
       const isToday = day.start <= now && now < day.start + DAY_MS;
-      return runsOnDay(editions, day, named, time).filter(
+      return runsOnDay(day, named, time).filter(
         run => isToday || away(run) <= OTHER_DAY_MS,
       );
     });
     return lowest(runs, away);
   }
 
-  return (named: TripDescriptor, instant = now): Run | undefined => {
+  return (descriptor: TripDescriptor, instant = now): Run | undefined => {
+    const { modifiedTrip: selector } = descriptor;
+    const named = selector
+      ? { ...selector, tripId: selector.affectedTripId }
+      : descriptor;
     const date = parseFeedDate(named.startDate ?? '');
     const time = parseFeedTime(named.startTime ?? '');
     if ((named.startDate && !date) || (named.startTime && time === undefined)) {
       return undefined;
     }
-    return date ? dated(named, date, time) : undated(named, instant, time);
+    return date
+      ? dated(named, date, instant, time)
+      : undated(named, instant, time);
   };
 }

@@ -36,9 +36,9 @@ export function trafficAt(
   const positions = near
     .filter(([, train]) => isFresh(train.observedAt))
     .map(([run, { position, stopTime }]) => {
-      const stop = forecasts?.byRun.get(run)?.get(stopTime);
+      const stop = forecasts?.byRun.get(run)?.get(stopTime.sequence);
       const delay = position.atStationId ? 'delayMin' : 'arrivalDelayMin';
-      return { ...position, delayMin: stop?.[delay] ?? 0 };
+      return { ...position, ...stop?.sign, delayMin: stop?.[delay] ?? 0 };
     });
 
   const stillHolds = ({ until }: StationChange) =>

@@ -11,7 +11,7 @@ import {
   entitiesOf,
   epochMs,
   isRelated,
-  type RealtimeFeed,
+  type PackedFeed,
   TRIP_RELATION,
   type TripDescriptor,
   type Vehicle,
@@ -77,11 +77,13 @@ function trainOf(
 
 export async function matchTrains(
   editions: Editions,
-  feed: RealtimeFeed,
+  feed: PackedFeed,
   now: number,
   readForecasts: () => Promise<Forecasts | undefined>,
+  signal?: AbortSignal,
 ): Promise<Trains> {
-  const vehicles = entitiesOf(feed).flatMap(({ vehicle }) =>
+  const entities = await entitiesOf(feed, signal);
+  const vehicles = entities.flatMap(({ vehicle }) =>
     vehicle?.trip && !isRelated(vehicle.trip, CANCELED, DELETED)
       ? { vehicle, named: vehicle.trip }
       : [],
@@ -99,18 +101,29 @@ export async function matchTrains(
   const isExtra = (named: TripDescriptor) =>
     !isRelated(named, SCHEDULED, UNSCHEDULED) ||
     Boolean(named.tripId && !findTrip(named));
-  // Only extra trains make positions wait for the other feed.
-  const forecasts = vehicles.some(({ named }) => isExtra(named))
+  // Only extra and modified trains make positions wait for the other feed.
+  const forecasts = vehicles.some(
+    ({ named }) => named.modifiedTrip || isExtra(named),
+  )
     ? await readForecasts()
     : undefined;
 
   const findRun = createRunFinder(editions, now);
   const issuedAt = epochMs(feed.header.timestamp) ?? 0;
   const trains: Trains = { issuedAt, byRun: new Map(), unknown: 0 };
-  await forEachPaced(vehicles.entries(), ([index, { vehicle, named }]) => {
-    const run = isExtra(named)
-      ? forecasts?.extraRuns.get(named.tripId ?? '')
-      : findRun(named);
+  function runOf(named: TripDescriptor) {
+    if (isExtra(named)) {
+      return forecasts?.extraRuns.get(named.tripId ?? '');
+    }
+    const run = findRun(named);
+    return run && named.modifiedTrip
+      ? forecasts?.modifiedRuns.get(runKey(run))
+      : run;
+  }
+
+  function add(index: number) {
+    const { vehicle, named } = vehicles[index]!;
+    const run = runOf(named);
     const working = run ?? findTrip(named);
     const train = working && trainOf(working, vehicle, issuedAt);
     const key = run ? runKey(run) : `vehicle ${index}`;
@@ -122,6 +135,7 @@ export async function matchTrains(
     ) {
       trains.byRun.set(key, train);
     }
-  });
+  }
+  await forEachPaced(vehicles.keys(), add, signal);
   return trains;
 }
