@@ -38,8 +38,16 @@ export function createEditionReader(
     const stationsWithoutTrains = network.stations
       .filter(station => !timetable.stations.has(station))
       .map(station => station.id);
+    const tripsWithoutDates = [...schedule.trips.values()].filter(
+      trip => !schedule.spans.has(trip.serviceId),
+    ).length;
     log.info(
-      { trips: schedule.trips.size, ...timetable.span, stationsWithoutTrains },
+      {
+        trips: schedule.trips.size,
+        tripsWithoutDates,
+        ...timetable.span,
+        stationsWithoutTrains,
+      },
       'timetable read',
     );
     return timetable;

@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
-import { join, posix } from 'node:path';
+import { join, win32 } from 'node:path';
 import yauzl from 'yauzl';
 import { isUrl, MEGABYTE, readLocation } from '../feed-location.util';
 import { bareZip } from './zip.util';
@@ -29,8 +29,13 @@ async function folderFiles(folder: string): Promise<FeedFiles> {
   return files;
 }
 
+const pathOf = (entry: yauzl.Entry) => win32.parse(String(entry.fileName));
+
 async function zipFiles(bytes: Buffer): Promise<FeedFiles> {
-  const zip = await yauzl.fromBufferPromise(bareZip(bytes));
+  // Nothing is written to disk, so a name may start with / or ../, which yauzl would refuse.
+  const zip = await yauzl.fromBufferPromise(bareZip(bytes), {
+    decodeStrings: false,
+  });
   if (zip.entryCount > MAX_ZIP_ENTRIES) {
     throw new Error(`a zip may hold at most ${MAX_ZIP_ENTRIES} files`);
   }
@@ -40,12 +45,12 @@ async function zipFiles(bytes: Buffer): Promise<FeedFiles> {
   }
   // Zipping a folder puts the tables one level down, and a deeper one may hold an old copy.
   const [folder = ''] = entries
-    .map(entry => posix.parse(entry.fileName))
+    .map(pathOf)
     .flatMap(({ dir, base }) => (base === 'agency.txt' ? dir : []))
     .sort((a, b) => a.length - b.length);
   const files: FeedFiles = new Map();
   for (const entry of entries) {
-    const { dir, base } = posix.parse(entry.fileName);
+    const { dir, base } = pathOf(entry);
     if (dir === folder) {
       files.set(base, {
         size: entry.uncompressedSize,

@@ -89,6 +89,8 @@ async function readTable(
       if (row.some(value => value.trim())) {
         if (columns) {
           visit(cell);
+        } else if (row.some(title => title.trim().includes('\r'))) {
+          throw new Error('lines must end in LF or CRLF');
         } else {
           columns = new Map(
             row.map((title, index) => [title.trim().toLowerCase(), index]),

@@ -71,7 +71,7 @@ export function referenceCell<T>(
   column: string,
   records: Map<string, T>,
 ): T {
-  const record = records.get(cell(column));
+  const record = records.get(idCell(cell, column));
   if (record === undefined) {
     throw new Error(`${column} "${cell(column)}" is not defined`);
   }

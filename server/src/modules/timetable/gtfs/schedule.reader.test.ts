@@ -44,7 +44,7 @@ describe('reading a GTFS feed', () => {
     for (const [name, text] of Object.entries(SMALL_FEED)) {
       await writeFile(join(folder, name), text);
     }
-    const nested = everyTable((name, text) => [`gtfs/${name}`, text]);
+    const nested = everyTable((name, text) => [`../gtfs\\${name}`, text]);
     expect(trips.size).toBe(4);
     expect(await tripsOf(await openFeed(folder, signal))).toEqual(trips);
     expect(await tripsOf(await openZip(SMALL_FEED))).toEqual(trips);
@@ -197,6 +197,7 @@ describe('reading a GTFS feed', () => {
       { 'stops.txt': `stop_id\n"${'x'.repeat(500_000)}` },
       'stops.txt, row 2: the row is too long',
     ],
+    [edited('calendar.txt', '\n', '\r'), 'lines must end in LF or CRLF'],
     [{ 'stops.txt': '\n'.repeat(1_000_002) }, 'at most 1000000 rows'],
     [
       {

@@ -3,14 +3,17 @@ const END_RECORD_BYTES = 22;
 const DIRECTORY_ENTRY = 0x02014b50;
 const ZIP64_LOCATOR = 0x07064b50;
 const ZIP64_LOCATOR_BYTES = 20;
+const ZIP64_END_BYTES = 56;
 const MAX_FALSE_ENDS = 100;
 
 /** Where the archive starts whose end record is at `end`; undefined if that is no end record. */
 function archiveStart(bytes: Buffer, end: number) {
   const holds = (signature: number, at: number) =>
     at >= 0 && bytes.readUInt32LE(at) === signature;
-  if (holds(ZIP64_LOCATOR, end - ZIP64_LOCATOR_BYTES)) {
-    return 0;
+  const locator = end - ZIP64_LOCATOR_BYTES;
+  if (holds(ZIP64_LOCATOR, locator)) {
+    const stated = Number(bytes.readBigUInt64LE(locator + 8));
+    return Math.max(locator - ZIP64_END_BYTES - stated, 0);
   }
   const directory = end - bytes.readUInt32LE(end + 12);
   const start = directory - bytes.readUInt32LE(end + 16);

@@ -2,7 +2,7 @@ import protobuf from 'protobufjs';
 
 /**
  * The GTFS-Realtime fields that are read. The official bindings that run on Node 20 skip
- * those added since 2022. None is required here, so that one faulty entity costs no others.
+ * the later ones. None is required here, so that one faulty entity costs no others.
  */
 const { root } = protobuf.parse(`
   message FeedMessage {
