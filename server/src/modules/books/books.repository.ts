@@ -33,6 +33,12 @@ export async function* pagesOf(
   }
 }
 
+// Ids are random, so the indexes of tickets and shares start with the time of the sale.
+// A month's entries then lie together on the disk, if the joins name that time.
+
+/** The sum keeps SQLite from finding the share first, and then its ticket by id. */
+const IS_SHARE_OF_TICKET = sql<boolean>`shares."createdAt" = tickets."createdAt" + 0 and shares."ticketId" = tickets.id`;
+
 const SOLD = [
   'tickets.number',
   'tickets.kind',
@@ -48,8 +54,12 @@ const SOLD = [
 export const readCharges = (db: Db, { start, end }: Span) =>
   db
     .selectFrom('orders')
-    .innerJoin('tickets', 'tickets.orderId', 'orders.id')
-    .innerJoin('shares', 'shares.ticketId', 'tickets.id')
+    .innerJoin('tickets', join =>
+      join
+        .onRef('tickets.createdAt', '=', 'orders.createdAt')
+        .onRef('tickets.orderId', '=', 'orders.id'),
+    )
+    .innerJoin('shares', join => join.on(IS_SHARE_OF_TICKET))
     .select([
       ...SOLD,
       'orders.paidAt as at',
@@ -86,7 +96,7 @@ export const readRefunds = (db: Db, { start, end }: Span) =>
         ),
       ),
     )
-    .innerJoin('shares', 'shares.ticketId', 'tickets.id')
+    .innerJoin('shares', join => join.on(IS_SHARE_OF_TICKET))
     .select([
       ...SOLD,
       'refunds.id',

@@ -1,5 +1,4 @@
 import { deleteMe, getPayment, refundTicket } from '@railticket/contract';
-import { sql } from 'kysely';
 import Papa from 'papaparse';
 import { afterAll, expect, it } from 'vitest';
 import {
@@ -156,9 +155,15 @@ describeOnDatabases('the books', async kind => {
           .insertInto('tickets')
           .values({ ...tickets[0]!, id: key, orderId: key, number: key })
           .execute();
-        await sql`insert into shares ("ticketId", company, yen) values (${key}, 'main', 330)`.execute(
-          trx,
-        );
+        await trx
+          .insertInto('shares')
+          .values({
+            ticketId: key,
+            company: 'main',
+            yen: 330,
+            createdAt: order.createdAt,
+          })
+          .execute();
       }
     });
     expect(netOf(await csvOf('2030-08-01', '2030-08-01'))).toBe(1201 * 330);

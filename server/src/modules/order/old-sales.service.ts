@@ -32,7 +32,8 @@ async function completePage(
       !isRefusal(quote) && quote.priceYen === row.priceYen
         ? sharesOf(tariff, selection, row.priceYen)
         : [{ company: UNKNOWN_COMPANY, yen: row.priceYen }];
-    return parts.map(part => ({ ticketId: row.id, ...part }));
+    const { id: ticketId, createdAt } = row;
+    return parts.map(part => ({ ticketId, ...part, createdAt }));
   });
   await trx.insertInto('shares').values(shares).execute();
 

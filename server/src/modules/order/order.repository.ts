@@ -40,7 +40,7 @@ async function load(
   if (!row) {
     return undefined;
   }
-  const tickets = await ticketsOf(db, row.id);
+  const tickets = await ticketsOf(db, { id: row.id, createdAt: row.createdAt });
   const place = ({ id }: TicketRow) => row.ticketIds.indexOf(id);
   tickets.sort((a, b) => place(a) - place(b));
   const refunds = row.paidAt === null ? [] : await selectRefunds(db, [row.id]);
@@ -125,7 +125,7 @@ export async function moveOrder(
     updatedAt: now,
     dueAt: nextDueAt({ ...order, ...changes }, now),
   };
-  const { id, version } = order;
+  const { id, version, createdAt } = order;
   if ((await updateOrder(db, { id, version, to: written })).length === 0) {
     return undefined;
   }
@@ -138,7 +138,7 @@ export async function moveOrder(
     return moved;
   }
   const followed = { status: TICKET_STATUS[status], paidAt };
-  await updateTickets(db, { orderId: id, to: followed });
+  await updateTickets(db, { id, createdAt, to: followed });
   const tickets = order.tickets.map(ticket => ({
     ...ticket,
     ...followed,

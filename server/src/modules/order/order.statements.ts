@@ -10,6 +10,9 @@ import type {
 
 export const NEXT_VERSION = { version: sql<number>`"version" + 1` };
 
+/** An order's tickets are indexed by these. */
+type Sale = Pick<OrderRow, 'id' | 'createdAt'>;
+
 const reads = (lock: boolean) => ({
   orderOf: prepared((db: Db, ticketId: string) =>
     db
@@ -22,11 +25,12 @@ const reads = (lock: boolean) => ({
       )
       .$if(lock, query => query.forUpdate()),
   ),
-  ticketsOf: prepared((db: Db, orderId: string) =>
+  ticketsOf: prepared((db: Db, { id, createdAt }: Sale) =>
     db
       .selectFrom('tickets')
       .selectAll()
-      .where('orderId', '=', orderId)
+      .where('createdAt', '=', createdAt)
+      .where('orderId', '=', id)
       .$if(lock, query => query.forUpdate()),
   ),
 });
@@ -68,9 +72,10 @@ export const updateOrder = prepared(
 );
 
 export const updateTickets = prepared(
-  (db: Db, { orderId, to }: { orderId: string; to: Partial<TicketRow> }) =>
+  (db: Db, { id, createdAt, to }: Sale & { to: Partial<TicketRow> }) =>
     db
       .updateTable('tickets')
       .set({ ...to, ...NEXT_VERSION })
-      .where('orderId', '=', orderId),
+      .where('createdAt', '=', createdAt)
+      .where('orderId', '=', id),
 );

@@ -148,7 +148,11 @@ function draftOrder(wish: Wish, priced: Priced[], now: number) {
   };
   order.dueAt = nextDueAt(order, now);
   const shares = priced.flatMap((each, at) =>
-    each.shares.map(share => ({ ticketId: tickets[at]!.id, ...share })),
+    each.shares.map(share => ({
+      ticketId: tickets[at]!.id,
+      ...share,
+      createdAt: now,
+    })),
   );
   return { order, shares };
 }

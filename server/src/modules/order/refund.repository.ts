@@ -34,6 +34,7 @@ async function publish(
   const changed = await trx
     .updateTable('tickets')
     .set({ ...NEXT_VERSION, ...(sum && { status: 'refunded' }) })
+    .where('createdAt', '=', order.createdAt)
     .where(ticketId ? 'id' : 'orderId', '=', ticketId ?? order.id)
     .returningAll()
     .execute();

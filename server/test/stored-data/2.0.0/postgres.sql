@@ -335,7 +335,8 @@ CREATE TABLE public.sessions (
 CREATE TABLE public.shares (
     "ticketId" text NOT NULL,
     company text NOT NULL,
-    yen integer NOT NULL
+    yen integer NOT NULL,
+    "createdAt" bigint NOT NULL
 );
 
 
@@ -460,101 +461,101 @@ CREATE TABLE public.users (
 -- Data for Name: auditTrail; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."auditTrail" VALUES ('07f380c7-ff6c-415b-92d6-e06f834ddfbb', 1799279892033, 'railticket staff', 'addStaff', NULL, NULL, 'clerk@railway.example', NULL, NULL, NULL);
-INSERT INTO public."auditTrail" VALUES ('cfcd3e59-fd1c-4602-b0b2-7068f2a8f17a', 1799279892062, 'clerk@railway.example', 'signIn', NULL, NULL, NULL, NULL, NULL, NULL);
-INSERT INTO public."auditTrail" VALUES ('48f1e489-a581-4ae5-a945-dd9291ebe299', 1799279892082, 'clerk@railway.example', 'postDisruption', NULL, NULL, 'ごめん・なはり線 2027-01-07 – 2027-01-07', NULL, 'The rider called', NULL);
+INSERT INTO public."auditTrail" VALUES ('17523c99-6ff9-4c72-8ad4-5e1726b3cbd8', 1799280636216, 'railticket staff', 'addStaff', NULL, NULL, 'clerk@railway.example', NULL, NULL, NULL);
+INSERT INTO public."auditTrail" VALUES ('94a5447f-a00e-4522-a095-1f769db7ceeb', 1799280636238, 'clerk@railway.example', 'signIn', NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO public."auditTrail" VALUES ('34378676-b6b5-49c2-af4f-4dcda5c59b21', 1799280636252, 'clerk@railway.example', 'postDisruption', NULL, NULL, 'ごめん・なはり線 2027-01-07 – 2027-01-07', NULL, 'The rider called', NULL);
 
 
 --
 -- Data for Name: caps; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.caps VALUES ('8cAb7ZqppKOJ9jBrkzTsmrXofDeqhz7Dc5NXG7DLRDE', '[]', 1799283491158);
-INSERT INTO public.caps VALUES ('Txc1RkIxwRZEJvFObd3rcPEeAmZrD50gBI7YvG7IMRM', '[]', 1799283491182);
-INSERT INTO public.caps VALUES ('u9jjUvlAB5nkYxNjEIzUT-EQe_XCfuO2_sp5wJ6bIMw', '[]', 1799283491182);
-INSERT INTO public.caps VALUES ('pUhpAG0NLVw9jWgWmtMqWPqPhytfijqj3vSM6X1Elcc', '[]', 1799283491635);
-INSERT INTO public.caps VALUES ('F8MpqonPsM4rPosZVXJSy7PR49TXj2jF_xNac5FTwWM', '[]', 1799283491649);
-INSERT INTO public.caps VALUES ('UQWYvvN-BVbeWLl4fDmKdW1N30bU8u5JNZRNbi2K2U0', '[]', 1799283491649);
-INSERT INTO public.caps VALUES ('4_aHMRWtt9CepDEyc7IiccJxaGBt4sAn6tbUlV8dJrk', '[]', 1799283491677);
-INSERT INTO public.caps VALUES ('4DaisARzrl12wNpugKHxUQbbJjYO7nVIXGAsHHvzb00', '[]', 1799283492045);
-INSERT INTO public.caps VALUES ('IGb_RtcLcZxdd_dQVFaexNTUZzPkLQFfSybYBv3jzHs', '[]', 1799283492059);
-INSERT INTO public.caps VALUES ('EUxfysMOEpWU7RHnM6--uSdJQmXmGHFMS11W5HXp4Gk', '[]', 1799283492059);
-INSERT INTO public.caps VALUES ('gq4Inghpl1o1NsBx8cG2WtYOdF9qeSGtyzLwgbKdYkY', '[]', 1799283492170);
-INSERT INTO public.caps VALUES ('SPF5IX_-tpH-9KaIExiyi3dLFA_pinGCWcyL_IUmiLg', '[]', 1799283492182);
-INSERT INTO public.caps VALUES ('08sycwQDgaCEPM9BMJZqu2jXfKAEzPxAjQCZsdt87g8', '[]', 1799283492182);
-INSERT INTO public.caps VALUES ('_XDDUbmoov86cMHa43w4yM2PaATMg_jfJazR8oKBPVw', '[]', 1799283492210);
-INSERT INTO public.caps VALUES ('9abJeda01XcwwxSgbe4E046JzmL3R1s1cnWx_ercWwQ', '[]', 1799283492214);
-INSERT INTO public.caps VALUES ('UWkrJKV07acqGD8oslRyzOpFoUioR5jvTCI_uuZRTZE', '[]', 1799283492214);
-INSERT INTO public.caps VALUES ('5uLETh2UBIaHDrbuKmLYQH4gutY_hJhLaAf9MNISGFQ', '[]', 1799283492255);
+INSERT INTO public.caps VALUES ('BbeFvvhkZgXSvpkWDwryiVKAmjt_2BECNZ53AZWhMMs', '[]', 1799284235572);
+INSERT INTO public.caps VALUES ('bDrw3v4Wf4fj5R-M-zuNb786_oLv8jX87mxMRnNIzx4', '[]', 1799284235586);
+INSERT INTO public.caps VALUES ('RLPGbU4JccW5sBd0-QjOC_uvwHcqurmPTCIsmKcYP9E', '[]', 1799284235586);
+INSERT INTO public.caps VALUES ('e7J38tIk3b8evTcZfAGerYLYOVRoxEPxKxpROaioVzA', '[]', 1799284235848);
+INSERT INTO public.caps VALUES ('ilB-utzp1Ychwx9_PtTmuEZl4ayGDO9MdSJI_27vSrI', '[]', 1799284235853);
+INSERT INTO public.caps VALUES ('vrtHf8kI4ggiBqRP49iCeJNhH4FRR0V7bAF8J1KvjMk', '[]', 1799284235853);
+INSERT INTO public.caps VALUES ('dM8DOmj5J-_kXgXZvX88fl1d7Prx0bvgUbz_Rd9vMmM', '[]', 1799284235875);
+INSERT INTO public.caps VALUES ('4DaisARzrl12wNpugKHxUQbbJjYO7nVIXGAsHHvzb00', '[]', 1799284236227);
+INSERT INTO public.caps VALUES ('IGb_RtcLcZxdd_dQVFaexNTUZzPkLQFfSybYBv3jzHs', '[]', 1799284236235);
+INSERT INTO public.caps VALUES ('EUxfysMOEpWU7RHnM6--uSdJQmXmGHFMS11W5HXp4Gk', '[]', 1799284236235);
+INSERT INTO public.caps VALUES ('7mpce1s7RcLf4b21WyO36op5g8j2kYqL_BaamqLtRW8', '[]', 1799284236315);
+INSERT INTO public.caps VALUES ('PEoTPKchfn8jpAuauQKwxqluQyp-t-XfgKY5HItn0Do', '[]', 1799284236322);
+INSERT INTO public.caps VALUES ('HjAbzkFOb6aMRwrVhdvCVhoHbYxLbmEgpijcQFbOTlg', '[]', 1799284236322);
+INSERT INTO public.caps VALUES ('6GJa4ppTuyhaTahvBmfJp1cDEZ9RFotehNQ5lROuxpA', '[]', 1799284236343);
+INSERT INTO public.caps VALUES ('-DWN855sACxDQZfU7NyZlOO1i-fEnL9XsslVc7M-x-E', '[]', 1799284236352);
+INSERT INTO public.caps VALUES ('W7t99RLQRNhENxYcFlTtDZzrZfEBE4H-1igna1WS9oE', '[]', 1799284236352);
+INSERT INTO public.caps VALUES ('e1S8UIcABekjEysRk-kTWvHG6D_5B1QMFt7nHV35s88', '[]', 1799284236419);
 
 
 --
 -- Data for Name: cardRemovals; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."cardRemovals" VALUES ('saved_a0a76c9d-db7c-8ba2-86cd-594e5a71a54a', 1799279892244);
+INSERT INTO public."cardRemovals" VALUES ('saved_9215884d-eccf-830b-86fc-505497681017', 1799280636404);
 
 
 --
 -- Data for Name: cards; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.cards VALUES ('eab0f315-fcfa-44c1-8619-17985bbeee98', '459c19ee-48b9-40d6-a952-968ea479d414', 'saved_46d2ed60-3a93-85b3-86f3-35a697cf59b3', 'tok_ok', 'Visa', '4242', 1799279891552);
+INSERT INTO public.cards VALUES ('c950af3d-3c7b-475b-b92a-7655fe0688c0', '04534dbd-6bc5-4517-8491-2be409458a4a', 'saved_7986988c-7091-87ad-8705-3c557dafe1ed', 'tok_ok', 'Visa', '4242', 1799280635808);
 
 
 --
 -- Data for Name: cases; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.cases VALUES ('4ddfd864-20a8-49ff-9b3f-6f6a55534539', 'lateStamp:5338fae4-c7ff-40e6-abc1-36ca95934927', 'lateStamp', '670b7373-29f0-4f68-b204-9e5bfbb16618', '5338fae4-c7ff-40e6-abc1-36ca95934927', NULL, '{"usedAt":1799279891951}', 1799279891951, 1799279891957, 'clerk@railway.example', 'A slip');
+INSERT INTO public.cases VALUES ('76375526-b73d-40e0-894e-c29b4d7a18e0', 'lateStamp:7e2b8faf-756e-4819-a8a8-4b0c54afa59a', 'lateStamp', '8179d0b4-d0be-4f27-a1bb-19c7f9a4ffb4', '7e2b8faf-756e-4819-a8a8-4b0c54afa59a', NULL, '{"usedAt":1799280636120}', 1799280636120, 1799280636127, 'clerk@railway.example', 'A slip');
 
 
 --
 -- Data for Name: deletedSessions; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."deletedSessions" VALUES ('CcN_z9i7CVjwU7-rYrakdjUcB3PUo5-ECK3yuUYsUZw', 1833839892216);
+INSERT INTO public."deletedSessions" VALUES ('fc1PLGhzwioxvO2omo6wPo7cCSKKst1ffpCXs7hoXh0', 1833840636356);
 
 
 --
 -- Data for Name: disruptions; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.disruptions VALUES ('48f1e489-a581-4ae5-a945-dd9291ebe299', '[{"id":"gomen-nahari","name":"ごめん・なはり線","nameEn":"Gomen-Nahari Line","operator":"partner"}]', '2027-01-07', '2027-01-07', '台風のため運休', '台風のため運休', '2027-02-06', 1799279892083, 'clerk@railway.example', NULL);
+INSERT INTO public.disruptions VALUES ('34378676-b6b5-49c2-af4f-4dcda5c59b21', '[{"id":"gomen-nahari","name":"ごめん・なはり線","nameEn":"Gomen-Nahari Line","operator":"partner"}]', '2027-01-07', '2027-01-07', '台風のため運休', '台風のため運休', '2027-02-06', 1799280636253, 'clerk@railway.example', NULL);
 
 
 --
 -- Data for Name: keys; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.keys VALUES ('ticket', 1, '303e10501f37cdac', 'edceb6ae7bde8692a1f0973551a4c3f492e2e27116df5c8bfef77836910c2618', '-----BEGIN ENCRYPTED PRIVATE KEY-----
-MIGbMFcGCSqGSIb3DQEFDTBKMCkGCSqGSIb3DQEFDDAcBAjsd6ATdwpHEgICCAAw
-DAYIKoZIhvcNAgkFADAdBglghkgBZQMEASoEEA6QXRfqU6pTxEEjNvfeHlAEQFDJ
-+ls+AYMSu1xUeoxLlPEFlGa8ioGMGkSaLWtMLwSAiWf5dD/1GlEVMyWP7v+yF8XG
-zksmkJsWEZBjDg9GJ+0=
+INSERT INTO public.keys VALUES ('ticket', 1, '6ada71ddd662ba22', 'f9125c73ce9843a7de0faa7887ffe9bbbbbe7607ca815768b2108fcee1118731', '-----BEGIN ENCRYPTED PRIVATE KEY-----
+MIGbMFcGCSqGSIb3DQEFDTBKMCkGCSqGSIb3DQEFDDAcBAiaof9gJrAPtAICCAAw
+DAYIKoZIhvcNAgkFADAdBglghkgBZQMEASoEEDLnXR83DCppijXb7QjLAk0EQN7S
+K5QAvQbnunLu9M3cVPx5fbJ0vlABAzP7Xc/MtorJ2QGguhD3qEBdimCoM/i7pWcV
+4ZxGTohCITKsU0GG2fI=
 -----END ENCRYPTED PRIVATE KEY-----
-', 1799279891057);
-INSERT INTO public.keys VALUES ('colour', 1, '613e867020132884', '3322dfbc88ee3d75d0bd0cd2645ac5356fa35e6ac730ab44a17cff9bd3d346a6', '-----BEGIN ENCRYPTED PRIVATE KEY-----
-MIGbMFcGCSqGSIb3DQEFDTBKMCkGCSqGSIb3DQEFDDAcBAjyfArlEWSYLgICCAAw
-DAYIKoZIhvcNAgkFADAdBglghkgBZQMEASoEEL4h6IYia2lY2MmyjS3ooaIEQDhG
-L5RU8xcDQYV+uaEHsolJrNn0/QKrd9rvxqVdQgUOim+qA+Qg0qscbP9YBj8otOqS
-dzHMwjXG24kqariDjFE=
+', 1799280635454);
+INSERT INTO public.keys VALUES ('colour', 1, '9a67bf1826cb50be', '1c9899c0ad9080007e4b6acfef557af7134235fdf82ba8efb6b392dd6fa4acf6', '-----BEGIN ENCRYPTED PRIVATE KEY-----
+MIGbMFcGCSqGSIb3DQEFDTBKMCkGCSqGSIb3DQEFDDAcBAjanb66Yn5nmAICCAAw
+DAYIKoZIhvcNAgkFADAdBglghkgBZQMEASoEEM6GdQLaoVGC48qe3E2yG90EQMfE
+2NO/99yMifnpL1+DzCxw9Vewd8Ac1wnfed30ayiWEfUfm2LrQ13f0aRXq7RoEBU/
+x3vCskpDw721fJuxoj8=
 -----END ENCRYPTED PRIVATE KEY-----
-', 1799279891062);
+', 1799280635463);
 
 
 --
 -- Data for Name: kysely_migration; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.kysely_migration VALUES ('001-account', '2027-01-06T23:58:10.703Z');
-INSERT INTO public.kysely_migration VALUES ('002-money', '2027-01-06T23:58:10.716Z');
-INSERT INTO public.kysely_migration VALUES ('003-timetable', '2027-01-06T23:58:10.718Z');
-INSERT INTO public.kysely_migration VALUES ('004-orders', '2027-01-06T23:58:10.749Z');
-INSERT INTO public.kysely_migration VALUES ('005-phones', '2027-01-06T23:58:10.762Z');
-INSERT INTO public.kysely_migration VALUES ('006-desk', '2027-01-06T23:58:10.773Z');
-INSERT INTO public.kysely_migration VALUES ('007-node', '2027-01-06T23:58:10.776Z');
-INSERT INTO public.kysely_migration VALUES ('008-feeds', '2027-01-06T23:58:10.778Z');
+INSERT INTO public.kysely_migration VALUES ('001-account', '2027-01-07T00:10:35.159Z');
+INSERT INTO public.kysely_migration VALUES ('002-money', '2027-01-07T00:10:35.176Z');
+INSERT INTO public.kysely_migration VALUES ('003-timetable', '2027-01-07T00:10:35.180Z');
+INSERT INTO public.kysely_migration VALUES ('004-orders', '2027-01-07T00:10:35.225Z');
+INSERT INTO public.kysely_migration VALUES ('005-phones', '2027-01-07T00:10:35.239Z');
+INSERT INTO public.kysely_migration VALUES ('006-desk', '2027-01-07T00:10:35.251Z');
+INSERT INTO public.kysely_migration VALUES ('007-node', '2027-01-07T00:10:35.253Z');
+INSERT INTO public.kysely_migration VALUES ('008-feeds', '2027-01-07T00:10:35.255Z');
 
 
 --
@@ -568,87 +569,87 @@ INSERT INTO public.kysely_migration_lock VALUES ('migration_lock', 0);
 -- Data for Name: links; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.links VALUES ('e7afc5a1-9feb-42ec-8fd5-921e85a97e41', '459c19ee-48b9-40d6-a952-968ea479d414', 'f2bb1080-956e-47e3-a330-a77a1c3b4fe6', 'ASV2JK', 'active', 1799366291666);
-INSERT INTO public.links VALUES ('d4b44d3e-401a-478f-87fa-80690fbde20d', '459c19ee-48b9-40d6-a952-968ea479d414', NULL, '27TZYA', 'invited', 1799366291689);
+INSERT INTO public.links VALUES ('8671ca5e-578b-4128-bfaf-a3885e97e7b7', '04534dbd-6bc5-4517-8491-2be409458a4a', 'be437e70-8990-452b-85fc-0c6ace7cd820', 'DUX88D', 'active', 1799367035866);
+INSERT INTO public.links VALUES ('fb655563-84f6-4f29-9b05-7889849fd17b', '04534dbd-6bc5-4517-8491-2be409458a4a', NULL, '38AHTM', 'invited', 1799367035885);
 
 
 --
 -- Data for Name: myStations; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."myStations" VALUES ('459c19ee-48b9-40d6-a952-968ea479d414', 'kochi', 0);
+INSERT INTO public."myStations" VALUES ('04534dbd-6bc5-4517-8491-2be409458a4a', 'kochi', 0);
 
 
 --
 -- Data for Name: nodes; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.nodes VALUES ('34c78675-7ec3-4236-8f45-02f6055b137d', 'node-1', '[{"firstDay":null,"digest":"znktWtrlsGBx"}]', 1799279951092);
+INSERT INTO public.nodes VALUES ('0a6140ff-4b0a-476d-8c7a-124dd5967873', 'node-1', '[{"firstDay":null,"digest":"znktWtrlsGBx"}]', 1799280695500);
 
 
 --
 -- Data for Name: notices; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.notices VALUES ('ebe02dd3-feac-466d-8aec-eeedffbb2666', '23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', '{"to":"1e673448-d3d8-4635-a957-fc02c379e007@example.com","subject":"【四国サンプル鉄道】きっぷを表示する端末が変わりました / Your tickets now show on another phone","text":"きっぷを表示する端末が「Pixel 9」に変わりました。\nお心当たりがない場合は、アプリの「設定」の「ログイン中の端末」でその端末をログアウトさせてください。\n\nYour tickets now show on \"Pixel 9\".\nIf that was not you, open Settings in the app, then Signed-in phones, and sign that phone out.\n\n四国サンプル鉄道 / Shikoku Sample Railway\n"}', 1799279892201, 1799539092201);
+INSERT INTO public.notices VALUES ('b8b731ee-eae3-4250-aa5d-727cec46662f', 'd2f24195-6975-430d-9a86-00279b4610c3', '{"to":"9f943325-230f-4ee1-9070-5794acf8710b@example.com","subject":"【四国サンプル鉄道】きっぷを表示する端末が変わりました / Your tickets now show on another phone","text":"きっぷを表示する端末が「Pixel 9」に変わりました。\nお心当たりがない場合は、アプリの「設定」の「ログイン中の端末」でその端末をログアウトさせてください。\n\nYour tickets now show on \"Pixel 9\".\nIf that was not you, open Settings in the app, then Signed-in phones, and sign that phone out.\n\n四国サンプル鉄道 / Shikoku Sample Railway\n"}', 1799280636338, 1799539836338);
 
 
 --
 -- Data for Name: orders; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.orders VALUES ('187b4624-f507-4900-8039-10e0efeabec4', 2, '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', '["187b4624-f507-4900-8039-10e0efeabec4"]', 1410, 'paid', 1799279891305, 1799279891359, NULL, NULL, NULL, 'd1862523-1070-844b-85db-a1ccf883b5d3', 'card', 'succeeded', NULL, 0, 'test_d1862523-1070-844b-85db-a1ccf883b5d3', NULL, 1410, 1799279891359);
-INSERT INTO public.orders VALUES ('7c901730-056f-4d67-8d7b-4da1bf0e97a6', 0, '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', '["7c901730-056f-4d67-8d7b-4da1bf0e97a6"]', 1410, 'pendingPayment', 1799279891479, 1799279891479, 1799280791479, NULL, NULL, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, NULL);
-INSERT INTO public.orders VALUES ('7715329c-b893-42b8-8484-be7934b60663', 2, '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', '["7715329c-b893-42b8-8484-be7934b60663"]', 1410, 'pendingPayment', 1799279891494, 1799279891508, 1799279901508, NULL, NULL, '7e3a0ca0-860e-8702-8b9d-b475111dbe96', 'qr', 'pending', '{"payerRef":"459c19ee-48b9-40d6-a952-968ea479d414","email":"c10ed7f5-be63-4c93-81dd-2c1128144072@example.com"}', 0, 'test_7e3a0ca0-860e-8702-8b9d-b475111dbe96', 'http://127.0.0.1:44851/test-provider/approvals/7e3a0ca0-860e-8702-8b9d-b475111dbe96', NULL, NULL);
-INSERT INTO public.orders VALUES ('d53e9585-ebdc-454c-b9ed-5b170cb940c8', 4, '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', '["d53e9585-ebdc-454c-b9ed-5b170cb940c8"]', 1410, 'paid', 1799279891519, 1799279891614, NULL, NULL, NULL, '46d2ed60-3a93-85b3-86f3-35a697cf59b3', 'card', 'succeeded', NULL, 1, 'test_46d2ed60-3a93-85b3-86f3-35a697cf59b3', NULL, 1410, 1799279891552);
-INSERT INTO public.orders VALUES ('9005a217-e548-414e-a3f3-cd54eb149ba8', 2, '459c19ee-48b9-40d6-a952-968ea479d414', 'f2bb1080-956e-47e3-a330-a77a1c3b4fe6', '["9005a217-e548-414e-a3f3-cd54eb149ba8"]', 2400, 'paid', 1799279891759, 1799279891784, NULL, NULL, NULL, '625629c3-9f6f-8cad-8d35-a36189e31cc8', 'card', 'succeeded', NULL, 0, 'test_625629c3-9f6f-8cad-8d35-a36189e31cc8', NULL, 2400, 1799279891784);
-INSERT INTO public.orders VALUES ('670b7373-29f0-4f68-b204-9e5bfbb16618', 6, '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', '["670b7373-29f0-4f68-b204-9e5bfbb16618","5338fae4-c7ff-40e6-abc1-36ca95934927","b11c9c1c-9668-426c-ba3d-1bdf88d915b1"]', 5640, 'paid', 1799279891843, 1799279891946, NULL, NULL, 1799279891957, 'fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8', 'card', 'succeeded', NULL, 0, 'test_fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8', NULL, 5640, 1799279891853);
-INSERT INTO public.orders VALUES ('db6f6be4-1594-4c75-9733-3fec0fbddd17', 2, '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', '["db6f6be4-1594-4c75-9733-3fec0fbddd17"]', 19840, 'paid', 1799279891981, 1799279892012, NULL, NULL, NULL, '9c3dfb73-9bfc-8933-8ec5-25d3582e39db', 'card', 'succeeded', NULL, 0, 'test_9c3dfb73-9bfc-8933-8ec5-25d3582e39db', NULL, 19840, 1799279892012);
-INSERT INTO public.orders VALUES ('5816863c-5794-42a2-87d0-693aedd875ec', 3, '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', '["5816863c-5794-42a2-87d0-693aedd875ec"]', 49140, 'paid', 1799279891405, 1799279892012, NULL, NULL, NULL, '5d7c5795-73a0-8dba-8e5b-44f88ed8f9a9', 'card', 'succeeded', NULL, 0, 'test_5d7c5795-73a0-8dba-8e5b-44f88ed8f9a9', NULL, 49140, 1799279891451);
-INSERT INTO public.orders VALUES ('b86c7fc7-b996-41ce-9f7c-568c4411a81e', 2, '23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', '23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', '["b86c7fc7-b996-41ce-9f7c-568c4411a81e"]', 1410, 'paid', 1799279892128, 1799279892151, NULL, NULL, NULL, '24f0fe4d-90b8-8b6a-864e-da50ae27018e', 'card', 'succeeded', NULL, 0, 'test_24f0fe4d-90b8-8b6a-864e-da50ae27018e', NULL, 1410, 1799279892151);
-INSERT INTO public.orders VALUES ('51f9ac89-6259-4f03-86a1-2babfaabfe6b', 2, '82893e88-edb1-4870-891f-0f5c5bb7df66', '82893e88-edb1-4870-891f-0f5c5bb7df66', '["51f9ac89-6259-4f03-86a1-2babfaabfe6b"]', 1410, 'paid', 1799279892225, 1799279892238, NULL, NULL, NULL, 'a0a76c9d-db7c-8ba2-86cd-594e5a71a54a', 'card', 'succeeded', NULL, 1, 'test_a0a76c9d-db7c-8ba2-86cd-594e5a71a54a', NULL, 1410, 1799279892238);
+INSERT INTO public.orders VALUES ('cd8c423d-b9e2-4ec3-9fbe-9b80ed8a753f', 2, '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', '["cd8c423d-b9e2-4ec3-9fbe-9b80ed8a753f"]', 1410, 'paid', 1799280635673, 1799280635699, NULL, NULL, NULL, 'aacc74db-625e-8a0d-867a-a544ec86a779', 'card', 'succeeded', NULL, 0, 'test_aacc74db-625e-8a0d-867a-a544ec86a779', NULL, 1410, 1799280635699);
+INSERT INTO public.orders VALUES ('e4576d7b-c68d-44f9-9c0b-6f307614fb65', 0, '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', '["e4576d7b-c68d-44f9-9c0b-6f307614fb65"]', 1410, 'pendingPayment', 1799280635768, 1799280635768, 1799281535768, NULL, NULL, NULL, NULL, NULL, NULL, 0, NULL, NULL, NULL, NULL);
+INSERT INTO public.orders VALUES ('75ad960c-1667-4eb1-afbe-6414389b6aaf', 2, '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', '["75ad960c-1667-4eb1-afbe-6414389b6aaf"]', 1410, 'pendingPayment', 1799280635778, 1799280635792, 1799280645792, NULL, NULL, '15fe7124-ec51-81fb-81d5-4563cc15509d', 'qr', 'pending', '{"payerRef":"04534dbd-6bc5-4517-8491-2be409458a4a","email":"75a55ad2-cce3-4612-80c7-3a8737fc565f@example.com","sessionId":"492656d8-7bf8-4999-92d7-674797f0fe73"}', 0, 'test_15fe7124-ec51-81fb-81d5-4563cc15509d', 'http://127.0.0.1:36005/test-provider/approvals/15fe7124-ec51-81fb-81d5-4563cc15509d', NULL, NULL);
+INSERT INTO public.orders VALUES ('a350e7d2-3b77-4e91-85e3-2ab97bf2bf26', 4, '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', '["a350e7d2-3b77-4e91-85e3-2ab97bf2bf26"]', 1410, 'paid', 1799280635797, 1799280635834, NULL, NULL, NULL, '7986988c-7091-87ad-8705-3c557dafe1ed', 'card', 'succeeded', NULL, 1, 'test_7986988c-7091-87ad-8705-3c557dafe1ed', NULL, 1410, 1799280635808);
+INSERT INTO public.orders VALUES ('7b9f8d70-77c5-4de2-ac43-19b3d46cff7a', 2, '04534dbd-6bc5-4517-8491-2be409458a4a', 'be437e70-8990-452b-85fc-0c6ace7cd820', '["7b9f8d70-77c5-4de2-ac43-19b3d46cff7a"]', 2400, 'paid', 1799280635951, 1799280635965, NULL, NULL, NULL, '19af72bb-c424-83c3-862a-7ce30bef4d0f', 'card', 'succeeded', NULL, 0, 'test_19af72bb-c424-83c3-862a-7ce30bef4d0f', NULL, 2400, 1799280635965);
+INSERT INTO public.orders VALUES ('8179d0b4-d0be-4f27-a1bb-19c7f9a4ffb4', 6, '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', '["8179d0b4-d0be-4f27-a1bb-19c7f9a4ffb4","7e2b8faf-756e-4819-a8a8-4b0c54afa59a","11e7d6df-aef9-4b81-b285-72066e8a0576"]', 5640, 'paid', 1799280636026, 1799280636115, NULL, NULL, 1799280636127, 'd1828cae-6b0d-87a8-8cdb-71a9532e648e', 'card', 'succeeded', NULL, 0, 'test_d1828cae-6b0d-87a8-8cdb-71a9532e648e', NULL, 5640, 1799280636042);
+INSERT INTO public.orders VALUES ('7d943acf-ecba-4562-8321-a7414b0296bc', 2, '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', '["7d943acf-ecba-4562-8321-a7414b0296bc"]', 19840, 'paid', 1799280636150, 1799280636176, NULL, NULL, NULL, 'e31c85db-00f8-896a-8c00-a525bc0ce399', 'card', 'succeeded', NULL, 0, 'test_e31c85db-00f8-896a-8c00-a525bc0ce399', NULL, 19840, 1799280636176);
+INSERT INTO public.orders VALUES ('50819675-667d-4536-9214-d5358b88a2a8', 3, '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', '["50819675-667d-4536-9214-d5358b88a2a8"]', 49140, 'paid', 1799280635732, 1799280636176, NULL, NULL, NULL, 'a0325d63-0cd4-8bb4-8821-d468228f0916', 'card', 'succeeded', NULL, 0, 'test_a0325d63-0cd4-8bb4-8821-d468228f0916', NULL, 49140, 1799280635750);
+INSERT INTO public.orders VALUES ('5d218e27-60f2-427e-a681-e08640a7af48', 2, 'd2f24195-6975-430d-9a86-00279b4610c3', 'd2f24195-6975-430d-9a86-00279b4610c3', '["5d218e27-60f2-427e-a681-e08640a7af48"]', 1410, 'paid', 1799280636290, 1799280636310, NULL, NULL, NULL, '7cf52cf0-2215-82dc-8882-3b9f773c338a', 'card', 'succeeded', NULL, 0, 'test_7cf52cf0-2215-82dc-8882-3b9f773c338a', NULL, 1410, 1799280636310);
+INSERT INTO public.orders VALUES ('21058014-6930-47b3-ba8f-6baae9c421ee', 2, '5589a2f7-9329-4d8c-ad7e-1ac85b8f1aae', '5589a2f7-9329-4d8c-ad7e-1ac85b8f1aae', '["21058014-6930-47b3-ba8f-6baae9c421ee"]', 1410, 'paid', 1799280636368, 1799280636387, NULL, NULL, NULL, '9215884d-eccf-830b-86fc-505497681017', 'card', 'succeeded', NULL, 1, 'test_9215884d-eccf-830b-86fc-505497681017', NULL, 1410, 1799280636387);
 
 
 --
 -- Data for Name: providerCharges; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."providerCharges" VALUES ('d1862523-1070-844b-85db-a1ccf883b5d3', '187b4624-f507-4900-8039-10e0efeabec4', 1410, 0, 'succeeded', 'tok_ok', NULL, 1799279891353, 'card', NULL);
-INSERT INTO public."providerCharges" VALUES ('5d7c5795-73a0-8dba-8e5b-44f88ed8f9a9', '5816863c-5794-42a2-87d0-693aedd875ec', 49140, 0, 'succeeded', 'tok_ok', NULL, 1799279891444, 'card', NULL);
-INSERT INTO public."providerCharges" VALUES ('7e3a0ca0-860e-8702-8b9d-b475111dbe96', '7715329c-b893-42b8-8484-be7934b60663', 1410, 0, 'pending', NULL, NULL, 1799279891506, 'qr', NULL);
-INSERT INTO public."providerCharges" VALUES ('46d2ed60-3a93-85b3-86f3-35a697cf59b3', 'd53e9585-ebdc-454c-b9ed-5b170cb940c8', 1410, 1190, 'succeeded', 'tok_ok', NULL, 1799279891549, 'card', '459c19ee-48b9-40d6-a952-968ea479d414');
-INSERT INTO public."providerCharges" VALUES ('625629c3-9f6f-8cad-8d35-a36189e31cc8', '9005a217-e548-414e-a3f3-cd54eb149ba8', 2400, 0, 'succeeded', 'tok_ok', NULL, 1799279891780, 'card', NULL);
-INSERT INTO public."providerCharges" VALUES ('fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8', '670b7373-29f0-4f68-b204-9e5bfbb16618', 5640, 3000, 'succeeded', 'tok_ok', NULL, 1799279891852, 'card', NULL);
-INSERT INTO public."providerCharges" VALUES ('9c3dfb73-9bfc-8933-8ec5-25d3582e39db', 'db6f6be4-1594-4c75-9733-3fec0fbddd17', 19840, 0, 'succeeded', 'tok_ok', NULL, 1799279892011, 'card', NULL);
-INSERT INTO public."providerCharges" VALUES ('24f0fe4d-90b8-8b6a-864e-da50ae27018e', 'b86c7fc7-b996-41ce-9f7c-568c4411a81e', 1410, 0, 'succeeded', 'tok_ok', NULL, 1799279892149, 'card', NULL);
-INSERT INTO public."providerCharges" VALUES ('a0a76c9d-db7c-8ba2-86cd-594e5a71a54a', '51f9ac89-6259-4f03-86a1-2babfaabfe6b', 1410, 0, 'succeeded', 'tok_ok', NULL, 1799279892237, 'card', '82893e88-edb1-4870-891f-0f5c5bb7df66');
+INSERT INTO public."providerCharges" VALUES ('aacc74db-625e-8a0d-867a-a544ec86a779', 'cd8c423d-b9e2-4ec3-9fbe-9b80ed8a753f', 1410, 0, 'succeeded', 'tok_ok', NULL, 1799280635696, 'card', NULL);
+INSERT INTO public."providerCharges" VALUES ('a0325d63-0cd4-8bb4-8821-d468228f0916', '50819675-667d-4536-9214-d5358b88a2a8', 49140, 0, 'succeeded', 'tok_ok', NULL, 1799280635748, 'card', NULL);
+INSERT INTO public."providerCharges" VALUES ('15fe7124-ec51-81fb-81d5-4563cc15509d', '75ad960c-1667-4eb1-afbe-6414389b6aaf', 1410, 0, 'pending', NULL, NULL, 1799280635790, 'qr', NULL);
+INSERT INTO public."providerCharges" VALUES ('7986988c-7091-87ad-8705-3c557dafe1ed', 'a350e7d2-3b77-4e91-85e3-2ab97bf2bf26', 1410, 1190, 'succeeded', 'tok_ok', NULL, 1799280635806, 'card', '04534dbd-6bc5-4517-8491-2be409458a4a');
+INSERT INTO public."providerCharges" VALUES ('19af72bb-c424-83c3-862a-7ce30bef4d0f', '7b9f8d70-77c5-4de2-ac43-19b3d46cff7a', 2400, 0, 'succeeded', 'tok_ok', NULL, 1799280635964, 'card', NULL);
+INSERT INTO public."providerCharges" VALUES ('d1828cae-6b0d-87a8-8cdb-71a9532e648e', '8179d0b4-d0be-4f27-a1bb-19c7f9a4ffb4', 5640, 3000, 'succeeded', 'tok_ok', NULL, 1799280636040, 'card', NULL);
+INSERT INTO public."providerCharges" VALUES ('e31c85db-00f8-896a-8c00-a525bc0ce399', '7d943acf-ecba-4562-8321-a7414b0296bc', 19840, 0, 'succeeded', 'tok_ok', NULL, 1799280636174, 'card', NULL);
+INSERT INTO public."providerCharges" VALUES ('7cf52cf0-2215-82dc-8882-3b9f773c338a', '5d218e27-60f2-427e-a681-e08640a7af48', 1410, 0, 'succeeded', 'tok_ok', NULL, 1799280636308, 'card', NULL);
+INSERT INTO public."providerCharges" VALUES ('9215884d-eccf-830b-86fc-505497681017', '21058014-6930-47b3-ba8f-6baae9c421ee', 1410, 0, 'succeeded', 'tok_ok', NULL, 1799280636385, 'card', '5589a2f7-9329-4d8c-ad7e-1ac85b8f1aae');
 
 
 --
 -- Data for Name: providerRefunds; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."providerRefunds" VALUES ('46d2ed60-3a93-85b3-86f3-35a697cf59b3', 'return-46d2ed60-3a93-85b3-86f3-35a697cf59b3');
-INSERT INTO public."providerRefunds" VALUES ('fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8', 'return-fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8-1-0');
-INSERT INTO public."providerRefunds" VALUES ('fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8', 'return-fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8-2-0');
+INSERT INTO public."providerRefunds" VALUES ('7986988c-7091-87ad-8705-3c557dafe1ed', 'return-7986988c-7091-87ad-8705-3c557dafe1ed');
+INSERT INTO public."providerRefunds" VALUES ('d1828cae-6b0d-87a8-8cdb-71a9532e648e', 'return-d1828cae-6b0d-87a8-8cdb-71a9532e648e-1-0');
+INSERT INTO public."providerRefunds" VALUES ('d1828cae-6b0d-87a8-8cdb-71a9532e648e', 'return-d1828cae-6b0d-87a8-8cdb-71a9532e648e-2-0');
 
 
 --
 -- Data for Name: provider_migration; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.provider_migration VALUES ('001-ledger', '2027-01-06T23:58:11.039Z');
-INSERT INTO public.provider_migration VALUES ('002-card-page', '2027-01-06T23:58:11.041Z');
+INSERT INTO public.provider_migration VALUES ('001-ledger', '2027-01-07T00:10:35.435Z');
+INSERT INTO public.provider_migration VALUES ('002-card-page', '2027-01-07T00:10:35.438Z');
 
 
 --
 -- Data for Name: refunds; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.refunds VALUES ('304a5940-52b8-4b9b-9b20-af34c6fda5fa', 'd53e9585-ebdc-454c-b9ed-5b170cb940c8', 0, 'd53e9585-ebdc-454c-b9ed-5b170cb940c8', 'rider', NULL, NULL, 1190, 220, '{"formula":"months","priceYen":1410,"usedMonths":0,"oneMonthYen":0,"feeYen":220,"returnedYen":1190}', 'return-46d2ed60-3a93-85b3-86f3-35a697cf59b3', 'returned', 1799279891586, 1799279891614);
-INSERT INTO public.refunds VALUES ('2ccaf4ad-e83c-40c9-8037-777322599bac', '670b7373-29f0-4f68-b204-9e5bfbb16618', 0, '5338fae4-c7ff-40e6-abc1-36ca95934927', 'rider', NULL, NULL, 2600, 220, '{"formula":"months","priceYen":2820,"usedMonths":0,"oneMonthYen":0,"feeYen":220,"returnedYen":2600}', 'return-fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8-1-0', 'returned', 1799279891895, 1799279891916);
-INSERT INTO public.refunds VALUES ('d50e20d2-67b9-40f7-a91b-1050c6f3a791', '670b7373-29f0-4f68-b204-9e5bfbb16618', 1, 'b11c9c1c-9668-426c-ba3d-1bdf88d915b1', 'staff', 'clerk@railway.example', 'The train was late', 400, 0, NULL, 'return-fd835e56-a4e2-8a3b-8ff7-7cc780c9d8d8-2-0', 'returned', 1799279891935, 1799279891946);
-INSERT INTO public.refunds VALUES ('8e58e03d-87a0-4cae-9a48-1437834f2899', '5816863c-5794-42a2-87d0-693aedd875ec', 0, '5816863c-5794-42a2-87d0-693aedd875ec', 'passChange', NULL, NULL, 0, 0, '{"formula":"months","priceYen":49140,"usedMonths":1,"oneMonthYen":49140,"feeYen":220,"returnedYen":0}', 'return-5d7c5795-73a0-8dba-8e5b-44f88ed8f9a9', 'returned', 1799279892012, 1799279892012);
+INSERT INTO public.refunds VALUES ('f2b268c2-a4cb-4bf3-b0c4-e306ae43055c', 'a350e7d2-3b77-4e91-85e3-2ab97bf2bf26', 0, 'a350e7d2-3b77-4e91-85e3-2ab97bf2bf26', 'rider', NULL, NULL, 1190, 220, '{"formula":"months","priceYen":1410,"usedMonths":0,"oneMonthYen":0,"feeYen":220,"returnedYen":1190}', 'return-7986988c-7091-87ad-8705-3c557dafe1ed', 'returned', 1799280635823, 1799280635834);
+INSERT INTO public.refunds VALUES ('5db9f00f-022b-4b07-b7bf-467390a9262d', '8179d0b4-d0be-4f27-a1bb-19c7f9a4ffb4', 0, '7e2b8faf-756e-4819-a8a8-4b0c54afa59a', 'rider', NULL, NULL, 2600, 220, '{"formula":"months","priceYen":2820,"usedMonths":0,"oneMonthYen":0,"feeYen":220,"returnedYen":2600}', 'return-d1828cae-6b0d-87a8-8cdb-71a9532e648e-1-0', 'returned', 1799280636078, 1799280636094);
+INSERT INTO public.refunds VALUES ('06449cb7-8408-44e1-aee4-8aec7787b64e', '8179d0b4-d0be-4f27-a1bb-19c7f9a4ffb4', 1, '11e7d6df-aef9-4b81-b285-72066e8a0576', 'staff', 'clerk@railway.example', 'The train was late', 400, 0, NULL, 'return-d1828cae-6b0d-87a8-8cdb-71a9532e648e-2-0', 'returned', 1799280636103, 1799280636115);
+INSERT INTO public.refunds VALUES ('2dad5ec4-5a06-4213-948d-a201fe78556c', '50819675-667d-4536-9214-d5358b88a2a8', 0, '50819675-667d-4536-9214-d5358b88a2a8', 'passChange', NULL, NULL, 0, 0, '{"formula":"months","priceYen":49140,"usedMonths":1,"oneMonthYen":49140,"feeYen":220,"returnedYen":0}', 'return-a0325d63-0cd4-8bb4-8821-d468228f0916', 'returned', 1799280636176, 1799280636176);
 
 
 --
@@ -663,84 +664,84 @@ INSERT INTO public."serviceFacts" VALUES ('railway', '{"zone":[{"since":0,"minut
 -- Data for Name: sessions; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.sessions VALUES ('jcwTsUFed4LR7Qx4wjW-NYOmWzB6Wzslqi6F9Lrlan0', '459c19ee-48b9-40d6-a952-968ea479d414', 1833839891189, '7aa5e3f1-cffe-4271-a9f0-51d40dfb1f3e', NULL, NULL, 1799279891189, NULL);
-INSERT INTO public.sessions VALUES ('AkEOgFTnIU09qgXM447Yo4-dT5787pm-ot6drTH0bqk', 'f2bb1080-956e-47e3-a330-a77a1c3b4fe6', 1833839891654, '35371d7f-27ea-4e9e-a641-df74832261a6', NULL, NULL, 1799279891654, NULL);
-INSERT INTO public.sessions VALUES ('hTSP2Uzk0VaoGljJyx033Hf4z5jysy391sm341roBjs', '23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', 1833839892111, '735182cc-22c2-4a41-824a-aaff8caf573c', 'gKmIW9LDmu7qxmFrfuK02d1BxM5v6V13quboOjKvb04', 'Pixel 9', 1799279892111, NULL);
-INSERT INTO public.sessions VALUES ('r3u6KMzWrZ6PAtIKEKl36scVzFjmUJnuKPfSXI6wYEk', '23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', 1833839892189, 'f9870656-f5ad-4f9e-9c95-0e4e7ef15f77', 'nnDuwMhRJeByAGddCI-N0lWMqZqNLRxdjDWAyQ2Zhb8', 'Pixel 9', 1799279892189, NULL);
+INSERT INTO public.sessions VALUES ('Y-hMAjOz3nnY2KwpGIQglSSzz0HrmSduGZ51T8k0dso', '04534dbd-6bc5-4517-8491-2be409458a4a', 1833840635593, '492656d8-7bf8-4999-92d7-674797f0fe73', NULL, NULL, 1799280635593, NULL);
+INSERT INTO public.sessions VALUES ('Z8Dnhmpyrz1VF68gfOgb2UPVHgd4AJfQKgYyakau53s', 'be437e70-8990-452b-85fc-0c6ace7cd820', 1833840635856, '0f14c1d8-4437-4ebd-b992-f36d2ddde61e', NULL, NULL, 1799280635856, NULL);
+INSERT INTO public.sessions VALUES ('wxwbt3aFVFEw0eDwbTQokSMIId7rNhiYKAKYHDcx5HA', 'd2f24195-6975-430d-9a86-00279b4610c3', 1833840636277, '4e783743-de3f-4097-bc06-838f691dfcfd', '2EoBPwZXYC-2fvxMl-hx_xzaOyHqAMhQPsJw-1c07t8', 'Pixel 9', 1799280636277, NULL);
+INSERT INTO public.sessions VALUES ('c5QAzNZmFa7Ahg-KJmJxYwVoM1pL3M2uUEERY8iklHA', 'd2f24195-6975-430d-9a86-00279b4610c3', 1833840636326, 'f500737c-8253-46d0-adad-1f802f134490', 'PqvB4k__OhvP3V9On2Y4eGiyseAXUYeALmlhXi-Lnw0', 'Pixel 9', 1799280636326, NULL);
 
 
 --
 -- Data for Name: shares; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.shares VALUES ('187b4624-f507-4900-8039-10e0efeabec4', 'main', 330);
-INSERT INTO public.shares VALUES ('187b4624-f507-4900-8039-10e0efeabec4', 'partner', 1080);
-INSERT INTO public.shares VALUES ('5816863c-5794-42a2-87d0-693aedd875ec', 'main', 10260);
-INSERT INTO public.shares VALUES ('5816863c-5794-42a2-87d0-693aedd875ec', 'partner', 38880);
-INSERT INTO public.shares VALUES ('7c901730-056f-4d67-8d7b-4da1bf0e97a6', 'main', 330);
-INSERT INTO public.shares VALUES ('7c901730-056f-4d67-8d7b-4da1bf0e97a6', 'partner', 1080);
-INSERT INTO public.shares VALUES ('7715329c-b893-42b8-8484-be7934b60663', 'main', 330);
-INSERT INTO public.shares VALUES ('7715329c-b893-42b8-8484-be7934b60663', 'partner', 1080);
-INSERT INTO public.shares VALUES ('d53e9585-ebdc-454c-b9ed-5b170cb940c8', 'main', 330);
-INSERT INTO public.shares VALUES ('d53e9585-ebdc-454c-b9ed-5b170cb940c8', 'partner', 1080);
-INSERT INTO public.shares VALUES ('9005a217-e548-414e-a3f3-cd54eb149ba8', 'main', 2400);
-INSERT INTO public.shares VALUES ('670b7373-29f0-4f68-b204-9e5bfbb16618', 'main', 330);
-INSERT INTO public.shares VALUES ('670b7373-29f0-4f68-b204-9e5bfbb16618', 'partner', 1080);
-INSERT INTO public.shares VALUES ('5338fae4-c7ff-40e6-abc1-36ca95934927', 'main', 660);
-INSERT INTO public.shares VALUES ('5338fae4-c7ff-40e6-abc1-36ca95934927', 'partner', 2160);
-INSERT INTO public.shares VALUES ('b11c9c1c-9668-426c-ba3d-1bdf88d915b1', 'main', 330);
-INSERT INTO public.shares VALUES ('b11c9c1c-9668-426c-ba3d-1bdf88d915b1', 'partner', 1080);
-INSERT INTO public.shares VALUES ('db6f6be4-1594-4c75-9733-3fec0fbddd17', 'main', 19840);
-INSERT INTO public.shares VALUES ('b86c7fc7-b996-41ce-9f7c-568c4411a81e', 'main', 330);
-INSERT INTO public.shares VALUES ('b86c7fc7-b996-41ce-9f7c-568c4411a81e', 'partner', 1080);
-INSERT INTO public.shares VALUES ('51f9ac89-6259-4f03-86a1-2babfaabfe6b', 'main', 330);
-INSERT INTO public.shares VALUES ('51f9ac89-6259-4f03-86a1-2babfaabfe6b', 'partner', 1080);
+INSERT INTO public.shares VALUES ('cd8c423d-b9e2-4ec3-9fbe-9b80ed8a753f', 'main', 330, 1799280635673);
+INSERT INTO public.shares VALUES ('cd8c423d-b9e2-4ec3-9fbe-9b80ed8a753f', 'partner', 1080, 1799280635673);
+INSERT INTO public.shares VALUES ('50819675-667d-4536-9214-d5358b88a2a8', 'main', 10260, 1799280635732);
+INSERT INTO public.shares VALUES ('50819675-667d-4536-9214-d5358b88a2a8', 'partner', 38880, 1799280635732);
+INSERT INTO public.shares VALUES ('e4576d7b-c68d-44f9-9c0b-6f307614fb65', 'main', 330, 1799280635768);
+INSERT INTO public.shares VALUES ('e4576d7b-c68d-44f9-9c0b-6f307614fb65', 'partner', 1080, 1799280635768);
+INSERT INTO public.shares VALUES ('75ad960c-1667-4eb1-afbe-6414389b6aaf', 'main', 330, 1799280635778);
+INSERT INTO public.shares VALUES ('75ad960c-1667-4eb1-afbe-6414389b6aaf', 'partner', 1080, 1799280635778);
+INSERT INTO public.shares VALUES ('a350e7d2-3b77-4e91-85e3-2ab97bf2bf26', 'main', 330, 1799280635797);
+INSERT INTO public.shares VALUES ('a350e7d2-3b77-4e91-85e3-2ab97bf2bf26', 'partner', 1080, 1799280635797);
+INSERT INTO public.shares VALUES ('7b9f8d70-77c5-4de2-ac43-19b3d46cff7a', 'main', 2400, 1799280635951);
+INSERT INTO public.shares VALUES ('8179d0b4-d0be-4f27-a1bb-19c7f9a4ffb4', 'main', 330, 1799280636026);
+INSERT INTO public.shares VALUES ('8179d0b4-d0be-4f27-a1bb-19c7f9a4ffb4', 'partner', 1080, 1799280636026);
+INSERT INTO public.shares VALUES ('7e2b8faf-756e-4819-a8a8-4b0c54afa59a', 'main', 660, 1799280636026);
+INSERT INTO public.shares VALUES ('7e2b8faf-756e-4819-a8a8-4b0c54afa59a', 'partner', 2160, 1799280636026);
+INSERT INTO public.shares VALUES ('11e7d6df-aef9-4b81-b285-72066e8a0576', 'main', 330, 1799280636026);
+INSERT INTO public.shares VALUES ('11e7d6df-aef9-4b81-b285-72066e8a0576', 'partner', 1080, 1799280636026);
+INSERT INTO public.shares VALUES ('7d943acf-ecba-4562-8321-a7414b0296bc', 'main', 19840, 1799280636150);
+INSERT INTO public.shares VALUES ('5d218e27-60f2-427e-a681-e08640a7af48', 'main', 330, 1799280636290);
+INSERT INTO public.shares VALUES ('5d218e27-60f2-427e-a681-e08640a7af48', 'partner', 1080, 1799280636290);
+INSERT INTO public.shares VALUES ('21058014-6930-47b3-ba8f-6baae9c421ee', 'main', 330, 1799280636368);
+INSERT INTO public.shares VALUES ('21058014-6930-47b3-ba8f-6baae9c421ee', 'partner', 1080, 1799280636368);
 
 
 --
 -- Data for Name: signInCodes; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."signInCodes" VALUES ('44a9c7d8-9512-4998-b701-11025673fcf9', 'PEKCGZrWXv_dXf_cVYvBoqDaUngIQPUMiGuNMrWQqdU', 'wXGSEqVyfNv6M02p6zDCEY54F3heQ3gDtApL1LZXP0E', 1, 'EsoXtJryKJQ28wPgFmAwoh5SXSZuIJJnQzgBqP1AcaA', '{}', 1799280492255, NULL);
+INSERT INTO public."signInCodes" VALUES ('58470710-9d38-4d76-9cef-a63765b9864f', 'm-pSLRQNVgQA76WH6NeopZqTP2qOBblnz8RbbqkmPcI', '2uDD9DfQXKYu8N5PVDvqvi1bPfKMDU_5oo5rHWTY9lQ', 1, 'EsoXtJryKJQ28wPgFmAwoh5SXSZuIJJnQzgBqP1AcaA', '{}', 1799281236419, NULL);
 
 
 --
 -- Data for Name: staff; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.staff VALUES ('clerk@railway.example', 1799279892033);
+INSERT INTO public.staff VALUES ('clerk@railway.example', 1799280636216);
 
 
 --
 -- Data for Name: staffSessions; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."staffSessions" VALUES ('ffizWfQiPHbXrO7lJB7Ky__Pes-lm5A7D0Rdd-I8lJ0', 'clerk@railway.example', 1799323092062);
+INSERT INTO public."staffSessions" VALUES ('a6prqrFlU1YK5aXOKYi1fs5tk91QEAXw_AXxodQlUGE', 'clerk@railway.example', 1799323836238);
 
 
 --
 -- Data for Name: ticketCopies; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public."ticketCopies" VALUES ('23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', '735182cc-22c2-4a41-824a-aaff8caf573c', 'b86c7fc7-b996-41ce-9f7c-568c4411a81e', '2027-01-07');
+INSERT INTO public."ticketCopies" VALUES ('d2f24195-6975-430d-9a86-00279b4610c3', '4e783743-de3f-4097-bc06-838f691dfcfd', '5d218e27-60f2-427e-a681-e08640a7af48', '2027-01-07');
 
 
 --
 -- Data for Name: tickets; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.tickets VALUES ('5816863c-5794-42a2-87d0-693aedd875ec', 2, '5816863c-5794-42a2-87d0-693aedd875ec', '423276259840', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'commuter', 'commuter-work-1', '2027-01-07', '2027-02-06', 49140, 49140, 220, 10, 'months', 0, 'refunded', 1799279891405, 1799279891451, NULL, NULL, NULL, NULL, NULL, '勅使河原 瑠璃', 'テシガワラ ルリ', '1971-11-23', '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"commuter","routeId":"kochi~nahari~4wz9ym","termMonths":1,"purpose":"work"}', '{"name":"通勤定期 1か月","nameEn":"Commuter pass · Work · 1 month","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":true},"areas":[],"coversFare":true,"coversExpress":false,"personal":true,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('7c901730-056f-4d67-8d7b-4da1bf0e97a6', 0, '7c901730-056f-4d67-8d7b-4da1bf0e97a6', '201629594968', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'pendingPayment', 1799279891479, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('7715329c-b893-42b8-8484-be7934b60663', 0, '7715329c-b893-42b8-8484-be7934b60663', '604355367057', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'pendingPayment', 1799279891494, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('d53e9585-ebdc-454c-b9ed-5b170cb940c8', 3, 'd53e9585-ebdc-454c-b9ed-5b170cb940c8', '976869912523', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'refunded', 1799279891519, 1799279891552, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('187b4624-f507-4900-8039-10e0efeabec4', 2, '187b4624-f507-4900-8039-10e0efeabec4', '879608433374', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799279891305, 1799279891359, 1799279891708, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('9005a217-e548-414e-a3f3-cd54eb149ba8', 1, '9005a217-e548-414e-a3f3-cd54eb149ba8', '293107365663', 'f2bb1080-956e-47e3-a330-a77a1c3b4fe6', '459c19ee-48b9-40d6-a952-968ea479d414', 'discount', 'all-1-local', '2027-01-07', '2027-01-07', 2400, 0, 220, 10, 'months', 0, 'active', 1799279891759, 1799279891784, NULL, NULL, NULL, NULL, NULL, '山田 花子', 'ヤマダ ハナコ', NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"discount","productId":"all-1-local"}', '{"name":"全線普通列車きっぷ 1日間","nameEn":"All Lines Local Train Pass 1 Day","section":null,"areas":[{"id":"all","name":"全線","nameEn":"Whole network"}],"coversFare":true,"coversExpress":false,"personal":false}');
-INSERT INTO public.tickets VALUES ('670b7373-29f0-4f68-b204-9e5bfbb16618', 1, '670b7373-29f0-4f68-b204-9e5bfbb16618', '991061622460', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799279891843, 1799279891853, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('5338fae4-c7ff-40e6-abc1-36ca95934927', 3, '670b7373-29f0-4f68-b204-9e5bfbb16618', '623860538157', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 2820, 0, 220, 10, 'months', 0, 'refunded', 1799279891843, 1799279891853, NULL, 1799279891951, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":2,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('b86c7fc7-b996-41ce-9f7c-568c4411a81e', 1, 'b86c7fc7-b996-41ce-9f7c-568c4411a81e', '427207193226', '23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', '23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799279892128, 1799279892151, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('b11c9c1c-9668-426c-ba3d-1bdf88d915b1', 3, '670b7373-29f0-4f68-b204-9e5bfbb16618', '836797318096', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799279891843, 1799279891853, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
-INSERT INTO public.tickets VALUES ('db6f6be4-1594-4c75-9733-3fec0fbddd17', 1, 'db6f6be4-1594-4c75-9733-3fec0fbddd17', '431974481461', '459c19ee-48b9-40d6-a952-968ea479d414', '459c19ee-48b9-40d6-a952-968ea479d414', 'commuter', 'commuter-work-1', '2027-01-07', '2027-02-06', 19840, 19840, 220, 10, 'months', 0, 'active', 1799279891981, 1799279892012, NULL, NULL, NULL, NULL, '5816863c-5794-42a2-87d0-693aedd875ec', '勅使河原 瑠璃', 'テシガワラ ルリ', '1971-11-23', '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"commuter","routeId":"kochi~sakawa~eeprh2","termMonths":1,"purpose":"work"}', '{"name":"通勤定期 1か月","nameEn":"Commuter pass · Work · 1 month","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"sakawa","name":"佐川","nameEn":"Sakawa","kana":"さかわ","numbers":["K13"],"operator":"main"},"via":[],"operatingKm":27.6,"bothWays":true},"areas":[],"coversFare":true,"coversExpress":false,"personal":true,"stationIds":["kochi","iriake","engyojiguchi","asahi","kochi-shogyomae","asakura","edagawa","ino","hakawa","omurajinjamae","kusaka","okabana","tosa-kamo","nishi-sakawa","sakawa"],"lineIds":["dosan"]}');
-INSERT INTO public.tickets VALUES ('51f9ac89-6259-4f03-86a1-2babfaabfe6b', 1, '51f9ac89-6259-4f03-86a1-2babfaabfe6b', '267235436158', '82893e88-edb1-4870-891f-0f5c5bb7df66', '82893e88-edb1-4870-891f-0f5c5bb7df66', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799279892225, 1799279892238, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('50819675-667d-4536-9214-d5358b88a2a8', 2, '50819675-667d-4536-9214-d5358b88a2a8', '792119064586', '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', 'commuter', 'commuter-work-1', '2027-01-07', '2027-02-06', 49140, 49140, 220, 10, 'months', 0, 'refunded', 1799280635732, 1799280635750, NULL, NULL, NULL, NULL, NULL, '勅使河原 瑠璃', 'テシガワラ ルリ', '1971-11-23', '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"commuter","routeId":"kochi~nahari~4wz9ym","termMonths":1,"purpose":"work"}', '{"name":"通勤定期 1か月","nameEn":"Commuter pass · Work · 1 month","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":true},"areas":[],"coversFare":true,"coversExpress":false,"personal":true,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('e4576d7b-c68d-44f9-9c0b-6f307614fb65', 0, 'e4576d7b-c68d-44f9-9c0b-6f307614fb65', '687600322135', '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'pendingPayment', 1799280635768, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('75ad960c-1667-4eb1-afbe-6414389b6aaf', 0, '75ad960c-1667-4eb1-afbe-6414389b6aaf', '943714700079', '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'pendingPayment', 1799280635778, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('a350e7d2-3b77-4e91-85e3-2ab97bf2bf26', 3, 'a350e7d2-3b77-4e91-85e3-2ab97bf2bf26', '799734788145', '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'refunded', 1799280635797, 1799280635808, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('cd8c423d-b9e2-4ec3-9fbe-9b80ed8a753f', 2, 'cd8c423d-b9e2-4ec3-9fbe-9b80ed8a753f', '216391570287', '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799280635673, 1799280635699, 1799280635892, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('7b9f8d70-77c5-4de2-ac43-19b3d46cff7a', 1, '7b9f8d70-77c5-4de2-ac43-19b3d46cff7a', '984429211675', 'be437e70-8990-452b-85fc-0c6ace7cd820', '04534dbd-6bc5-4517-8491-2be409458a4a', 'discount', 'all-1-local', '2027-01-07', '2027-01-07', 2400, 0, 220, 10, 'months', 0, 'active', 1799280635951, 1799280635965, NULL, NULL, NULL, NULL, NULL, '山田 花子', 'ヤマダ ハナコ', NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"discount","productId":"all-1-local"}', '{"name":"全線普通列車きっぷ 1日間","nameEn":"All Lines Local Train Pass 1 Day","section":null,"areas":[{"id":"all","name":"全線","nameEn":"Whole network"}],"coversFare":true,"coversExpress":false,"personal":false}');
+INSERT INTO public.tickets VALUES ('8179d0b4-d0be-4f27-a1bb-19c7f9a4ffb4', 1, '8179d0b4-d0be-4f27-a1bb-19c7f9a4ffb4', '170356932797', '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799280636026, 1799280636042, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('7e2b8faf-756e-4819-a8a8-4b0c54afa59a', 3, '8179d0b4-d0be-4f27-a1bb-19c7f9a4ffb4', '245207762620', '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 2820, 0, 220, 10, 'months', 0, 'refunded', 1799280636026, 1799280636042, NULL, 1799280636120, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":2,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('5d218e27-60f2-427e-a681-e08640a7af48', 1, '5d218e27-60f2-427e-a681-e08640a7af48', '395807775784', 'd2f24195-6975-430d-9a86-00279b4610c3', 'd2f24195-6975-430d-9a86-00279b4610c3', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799280636290, 1799280636310, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('11e7d6df-aef9-4b81-b285-72066e8a0576', 3, '8179d0b4-d0be-4f27-a1bb-19c7f9a4ffb4', '665645856529', '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799280636026, 1799280636042, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
+INSERT INTO public.tickets VALUES ('7d943acf-ecba-4562-8321-a7414b0296bc', 1, '7d943acf-ecba-4562-8321-a7414b0296bc', '151824990292', '04534dbd-6bc5-4517-8491-2be409458a4a', '04534dbd-6bc5-4517-8491-2be409458a4a', 'commuter', 'commuter-work-1', '2027-01-07', '2027-02-06', 19840, 19840, 220, 10, 'months', 0, 'active', 1799280636150, 1799280636176, NULL, NULL, NULL, NULL, '50819675-667d-4536-9214-d5358b88a2a8', '勅使河原 瑠璃', 'テシガワラ ルリ', '1971-11-23', '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"commuter","routeId":"kochi~sakawa~eeprh2","termMonths":1,"purpose":"work"}', '{"name":"通勤定期 1か月","nameEn":"Commuter pass · Work · 1 month","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"sakawa","name":"佐川","nameEn":"Sakawa","kana":"さかわ","numbers":["K13"],"operator":"main"},"via":[],"operatingKm":27.6,"bothWays":true},"areas":[],"coversFare":true,"coversExpress":false,"personal":true,"stationIds":["kochi","iriake","engyojiguchi","asahi","kochi-shogyomae","asakura","edagawa","ino","hakawa","omurajinjamae","kusaka","okabana","tosa-kamo","nishi-sakawa","sakawa"],"lineIds":["dosan"]}');
+INSERT INTO public.tickets VALUES ('21058014-6930-47b3-ba8f-6baae9c421ee', 1, '21058014-6930-47b3-ba8f-6baae9c421ee', '432733418858', '5589a2f7-9329-4d8c-ad7e-1ac85b8f1aae', '5589a2f7-9329-4d8c-ad7e-1ac85b8f1aae', 'oneway', 'oneway', '2027-01-07', '2027-01-07', 1410, 0, 220, 10, 'months', 0, 'active', 1799280636368, 1799280636387, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, '{"name":"四国サンプル鉄道","nameEn":"Shikoku Sample Railway","registrationNumber":null}', '{"validFrom":"2027-01-07","travellers":1,"childCount":0,"kind":"oneway","routeId":"kochi~nahari~4wz9ym"}', '{"name":"片道乗車券","nameEn":"One-way ticket","section":{"origin":{"id":"kochi","name":"高知","nameEn":"Kōchi","kana":"こうち","numbers":["D45","K00"],"operator":"main"},"dest":{"id":"nahari","name":"奈半利","nameEn":"Nahari","kana":"なはり","numbers":["GN21"],"operator":"partner"},"via":[],"operatingKm":53.1,"bothWays":false},"areas":[],"coversFare":true,"coversExpress":false,"personal":false,"stationIds":["kochi","azono","tosa-ikku","nunoshida","tosa-otsu","gomen","gomemmachi","tateda","noichi","yoshikawa","akaoka","kagami","yasu","nishibun","wajiki","akano","ananai","kyujomae","aki-general-hospital","aki","ioki","shimoyama","tonohama","yasuda","tano","nahari"],"lineIds":["dosan","gomen-nahari"]}');
 
 
 --
@@ -754,9 +755,9 @@ INSERT INTO public."timetableFeeds" VALUES ('7d01be1245a436277aa2e91f6a6d680ba59
 -- Data for Name: users; Type: TABLE DATA; Schema: public; Owner: -
 --
 
-INSERT INTO public.users VALUES ('459c19ee-48b9-40d6-a952-968ea479d414', 'c10ed7f5-be63-4c93-81dd-2c1128144072@example.com', '勅使河原 瑠璃', 'テシガワラ ルリ', '1971-11-23', 0, 1799279891186, '7aa5e3f1-cffe-4271-a9f0-51d40dfb1f3e', NULL, NULL);
-INSERT INTO public.users VALUES ('f2bb1080-956e-47e3-a330-a77a1c3b4fe6', 'c0290f30-7068-4a52-8ad2-d463a63a6245@example.com', '山田 花子', 'ヤマダ ハナコ', '1985-06-15', 0, 1799279891652, '35371d7f-27ea-4e9e-a641-df74832261a6', NULL, NULL);
-INSERT INTO public.users VALUES ('23a3a1a4-ca9f-4fa8-bd94-34fecd38ddcd', '1e673448-d3d8-4635-a957-fc02c379e007@example.com', '山田 花子', 'ヤマダ ハナコ', '1985-06-15', 0, 1799279892108, 'f9870656-f5ad-4f9e-9c95-0e4e7ef15f77', '["2027-01-07"]', NULL);
+INSERT INTO public.users VALUES ('04534dbd-6bc5-4517-8491-2be409458a4a', '75a55ad2-cce3-4612-80c7-3a8737fc565f@example.com', '勅使河原 瑠璃', 'テシガワラ ルリ', '1971-11-23', 0, 1799280635591, '492656d8-7bf8-4999-92d7-674797f0fe73', NULL, NULL);
+INSERT INTO public.users VALUES ('be437e70-8990-452b-85fc-0c6ace7cd820', 'e9515924-b64f-4965-84ef-43d78d35918f@example.com', '山田 花子', 'ヤマダ ハナコ', '1985-06-15', 0, 1799280635856, '0f14c1d8-4437-4ebd-b992-f36d2ddde61e', NULL, NULL);
+INSERT INTO public.users VALUES ('d2f24195-6975-430d-9a86-00279b4610c3', '9f943325-230f-4ee1-9070-5794acf8710b@example.com', '山田 花子', 'ヤマダ ハナコ', '1985-06-15', 0, 1799280636275, 'f500737c-8253-46d0-adad-1f802f134490', '["2027-01-07"]', NULL);
 
 
 --
@@ -948,7 +949,7 @@ ALTER TABLE ONLY public.sessions
 --
 
 ALTER TABLE ONLY public.shares
-    ADD CONSTRAINT "sharesKey" PRIMARY KEY ("ticketId", company);
+    ADD CONSTRAINT "sharesKey" PRIMARY KEY ("createdAt", "ticketId", company);
 
 
 --
@@ -1227,13 +1228,6 @@ CREATE INDEX "ticketCopies_lastDay" ON public."ticketCopies" USING btree ("lastD
 
 
 --
--- Name: ticketsByOrder; Type: INDEX; Schema: public; Owner: -
---
-
-CREATE INDEX "ticketsByOrder" ON public.tickets USING btree ("orderId");
-
-
---
 -- Name: ticketsByOwner; Type: INDEX; Schema: public; Owner: -
 --
 
@@ -1259,6 +1253,13 @@ CREATE INDEX "ticketsByPayer" ON public.tickets USING btree ("payerUserId", "cre
 --
 
 CREATE INDEX "ticketsByPayerEnd" ON public.tickets USING btree ("payerUserId", "validTo") WHERE ("payerUserId" <> "ownerUserId");
+
+
+--
+-- Name: ticketsBySale; Type: INDEX; Schema: public; Owner: -
+--
+
+CREATE INDEX "ticketsBySale" ON public.tickets USING btree ("createdAt", "orderId");
 
 
 --

@@ -85,7 +85,8 @@ const shares = ({ schema }: Kysely<unknown>) =>
     .addColumn('ticketId', 'text', c => c.notNull().references('tickets.id'))
     .addColumn('company', 'text', required)
     .addColumn('yen', 'integer', required)
-    .addPrimaryKeyConstraint('sharesKey', ['ticketId', 'company']);
+    .addColumn('createdAt', 'bigint', required)
+    .addPrimaryKeyConstraint('sharesKey', ['createdAt', 'ticketId', 'company']);
 
 const refunds = ({ schema }: Kysely<unknown>) =>
   schema
@@ -171,7 +172,7 @@ export async function createIndexes({ schema }: Kysely<unknown>) {
     ),
     index('orders', 'NotedByOwner', 'ownerUserId').where(isSet('notedAt')),
     index('orders', 'NotedByPayer', 'payerUserId').where(isSet('notedAt')),
-    index('tickets', 'ByOrder', 'orderId'),
+    index('tickets', 'BySale', 'createdAt', 'orderId'),
     index('tickets', 'ByOwner', 'ownerUserId', 'createdAt', 'id'),
     index('tickets', 'ByOwnerEnd', 'ownerUserId', 'validTo'),
     index('tickets', 'ByPayer', 'payerUserId', 'createdAt', 'id').where(isGift),

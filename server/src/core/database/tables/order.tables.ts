@@ -71,6 +71,7 @@ export interface TicketRow {
   replacesTicketId: string | null;
   /** Used and expired are never stored: they follow from `validTo`. */
   status: 'pendingPayment' | 'active' | 'refunded' | 'cancelled';
+  /** The order's. */
   createdAt: number;
   /** The order's, so that a list finds a cancelled ticket that was charged for. */
   paidAt: number | null;
@@ -89,6 +90,8 @@ export interface ShareRow {
   /** A key of the pack's `operators`. */
   company: string;
   yen: number;
+  /** The ticket's. */
+  createdAt: number;
 }
 
 export interface RefundRow {
