@@ -1,5 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 import { queryClient } from '../config/query-client';
+import { coreKeys } from './core-keys.constant';
 import { reportCrash } from './crash-report.service';
 import { preferencesChanged, selectPreferences } from './preferences.slice';
 import { pushChannel } from './push-channel.service';
@@ -7,7 +8,7 @@ import { dispatch, select } from './store-access.service';
 
 /** Read again whenever the app comes back, perhaps from the phone's settings. */
 export const pushPermissionQuery = queryOptions({
-  queryKey: ['pushPermission'],
+  queryKey: coreKeys.pushPermission,
   queryFn: () => pushChannel.isPermitted(),
   networkMode: 'always',
   staleTime: 0,

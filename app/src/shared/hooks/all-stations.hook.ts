@@ -1,6 +1,7 @@
 import { NETWORK_VERSION_HEADER, searchStations } from '@railticket/contract';
 import { useQuery } from '@tanstack/react-query';
 import { sendForHeaders } from '../../core/api.service';
+import { coreKeys } from '../../core/core-keys.constant';
 import {
   allStationsLoaded,
   selectAllStations,
@@ -28,7 +29,7 @@ export function useAllStations() {
 /** Keeps the stored list current, without the cost of reading it. */
 export const useAllStationsRefresh = (missing = false) =>
   useQuery({
-    queryKey: ['network', 'stations'],
+    queryKey: coreKeys.allStations,
     queryFn: loadAllStations,
     enabled: !useAppSelector(selectAllStationsAreCurrent) || missing,
     staleTime: 0,

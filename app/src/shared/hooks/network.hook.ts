@@ -2,6 +2,7 @@ import { NETWORK_VERSION_HEADER, getNetwork } from '@railticket/contract';
 import { useQuery } from '@tanstack/react-query';
 import { sendForHeaders } from '../../core/api.service';
 import { zoneLoaded } from '../../core/clock.slice';
+import { coreKeys } from '../../core/core-keys.constant';
 import {
   networkLoaded,
   selectNetwork,
@@ -24,7 +25,7 @@ async function loadNetwork() {
 export function useNetwork() {
   const data = useAppSelector(selectNetwork);
   const { error, isPaused, isFetching, refetch } = useQuery({
-    queryKey: ['network'],
+    queryKey: coreKeys.network,
     queryFn: loadNetwork,
     enabled: !useAppSelector(selectNetworkIsCurrent),
     staleTime: 0,

@@ -2,6 +2,7 @@ import { searchStations, type Line, type Station } from '@railticket/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { send } from '../../core/api.service';
+import { coreKeys } from '../../core/core-keys.constant';
 import type { StationChoice } from '../components/station-search/station-row.component';
 import { useAllStations } from './all-stations.hook';
 import { useBriefPlaceholder } from './brief-placeholder.hook';
@@ -14,7 +15,7 @@ const stationsQuery = (query: {
   originId?: string;
   blockedOnly?: true;
 }) => ({
-  queryKey: ['stations', query],
+  queryKey: coreKeys.stationSearch(query),
   queryFn: async () => (await send(searchStations, { query })).stations,
   staleTime: STATIONS_STALE_MS,
 });

@@ -1,6 +1,4 @@
-import type { StationLabel } from '@railticket/contract';
-
 export type StationRoutes = {
   AddStation: undefined;
-  Timetable: { station: StationLabel };
+  Timetable: { stationId: string };
 };

@@ -22,7 +22,7 @@ import {
 import { dispatch } from '../../../core/store-access.service';
 import { thisDevice } from '../services/device.service';
 import type { AwaitedCode } from '../store/sign-in.slice';
-import { authKeys } from './auth.keys';
+import { authKeys } from './auth-keys.constant';
 
 /** A session from the first release named no device. A failure is mended by the next read. */
 const introduceThisDevice = () =>

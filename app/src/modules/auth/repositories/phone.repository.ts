@@ -9,7 +9,7 @@ import { send } from '../../../core/api.service';
 import { phoneConfirmed } from '../../../core/session.slice';
 import { dispatch } from '../../../core/store-access.service';
 import { dropAccountReads, refreshAccount } from './account.repository';
-import { authKeys } from './auth.keys';
+import { authKeys } from './auth-keys.constant';
 
 export const phonesQuery = queryOptions({
   queryKey: authKeys.phones,

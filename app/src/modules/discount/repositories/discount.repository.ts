@@ -1,9 +1,10 @@
 import { listDiscounts } from '@railticket/contract';
 import { queryOptions } from '@tanstack/react-query';
 import { send } from '../../../core/api.service';
+import { ON_SALE } from '../../../core/core-keys.constant';
 
 const discountKeys = {
-  onSale: (today: string) => ['discounts', today] as const,
+  onSale: (today: string) => [ON_SALE, 'discounts', today] as const,
 };
 
 /** What is on sale, and for which days, changes at midnight. */

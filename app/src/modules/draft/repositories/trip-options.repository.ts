@@ -1,9 +1,10 @@
 import { listTripOptions, type Trip } from '@railticket/contract';
 import { queryOptions, skipToken } from '@tanstack/react-query';
 import { send } from '../../../core/api.service';
+import { ON_SALE } from '../../../core/core-keys.constant';
 
 export const tripKeys = {
-  all: ['trip-options'] as const,
+  all: [ON_SALE, 'trip-options'] as const,
   options: (trip?: Trip, ownerUserId?: string) =>
     [...tripKeys.all, trip, ownerUserId] as const,
 };

@@ -1,11 +1,13 @@
 import type {
   Party,
+  PassKind,
   Refusal,
+  SchoolLevel,
   Selection,
   StationLabel,
+  TermMonths,
 } from '@railticket/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { PassWishes } from '../../../shared/routes/pass-routes.type';
 
 /** One order, on its way to Recipient and Payment. */
 export interface Checkout {
@@ -14,6 +16,22 @@ export interface Checkout {
   ownerUserId?: string;
   replacesTicketId?: string;
 }
+
+/** What the rider has chosen of a pass so far. What they have not, the screen decides. */
+export type PassWishes = {
+  kind?: PassKind;
+  termMonths?: TermMonths;
+  use?: 'work' | 'school';
+  level?: SchoolLevel;
+  /** The level at which the rider confirmed the enrolment. */
+  enrolledAt?: SchoolLevel;
+  /** Where the rider came from the tickets: a start or a route chosen for the pass alone. */
+  apart?: { validFrom?: string; routeId?: string };
+  /** A renewal or a change: the holder is settled, so Payment follows the choices. */
+  holderSettled?: boolean;
+  /** The pass that is being changed. */
+  replacesTicketId?: string;
+};
 
 /** What the rider has chosen of a purchase so far. What they have not, each screen decides. */
 export interface Draft {

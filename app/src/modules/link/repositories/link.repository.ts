@@ -11,7 +11,8 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { queryClient } from '../../../config/query-client';
 import { hasCode } from '../../../core/api-error.util';
 import { send } from '../../../core/api.service';
-import { linkKeys } from './link.keys';
+import { ON_SALE } from '../../../core/core-keys.constant';
+import { linkKeys } from './link-keys.constant';
 
 export type ActiveLink = Link & Required<Pick<Link, 'other'>>;
 
@@ -36,7 +37,10 @@ const thenReload = <Reply>(change: Promise<Reply>) =>
   change.finally(() => {
     const links = queryClient.invalidateQueries({ queryKey: linkKeys.all });
     // Renewals, offers and trip options for another rider all depend on the link.
-    queryClient.invalidateQueries({}, { cancelRefetch: false });
+    queryClient.invalidateQueries(
+      { queryKey: [ON_SALE] },
+      { cancelRefetch: false },
+    );
     return links;
   });
 

@@ -9,8 +9,8 @@ import {
 import { Pills } from '../../../shared/components/pills.component';
 import { Column, Row } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
-import type { PassWishes } from '../../../shared/routes/pass-routes.type';
 import { space } from '../../../shared/theme/theme';
+import type { PassWishes } from '../../draft/store/draft.slice';
 
 const USES = ['work', 'school'] as const;
 

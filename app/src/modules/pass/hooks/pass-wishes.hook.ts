@@ -1,5 +1,5 @@
-import type { PassWishes } from '../../../shared/routes/pass-routes.type';
 import { changeDraft, useDraft } from '../../draft/hooks/draft.hook';
+import type { PassWishes } from '../../draft/store/draft.slice';
 
 /** A rider who came from the tickets keeps their day and route while looking at passes. */
 export function usePassWishes() {

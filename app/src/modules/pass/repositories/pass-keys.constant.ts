@@ -1,15 +1,14 @@
+import { ON_SALE } from '../../../core/core-keys.constant';
+
 export interface PassWish {
   validFrom: string;
   ownerUserId?: string;
   replacesTicketId?: string;
 }
 
-const allRenewals = ['renewals'] as const;
-
 export const passKeys = {
   offers: (routeId: string | undefined, wish: PassWish) =>
-    ['passOffers', routeId, wish] as const,
-  allRenewals,
+    [ON_SALE, 'passOffers', routeId, wish] as const,
   renewals: (today: string, passIds: string[]) =>
-    [...allRenewals, today, passIds] as const,
+    [ON_SALE, 'renewals', today, passIds] as const,
 };

@@ -1,6 +1,6 @@
 import type { PassSelection, RefusalCode, Renewal } from '@railticket/contract';
 import { schoolLevelOf } from '@railticket/rules';
-import type { PassWishes } from '../../../shared/routes/pass-routes.type';
+import type { PassWishes } from '../../draft/store/draft.slice';
 
 /** Any other refusal is about the section or its route. */
 const KEEPS_ROUTE: RefusalCode[] = [

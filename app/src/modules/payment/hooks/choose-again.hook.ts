@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { ON_SALE } from '../../../core/core-keys.constant';
 
 const FIRST_STEPS = ['BuySection', 'DiscountSearch'];
 
@@ -9,7 +10,7 @@ export function useChooseAgain() {
   const queries = useQueryClient();
   return () => {
     // The first step still lists what has just been refused.
-    queries.invalidateQueries();
+    queries.invalidateQueries({ queryKey: [ON_SALE] });
     const first = navigation
       .getState()
       ?.routes.find(({ name }) => FIRST_STEPS.includes(name));

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import uuid from 'react-native-uuid';
 import { queryClient } from '../../../config/query-client';
 import { ApiError, wasRefused } from '../../../core/api-error.util';
+import { ON_SALE } from '../../../core/core-keys.constant';
 import { reportCrash } from '../../../core/crash-report.service';
 import { selectSessionExpired } from '../../../core/session.slice';
 import {
@@ -18,6 +19,7 @@ import {
   placeOrder,
   type News,
 } from '../repositories/order.repository';
+import { paymentKeys } from '../repositories/payment-keys.constant';
 import {
   callFailed,
   closingWanted,
@@ -57,11 +59,15 @@ function takeTurn() {
 
 function end(ending: Ending) {
   dispatch(purchaseEnded(ending));
-  // A refusal shows that what is on screen, such as a price, no longer holds.
-  // After any other ending, a screen loads its data again when it next opens.
-  queryClient.invalidateQueries({
-    refetchType: ending.reason === 'refused' ? 'active' : 'none',
-  });
+  if (ending.reason === 'refused') {
+    // Something on screen no longer holds, and it may be a price, a link or a held pass.
+    queryClient.invalidateQueries();
+    return;
+  }
+  // A screen loads these again when it next opens.
+  for (const queryKey of [[ON_SALE], paymentKeys.cards]) {
+    queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  }
 }
 
 function lookAgainLater(atLeastSeconds = 0) {

@@ -1,8 +1,9 @@
 import type { Selection } from '@railticket/contract';
+import { ON_SALE } from '../../../core/core-keys.constant';
 
 export const saleKeys = {
   /** Everything that a revision of the tariff can change. */
-  all: ['sale'] as const,
+  all: [ON_SALE, 'tariff'] as const,
   routes: (originId?: string, destId?: string) =>
     [...saleKeys.all, 'routes', originId, destId] as const,
   offers: (ride?: object) => [...saleKeys.all, 'offers', ride] as const,

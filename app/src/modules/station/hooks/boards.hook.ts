@@ -60,7 +60,8 @@ export function useBoards({ detailed }: { detailed: boolean }) {
       board: answer ?? savedBoard(saved, clock, trainsPerDirection(detailed)),
       link: answer ? 'answered' : unanswered,
       tomorrowStartsAt: startOfLocalDay(tomorrow, clock.zone),
-      openTimetable: () => navigation.navigate('Timetable', { station }),
+      openTimetable: () =>
+        navigation.navigate('Timetable', { stationId: station.id }),
     };
   });
   return { ...progress, data };

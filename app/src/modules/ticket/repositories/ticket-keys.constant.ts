@@ -1,9 +1,11 @@
 import type { Ticket, Trip } from '@railticket/contract';
+import { ON_SALE } from '../../../core/core-keys.constant';
 
 type Versioned = Pick<Ticket, 'id' | 'version'>;
 
 /** A key that holds a ticket's version makes any change to the ticket a new question. */
 export const ticketKeys = {
+  all: ['tickets'],
   sync: ['tickets', 'sync'],
   past: ['tickets', 'past'],
   one: (id: string) => ['tickets', 'one', id],
@@ -15,8 +17,8 @@ export const ticketKeys = {
   ],
   key: (keyId?: string) => ['tickets', 'key', keyId],
   options: (trip: Trip | undefined, heldIds: string[]) => [
-    'tickets',
-    'options',
+    ON_SALE,
+    'besideHeld',
     { trip, heldIds },
   ],
   refundSum: ({ id, version }: Versioned) => ['tickets', 'refund', id, version],

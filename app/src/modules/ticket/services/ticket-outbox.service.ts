@@ -3,12 +3,14 @@ import { queryClient } from '../../../config/query-client';
 import { ApiError, hasCode, wasRefused } from '../../../core/api-error.util';
 import { send } from '../../../core/api.service';
 import { readClock } from '../../../core/clock.service';
+import { ON_SALE } from '../../../core/core-keys.constant';
 import { selectUser } from '../../../core/session.slice';
 import {
   dispatch,
   dispatchDurably,
   select,
 } from '../../../core/store-access.service';
+import { ticketKeys } from '../repositories/ticket-keys.constant';
 import { selectTicket } from '../store/ticket-cache.slice';
 import {
   entriesQueued,
@@ -52,8 +54,9 @@ async function storeRefunded(ticketId: string) {
       { ...ticket, status: 'refunded', signed: undefined, version },
     ]);
   }
-  // Lists, receipts and renewals all change.
-  queryClient.invalidateQueries();
+  queryClient.invalidateQueries({ queryKey: ticketKeys.all });
+  // Renewals and offers count the tickets held.
+  queryClient.invalidateQueries({ queryKey: [ON_SALE] });
 }
 
 /** The store takes the outcome before the entry goes, so no restart finds neither. */

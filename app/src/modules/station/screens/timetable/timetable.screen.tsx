@@ -20,17 +20,17 @@ import { styles } from './timetable.style';
 import { useTimetableViewModel } from './timetable.view-model';
 
 export default function TimetableScreen({ route }: ScreenProps<'Timetable'>) {
-  const { station } = route.params;
   const wording = useWording();
   const { t, name, date, list } = wording;
   const {
+    station,
     page,
     unpublished,
     liveUnavailable,
     dates,
     chooseDirection,
     showEarlier,
-  } = useTimetableViewModel(station.id);
+  } = useTimetableViewModel(route.params.stationId);
 
   const draw = (day: TimetablePage) => {
     const { directions, direction, rows, hidesEarlier, noTimetable } = day;
@@ -110,7 +110,7 @@ export default function TimetableScreen({ route }: ScreenProps<'Timetable'>) {
 
   return (
     <Screen>
-      <StationSign station={station} size="heading" />
+      {station && <StationSign station={station} size="heading" />}
       {unpublished ? (
         <EmptyState icon="time-outline" title={t('station.unpublished')} />
       ) : (

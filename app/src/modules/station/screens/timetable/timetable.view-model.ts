@@ -5,6 +5,7 @@ import { hasCode } from '../../../../core/api-error.util';
 import { useBoardClock } from '../../hooks/board-clock.hook';
 import { useLiveQuery } from '../../hooks/live-query.hook';
 import { useSavedTimetables } from '../../hooks/saved-timetables.hook';
+import { useMyStations } from '../../repositories/my-station.repository';
 import { stationKeys } from '../../repositories/station-keys.constant';
 import {
   loadLive,
@@ -41,6 +42,7 @@ export function useTimetableViewModel(stationId: string) {
     { date, directionId, withEarlier },
   );
   return {
+    station: useMyStations()?.find(({ id }) => id === stationId),
     page: { data, error, isPaused, isFetching, refetch },
     unpublished: hasCode(error, 'notFound'),
     liveUnavailable: news ? !news.live : !awaited,
