@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { listTickets, refundTicket } from '@railticket/contract';
+import { listTickets, refundTicket, type Ticket } from '@railticket/contract';
 import { buyTicket } from '../../server/test/support/buy-ticket';
 import { clerkAt } from '../../server/test/support/clerk';
 import type { Rider } from '../../server/test/support/client';
@@ -242,26 +242,34 @@ it('announces a gift once, and none that was there before the sign-in', async ()
   expect(show.mock.calls).toMatchObject([[{ opens: { ticketId: id } }]]);
 });
 
-it('learns that a disruption refunds a ticket that has ended, and knows it after a restart', async () => {
-  const covered = await buyTicket(rider);
-  const elsewhere = await buyTicket(rider, { from: '松山', to: '内子' });
+/** The phone has seen `ticket` end before staff declare its day disrupted. */
+async function declareLate(ticket: Ticket) {
+  await syncTickets();
+  await server.setClock('2030-04-04T08:00:00+09:00');
   await syncTickets();
   const clerk = await clerkAt(server);
   await clerk.confirm('/disruptions/new', {
-    lineIds: covered.item.lineIds!,
+    lineIds: ticket.item.lineIds!,
     firstDate: '2030-04-01',
     lastDate: '2030-04-01',
-    notice: '台風のため終日運休します',
+    notice: '台風のため終日運休しました',
   });
+}
+
+it('learns with one call that a disruption refunds a ticket that had ended, also after a restart', async () => {
+  const covered = await buyTicket(rider);
+  const elsewhere = await buyTicket(rider, { from: '松山', to: '内子' });
+  await declareLate(covered);
   async function restartAndSync() {
     await saveStore();
     await restoredStore();
     await syncTickets();
   }
-  await server.setClock('2030-04-04T08:00:00+09:00');
-  await syncTickets();
+  const send = jest.spyOn(api, 'send');
   await restartAndSync();
-  expect(held(covered.id)?.fullRefundUntil).toBe('2030-05-01');
+  expect(send).toHaveBeenCalledTimes(1);
+  send.mockRestore();
+  expect(held(covered.id)?.fullRefundUntil).toBe('2030-05-04');
   expect(held(elsewhere.id)).toBeUndefined();
 
   await refund([{ ticketId: covered.id, returnedYen: covered.priceYen }]);

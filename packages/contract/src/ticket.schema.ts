@@ -150,6 +150,8 @@ export const listTickets = {
   reply: z.object({
     tickets: z.array(ticket),
     nextCursor: z.string().nullable(),
+    /** On the first page of `active`: the caller's ended tickets that a disruption refunds in full, if any. */
+    endedRefundable: z.array(ticket).optional(),
   }),
 } as const satisfies Call;
 

@@ -13,7 +13,7 @@ import {
 import type { Context } from '../../core/context';
 import type { Db, Tables } from '../../core/database/tables';
 import type { LoadedNetwork } from '../network/pack/load-network.service';
-import { readInForce } from './disruption.repository';
+import { readInForce, selectEndedUnused } from './disruption.repository';
 import { lineIdsOf } from './ticket-lines.util';
 
 type StoredTicket = Pick<
@@ -69,6 +69,15 @@ export async function createDisruptionModule(
     /** The same from the database, for a refund and its preview. */
     readCover: async (trx: Db, ticket: StoredTicket) =>
       coverAmong(await read(trx), ticket),
+    /** A rider's ended tickets that refund in full. It costs a query only while a notice covers a past day. */
+    async readEndedCovered(ownerUserId: string) {
+      const since = known[0]?.firstDate;
+      const rows =
+        since && since < today()
+          ? await selectEndedUnused(db, { ownerUserId, since, today: today() })
+          : [];
+      return rows.filter(row => coverAmong(known, row));
+    },
     refresh: () => read(db),
   };
 }

@@ -24,6 +24,23 @@ export async function readInForce(db: Db, today: string) {
   return rows.map(toPosted);
 }
 
+interface EndedQuery {
+  ownerUserId: string;
+  since: string;
+  today: string;
+}
+
+export const selectEndedUnused = prepared((db, query: EndedQuery) =>
+  db
+    .selectFrom('tickets')
+    .selectAll()
+    .where('ownerUserId', '=', query.ownerUserId)
+    .where('validTo', '>=', query.since)
+    .where('validTo', '<', query.today)
+    .where('status', '=', 'active')
+    .where('usedAt', 'is', null),
+);
+
 const RECENT = 50;
 
 /** Withdrawn and ended ones too, last posted first. */

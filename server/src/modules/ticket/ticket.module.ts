@@ -108,9 +108,14 @@ export async function createTicketModule(
       viewer,
       page.rows.map(({ id }) => id),
     );
+    const ended =
+      query.view === 'active' && !query.cursor
+        ? await disruptions.readEndedCovered(viewer.user.id)
+        : [];
     return {
       tickets: await show(page.rows, viewer),
       nextCursor: page.nextCursor,
+      endedRefundable: ended.length > 0 ? await show(ended, viewer) : undefined,
     };
   });
   mount(stampTicket, async ({ params, body, ...viewer }) => {

@@ -4,7 +4,6 @@ import {
   listTickets,
   type Ticket,
 } from '@railticket/contract';
-import { isPass } from '@railticket/rules';
 import { queryOptions } from '@tanstack/react-query';
 import { queryClient } from '../../../config/query-client';
 import { send } from '../../../core/api.service';
@@ -12,7 +11,6 @@ import { readToday } from '../../../core/clock.service';
 import { select } from '../../../core/store-access.service';
 import { ticketKeys } from '../repositories/ticket-keys.constant';
 import {
-  selectFullRefunds,
   selectKnownTickets,
   selectListed,
   selectTicket,
@@ -20,13 +18,17 @@ import {
 import { announceGifts } from './gift.service';
 import { storeActiveList, storeTickets } from './ticket-cache.service';
 
-async function readActiveTickets(cursor?: string): Promise<Ticket[]> {
-  const { tickets, nextCursor } = await send(listTickets, {
+/** The active tickets, and the ended ones that a disruption refunds in full. */
+async function readCurrentTickets(cursor?: string): Promise<Ticket[]> {
+  const {
+    tickets,
+    endedRefundable = [],
+    nextCursor,
+  } = await send(listTickets, {
     query: { view: 'active', limit: MAX_TICKET_PAGE, cursor },
   });
-  return nextCursor
-    ? [...tickets, ...(await readActiveTickets(nextCursor))]
-    : tickets;
+  const rest = nextCursor ? await readCurrentTickets(nextCursor) : [];
+  return [...tickets, ...endedRefundable, ...rest];
 }
 
 /** Reads one ticket into the store, and answers with its version. */
@@ -39,47 +41,29 @@ export async function fetchTicket(id: string) {
 const isKnown = (id: string) =>
   select(state => selectTicket(state, id)) !== undefined;
 
-/**
- * What the list does not tell: why a ticket left it before its last day, and whether a
- * disruption refunds one that ended unused.
- */
-function unexplainedIds(before: Ticket[], listed: Ticket[], today: string) {
-  const left = before
-    .filter(
-      ({ id, status }) =>
-        status === 'active' && !listed.some(one => one.id === id),
-    )
-    .filter(
-      ticket => !isKnown(ticket.id) || (!ticket.usedAt && !isPass(ticket)),
-    )
-    .map(({ id }) => id);
-  const refundable = Object.entries(select(selectFullRefunds))
-    .filter(([id, lastDay]) => today <= lastDay && !isKnown(id))
-    .map(([id]) => id);
-  return [...left, ...refundable];
-}
+const isActive = ({ status }: Ticket) => status === 'active';
 
 /** Brings the store up to date, and answers with the number of active tickets. */
 export async function syncTickets() {
   const known = select(selectKnownTickets);
-  const tickets = await readActiveTickets();
+  const tickets = await readCurrentTickets();
+  const active = tickets.filter(isActive);
   // A phone that has just signed in learns of every ticket, and none of them is news.
   const arrivals = select(selectListed)
-    ? tickets.filter(({ id }) => !isKnown(id))
+    ? active.filter(({ id }) => !isKnown(id))
     : [];
-  const today = readToday();
   await storeActiveList({
     tickets,
     versionsBefore: Object.fromEntries(
       known.map(({ id, version }) => [id, version]),
     ),
-    today,
+    today: readToday(),
   });
   announceGifts(arrivals);
-  await Promise.allSettled(
-    unexplainedIds(known, tickets, today).map(fetchTicket),
-  );
-  return tickets.length;
+  // The list does not tell why a ticket left it before its last day.
+  const left = known.filter(ticket => isActive(ticket) && !isKnown(ticket.id));
+  await Promise.allSettled(left.map(({ id }) => fetchTicket(id)));
+  return active.length;
 }
 
 /** How the sync stands. The tickets themselves are read from the store. */

@@ -113,3 +113,16 @@ it('moves a ticket off the disk once the server has left it out after its last d
   expect(cache.tickets).toEqual({});
   expect(selectTicket(cache, sampleId(1))?.status).toBe('used');
 });
+
+it('drops an ended ticket’s full refund once the list no longer offers it', () => {
+  const ended = sampleTicket(1, {
+    status: 'used',
+    fullRefundUntil: '2030-05-01',
+  });
+  const before = after(ticketsHeard([ended]));
+  const offerAfter = (listed: Ticket[]) =>
+    selectTicket(reducer(before, listAskedIn(before, listed)), ended.id)!
+      .fullRefundUntil;
+  expect(offerAfter([ended])).toBe('2030-05-01');
+  expect(offerAfter([])).toBeUndefined();
+});

@@ -1,4 +1,4 @@
-import { calendarDate, type Ticket } from '@railticket/contract';
+import type { Ticket } from '@railticket/contract';
 import { statusOn } from '@railticket/rules';
 import {
   createSelector,
@@ -16,8 +16,6 @@ interface TicketCache {
   tickets: Record<string, unknown>;
   /** The server's list has been read on this phone, so a ticket that is not here yet is news. */
   listed: boolean;
-  /** Ended tickets that a disruption still refunds in full, each with its last day for that. */
-  fullRefunds: Record<string, string>;
   /** In memory only: every other ticket that the app has heard of since it started. */
   ended: Record<string, Ticket>;
   /** In memory only: the stored copies that failed their check. */
@@ -27,7 +25,6 @@ interface TicketCache {
 const initialState: TicketCache = {
   tickets: {},
   listed: false,
-  fullRefunds: {},
   ended: {},
   refusedIds: [],
 };
@@ -38,7 +35,6 @@ const heldIn = (cache: TicketCache, id: string) =>
 function forget(cache: TicketCache, id: string) {
   delete cache.tickets[id];
   delete cache.ended[id];
-  delete cache.fullRefunds[id];
   if (cache.refusedIds.includes(id)) {
     cache.refusedIds = cache.refusedIds.filter(other => other !== id);
   }
@@ -48,9 +44,6 @@ function put(cache: TicketCache, ticket: Ticket) {
   forget(cache, ticket.id);
   (ticket.status === 'active' ? cache.tickets : cache.ended)[ticket.id] =
     ticket;
-  if (ticket.fullRefundUntil && ['used', 'expired'].includes(ticket.status)) {
-    cache.fullRefunds[ticket.id] = ticket.fullRefundUntil;
-  }
 }
 
 /** A copy of the same version wins, since it is signed afresh. */
@@ -113,6 +106,10 @@ const slice = createSlice({
           });
         }
       }
+      // Staff can withdraw a disruption, so only the list's full refunds stand.
+      for (const ticket of Object.values(cache.ended)) {
+        delete ticket.fullRefundUntil;
+      }
       for (const ticket of tickets) {
         if (
           isUnchanged(ticket.id) ||
@@ -155,7 +152,6 @@ const slice = createSlice({
     ),
     selectTicket: heldIn,
     selectListed: cache => cache.listed,
-    selectFullRefunds: cache => cache.fullRefunds,
     selectRefusedIds: cache => cache.refusedIds,
   },
 });
@@ -165,7 +161,6 @@ export const ticketCacheSlice = stored(slice, {
   fields: {
     tickets: unparsedById,
     listed: z.boolean(),
-    fullRefunds: z.record(z.string(), calendarDate),
   },
   migrations: [withVersions],
 });
@@ -178,6 +173,5 @@ export const {
   selectKnownTickets,
   selectTicket,
   selectListed,
-  selectFullRefunds,
   selectRefusedIds,
 } = ticketCacheSlice.selectors;

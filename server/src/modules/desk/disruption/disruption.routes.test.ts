@@ -1,6 +1,7 @@
 import {
   getTicket,
   listDisruptions,
+  listTickets,
   refundTicket,
   stampTicket,
 } from '@railticket/contract';
@@ -71,6 +72,27 @@ describeOnDatabases('a disruption', kind => {
     expect(await rider.refusal(refundTicket, byId(late))).toMatchObject({
       code: 'notRefundable',
     });
+  });
+
+  it('lists the ended tickets that it frees beside the active ones, for their owner alone', async () => {
+    const payer = await server.signUp();
+    await server.link(payer, rider);
+    const unused = await buyTicket(payer, { ownerUserId: rider.user.id });
+    await rider.call(stampTicket, byId(await buyTicket(rider)));
+    await buyTicket(rider, { to: '後免' });
+    const endedOf = async (account: Rider) =>
+      (await account.call(listTickets, { query: { view: 'active' } }))
+        .endedRefundable;
+    await post();
+    expect(await endedOf(rider)).toBeUndefined();
+
+    await server.setClock('2030-09-11T00:00+09:00');
+    expect(await endedOf(rider)).toMatchObject([
+      { id: unused.id, fullRefundUntil: '2030-10-11' },
+    ]);
+    expect(await endedOf(payer)).toBeUndefined();
+    await server.setClock('2030-10-12T00:00+09:00');
+    expect(await endedOf(rider)).toBeUndefined();
   });
 
   it('covers a ticket of the first release, which names no lines', async () => {
