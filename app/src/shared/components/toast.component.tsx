@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useAnnouncement } from '../hooks/announcement.hook';
-import { radius, space } from '../theme/theme';
+import { MIN_TARGET, radius, space } from '../theme/theme';
 import { themedStyles } from '../theme/theme.hook';
 import type { Tone } from './badge.component';
 import { Notice } from './notice.component';
@@ -55,16 +55,17 @@ const config: ToastConfig = {
 
 export function ToastHost() {
   return (
-    <Toast config={config} topOffset={useSafeAreaInsets().top + space.md} />
+    <Toast config={config} topOffset={useSafeAreaInsets().top + space.xs} />
   );
 }
 
 const useStyles = themedStyles(colours => ({
   toast: {
-    width: '90%',
+    alignSelf: 'stretch',
+    // It lies over the header, between the buttons in its corners.
+    marginHorizontal: space.sm + MIN_TARGET,
     borderRadius: radius.inner,
     boxShadow: `0 4px 16px ${colours.shadow}`,
   },
-  // It covers the header, whose Back must still answer.
   untouchable: { pointerEvents: 'none' },
 }));

@@ -29,7 +29,7 @@ function useMessages() {
           (() =>
             navigation.navigate(opens.screen, { ticketId: opens.ticketId }));
         if (event === 'arrived') {
-          showToast(`${title}: ${body}`, 'accent', open);
+          showToast(`${title}\n${body}`, 'accent', open);
         } else {
           open?.();
         }
