@@ -18,3 +18,11 @@ const placeholdersByKey = (texts: object) =>
 it('has every text in both languages, with the same placeholders', () => {
   expect(placeholdersByKey(ja)).toEqual(placeholdersByKey(en));
 });
+
+it.each([
+  ['連絡線', /他社線/],
+  ['one-way ticket', /fare ticket/i],
+])('has no second name for %s', (_, other) => {
+  const texts = [...flatten(ja), ...flatten(en)];
+  expect(texts.filter(([, text]) => other.test(text))).toEqual([]);
+});

@@ -20,6 +20,7 @@ type Facts =
 export type ShownTicketProps = Facts & {
   zone: ZoneOffsets;
   today: string;
+  paired: boolean;
   clock: Clock;
   /** The band rests while nobody can see it. */
   inView: boolean;
@@ -28,12 +29,13 @@ export type ShownTicketProps = Facts & {
 export function ShownTicket({
   zone,
   today,
+  paired,
   clock,
   inView,
   ...facts
 }: ShownTicketProps) {
   const { state } = facts;
-  const paper = { printed: facts.face, zone, today };
+  const paper = { printed: facts.face, zone, today, paired };
   if (state === 'upcoming') {
     const band = <UpcomingBand validFrom={facts.face.validFrom} />;
     return <TicketPaper {...paper} band={band} />;

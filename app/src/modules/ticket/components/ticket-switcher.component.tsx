@@ -17,7 +17,7 @@ interface Props {
   choose: (id: string) => void;
 }
 
-/** Today's tickets, one tap apart: an express ticket is checked together with its fare ticket. */
+/** Today's tickets, one tap apart: an express ticket is checked together with its one-way ticket. */
 export function TicketSwitcher({ tickets, shownId, choose }: Props) {
   const wording = useWording();
   const styles = useStyles();

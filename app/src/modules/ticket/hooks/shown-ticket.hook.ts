@@ -9,6 +9,7 @@ import { useToday } from '../../../shared/hooks/clock.hook';
 import type { ShownTicketProps } from '../components/shown-ticket.component';
 import { useFace } from '../repositories/face.repository';
 import { selectWaiting } from '../store/ticket-outbox.slice';
+import { isPaired, type HeldLeg } from '../utils/leg-order.util';
 import { isRefunding, stateOf, withStamp } from '../utils/ticket-state.util';
 
 function useInView() {
@@ -23,12 +24,13 @@ function useInView() {
  * What to draw for one of the rider's own tickets, for `Loaded`; null when this phone has no
  * genuine copy. What the store says beside the signed face can only void it.
  */
-export function useShownTicket(ticket: Ticket) {
+export function useShownTicket(ticket: Ticket, leg: HeldLeg | undefined) {
   const today = useToday();
   const zone = useAppSelector(selectZone);
   const waiting = useAppSelector(selectWaiting);
   const query = useFace(ticket);
-  const now = { today, clock: readClock, inView: useInView() };
+  const paired = isPaired(ticket, leg?.tickets ?? [], today);
+  const now = { today, paired, clock: readClock, inView: useInView() };
 
   function shown(): ShownTicketProps | null | undefined {
     if (ticket.status !== 'active') {

@@ -1,5 +1,5 @@
 import type { Ticket } from '@railticket/contract';
-import { groupIntoLegs, type TicketLeg } from '@railticket/rules';
+import { groupIntoLegs, validityOn, type TicketLeg } from '@railticket/rules';
 
 export type HeldLeg = TicketLeg<Ticket>;
 
@@ -82,3 +82,16 @@ export function tabsAround(tickets: Ticket[], shownId: string) {
   const first = Math.max(0, shownAt + 2 - MOST_TABS);
   return tickets.slice(first, first + MOST_TABS);
 }
+
+/** Whether another ticket of the leg gives the fare or the express that this one lacks. An express can end a day before its fare. */
+export const isPaired = (
+  { item }: Ticket,
+  leg: readonly Ticket[],
+  today: string,
+) =>
+  leg.some(
+    other =>
+      validityOn(other, today) !== 'past' &&
+      ((!item.coversFare && other.item.coversFare) ||
+        (!item.coversExpress && other.item.coversExpress)),
+  );

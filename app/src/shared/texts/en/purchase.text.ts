@@ -79,12 +79,12 @@ export const purchase = {
   product: {
     title: 'Choose a ticket',
     tickets: 'Tickets',
-    oneway: 'Fare ticket',
+    oneway: 'One-way ticket',
     eachWay: 'Each way',
     expressPart: '{{section}} only',
     express: 'Unreserved express',
     expressNeedsFare:
-      'An express ticket covers the express charge only. You also need a fare ticket or a pass.',
+      'An express ticket covers the express charge only. You also need a one-way ticket or a pass.',
     fareIsHeld:
       'A ticket or pass that is already held covers the fare, so the express ticket is enough.',
     valid: 'Valid {{period}}',
@@ -200,6 +200,8 @@ export const purchase = {
     sameLabel: 'Buy again: {{section}}',
     backOn: 'Return, {{date}}',
     backLabel: '{{label}}: {{section}}',
+    compare: 'See the cheaper way',
+    saved: '{{saving}} less than ordinary tickets',
     sameDay: 'Back the same day',
     daysLater_one: 'Back the next day',
     daysLater_other: 'Back {{count}} days later',

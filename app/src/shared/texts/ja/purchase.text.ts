@@ -194,6 +194,8 @@ export const purchase: Translation<typeof english> = {
     sameLabel: '同じきっぷ：{{section}}',
     backOn: '{{date}}の帰り',
     backLabel: '{{label}}：{{section}}',
+    compare: 'おトクな買い方を見る',
+    saved: '通常のきっぷより{{saving}}おトクです',
     sameDay: '日帰り',
     daysLater_other: '帰りは{{count}}日後',
     loadFailed: 'これまでの購入を読み込めませんでした。',

@@ -41,6 +41,8 @@ interface Props {
   today: string;
   band: ReactNode;
   stamp?: ReactNode;
+  /** The rider holds the fare or the express that this ticket lacks. */
+  paired?: boolean;
   /** Not valid: the paper is grey and crossed out. */
   faded?: boolean;
 }
@@ -53,13 +55,14 @@ const PAPER_TONES = {
   commuterPlus: 'success',
 } as const;
 
-const coverage = ({ item }: Printed) => {
+const coverage = ({ item }: Printed, paired = false) => {
   if (!item.coversFare) {
-    return 'ticket.face.expressOnly';
+    return paired ? 'besideFare' : 'expressOnly';
   }
-  return item.coversExpress
-    ? 'ticket.face.withExpress'
-    : 'ticket.face.withoutExpress';
+  if (item.coversExpress) {
+    return 'withExpress';
+  }
+  return paired ? 'besideExpress' : 'withoutExpress';
 };
 
 const validity = ({ validFrom, validTo }: Printed, wording: Wording) =>
@@ -97,6 +100,7 @@ export function TicketPaper({
   today,
   band,
   stamp,
+  paired,
   faded,
 }: Props) {
   const colours = useColours();
@@ -171,7 +175,7 @@ export function TicketPaper({
           centred
           inline
           bold={item.coversExpress}
-          say={({ t }) => t(coverage(printed))}
+          say={({ t }) => t(`ticket.face.${coverage(printed, paired)}`)}
         />
       </View>
       <Perforation />

@@ -51,7 +51,7 @@ export function useOwnTicketViewModel({
   const online = useOnline();
   const standingOf = useStandingOf();
   const standing = standingOf(ticket);
-  const paper = useShownTicket(ticket);
+  const paper = useShownTicket(ticket, leg);
 
   // Whatever needs the network waits until the ticket is on screen.
   const drawn = useAfterPaint(paper.data !== undefined);
