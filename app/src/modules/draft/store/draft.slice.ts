@@ -33,6 +33,16 @@ export type PassWishes = {
   replacesTicketId?: string;
 };
 
+/** What Product would have said of a purchase that Buy again takes straight to Payment. */
+export interface Again {
+  /** The rider's own tickets cover it. */
+  alreadyHeld: boolean;
+  /** What its option saves on ordinary tickets. */
+  savedYen?: number;
+  /** What another option would save on it. */
+  savingYen?: number;
+}
+
 /** What the rider has chosen of a purchase so far. What they have not, each screen decides. */
 export interface Draft {
   /** Section leads to the pass choices, not to tickets. */
@@ -54,8 +64,7 @@ export interface Draft {
   ownerUserId?: string;
   /** Why an earlier purchase could not be repeated as it was. */
   refusal?: Refusal;
-  /** The rider's own tickets cover the trip that is being bought again. */
-  alreadyHeld?: boolean;
+  again?: Again;
   checkout?: Checkout;
 }
 

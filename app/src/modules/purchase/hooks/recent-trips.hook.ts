@@ -17,6 +17,7 @@ import {
   selectRecentTrips,
   ticketsNoted,
 } from '../store/recent-trips.slice';
+import { tripsToOffer } from '../utils/recent-trip.util';
 
 const MAX_SHOWN = 3;
 const PAST_TICKETS = 30;
@@ -55,7 +56,7 @@ export function useRecentTrips() {
 
   return {
     userId,
-    trips: trips.slice(0, MAX_SHOWN),
+    trips: tripsToOffer(trips).slice(0, MAX_SHOWN),
     failure: seeded || seeding.isFetching ? null : seeding.error,
     retry: () => seeding.refetch(),
   };

@@ -83,22 +83,27 @@ async function repeatTrip(trip: Trip, repeat: Repeat): Promise<Prepared> {
   // With nothing held, the plain tickets are the uncovered ones.
   const optionKey =
     taken === UNCOVERED_OPTION && !uncovered ? undefined : taken;
-  const { chosen, covered } = chooseAmong(options, optionKey);
+  const { chosen, plain, covered, savingYen } = chooseAmong(options, optionKey);
   const isSame = chosen.key === (optionKey ?? chosen.key);
   const paysTwice =
     !covered && (uncovered ?? chosen).totalYen < chosen.totalYen;
-  return isSame && !paysTwice
-    ? {
-        step: 'Payment',
-        draft: {
-          checkout: checkoutOf(chosen, ownerUserId),
-          alreadyHeld: covered,
-        },
-      }
-    : {
-        step: 'BuyProduct',
-        draft: { ...(await choicesOf(trip, ownerUserId)), optionKey },
-      };
+  const choices = async () => ({
+    ...(await choicesOf(trip, ownerUserId)),
+    optionKey,
+  });
+  if (!isSame || paysTwice) {
+    return { step: 'BuyProduct', draft: await choices() };
+  }
+  const savedYen = plain.totalYen - chosen.totalYen;
+  return {
+    step: 'Payment',
+    draft: {
+      // Payment then offers to compare, which opens Product.
+      ...(savingYen > 0 && (await choices())),
+      checkout: checkoutOf(chosen, ownerUserId),
+      again: { alreadyHeld: covered, savedYen, savingYen },
+    },
+  };
 }
 
 const needsAnotherDay = ({ code, details }: Refusal) =>
@@ -123,7 +128,7 @@ async function repeatDiscount({
       recent,
       selection.validFrom,
     );
-    return { step: 'Payment', draft: { checkout, alreadyHeld } };
+    return { step: 'Payment', draft: { checkout, again: { alreadyHeld } } };
   } catch (error) {
     const refusal = mendable(error);
     if (selection.kind === 'discount' && needsAnotherDay(refusal)) {

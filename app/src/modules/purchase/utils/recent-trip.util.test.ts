@@ -3,6 +3,7 @@ import {
   holdsProductOn,
   recentTrip,
   tripToRepeat,
+  tripsToOffer,
   withTickets,
 } from './recent-trip.util';
 
@@ -84,6 +85,25 @@ it('repeats a round trip whole, and as long as before', () => {
     { ...trip, validFrom: TODAY, returnOn: '2030-04-13' },
   ]);
   expect(recentTrip.safeParse(trips[0]).error).toBeUndefined();
+});
+
+it('offers a round trip as one way once its way back is refunded, and only once', () => {
+  const trip = { routeId: 'a~b~1', returnOn: '2030-04-06' };
+  const oneWay = ticket('ab');
+  const out = ticket('ab', {}, trip);
+  const back = ticket(
+    'ba',
+    { createdAt: out.createdAt },
+    { ...trip, leg: 'back' },
+  );
+  const refunded: Ticket = { ...back, status: 'refunded' };
+  const returnsOf = (...tickets: Ticket[]) =>
+    tripsToOffer(tripsOf(...tickets)).map(
+      one => tripToRepeat(one, false, TODAY)!.returnOn ?? 'none',
+    );
+  expect(returnsOf(oneWay, out, back)).toEqual(['2030-04-13', 'none']);
+  expect(returnsOf(out, back, refunded)).toEqual(['none']);
+  expect(returnsOf(refunded, out, oneWay)).toEqual(['none']);
 });
 
 it.each<Partial<Ticket>>([

@@ -3,6 +3,7 @@ import {
   named,
   selection,
   type ForTrip,
+  type Party,
   type Ticket,
 } from '@railticket/contract';
 import {
@@ -38,6 +39,7 @@ export const recentTrip = z.object({
       routeId: z.string().optional(),
       day: calendarDate,
       option: z.string().optional(),
+      leg: z.string().optional(),
     }),
   ),
 });
@@ -46,25 +48,29 @@ export type RecentTrip = z.infer<typeof recentTrip>;
 export const daysAway = ({ validFrom, returnOn }: ForTrip) =>
   returnOn === undefined ? undefined : daysBetween(validFrom, returnOn);
 
-/** The same for a one-way trip and its way back, which one card offers together. */
-function keyOf({ ownerUserId, productId, ...ticket }: Ticket, trip?: ForTrip) {
-  const { travellers, childCount } = trip ?? ticket;
-  const ways = trip && [trip.routeId, reversedRouteId(trip.routeId)];
-  const what = trip
-    ? [
-        trip.returnOn ? trip.routeId : ways?.sort()[0],
-        daysAway(trip),
-        trip.express,
-        trip.fare !== false,
-      ]
-    : productId;
+function keyOf(
+  ownerUserId: string,
+  { travellers, childCount }: Party,
+  what: unknown,
+) {
   return JSON.stringify([ownerUserId, travellers, childCount, what]);
+}
+
+/** The same for a one-way trip and its way back, which one card offers together. */
+function keyOfTrip(ownerUserId: string, trip: ForTrip) {
+  const ways = [trip.routeId, reversedRouteId(trip.routeId)];
+  return keyOf(ownerUserId, trip, [
+    trip.returnOn ? trip.routeId : ways.sort()[0],
+    daysAway(trip),
+    trip.express,
+    trip.fare !== false,
+  ]);
 }
 
 const nameOf = ({ name, nameEn }: z.infer<typeof named>) => ({ name, nameEn });
 
 function recordOf(ticket: Ticket): RecentTrip {
-  const { id, createdAt, item } = ticket;
+  const { id, createdAt, item, ownerUserId } = ticket;
   const trip = tripOfTicket(ticket);
   const ends = trip ?? item.section;
   const ways = trip ? [trip.routeId, reversedRouteId(trip.routeId)] : [];
@@ -74,8 +80,10 @@ function recordOf(ticket: Ticket): RecentTrip {
     dest: nameOf(ends.dest),
   };
   return {
-    key: keyOf(ticket, trip),
-    ownerUserId: ticket.ownerUserId,
+    key: trip
+      ? keyOfTrip(ownerUserId, trip)
+      : keyOf(ownerUserId, ticket, ticket.productId),
+    ownerUserId,
     riderName: ticket.holder?.nameKanji ?? '',
     selection: { ...ticket.selection, forTrip: trip && { ...trip, ...names } },
     product: nameOf(item),
@@ -90,6 +98,7 @@ function recordOf(ticket: Ticket): RecentTrip {
         routeId: trip?.routeId,
         day: trip?.validFrom ?? ticket.validFrom,
         option: trip?.option,
+        leg: trip?.leg,
       },
     ],
   };
@@ -131,6 +140,29 @@ function withTicket(trips: RecentTrip[], ticket: Ticket) {
 /** The trips that were paid for and kept, the latest first. */
 export const withTickets = (trips: RecentTrip[], tickets: readonly Ticket[]) =>
   tickets.reduce(withTicket, trips);
+
+/** A round trip counts as one way when its latest purchase has only the way out left. */
+function asKept(recent: RecentTrip): RecentTrip {
+  const { ownerUserId, selection: first, tickets } = recent;
+  const latest = tickets.filter(one => one.createdAt === tickets[0]?.createdAt);
+  if (!first.forTrip?.returnOn || latest.some(({ leg }) => leg !== 'out')) {
+    return recent;
+  }
+  const forTrip = { ...first.forTrip, returnOn: undefined };
+  return {
+    ...recent,
+    key: keyOfTrip(ownerUserId, forTrip),
+    selection: { ...first, forTrip },
+  };
+}
+
+/** What Buy again offers: each trip once, without a way back that was refunded. */
+export const tripsToOffer = (trips: RecentTrip[]) =>
+  trips
+    .map(asKept)
+    .filter(
+      (trip, at, all) => all.findIndex(({ key }) => key === trip.key) === at,
+    );
 
 /** Whether a discount ticket that was bought by itself still serves on a day. A stamp spends a bundle only. */
 export const holdsProductOn = (

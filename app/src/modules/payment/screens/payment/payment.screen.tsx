@@ -14,8 +14,8 @@ import { useWording } from '../../../../shared/hooks/wording.hook';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
 import { SessionNotice } from '../../../auth/components/session-notice.component';
 import { DisruptionNotices } from '../../../disruption/components/disruption-notices.component';
-import { AlreadyHeldNotice } from '../../../draft/components/already-held-notice.component';
 import type { Checkout } from '../../../draft/store/draft.slice';
+import { AgainNotice } from '../../components/again-notice.component';
 import { EarlierNotice } from '../../components/earlier-notice.component';
 import { EndingNotice } from '../../components/ending-notice.component';
 import { MethodChoices } from '../../components/method-choices.component';
@@ -83,7 +83,7 @@ function PaymentForm(model: PaymentViewModel) {
           <>
             <ErrorNotice error={query.error} onRetry={query.refetch} />
             <DisruptionNotices buying disruptions={notes.disruptions} />
-            {notes.alreadyHeld && <AlreadyHeldNotice />}
+            {notes.again && <AgainNotice {...notes.again} />}
             <OrderCard
               selections={selections}
               quotes={quotes}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { selectUpdateNeed } from '../../../../core/app-update.slice';
@@ -12,7 +12,7 @@ import { useNetwork } from '../../../../shared/hooks/network.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useLapsedSession } from '../../../../shared/hooks/sign-in-again.hook';
 import { useCurrentDisruptions } from '../../../disruption/hooks/disruptions.hook';
-import { useDraft } from '../../../draft/hooks/draft.hook';
+import { changeDraft, useDraft } from '../../../draft/hooks/draft.hook';
 import {
   selectCheckout,
   type Checkout,
@@ -74,6 +74,7 @@ export function usePaymentViewModel(chosen: Checkout, resumedId?: string) {
   const openIfInFront = () => navigation.isFocused() && openProviderPage();
   const newCard = method.chosen === NEW_CARD ? method.newCard : undefined;
   const online = useOnline();
+  const { again } = useDraft();
 
   return {
     riderName: isOwnRide
@@ -106,7 +107,13 @@ export function usePaymentViewModel(chosen: Checkout, resumedId?: string) {
         chosen: chosen.selections[0].validFrom,
         date: checkout.selections[0].validFrom,
       },
-      alreadyHeld: useDraft().alreadyHeld,
+      again: again && {
+        ...again,
+        onCompare() {
+          changeDraft({ again: undefined });
+          navigation.dispatch(StackActions.replace('BuyProduct'));
+        },
+      },
       disruptions: useCurrentDisruptions(quotes ?? []),
     },
     order: {
