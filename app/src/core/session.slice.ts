@@ -76,6 +76,7 @@ const slice = createSlice({
   selectors: {
     selectUser: state => state.user,
     selectPhone: state => state.phone,
+    selectShownElsewhere: state => state.phone?.displays === false,
     selectSessionExpired: state => state.expired,
     selectRevocation: state => state.revoked,
     selectUnsentAutoShow: state => state.unsentAutoShow,
@@ -104,6 +105,7 @@ export const {
 export const {
   selectUser,
   selectPhone,
+  selectShownElsewhere,
   selectSessionExpired,
   selectRevocation,
   selectUnsentAutoShow,

@@ -1,6 +1,6 @@
 import type { Ticket } from '@railticket/contract';
 import { lastWithoutGap, statusOn } from '@railticket/rules';
-import { selectPhone, selectUser } from '../../../core/session.slice';
+import { selectShownElsewhere, selectUser } from '../../../core/session.slice';
 import { useAppSelector } from '../../../core/store.hook';
 import { useToday } from '../../../shared/hooks/clock.hook';
 import { useOnline } from '../../../shared/hooks/online.hook';
@@ -25,7 +25,7 @@ export function usePassActionsViewModel(pass: Ticket) {
     active.some(({ id }) => id === pass.id);
   return {
     online: useOnline(),
-    shownElsewhere: useAppSelector(selectPhone)?.displays === false,
+    shownElsewhere: useAppSelector(selectShownElsewhere),
     opensOn: onSale ? undefined : renewal?.opensOn,
     renew:
       onSale &&

@@ -13,18 +13,24 @@ import { useWording } from '../../../shared/hooks/wording.hook';
 import { space } from '../../../shared/theme/theme';
 import { formatYen } from '../../../shared/utils/format.util';
 import { Perforation } from '../../ticket/components/perforation.component';
+import { StateBadge } from '../../ticket/components/state-badge.component';
 import { readyQuote } from '../utils/renewal.util';
 import type { PassCardProps } from './pass-cards.view-model';
 import { PassSummary } from './pass-summary.component';
 import { GapNotice, RenewalNotices } from './renewal-notices.component';
 
-function Stub({ held, online, renewing, onShow }: PassCardProps) {
+function Stub({ held, online, renewing, elsewhere, onShow }: PassCardProps) {
   const { t, period, date } = useWording();
   const { renewal, renew, chooseAgain, fromTomorrow } = renewing ?? {};
   const quote = renewal && readyQuote(renewal);
   const sale = { disabled: !online, style: styles.action };
   return (
     <Column style={[styles.part, chooseAgain && styles.endsQuietly]}>
+      {elsewhere && (
+        <Row>
+          <StateBadge state="elsewhere" />
+        </Row>
+      )}
       {held.doubled && (
         <Notice
           tone="warning"
@@ -97,6 +103,7 @@ function Stub({ held, online, renewing, onShow }: PassCardProps) {
 export function PassCard(card: PassCardProps) {
   const { t } = useWording();
   const { held, today, renewing, onOpen, onShow, onHide } = card;
+  const noted = card.elsewhere || held.gap || held.doubled || held.leftBehind;
   return (
     <Card testID="pass-card" style={styles.card}>
       <Tappable style={styles.part} onPress={onOpen}>
@@ -116,7 +123,7 @@ export function PassCard(card: PassCardProps) {
           onPress={onHide}
         />
       )}
-      {(onShow || renewing || held.gap || held.doubled || held.leftBehind) && (
+      {(onShow || renewing || noted) && (
         <>
           <Perforation />
           <Stub {...card} />

@@ -9,7 +9,8 @@ import {
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { offerNotifications } from '../../../core/push-permission.service';
-import { useAppDispatch } from '../../../core/store.hook';
+import { selectShownElsewhere } from '../../../core/session.slice';
+import { useAppDispatch, useAppSelector } from '../../../core/store.hook';
 import { useToday } from '../../../shared/hooks/clock.hook';
 import { useOnline } from '../../../shared/hooks/online.hook';
 import { passHidden } from '../store/hidden-passes.slice';
@@ -32,6 +33,7 @@ export function usePassCardsViewModel() {
   const today = useToday();
   const online = useOnline();
   const steps = usePassSteps();
+  const elsewhere = useAppSelector(selectShownElsewhere);
   const { passes, renewals } = useHeldPasses();
 
   // Asked beside the pass that the reminders are for, and never over a ticket at the gate.
@@ -73,6 +75,7 @@ export function usePassCardsViewModel() {
     const { pass, last, own } = held;
     const params = { ticketId: pass.id };
     const validity = validityOn(pass, today);
+    const rideable = own && validity === 'valid';
     return {
       held,
       today,
@@ -82,8 +85,9 @@ export function usePassCardsViewModel() {
         renewals?.find(renewal => renewal.pass.id === last.id),
       ),
       onOpen: () => navigation.navigate('TicketDetail', params),
+      elsewhere: rideable && elsewhere,
       onShow:
-        own && validity === 'valid'
+        rideable && !elsewhere
           ? () => navigation.navigate('TicketDisplay', params)
           : undefined,
       onHide:

@@ -1,5 +1,7 @@
 import type { Party } from '@railticket/contract';
 import { useNavigation } from '@react-navigation/native';
+import { selectShownElsewhere } from '../../../core/session.slice';
+import { useAppSelector } from '../../../core/store.hook';
 import { changeDraft } from '../../draft/hooks/draft.hook';
 import { partyForOwner, type TripChoice } from '../utils/trip-choice.util';
 
@@ -16,6 +18,7 @@ export function useTripAdvice(
   rider: Rider,
 ) {
   const navigation = useNavigation();
+  const elsewhere = useAppSelector(selectShownElsewhere);
   if (!choice) {
     return undefined;
   }
@@ -27,7 +30,7 @@ export function useTripAdvice(
     onChoose: (optionKey: string) => changeDraft({ optionKey }),
     onFitParty: fitting && (() => changeDraft({ party: fitting })),
     onShowHeld:
-      ticketId && !rider.id
+      ticketId && !rider.id && !elsewhere
         ? () => navigation.navigate('TicketDisplay', { ticketId })
         : undefined,
   };

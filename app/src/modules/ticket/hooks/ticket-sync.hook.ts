@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { reportCrash } from '../../../core/crash-report.service';
-import { selectPhone } from '../../../core/session.slice';
+import { selectShownElsewhere } from '../../../core/session.slice';
 import { onChange } from '../../../core/store-access.service';
 import { useAppSelector, useAppStore } from '../../../core/store.hook';
 import { useStoredCopyCheck } from '../repositories/face.repository';
@@ -35,10 +35,7 @@ function useKeyRelease() {
 }
 
 const fetchSignedOnMove = () =>
-  onChange(
-    state => selectPhone(state)?.displays ?? true,
-    displays => displays && resyncTickets(),
-  );
+  onChange(selectShownElsewhere, elsewhere => !elsewhere && resyncTickets());
 
 /** Keeps the store and the keychain in step with the server. Each sync also renews the colours. */
 export function useTicketSync() {

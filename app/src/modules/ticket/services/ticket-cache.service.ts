@@ -1,6 +1,6 @@
 import type { Ticket } from '@railticket/contract';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { selectPhone, selectUser } from '../../../core/session.slice';
+import { selectShownElsewhere, selectUser } from '../../../core/session.slice';
 import {
   dispatch,
   saveStore,
@@ -20,7 +20,7 @@ const inTurn = oneAtATime();
 
 /** Only the display phone gets signed tickets, so a ticket can bring the news of a move. */
 function noticeMove(tickets: Ticket[], userId: string | undefined) {
-  const displays = select(selectPhone)?.displays ?? true;
+  const displays = !select(selectShownElsewhere);
   const disagrees = ({ status, ownerUserId, signed }: Ticket) =>
     status === 'active' &&
     ownerUserId === userId &&

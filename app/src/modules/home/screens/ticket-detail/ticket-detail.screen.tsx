@@ -14,6 +14,7 @@ import { Row } from '../../../../shared/components/stack.component';
 import { Loaded } from '../../../../shared/components/state.component';
 import { useWording } from '../../../../shared/hooks/wording.hook';
 import type { ScreenProps } from '../../../../shared/routes/routes.type';
+import { DisplayElsewhere } from '../../../auth/components/display-elsewhere.component';
 import { PassActions } from '../../../pass/components/pass-actions.component';
 import { usePassActionsViewModel } from '../../../pass/components/pass-actions.view-model';
 import { MissingTicketOffer } from '../../../ticket/components/missing-ticket-offer.component';
@@ -37,6 +38,7 @@ function TicketDetail({ ticket }: { ticket: Ticket }) {
     missing,
     pass,
     trip,
+    elsewhere,
     show,
     openReceipt,
     refund,
@@ -59,6 +61,7 @@ function TicketDetail({ ticket }: { ticket: Ticket }) {
       {state === 'refunding' && (
         <Notice tone="warning" text={t('ticket.refund.waitingHint')} />
       )}
+      {elsewhere && <DisplayElsewhere {...elsewhere} />}
       <RefusalNotices {...refused} />
       {missing?.needed && <MissingTicketOffer {...missing} />}
       <Card>

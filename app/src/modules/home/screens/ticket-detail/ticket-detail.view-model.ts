@@ -7,6 +7,7 @@ import { useAppSelector } from '../../../../core/store.hook';
 import { useOnline } from '../../../../shared/hooks/online.hook';
 import { useWording } from '../../../../shared/hooks/wording.hook';
 import { formatKm, formatYen } from '../../../../shared/utils/format.util';
+import { useDisplayMove } from '../../../auth/hooks/display-move.hook';
 import { useLateRefusals } from '../../../ticket/hooks/late-refusals.hook';
 import { useMissingTicket } from '../../../ticket/hooks/missing-ticket.hook';
 import {
@@ -63,7 +64,8 @@ export function useTicketDetailViewModel(ticket: Ticket) {
   const others = trip.filter(each => each.ticket.id !== ticket.id);
   const mates = others.filter(each => leg?.tickets.includes(each.ticket));
   const params = { ticketId: ticket.id };
-  const active = ticket.status === 'active';
+  const showable = standing.own && ticket.status === 'active';
+  const elsewhere = useDisplayMove();
   return {
     standing,
     facts: useFacts(standing),
@@ -76,8 +78,9 @@ export function useTicketDetailViewModel(ticket: Ticket) {
       open: (ticketId: string) =>
         navigation.dispatch(CommonActions.setParams({ ticketId })),
     },
+    elsewhere: showable ? elsewhere : undefined,
     show:
-      standing.own && active
+      showable && !elsewhere
         ? () => navigation.navigate('TicketDisplay', params, { pop: true })
         : undefined,
     openReceipt:

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { selectPhone, selectUser } from '../../../../core/session.slice';
+import {
+  selectShownElsewhere,
+  selectUser,
+} from '../../../../core/session.slice';
 import { useAppSelector } from '../../../../core/store.hook';
 import { useBriefPlaceholder } from '../../../../shared/hooks/brief-placeholder.hook';
 import { useToday } from '../../../../shared/hooks/clock.hook';
@@ -12,7 +15,7 @@ import { isOnSale, readyQuote } from '../../utils/renewal.util';
 export function useRenewalViewModel(ticketId: string) {
   const navigation = useNavigation();
   const userId = useAppSelector(selectUser)?.id;
-  const shownElsewhere = useAppSelector(selectPhone)?.displays === false;
+  const shownElsewhere = useAppSelector(selectShownElsewhere);
   const passes = useAppSelector(selectActivePasses);
   const query = useBriefPlaceholder(useRenewals());
   const online = useOnline();
