@@ -8,6 +8,7 @@ import { Fragment, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectUser } from '../core/session.slice';
 import { useAppSelector } from '../core/store.hook';
+import { selectReleaseOwedFor } from '../modules/ticket/store/ticket-outbox.slice';
 import type { Routes } from '../shared/routes/routes.type';
 import { useColours, useScheme } from '../shared/theme/theme.hook';
 import { loadLater } from '../shared/utils/load-later.util';
@@ -23,6 +24,7 @@ const Stack = createNativeStackNavigator<Routes>();
 const PurchaseFollower = loadLater(
   () => import('./purchase-follower.component'),
 );
+const LastDelivery = loadLater(() => import('./last-delivery.component'));
 const BackgroundWork = loadLater(() => import('./background-work.component'));
 
 function useNavigationTheme() {
@@ -39,6 +41,7 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
   const user = useAppSelector(selectUser);
   const stage = user ? (user.birthDate ? 'rider' : 'newRider') : 'signedOut';
+  const owesHandIn = useAppSelector(selectReleaseOwedFor) !== null;
   const [initialState] = useState(() =>
     stage === 'rider' ? openingState() : undefined,
   );
@@ -79,6 +82,7 @@ export function RootNavigator() {
           <PurchaseFollower />
         </Fragment>
       )}
+      {owesHandIn && <LastDelivery />}
     </NavigationContainer>
   );
 }
