@@ -12,23 +12,9 @@ import {
   writePrivately,
 } from './backup-file.util';
 import type { BackupFormat } from './backup.type';
+import { connectionTo } from './postgres-connection.util';
 
 class MissingProgram extends Error {}
-
-/** The password goes by the environment, since any user can read a command line. */
-function connectionTo(database: string) {
-  const url = new URL(database);
-  const password =
-    url.searchParams.get('password') ?? decodeURIComponent(url.password);
-  url.password = '';
-  if (url.searchParams.has('password')) {
-    url.searchParams.delete('password');
-  }
-  return {
-    args: ['--no-password', `--dbname=${url}`],
-    env: password ? { PGPASSWORD: password } : {},
-  };
-}
 
 async function run(program: string, args: string[], database?: string) {
   const connection = database ? connectionTo(database) : { args: [], env: {} };

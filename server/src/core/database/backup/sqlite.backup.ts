@@ -1,9 +1,13 @@
 import {
+  chownSync,
   createReadStream,
   createWriteStream,
   existsSync,
+  realpathSync,
   renameSync,
+  statSync,
 } from 'node:fs';
+import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import Sqlite from 'better-sqlite3';
 import {
@@ -61,12 +65,36 @@ function setAside(database: string) {
   return existsSync(kept) ? kept : undefined;
 }
 
+/** The file that a link leads to, which is where the server's data is. */
+function fileOf(database: string) {
+  if (!existsSync(database)) {
+    return database;
+  }
+  if (!statSync(database).isFile()) {
+    throw new Error(
+      `${database} is not a file. Give the --database that the server uses.`,
+    );
+  }
+  return realpathSync(database);
+}
+
+/** Only its owner can open the file, so a restore by root must leave it to the server's user. */
+function keepOwner(database: string, draft: string) {
+  if (process.getuid?.() === 0) {
+    const { uid, gid } = statSync(
+      existsSync(database) ? database : dirname(database),
+    );
+    chownSync(draft, uid, gid);
+  }
+}
+
 export const sqliteBackup: BackupFormat = {
   async write(database, file) {
     withFile(database, sqlite => sqlite.prepare('vacuum into ?').run(file));
   },
 
-  async restore(database, file) {
+  async restore(target, file) {
+    const database = fileOf(target);
     let kept;
     await writePrivately(database, async draft => {
       // Unlike copyFile, this keeps the draft's mode.
@@ -74,6 +102,7 @@ export const sqliteBackup: BackupFormat = {
       if (!isWhole(draft)) {
         throw unusable(file, 'SQLite');
       }
+      keepOwner(database, draft);
       kept = setAside(database);
     });
     return kept;
