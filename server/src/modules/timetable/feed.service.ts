@@ -77,7 +77,7 @@ export function createFeeds(
       ...timing,
       now: () => clock.now(),
       onFailure: error =>
-        log.warn({ feed, reason: loggable(error) }, 'feed not read'),
+        closed || log.warn({ feed, reason: loggable(error) }, 'feed not read'),
       read: () => within(timeoutMs, read),
       recall: recall && (() => within(timeoutMs, recall)),
     });
