@@ -3,11 +3,11 @@ import { Gauge } from 'prom-client';
 import type { SettableClock } from '../core/clock';
 import type { Context } from '../core/context';
 import {
-  isPostgresUrl,
   pingDatabase,
   readPostgresClock,
   tryWriting,
 } from '../core/database/database';
+import { isPostgresUrl } from '../core/settings.util';
 
 const CLOCK_TOLERANCE_MS = 30_000;
 

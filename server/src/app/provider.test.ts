@@ -18,6 +18,7 @@ it("lets no stranger move a published demo's money, nor flood its provider", asy
   const published = await startTestServer({
     database: local.context.settings.database,
     publicUrl: 'https://demo.example.com',
+    trustProxy: false,
     smtpUrl: (await startSmtp()).urlAt(),
     testControls: false,
   });

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { getNetwork } from '@railticket/contract';
 import Fastify from 'fastify';
 import { expect, it, onTestFinished } from 'vitest';
-import { createDatabase } from '../../test/support/database';
+import { createDatabase, type DatabaseKind } from '../../test/support/database';
 import { describeOnDatabases } from '../../test/support/databases';
 import { runCli, spawnServer } from '../../test/support/process';
 import { startTestServer } from '../../test/support/test-server';
@@ -33,6 +33,12 @@ async function start(settings: Partial<Settings>) {
   return server;
 }
 
+async function newDatabase(kind: DatabaseKind = 'sqlite') {
+  const { target, drop } = await createDatabase(kind);
+  onTestFinished(drop);
+  return target;
+}
+
 const real = (providerUrl: string) => ({
   providerUrl,
   providerSecret: 'a secret for the provider',
@@ -50,11 +56,14 @@ it.each([
   [{ keySecret: undefined }, 'RAILTICKET_KEY_SECRET'],
   [{ providerSecret: '' }, '--provider-secret'],
   [{ trustProxy: undefined }, '--trust-proxy'],
+  [{ database: ':memory:' }, '--database'],
   [{ smtpUrl: 'not a URL' }, '--smtp-url'],
   [{ testControls: true, publicUrl: 'http://localhost' }, '--test-controls'],
 ])('refuses a real provider with %j', async (change, flag) => {
   const { url } = await startProvider(false);
-  await expect(start({ ...real(url), ...change })).rejects.toThrow(flag);
+  await expect(
+    start({ ...real(url), database: await newDatabase(), ...change }),
+  ).rejects.toThrow(flag);
 });
 
 it.each([{ host: '0.0.0.0' }, { publicUrl: 'https://demo.example.com' }])(
@@ -77,17 +86,23 @@ it('names all that a real service lacks, and starts once it is given', async () 
   const { code, stderr } = await runCli(SERVE, env);
   expect(code).toBe(1);
   expect(stderr.split('\n')).toEqual(
-    ['--provider-secret', '--network', '--trust-proxy'].map(flag =>
-      expect.stringContaining(flag),
+    ['--provider-secret', '--network', '--database', '--trust-proxy'].map(
+      flag => expect.stringContaining(flag),
     ),
   );
 
   const server = await spawnServer(
-    ['--network', SAMPLE_NETWORK_DIR, '--trust-proxy', 'false'],
+    [
+      '--database',
+      await newDatabase(),
+      '--network',
+      SAMPLE_NETWORK_DIR,
+      '--trust-proxy',
+      'false',
+    ],
     { ...env, RAILTICKET_PROVIDER_SECRET: providerSecret },
   );
   expect(await server.kill()).toBe(0);
-  expect(server.logged.join()).toContain('paid tickets are lost');
 });
 
 it.each(['--provider-url', '--public-url'])(
@@ -128,6 +143,14 @@ it.each([{ host: '0.0.0.0' }, { publicUrl: 'https://demo.example.com' }])(
   },
 );
 
+it('asks a demo with a public address for a choice about its proxy', () => {
+  const settings = {
+    host: '127.0.0.1',
+    publicUrl: 'https://demo.example.com',
+  } as Settings;
+  expect(() => refuseUnsafe(settings, 'demo')).toThrow('--trust-proxy');
+});
+
 it('is a demo with a test provider of its own process', async () => {
   const server = await start({ providerUrl: (await startProvider(true)).url });
   const rider = await server.signIn();
@@ -140,6 +163,7 @@ it('serves no browser build and no test provider as a real service', async () =>
   writeFileSync(join(web, 'index.html'), 'the app');
   const { guest } = await start({
     ...real((await startProvider(false)).url),
+    database: await newDatabase(),
     web,
   });
 
@@ -151,14 +175,8 @@ it('serves no browser build and no test provider as a real service', async () =>
 });
 
 describeOnDatabases('a database', kind => {
-  async function newDatabase() {
-    const { target, drop } = await createDatabase(kind);
-    onTestFinished(drop);
-    return target;
-  }
-
   it('of a demo refuses a real provider', async () => {
-    const database = await newDatabase();
+    const database = await newDatabase(kind);
     await (await start({ database })).close();
     const { url } = await startProvider(false);
     await expect(start({ ...real(url), database })).rejects.toThrow(
@@ -167,7 +185,7 @@ describeOnDatabases('a database', kind => {
   });
 
   it('of a real service refuses the test provider', async () => {
-    const database = await newDatabase();
+    const database = await newDatabase(kind);
     const { url } = await startProvider(false);
     await (await start({ ...real(url), database })).close();
     await expect(start({ database })).rejects.toThrow(
@@ -176,7 +194,7 @@ describeOnDatabases('a database', kind => {
   });
 
   it('lets a node start while its provider is down, but only one that it knows', async () => {
-    const database = await newDatabase();
+    const database = await newDatabase(kind);
     const [known, unknown] = [
       await startProvider(false),
       await startProvider(false),

@@ -4,7 +4,7 @@ import { sha256 } from '../core/hash.util';
 import type { Log } from '../core/log';
 import { createProviderClient } from '../core/provider/provider.client';
 import type { Settings } from '../core/settings';
-import { refuseUnsafe, warningsOf, type Mode } from './settings-check';
+import { refuseUnsafe, type Mode } from './settings-check';
 
 /** The first value stands. */
 async function recordFact(db: Db, name: string, value: string) {
@@ -51,7 +51,6 @@ export async function settleDemo(db: Db, settings: Settings, log: Log) {
         : 'This database belongs to a real service. It cannot be used with a test provider.',
     );
   }
-  warningsOf(settings, mode).forEach(text => log.warn(text));
   if (url) {
     await recordFact(db, providerFact(url), mode);
   }

@@ -1,6 +1,5 @@
-import { isLoopback } from '../core/http/address.util';
 import type { Settings } from '../core/settings';
-import { isLocalOnly } from '../core/settings.util';
+import { isLocalOnly, isRemoteUrl } from '../core/settings.util';
 
 export type Mode = 'demo' | 'real';
 
@@ -15,10 +14,10 @@ const textsOf = (findings: Finding[]) =>
  */
 export function refuseUnsafe(settings: Settings, mode?: Mode) {
   const real = mode === 'real';
-  const { providerUrl, providerSecret, smtpUrl } = settings;
+  const { providerUrl, providerSecret, publicUrl, smtpUrl } = settings;
   const published = !isLocalOnly(settings);
-  const remoteProvider =
-    providerUrl && !isLoopback(new URL(providerUrl).hostname);
+  // The server speaks no TLS, so a public address always has a proxy before it.
+  const behindProxy = (real && published) || isRemoteUrl(publicUrl);
   const refusals = textsOf([
     [
       settings.testControls && (real || published),
@@ -29,16 +28,21 @@ export function refuseUnsafe(settings: Settings, mode?: Mode) {
       'A demo off loopback needs --smtp-url, or nobody can sign in: codes are printed only on loopback.',
     ],
     [
-      !providerSecret && (remoteProvider || (real && published)),
+      !providerSecret?.trim() &&
+        (isRemoteUrl(providerUrl) || (real && published)),
       'Off loopback, the provider needs RAILTICKET_PROVIDER_SECRET (--provider-secret), or anyone who reaches it can move money.',
     ],
     [
       real && settings.networkIsDefault,
       "A real service needs --network, or it would sell at the sample's fares.",
     ],
+    [
+      real && settings.database === ':memory:',
+      'A real service needs a file or PostgreSQL as its --database, or paid tickets are lost when it stops.',
+    ],
     [real && !smtpUrl, 'A real service needs --smtp-url, for sign-in codes.'],
     [
-      real && !settings.publicUrl,
+      real && !publicUrl,
       'A real service needs --public-url, the address that riders use.',
     ],
     [
@@ -46,23 +50,11 @@ export function refuseUnsafe(settings: Settings, mode?: Mode) {
       'A real service needs RAILTICKET_KEY_SECRET, which encrypts the signing keys.',
     ],
     [
-      real && published && settings.trustProxy === undefined,
-      "A real service needs a choice about its proxy: --trust-proxy if it adds X-Forwarded-For, or all riders would share the proxy's limits; --trust-proxy false if connections keep the rider's address.",
+      mode && behindProxy && settings.trustProxy === undefined,
+      "A published service needs a choice about its proxy: --trust-proxy if it adds X-Forwarded-For, or all riders would share the proxy's limits; --trust-proxy false if connections keep the rider's address.",
     ],
   ]);
   if (refusals.length > 0) {
     throw new Error(refusals.join('\n'));
   }
 }
-
-export const warningsOf = (settings: Settings, mode: Mode) =>
-  textsOf([
-    [
-      !isLocalOnly(settings) && settings.trustProxy === undefined,
-      "Without --trust-proxy, all riders behind a proxy share that proxy's limits",
-    ],
-    [
-      mode === 'real' && settings.database === ':memory:',
-      'With --database :memory:, paid tickets are lost when the server stops',
-    ],
-  ]);

@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { writePrivately } from '../core/database/backup/backup-file.util';
-import { isPostgresUrl } from '../core/database/database';
 import { RESTORED_AT, writeFact } from '../core/database/facts';
 import { migrate } from '../core/database/migrate';
 import type { Settings } from '../core/settings';
+import { isPostgresUrl } from '../core/settings.util';
 import { createKeyRepository } from '../core/signing/key.repository';
 import { withDatabaseOfAnyRelease } from './database.util';
 import { printDifferences, type LedgerOptions } from './reconcile.command';
@@ -14,7 +14,7 @@ async function formatOf(database: string) {
     return (await import('../core/database/backup/postgres.backup'))
       .postgresBackup;
   }
-  if (database === ':memory:' || database.includes('://')) {
+  if (database === ':memory:') {
     throw new Error('Give a SQLite file or a postgres:// URL as --database.');
   }
   return (await import('../core/database/backup/sqlite.backup')).sqliteBackup;

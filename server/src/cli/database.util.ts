@@ -1,11 +1,8 @@
 import { existsSync } from 'node:fs';
-import {
-  hasTable,
-  isPostgresUrl,
-  openDatabase,
-} from '../core/database/database';
+import { hasTable, openDatabase } from '../core/database/database';
 import { isMigrated } from '../core/database/migrate';
 import type { Db } from '../core/database/tables';
+import { isPostgresUrl } from '../core/settings.util';
 
 /** For commands on a server's database: a mistyped path must not make an empty one. */
 export async function withDatabaseOfAnyRelease(

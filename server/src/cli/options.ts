@@ -1,6 +1,6 @@
 import { InvalidArgumentError, Option } from 'commander';
-import { isLoopback } from '../core/http/address.util';
 import { SAMPLE_NETWORK_DIR } from '../core/paths';
+import { isPostgresUrl, isRemoteUrl } from '../core/settings.util';
 
 /** A flag that also reads the environment: `--provider-url` from RAILTICKET_PROVIDER_URL. */
 export function setting(flags: string, description: string) {
@@ -26,7 +26,7 @@ export function parseHttpUrl(text: string) {
 /** For an address that secrets or session tokens are sent to. */
 export function parseSecureUrl(text: string) {
   const url = parseHttpUrl(text);
-  if (url.startsWith('http:') && !isLoopback(new URL(url).hostname)) {
+  if (url.startsWith('http:') && isRemoteUrl(url)) {
     throw new InvalidArgumentError('Off loopback, give an https:// address.');
   }
   return url;
@@ -49,9 +49,24 @@ export const networkOption = () =>
     .argParser(parseNonEmpty)
     .default(SAMPLE_NETWORK_DIR, 'the sample network');
 
+/** A mistyped connection string must not become a new SQLite file with a password in its name. */
+export function parseDatabase(text: string) {
+  const isSound = isPostgresUrl(text)
+    ? // A URL for a Unix socket has no host.
+      URL.canParse(text.replace('@/', '@localhost/'))
+    : !/:\/\/|^\s*["']?postgres(ql)?:|(^|\s)(host|dbname)=/i.test(text);
+  if (!isSound) {
+    // Not an InvalidArgumentError, whose report quotes the value.
+    throw new Error(
+      '--database takes a SQLite file, :memory: or postgres://USER:PASSWORD@HOST/NAME, with the password percent-encoded.',
+    );
+  }
+  return parseNonEmpty(text);
+}
+
 export const databaseOption = () =>
   setting('--database <target>', 'a SQLite file, :memory: or a postgres:// URL')
-    .argParser(parseNonEmpty)
+    .argParser(parseDatabase)
     .default('data/railticket.db');
 
 export const providerUrlOption = () =>

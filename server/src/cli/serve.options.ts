@@ -1,4 +1,5 @@
 import { InvalidArgumentError } from 'commander';
+import ipaddr from 'ipaddr.js';
 import { WEB_BUILD_DIR } from '../core/paths';
 import {
   databaseOption,
@@ -31,8 +32,22 @@ function parseVersion(text: string) {
   return text;
 }
 
-const parseProxies = (text: string) =>
-  /[.:]/.test(text) ? text : parseSwitch(text);
+/** A range of /0 would believe every sender. */
+const isProxyRange = (text: string) =>
+  ipaddr.isValid(text) || (ipaddr.isValidCIDR(text) && !text.endsWith('/0'));
+
+/** An empty variable is no choice. */
+export function parseProxies(text: string) {
+  if (/^(true|false|1|0)$/i.test(text)) {
+    return parseSwitch(text);
+  }
+  if (!text.split(',').every(range => isProxyRange(range.trim()))) {
+    throw new InvalidArgumentError(
+      "Give true, false, or the proxies' addresses and ranges, such as 10.0.0.0/8.",
+    );
+  }
+  return text;
+}
 
 export const serveOptions = () => [
   portOption(8080),

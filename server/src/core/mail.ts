@@ -1,8 +1,8 @@
 import { RefusalError } from '@railticket/rules';
 import { createTransport } from 'nodemailer';
-import { isLoopback } from './http/address.util';
 import type { Log } from './log';
 import type { Settings } from './settings';
+import { isRemoteUrl } from './settings.util';
 
 /** For each step of the exchange. */
 const TIMEOUT_MS = 8000;
@@ -25,7 +25,7 @@ export function createMailer(
     );
   }
   // A code is a password: off this machine, it goes only encrypted, to a verified server.
-  const isRemote = !isLoopback(new URL(smtpUrl).hostname);
+  const isRemote = isRemoteUrl(smtpUrl);
   const transport = createTransport({
     url: smtpUrl,
     requireTLS: isRemote,

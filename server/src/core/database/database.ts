@@ -1,19 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { Kysely, sql, type Dialect } from 'kysely';
+import { isPostgresUrl } from '../settings.util';
 import type { Db, Tables } from './tables';
-
-export const isPostgresUrl = (target: string) =>
-  /^postgres(ql)?:\/\//.test(target);
 
 /** Opens a `postgres://` URL, a SQLite file or `:memory:`. Only that driver is loaded. */
 export async function openDialect(
   target: string,
 ): Promise<Dialect & { isBackedUp?(): boolean }> {
-  if (target.includes('://') && !isPostgresUrl(target)) {
-    throw new Error(
-      'A database is a SQLite file, :memory: or a postgres:// URL',
-    );
-  }
   return isPostgresUrl(target)
     ? (await import('./postgres.dialect')).postgresDialect(target)
     : (await import('./sqlite.dialect')).sqliteDialect(target);
