@@ -1,7 +1,5 @@
 import { toInstant } from '../../core/clock';
 import type { Db } from '../../core/database/tables';
-import { ledgerRows } from '../../core/provider/ledger.util';
-import type { PaymentProvider } from '../../core/provider/provider.schema';
 import { sha256 } from '../../core/hash.util';
 import { yenText } from '../../core/yen.util';
 import {
@@ -12,26 +10,20 @@ import {
   type CaseFacts,
   type LedgerAmounts,
 } from './case.repository';
+import {
+  withLedgerCopy,
+  type Ledger,
+  type LedgerCopy,
+} from './ledger-copy.repository';
 import { findTicket } from './order.repository';
 
 const PAGE_SIZE = 5000;
 
-type Ledger = Pick<PaymentProvider, 'ledger'>;
 interface Difference {
   facts: CaseFacts['ledgerDifference'];
   orderId: string | null;
   /** The sweep has yet to finish the order, so it is no case for staff. */
   isUnfinished: boolean;
-}
-
-async function readLedger(provider: Ledger) {
-  const byOrder = new Map<string, LedgerAmounts[]>();
-  for await (const row of ledgerRows(provider)) {
-    const { ticketId, amountYen, refundedYen } = row;
-    const earlier = byOrder.get(ticketId) ?? [];
-    byOrder.set(ticketId, [...earlier, { amountYen, refundedYen }]);
-  }
-  return byOrder;
 }
 
 const selectMoneyPage = (db: Db, afterId: string) =>
@@ -74,8 +66,7 @@ const describe = (charges: LedgerAmounts[]) =>
 const bothSides = ({ ours, theirs }: Difference['facts']) =>
   `we have ${describe(ours)}; the provider has ${describe(theirs)}`;
 
-async function compare(db: Db, provider: Ledger) {
-  const ledger = await readLedger(provider);
+async function compare(db: Db, ledger: LedgerCopy) {
   const differences = new Map<string, Difference>();
   let payments = 0;
   function check(difference: Difference) {
@@ -91,8 +82,7 @@ async function compare(db: Db, provider: Ledger) {
     rows = await selectMoneyPage(db, rows.at(-1)!.id)
   ) {
     for (const { id, chargedYen, returnedYen, ...row } of rows) {
-      const theirs = ledger.get(id) ?? [];
-      ledger.delete(id);
+      const theirs = ledger.take(id);
       const ours =
         chargedYen === null
           ? []
@@ -107,8 +97,8 @@ async function compare(db: Db, provider: Ledger) {
       }
     }
   }
-  for (const [ledgerId, theirs] of ledger) {
-    const facts = { ledgerId, ours: [], theirs };
+  for (const ledgerId of ledger.idsLeft()) {
+    const facts = { ledgerId, ours: [], theirs: ledger.take(ledgerId) };
     check({ facts, orderId: null, isUnfinished: false });
   }
   return { payments, differences };
@@ -149,10 +139,11 @@ async function closeGone(db: Db, standingKeys: string[], now: number) {
 
 /** Opens a case for each difference from the provider's ledger, and answers with all open cases. */
 export async function reconcile(db: Db, provider: Ledger, now: number) {
-  const first = await compare(db, provider);
+  const pass = () => withLedgerCopy(provider, ledger => compare(db, ledger));
+  const first = await pass();
   // A purchase in flight differs for a moment, so a difference counts once two passes see it.
   const { payments, differences } =
-    first.differences.size > 0 ? await compare(db, provider) : first;
+    first.differences.size > 0 ? await pass() : first;
   const lasting = [...differences].filter(([key]) =>
     first.differences.has(key),
   );
