@@ -50,6 +50,20 @@ it('asks for no express ticket on a fare whose express the rider holds', async (
   expect(face).not.toHaveTextContent(/別に必要です/);
 });
 
+it('lists the way back first when the rider comes to refund it', async () => {
+  await buyAll(rider, [
+    FAR,
+    { from: '松山', to: '高松', validFrom: '2030-04-06' },
+  ]);
+  await openHome(rider);
+  fireEvent.press(await screen.findByText(/Sat.6.Apr.+Sun.7.Apr/));
+  await press(t('ticket.refund.title'));
+  const [first, second] = await screen.findAllByRole('checkbox');
+  expect(first).toHaveTextContent(/Matsuyama.→.Takamatsu/);
+  expect(first).toBeChecked();
+  expect(second).not.toBeChecked();
+});
+
 it('offers to show a pass only once it has moved to this phone', async () => {
   await buyTicket(rider, WORK_PASS);
   await openHome(await server.signIn(rider.user.email));

@@ -9,7 +9,7 @@ import {
   dismissRefusal,
   useLateRefusals,
 } from '../../hooks/late-refusals.hook';
-import { useStandingOf } from '../../hooks/ticket-standing.hook';
+import { useStandingOf, type Standing } from '../../hooks/ticket-standing.hook';
 import { useTrip } from '../../hooks/trip.hook';
 import { useRefundSums } from '../../repositories/refund.repository';
 import { refund } from '../../services/ticket-outbox.service';
@@ -20,15 +20,20 @@ type Sums = Record<string, RefundSum>;
 const totalOf = (sums: RefundSum[]) =>
   sums.reduce((total, { returnedYen }) => total + returnedYen, 0);
 
-/** The trip's tickets that can be refunded, with the opened ticket's leg ticked at first. */
+/** The trip's tickets that can be refunded, with the opened ticket's leg first, and ticked. */
 function useRefundRows(opened: Ticket, agreed: Sums) {
   const trip = useTrip(opened).tickets.map(useStandingOf());
-  const [chosenIds, setChosenIds] = useState(() => {
+  const [legIds] = useState(() => {
     const open = trip.filter(each => each.refundable).map(each => each.ticket);
     const leg = legHolding(groupIntoLegs(open), opened.id);
     return leg?.tickets.map(({ id }) => id) ?? [opened.id];
   });
-  const listed = trip.filter(
+  const [chosenIds, setChosenIds] = useState(legIds);
+  const inLeg = ({ ticket }: Standing) => legIds.includes(ticket.id);
+  const listed = [
+    ...trip.filter(inLeg),
+    ...trip.filter(each => !inLeg(each)),
+  ].filter(
     ({ ticket, refundable }) => refundable || chosenIds.includes(ticket.id),
   );
   const sums = useRefundSums(listed.map(({ ticket }) => ticket));
