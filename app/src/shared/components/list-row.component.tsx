@@ -49,7 +49,9 @@ export function ListRow({
           </Text>
         ) : null}
       </Column>
-      {onPress && <Icon name="chevron-forward" size={18} ink="muted" />}
+      {onPress && !disabled && (
+        <Icon name="chevron-forward" size={18} ink="muted" />
+      )}
     </>
   );
   return onPress ? (
