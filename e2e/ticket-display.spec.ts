@@ -180,7 +180,7 @@ test('a pass shows its holder and end date, a discount ticket its conditions, an
     await expect(face(page)).toBeInViewport({ ratio: 0.999 });
   }
   await expect(face(page)).toContainText(
-    /他社線には乗車できません.*土・日・祝日のみ有効/,
+    /連絡線には乗車できません.*土・日・祝日のみ有効/,
   );
 });
 
