@@ -20,7 +20,11 @@ export function OnSale<Data>({ onChooseAgain, ...props }: Props<Data>) {
   return (
     <EmptyState
       icon="ban-outline"
-      title={t('payment.notOnSale')}
+      title={t(
+        refusal.code === 'dateOutOfRange'
+          ? 'payment.dateGone'
+          : 'payment.notOnSale',
+      )}
       text={errorText(refusal)}
     >
       <Button

@@ -3,6 +3,7 @@ import {
   type Named,
   type Quote,
   type Selection,
+  type Trip,
 } from '@railticket/contract';
 import { formatYen } from '../../../shared/utils/format.util';
 import type { Wording } from '../../../shared/utils/wording.util';
@@ -31,6 +32,22 @@ export function checkoutOn(today: string, chosen: Checkout): Checkout {
     replacesTicketId,
   };
 }
+
+export const daysWords = (
+  { t, date }: Wording,
+  trip: Pick<Trip, 'validFrom' | 'returnOn'>,
+) =>
+  trip.returnOn === undefined
+    ? date(trip.validFrom)
+    : t(
+        trip.returnOn === trip.validFrom
+          ? 'purchase.trip.dayReturn'
+          : 'purchase.trip.days',
+        {
+          out: date(trip.validFrom),
+          back: date(trip.returnOn),
+        },
+      );
 
 /** An order in one line. */
 export function orderName(

@@ -4,7 +4,7 @@ import { Column } from '../../../shared/components/stack.component';
 import { Text } from '../../../shared/components/text.component';
 import { useWording } from '../../../shared/hooks/wording.hook';
 import { formatKm } from '../../../shared/utils/format.util';
-import { daysWords } from '../utils/trip-wording.util';
+import { daysWords } from '../../payment/utils/order.util';
 
 interface Props {
   origin?: Named;

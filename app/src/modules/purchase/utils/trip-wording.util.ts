@@ -24,19 +24,6 @@ export const priceNote = ({ t, list, party }: Wording, trip: Wishes) =>
     trip.express && t(`purchase.trip.tickets.${ticketsOfTrip(trip)}`),
   ]);
 
-export const daysWords = ({ t, date }: Wording, trip: Wishes) =>
-  trip.returnOn === undefined
-    ? date(trip.validFrom)
-    : t(
-        trip.returnOn === trip.validFrom
-          ? 'purchase.trip.dayReturn'
-          : 'purchase.trip.days',
-        {
-          out: date(trip.validFrom),
-          back: date(trip.returnOn),
-        },
-      );
-
 const productsOf = ({ selections, quotes }: TripOption) =>
   quotes.filter((_, index) => selections[index]?.kind === 'discount');
 

@@ -76,6 +76,8 @@ export const payment = {
   boughtAlready:
     'That payment went through. Pay only if you want it a second time.',
   notOnSale: 'This is not on sale',
+  details: 'Details',
+  dateGone: 'That date is no longer on sale',
   chooseAgain: 'Choose again',
   notBought: 'This was not bought',
   unfinished: 'A purchase is not finished',
@@ -89,7 +91,7 @@ export const payment = {
   upcoming: 'It is under Upcoming in My tickets.',
   renewedTitle: 'Your pass is renewed',
   renewed:
-    'The new pass takes over on {{date}}.\nUntil then, show your current one.',
+    'The new pass takes over on {{date}}. Until then, show your current one.',
   sentTo: 'Sent to {{name}}',
   sent: 'It is now in My tickets on {{name}}’s phone. Only they can show it; you keep the receipt.',
   finish: 'Done',

@@ -76,6 +76,8 @@ export const payment: Translation<typeof english> = {
   boughtAlready:
     '先ほどのお支払いは完了しています。もう一度購入する場合のみ、お支払いください。',
   notOnSale: 'この内容では購入できません',
+  details: '内訳を見る',
+  dateGone: '選んだ日付はもう購入できません',
   chooseAgain: '選び直す',
   notBought: '購入できませんでした',
   unfinished: '完了していない購入があります',

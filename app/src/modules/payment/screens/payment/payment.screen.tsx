@@ -85,6 +85,7 @@ function PaymentForm(model: PaymentViewModel) {
             <DisruptionNotices buying disruptions={notes.disruptions} />
             {notes.again && <AgainNotice {...notes.again} />}
             <OrderCard
+              folds
               selections={selections}
               quotes={quotes}
               riderName={riderName}
