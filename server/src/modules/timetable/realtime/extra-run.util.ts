@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../core/clock';
 import type { EditionDay, Editions } from '../editions.util';
 import {
   MAX_ID_LENGTH,
@@ -20,6 +21,9 @@ import { MAX_REACH, type Run, standInId } from './run.util';
 import { changedRow } from './stop-update.util';
 
 const { ADDED, DUPLICATED } = TRIP_RELATION;
+
+/** An extra train that is dated further from today is a mistake. */
+const MAX_NOTICE_MS = 366 * DAY_MS;
 
 interface Reading {
   editions: Editions;
@@ -116,7 +120,7 @@ export function extraRun(
     ? parseFeedDate(startDate)
     : editions.daysAround(now).findLast(({ start }) => start <= now)?.date;
   const day = date && dayInForce(editions, date, update.trip.tripId ?? '');
-  if (!day) {
+  if (!day || Math.abs(day.start - now) > MAX_NOTICE_MS) {
     return undefined;
   }
   const { trips } = day.timetable.schedule;

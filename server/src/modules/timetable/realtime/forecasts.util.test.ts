@@ -149,6 +149,11 @@ describe('trains that are not as planned', () => {
       PLANNED,
     ],
     [
+      'a duplicate in the year 9999',
+      [{ ...duplicate, tripProperties: { ...start, startDate: '99991231' } }],
+      PLANNED,
+    ],
+    [
       'a new train',
       [
         {
