@@ -61,8 +61,9 @@ const refusalDetails = z
     /** passLimitExceeded */
     operatingKm: z.number(),
     limitKm: z.number(),
-    /** priceChanged: the server's price */
+    /** priceChanged: the server's price, and what a replaced pass returns where that has changed */
     priceYen: z.int(),
+    returnedYen: z.int(),
     /** dateOutOfRange: the days on sale */
     firstDate: z.string(),
     lastDate: z.string(),

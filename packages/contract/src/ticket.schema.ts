@@ -126,6 +126,8 @@ export const createTicket = {
     'Order tickets that await one payment; safe to repeat with the same ids',
   body: selectionWith({
     ...ordered,
+    /** What the replaced pass was quoted to return. Any other amount is refused as `priceChanged`. */
+    expectedReturnedYen: yen.optional(),
     /** Further tickets for the same owner. One refusal refuses all, and names its `index`. */
     more: z
       .array(selectionWith(ordered))

@@ -181,6 +181,22 @@ describeOnDatabases('an order with a pass', kind => {
     },
   );
 
+  it('refuses a change that midnight has made dearer than its quote', async () => {
+    const validFrom = '2030-04-02';
+    const old = await buyTicket(rider, { ...PASS, validFrom });
+    const change = await changeBody(rider, old, { ...MOVED, validFrom });
+    await server.setClock('2030-04-02T00:01+09:00');
+    const expecting = (expectedReturnedYen: number) => ({
+      body: { ...change, expectedReturnedYen },
+    });
+    expect(await rider.refusal(createTicket, expecting(56_230))).toMatchObject({
+      code: 'priceChanged',
+      details: { returnedYen: 36_390 },
+    });
+    const placed = await rider.call(createTicket, expecting(36_390));
+    expect(await rider.call(createTicket, expecting(36_390))).toEqual(placed);
+  });
+
   it('replaces only a pass that the caller may refund', async () => {
     const [parent, stranger] = [await server.signUp(), await server.signUp()];
     await server.link(parent, rider);

@@ -9,7 +9,12 @@ import {
 import type { Db } from '../../core/database/tables';
 import type { TicketRow } from '../../core/database/tables/order.tables';
 import type { CallerSession } from '../../core/http/mount';
-import { findTicket, lockOrder, readOrder } from './order.repository';
+import {
+  findTicket,
+  lockOrder,
+  readOrder,
+  selectRefunds,
+} from './order.repository';
 import { chargeRequestOf, ticketOf, type Order, type Till } from './order.type';
 import {
   asPass,
@@ -57,10 +62,11 @@ export function createPassOrders({ zone, display }: Till) {
   /** A change is judged and priced on the day of its order, as the rider was shown it. */
   const dayOf = (order: Order) => localDate(order.createdAt, zone);
 
+  /** Answers with the pass that the order replaces, if any. */
   async function checkChange(trx: Db, order: Order, session: CallerSession) {
     const replacedId = replacedIdOf(order);
     if (replacedId === null) {
-      return;
+      return undefined;
     }
     const old = await findTicket(trx, replacedId);
     if (!old || !isKnownTo(session.userId, old)) {
@@ -76,15 +82,29 @@ export function createPassOrders({ zone, display }: Till) {
     if (refusal) {
       throw new RefusalError(refusal.code, refusal.details);
     }
+    return old;
   }
 
   return {
-    async checkOrder(trx: Db, order: Order, session: CallerSession) {
-      await checkChange(trx, order, session);
+    async checkOrder(
+      trx: Db,
+      order: Order,
+      session: CallerSession,
+      expectedReturnedYen?: number,
+    ) {
+      const old = await checkChange(trx, order, session);
       refuseOverlaps(
         order,
         await selectPaidPasses(trx, order.ownerUserId, firstDayOf(order)),
       );
+      if (old && expectedReturnedYen !== undefined) {
+        const refunds = await selectRefunds(trx, [old.orderId]);
+        const { returnedYen } = changeSum(old, refunds, dayOf(order));
+        if (returnedYen !== expectedReturnedYen) {
+          const { priceYen } = order.tickets[0]!;
+          throw new RefusalError('priceChanged', { priceYen, returnedYen });
+        }
+      }
     },
 
     /** The caller holds the owner's account, so of two payers one sees the other's payment. */

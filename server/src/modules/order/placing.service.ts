@@ -37,7 +37,10 @@ interface Wish {
 const newNumber = () =>
   `${randomInt(10 ** (NUMBER_DIGITS - 1), 10 ** NUMBER_DIGITS)}`;
 
-function wishOf(buyer: User, { more = [], ...first }: Body): Wish {
+function wishOf(
+  buyer: User,
+  { more = [], expectedReturnedYen: _, ...first }: Body,
+): Wish {
   const { ownerUserId = buyer.id, replacesTicketId = null } = first;
   const lines = [first, ...more].map(line => {
     const { ownerUserId: _owner, replacesTicketId: _old, ...priced } = line;
@@ -190,7 +193,12 @@ export function createPlacing(
     return priced;
   }
 
-  async function open(buyer: User, session: CallerSession, wish: Wish) {
+  async function open(
+    buyer: User,
+    session: CallerSession,
+    wish: Wish,
+    expectedReturnedYen?: number,
+  ) {
     const priced = await price(buyer, wish);
     const { order, shares } = draftOrder(wish, priced, clock.now());
     if (wish.ownerUserId === buyer.id) {
@@ -208,7 +216,7 @@ export function createPlacing(
         throw new RefusalError('conflict');
       }
       if (concernsPasses(order)) {
-        await passOrders.checkOrder(trx, order, session);
+        await passOrders.checkOrder(trx, order, session, expectedReturnedYen);
       }
       refuseOtherPrices(wish, order);
       if (capped) {
@@ -225,7 +233,7 @@ export function createPlacing(
     const wish = wishOf(buyer, body);
     for (let tries = 1; ; tries++) {
       try {
-        return await open(buyer, session, wish);
+        return await open(buyer, session, wish, body.expectedReturnedYen);
       } catch (error) {
         if (!(error instanceof RefusalError)) {
           throw error;
