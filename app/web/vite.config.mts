@@ -5,7 +5,6 @@ import { compression, defineAlgorithm } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 import { compileHint } from './compile-hint.plugin.mts';
 import { fonts } from './fonts.plugin.mts';
-import { worklets } from './worklets.plugin.mts';
 
 const repoRoot = resolve(import.meta.dirname, '../..');
 const extensions = [
@@ -74,24 +73,21 @@ export default defineConfig(({ mode }) => {
       extensions,
       alias: {
         'react-native': 'react-native-web',
+        'react-native-reanimated': resolve(
+          import.meta.dirname,
+          'no-reanimated.ts',
+        ),
         // These two stand in for files that `require` the whole of React Native.
         'react-native-linear-gradient': 'react-native-web-linear-gradient/src',
         './asset-registry.js': 'react-native-web/dist/modules/AssetRegistry',
       },
     },
-    plugins: [
-      worklets(),
-      fonts(),
-      compileHint(),
-      serviceWorker(),
-      precompress(),
-    ],
+    plugins: [fonts(), compileHint(), serviceWorker(), precompress()],
     optimizeDeps: {
       rolldownOptions: {
         resolve: { extensions },
         moduleTypes,
         transform: { define },
-        plugins: [worklets()],
       },
     },
     build: {
@@ -111,6 +107,9 @@ export default defineConfig(({ mode }) => {
               { name: 'react', test: REACT, tags: ['$initial'] },
               // One chunk keeps import order, which zod-config.ts relies on.
               { name: 'shell', tags: ['$initial'] },
+              // Each takes its imports with it. Left alone, they would make 80 files of a few KB.
+              { name: 'home', test: /app\/src\/navigation\// },
+              { name: 'screens', test: /\.screen\.tsx$/ },
             ],
           },
         },
