@@ -1,4 +1,4 @@
-// Packages that publish ES modules, JSX or Flow, which Babel must read first.
+// Packages that publish ES modules, JSX or Flow, which must be compiled first.
 const UNTRANSPILED = [
   'react-native[^/]*',
   '@react-native[^/]*',
@@ -14,18 +14,36 @@ const UNTRANSPILED = [
   'standard-navigation',
 ];
 
+const swc = parser => [
+  '@swc/jest',
+  {
+    jsc: { parser, transform: { react: { runtime: 'automatic' } } },
+    isModule: 'unknown',
+  },
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.{ts,tsx}'],
+  globalSetup: '<rootDir>/test/stand-in-host.mjs',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/server-address.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  // Our code goes through Babel, as it does for a phone. SWC reads the libraries many times faster.
   transform: {
-    '^.+\\.(m?js|tsx?)$': [
+    '/node_modules/.+\\.m?js$': swc({
+      syntax: 'flow',
+      jsx: true,
+      components: true,
+      enums: true,
+    }),
+    '/node_modules/.+\\.ts$': swc({ syntax: 'typescript' }),
+    '/node_modules/.+\\.tsx$': swc({ syntax: 'typescript', tsx: true }),
+    '^.+\\.(js|tsx?)$': [
       'babel-jest',
       { configFile: require.resolve('./babel.config.js') },
     ],

@@ -148,7 +148,7 @@ test('leaving a typed card asks first, buys nothing even after Pay, and does not
 });
 
 test.describe('with a provider that takes cards on its own page', () => {
-  test.use({ serveOptions: { args: ['--test-card-entry', 'page'] } });
+  test.use({ settings: { testCardEntry: 'page' } });
 
   test('a card is entered there and saved, pays again though not on a double tap, and can be removed @ja', async ({
     page,

@@ -1,12 +1,7 @@
 import { getMe, getTicket, takeDisplay } from '@railticket/contract';
 import { WORK_PASS } from '../server/test/support/buy-ticket';
 import { newDevice } from '../server/test/support/client';
-import {
-  mailedCode,
-  openSetting,
-  openTab,
-  signIn,
-} from './steps/account.steps';
+import { openSetting, openTab, signIn } from './steps/account.steps';
 import { button, press, shownById } from './steps/locators';
 import {
   MORNING,
@@ -67,7 +62,7 @@ test('a rider who lost their phone signs in on a new one, shows the pass there a
   await press(page, t('auth.sendCode'));
   const codeField = page.getByLabel(t('auth.newEmail.code'));
   await expect(codeField).toBeVisible();
-  await codeField.fill(await mailedCode(server, 'new@example.com'));
+  await codeField.fill(await server.mailedCode('new@example.com'));
   await press(page, t('auth.newEmail.confirm'));
   await expect(shownById(page, 'profile')).toContainText('new');
 

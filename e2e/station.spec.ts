@@ -172,7 +172,7 @@ test.describe("with a railway's own feed", () => {
   const folder = join(tmpdir(), `station-feed-${process.pid}`);
   const [gtfs, updates] = [join(folder, 'gtfs.zip'), join(folder, 'trips.pb')];
   test.use({
-    serveOptions: { args: ['--gtfs', gtfs, '--gtfs-trip-updates', updates] },
+    settings: { gtfs, gtfsTripUpdates: updates },
   });
   test.beforeAll(() => {
     const feed = noonFeed([

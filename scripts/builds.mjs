@@ -15,7 +15,7 @@ export const DIST = join(ROOT, 'dist');
 export const CLI_FILE = join(DIST, 'railticket.js');
 const CLI_STAMP = join(DIST, '.cli-stamp');
 
-const SHARED_SOURCES = [
+export const SHARED_SOURCES = [
   'packages/contract/src',
   'packages/rules/src',
   'package-lock.json',

@@ -14,7 +14,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { findFonts } from '@railticket/contract';
 import { buyTicket } from '../server/test/support/buy-ticket';
-import { createCaller, createClient } from '../server/test/support/client';
+import { createClient } from '../server/test/support/client';
 import { ROOT } from './sources.mjs';
 
 const SQLITE = 'node_modules/better-sqlite3';
@@ -45,14 +45,7 @@ function install(folder: string) {
 }
 
 async function sellTicket(url: string) {
-  const guest = createCaller(url);
-  const client = createClient(url, async email => {
-    const { body } = await guest.send(
-      'GET',
-      `/_test/mail?${new URLSearchParams({ email })}`,
-    );
-    return (body as { code: string }).code;
-  });
+  const client = createClient(url);
   const rider = await client.signUp();
   const ticket = await buyTicket(rider, {
     from: '高知',
@@ -62,7 +55,10 @@ async function sellTicket(url: string) {
   equal(ticket.priceYen, 1410);
   const body = { codePoints: ['김'.codePointAt(0)!] };
   equal((await rider.call(findFonts, { body })).fonts.length, 1);
-  match(String((await guest.send('GET', '/')).body), /<script type="module"/);
+  match(
+    String((await client.guest.send('GET', '/')).body),
+    /<script type="module"/,
+  );
 }
 
 async function serveAndSell(folder: string) {

@@ -9,7 +9,6 @@ import {
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buyTicket } from '../../server/test/support/buy-ticket';
 import type { Rider } from '../../server/test/support/client';
-import { lastPrintedCode } from '../../server/test/support/process';
 import { endSession, startSession } from '../src/core/session.service';
 import {
   selectPhone,
@@ -43,7 +42,7 @@ async function askForCode(email: string) {
   await fill(t('auth.email'), email);
   await press(t('auth.sendCode'));
   await screen.findByLabelText(t('auth.code'));
-  return lastPrintedCode(server.printed, email);
+  return server.mailedCode(email);
 }
 
 async function enterCode(code: string) {
@@ -84,7 +83,7 @@ it('keeps the code step through a restart, says when a new code is needed, and s
   await screen.findByText(t('auth.codeResent'));
 
   await server.addFault({ path: '/auth/verify', mode: 'dropReply' });
-  await enterCode(lastPrintedCode(server.printed, email));
+  await enterCode(await server.mailedCode(email));
   await screen.findByText(t('errors.unreachable'));
   await press(t('auth.signIn'));
   await screen.findByText(t('home.buyTicket'));

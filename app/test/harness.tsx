@@ -5,34 +5,27 @@ import {
   render,
   screen,
 } from '@testing-library/react-native';
-import {
-  spawnServer,
-  type SpawnedServer,
-} from '../../server/test/support/process';
 import { App } from '../src/app.component';
-import { API_URL } from '../src/config/environment';
 import { queryClient } from '../src/config/query-client';
 import { endSession } from '../src/core/session.service';
 import { saveStore } from '../src/core/store-access.service';
 import { entries } from './native/keychain';
+import { startStandIn, type StandIn } from './stand-in';
 
 // A first run compiles each screen as it opens.
 configure({ asyncUtilTimeout: 90_000 });
 
 /** Gives each test of the file a stand-in server and a phone with a new install. */
 export function withStandIn() {
-  const standIn = {} as SpawnedServer;
+  const standIn = {} as StandIn;
   beforeEach(async () => {
     // Real replies and timers update the app at any moment, which no act() can wrap.
     Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-    Object.assign(
-      standIn,
-      await spawnServer(['--test-controls', '--port', new URL(API_URL).port]),
-    );
+    Object.assign(standIn, await startStandIn());
   });
   afterEach(async () => {
     cleanup();
-    await standIn.kill('SIGKILL');
+    await standIn.kill();
     await endSession();
     // Else a write that is still queued would reach the next test's phone.
     await saveStore();

@@ -71,7 +71,7 @@ beforeEach(async () => {
 });
 
 it('shows the ticket when the first read of each keychain entry fails', async () => {
-  await server.kill('SIGKILL');
+  await server.kill();
   const failed = new Set<string>();
   const restore = override(getGenericPassword, async (real, options) => {
     if (!failed.has(options.service)) {
@@ -88,7 +88,7 @@ it('shows the ticket when the first read of each keychain entry fails', async ()
 });
 
 it('shows the ticket when storage outlasts redux-persist’s five seconds', async () => {
-  await server.kill('SIGKILL');
+  await server.kill();
   const loaded = wait(5500);
   const restore = override(AsyncStorage.getItem, (real, key) =>
     loaded.then(() => real(key)),

@@ -1,34 +1,20 @@
 import { getMe, getTicket, type Ticket } from '@railticket/contract';
 import type { Rider } from '../../server/test/support/client';
-import {
-  spawnServer,
-  type SpawnedServer,
-} from '../../server/test/support/process';
-import { API_URL } from '../src/config/environment';
 import { endSession, startSession } from '../src/core/session.service';
 import { select } from '../src/core/store-access.service';
 import { selectOwnTickets } from '../src/modules/ticket/store/own-tickets.selector';
 import { selectTicket } from '../src/modules/ticket/store/ticket-cache.slice';
 import { entries } from './native/keychain';
 import { restoredStore } from './restored-store';
+import { startStandIn, type StandIn } from './stand-in';
 
 const FEE_YEN = 220;
 
 /** One server for the file, and the app's store and services with no screen. */
 export function withPhone() {
-  const server = {} as SpawnedServer;
+  const server = {} as StandIn;
   beforeAll(async () => {
-    const port = new URL(API_URL).port;
-    Object.assign(
-      server,
-      await spawnServer([
-        '--test-controls',
-        '--port',
-        port,
-        '--desk-port',
-        '0',
-      ]),
-    );
+    Object.assign(server, await startStandIn({ deskPort: 0 }));
     await restoredStore();
   });
   beforeEach(() => server.setClock('2030-04-01T08:00:00+09:00'));
@@ -36,7 +22,7 @@ export function withPhone() {
     await endSession();
     entries.clear();
   });
-  afterAll(() => server.kill('SIGKILL'));
+  afterAll(() => server.kill());
   return server;
 }
 

@@ -14,14 +14,6 @@ export async function openSetting(page: Page, t: Translate, label: string) {
   await page.getByRole('button', { name: label }).click();
 }
 
-export async function mailedCode(server: Client, email: string) {
-  const mail = await server.guest.send(
-    'GET',
-    `/_test/mail?${new URLSearchParams({ email })}`,
-  );
-  return (mail.body as { code: string }).code;
-}
-
 /** Answers with the code that was mailed. */
 export async function askForCode(
   page: Page,
@@ -32,7 +24,7 @@ export async function askForCode(
   await page.getByLabel(t('auth.email')).fill(email);
   await button(page, t('auth.sendCode')).click();
   await expect(page.getByLabel(t('auth.code'))).toBeVisible();
-  return mailedCode(server, email);
+  return server.mailedCode(email);
 }
 
 export async function signIn(

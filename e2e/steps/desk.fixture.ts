@@ -8,7 +8,6 @@ import {
 import { CLERK, deskUrlOf } from '../../server/test/support/clerk';
 import { expect, expectAccessible, type AppServer } from '../support';
 import { watchForFaults } from '../support/device';
-import { mailedCode } from './account.steps';
 import { test as base } from './holder.fixture';
 
 function deskOf(page: Page, language: Language, server: AppServer) {
@@ -27,7 +26,7 @@ function deskOf(page: Page, language: Language, server: AppServer) {
       await field(t.email).fill(CLERK);
       await main.getByRole('button').click();
       await expect(field(t.code)).toBeVisible();
-      await field(t.code).fill(await mailedCode(server, CLERK));
+      await field(t.code).fill(await server.mailedCode(CLERK));
       await expectAccessible(page);
       await main.getByRole('button').click();
     },
@@ -61,7 +60,7 @@ function deskOf(page: Page, language: Language, server: AppServer) {
 
 /** `test`, with a clerk who has signed in to the `desk` on a desktop of their own. */
 export const test = base.extend<{ desk: ReturnType<typeof deskOf> }>({
-  serveOptions: { args: ['--desk-port', '0'] },
+  settings: { deskPort: 0 },
   desk: async ({ browser, server, language, pageFaults }, use) => {
     const desktop = await browser.newContext({
       viewport: { width: 1280, height: 800 },

@@ -5,20 +5,21 @@ import {
   type Page,
 } from '@playwright/test';
 import { language, type Language } from '@railticket/contract';
+import type { Settings } from '../../server/src/core/settings';
 import {
   cacheOnlyOnRequest,
   storeSession,
   watchForFaults,
   type Account,
 } from './device';
-import { serveApp, serveAppHere, type AppServer } from './server';
+import { serveAppHere, type AppServer } from './server';
 import { textsIn, type Translate } from './texts';
 
 interface Fixtures {
   /** A stand-in server for this test alone, so its clock and faults reach no other. */
   server: AppServer;
-  /** Further arguments for that server, set with `test.use`. */
-  serveOptions: { args: string[] };
+  /** That server's settings, set with `test.use`. */
+  settings: Partial<Settings>;
   language: Language;
   t: Translate;
   /** Uncaught page errors and CSP violations so far. Any left at the end fail the test. */
@@ -34,11 +35,11 @@ interface Fixtures {
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from this pattern. */
 export const test = base.extend<Fixtures>({
-  serveOptions: [{ args: [] }, { option: true }],
-  server: async ({ serveOptions: { args } }, use) => {
-    const server = await (args.length > 0 ? serveApp(args) : serveAppHere());
+  settings: [{}, { option: true }],
+  server: async ({ settings }, use) => {
+    const server = await serveAppHere(settings);
     await use(server);
-    await server.kill('SIGKILL');
+    await server.kill();
   },
   baseURL: ({ server }, use) => use(server.url),
   language: ({}, use, { project }) => use(language.parse(project.name)),

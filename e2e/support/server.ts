@@ -1,8 +1,10 @@
 import { join } from 'node:path';
+import { TEST_SERVER } from '../../scripts/test-server.mjs';
+import type { Settings } from '../../server/src/core/settings';
 import type { Client } from '../../server/test/support/client';
 import { spawnServer } from '../../server/test/support/process';
 import type * as TestServer from '../../server/test/support/test-server';
-import { BUILD_DIR, SERVER_BUNDLE } from './build.setup';
+import { BUILD_DIR } from './build.setup';
 
 const web = join(BUILD_DIR, 'web');
 
@@ -16,15 +18,9 @@ export const serveApp = (args: string[]): Promise<AppServer> =>
   spawnServer(['--test-controls', '--web', web, ...args]);
 
 /** The same server in this process, which loads its code once for all its tests. */
-export async function serveAppHere(): Promise<AppServer> {
-  const { startTestServer }: typeof TestServer = await import(SERVER_BUNDLE);
-  const server = await startTestServer({ web });
-  return {
-    ...server,
-    kill() {
-      const closed = server.close();
-      server.context.http.server.closeAllConnections();
-      return closed;
-    },
-  };
+export async function serveAppHere(
+  settings: Partial<Settings>,
+): Promise<AppServer> {
+  const { startTestServer }: typeof TestServer = await import(TEST_SERVER);
+  return startTestServer({ web, ...settings });
 }

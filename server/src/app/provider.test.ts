@@ -6,7 +6,8 @@ import {
   payByCard,
 } from '../../test/support/buy-ticket';
 import { riderAt } from '../../test/support/client';
-import { chargesAt, startFlakyProvider } from '../../test/support/provider';
+import { startFlakyProvider } from '../../test/support/flaky-provider';
+import { chargesAt } from '../../test/support/provider';
 import { serverForSuite } from '../../test/support/server';
 import { startSmtp } from '../../test/support/smtp';
 import { startTestServer } from '../../test/support/test-server';

@@ -124,6 +124,14 @@ async function assemble(
     return Promise.race([drained, sleep(GRACE_MS, undefined, { ref: false })]);
   });
   dueWork.start();
+  const mode = demo ? ' (demo: tickets are not for travel)' : '';
+  output.print(`Listening on ${context.ownUrl()}${mode}`);
+  if (desk) {
+    output.print(`Staff desk at ${desk.url}`);
+  }
+  if (metricsUrl) {
+    output.print(`Metrics at ${metricsUrl}/metrics`);
+  }
   return { url: context.ownUrl(), metricsUrl, desk, context, modules };
 }
 

@@ -11,7 +11,7 @@ import type { Rider } from '../../test/support/client';
 import { createDatabase } from '../../test/support/database';
 import { describeOnDatabases } from '../../test/support/databases';
 import { runCli } from '../../test/support/process';
-import { startFlakyProvider } from '../../test/support/provider';
+import { startFlakyProvider } from '../../test/support/flaky-provider';
 import { serverForSuite } from '../../test/support/server';
 import { startTestServer } from '../../test/support/test-server';
 

@@ -14,14 +14,6 @@ export async function serve(settings: Settings) {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
   const server = await startServer(settings, { print });
-  const mode = server.context.demo ? ' (demo: tickets are not for travel)' : '';
-  print(`Listening on ${server.url}${mode}`);
-  if (server.desk) {
-    print(`Staff desk at ${server.desk.url}`);
-  }
-  if (server.metricsUrl) {
-    print(`Metrics at ${server.metricsUrl}/metrics`);
-  }
   await signalled;
   // A silent database or a slow mail server would keep its connections, and so the process, alive.
   setTimeout(() => process.exit(), EXIT_WITHIN_MS).unref();

@@ -121,14 +121,5 @@ export async function deskUrlOf({ printed }: { printed: string[] }) {
   }
 }
 
-/** From the test controls. */
-export async function mailedCode({ guest }: Client, email: string) {
-  const { body } = await guest.send(
-    'GET',
-    `/_test/mail?${new URLSearchParams({ email })}`,
-  );
-  return (body as { code: string }).code;
-}
-
 export const clerkAt = async (server: Client & { printed: string[] }) =>
-  signInToDesk(await deskUrlOf(server), CLERK, () => mailedCode(server, CLERK));
+  signInToDesk(await deskUrlOf(server), CLERK, () => server.mailedCode(CLERK));

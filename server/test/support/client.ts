@@ -114,13 +114,20 @@ const ADULT: Profile = {
 /** `lastCode` reads a sign-in code the way that this server hands it out. */
 export function createClient(
   url: string,
-  lastCode: (email: string) => string | Promise<string>,
+  lastCode?: (email: string) => string | Promise<string>,
 ) {
   const guest = createCaller(url);
 
+  /** From the test controls. */
+  async function mailedCode(email: string) {
+    const query = new URLSearchParams({ email });
+    const { body } = await guest.send('GET', `/_test/mail?${query}`);
+    return (body as { code: string }).code;
+  }
+
   async function askCode(email: string) {
     await guest.call(requestCode, { body: { email } });
-    return lastCode(email);
+    return (lastCode ?? mailedCode)(email);
   }
 
   /** Without `device`, each sign-in is a new phone. */
@@ -137,6 +144,7 @@ export function createClient(
   return {
     url,
     guest,
+    mailedCode,
     askCode,
     signIn,
     async signUp(

@@ -39,6 +39,12 @@ export async function startTestServer(settings: Partial<Settings> = {}) {
   const client = createClient(server.url, email =>
     lastPrintedCode(printed, typedEmail.parse(email)),
   );
-  return { ...server, ...client, printed, logged };
+  /** Hangs up on every call under way, as the end of a process would. */
+  function kill() {
+    const closed = server.close();
+    server.context.http.server.closeAllConnections();
+    return closed;
+  }
+  return { ...server, ...client, printed, logged, kill };
 }
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

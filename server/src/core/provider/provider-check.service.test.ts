@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it, onTestFinished } from 'vitest';
 import { describeOnDatabases } from '../../../test/support/databases';
-import { decide, startFlakyProvider } from '../../../test/support/provider';
+import { startFlakyProvider } from '../../../test/support/flaky-provider';
+import { decide } from '../../../test/support/provider';
 import { serverForSuite } from '../../../test/support/server';
 import { checkProvider } from './provider-check.service';
 import type { Sandbox } from './provider-trial.service';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import Fastify, { type RouteHandlerMethod } from 'fastify';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { startFlakyProvider } from '../../../test/support/provider';
+import { startFlakyProvider } from '../../../test/support/flaky-provider';
 import {
   ProviderError,
   RefundRefused,

@@ -11,7 +11,8 @@ import {
 import { clerkOf } from '../../../test/support/clerk';
 import { createCaller } from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
-import { ledgerAt, startFlakyProvider } from '../../../test/support/provider';
+import { startFlakyProvider } from '../../../test/support/flaky-provider';
+import { ledgerAt } from '../../../test/support/provider';
 import { serverForSuite } from '../../../test/support/server';
 import { selectOpenCases } from '../order/case.repository';
 

@@ -11,7 +11,8 @@ import { afterAll, beforeEach, expect, it } from 'vitest';
 import { orderTicket, payByCard } from '../../../test/support/buy-ticket';
 import type { Rider } from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
-import { chargesAt, startFlakyProvider } from '../../../test/support/provider';
+import { startFlakyProvider } from '../../../test/support/flaky-provider';
+import { chargesAt } from '../../../test/support/provider';
 import { serverForSuite } from '../../../test/support/server';
 import { DAY_MS, MINUTE_MS } from '../../core/clock';
 

@@ -13,11 +13,8 @@ import { afterAll, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { byId, orderTicket } from '../../../test/support/buy-ticket';
 import { createCaller, type Rider } from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
-import {
-  chargesAt,
-  decide,
-  startFlakyProvider,
-} from '../../../test/support/provider';
+import { startFlakyProvider } from '../../../test/support/flaky-provider';
+import { chargesAt, decide } from '../../../test/support/provider';
 import { serverForSuite } from '../../../test/support/server';
 import { startTestServer } from '../../../test/support/test-server';
 import { DAY_MS, MINUTE_MS } from '../../core/clock';

@@ -18,7 +18,8 @@ import {
 import { createCaller, type Rider } from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
 import { dumpRows } from '../../../test/support/dump';
-import { chargesAt, startFlakyProvider } from '../../../test/support/provider';
+import { startFlakyProvider } from '../../../test/support/flaky-provider';
+import { chargesAt } from '../../../test/support/provider';
 import { serverForSuite } from '../../../test/support/server';
 import { selectOpenCases } from './case.repository';
 

@@ -9,11 +9,8 @@ import {
 import { clerkOf } from '../../../../test/support/clerk';
 import { createCaller } from '../../../../test/support/client';
 import { describeOnDatabases } from '../../../../test/support/databases';
-import {
-  chargesAt,
-  ledgerAt,
-  startFlakyProvider,
-} from '../../../../test/support/provider';
+import { startFlakyProvider } from '../../../../test/support/flaky-provider';
+import { chargesAt, ledgerAt } from '../../../../test/support/provider';
 import { serverForSuite } from '../../../../test/support/server';
 import { summarise } from '../../books/books-summary.util';
 import { readBooks } from '../../books/books.service';
