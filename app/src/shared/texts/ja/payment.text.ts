@@ -17,7 +17,7 @@ export const payment: Translation<typeof english> = {
   expiryPlaceholder: 'MMYY',
   cvc: 'セキュリティコード',
   saveCard: 'このカードを保存する',
-  willSave: 'このカードを保存します',
+  willSave: 'カードを保存',
   cardPage: 'カード情報は次のページで入力',
   cardPageHint:
     '決済サービスのページです。カード番号が鉄道会社に渡ることはありません。',
