@@ -15,10 +15,8 @@ import { join } from 'node:path';
 import { findFonts } from '@railticket/contract';
 import { buyTicket } from '../server/test/support/buy-ticket';
 import { createClient } from '../server/test/support/client';
+import { SQLITE_BINARY } from './install.mjs';
 import { ROOT } from './sources.mjs';
-
-const SQLITE = 'node_modules/better-sqlite3';
-const SQLITE_BINARY = `${SQLITE}/build/Release/better_sqlite3.node`;
 
 const npm = (cwd: string, ...args: string[]) =>
   execFileSync('npm', args, { cwd, stdio: 'inherit' });
@@ -28,7 +26,10 @@ function install(folder: string) {
   const [tarball] = readdirSync(folder);
   // Compiling SQLite again takes minutes, so the same version gets this checkout's binary.
   const { version } = JSON.parse(
-    readFileSync(join(ROOT, SQLITE, 'package.json'), 'utf8'),
+    readFileSync(
+      join(ROOT, 'node_modules/better-sqlite3/package.json'),
+      'utf8',
+    ),
   );
   writeFileSync(
     join(folder, 'package.json'),

@@ -2,8 +2,11 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { findProgram } from './programs.mjs';
-import { run, say } from './run.mjs';
+import { run, runAside, say } from './run.mjs';
 import { ROOT } from './sources.mjs';
+
+export const SQLITE_BINARY =
+  'node_modules/better-sqlite3/build/Release/better_sqlite3.node';
 
 /** Installs Debian packages, where this is root on a system that has them. */
 export function installDebianPackages(names) {
@@ -36,7 +39,12 @@ function matchesLockFile(installedFile) {
   );
 }
 
-/** Brings node_modules in line with the lock file. */
+function giveUp() {
+  say('The npm packages could not be installed; the cause is above.');
+  process.exit(1);
+}
+
+/** Brings node_modules in line with the lock file. `provideSqlite` must follow before a server starts. */
 export function installDependencies() {
   // npm writes this file once an install has succeeded.
   const installedFile = join(ROOT, 'node_modules/.package-lock.json');
@@ -45,14 +53,25 @@ export function installDependencies() {
     return;
   }
   say('Installing npm packages; the first time takes a few minutes');
-  const install = () =>
-    run('npm', [isFresh ? 'ci' : 'install', '--include=dev']);
-  // better-sqlite3 is compiled where its ready-made binary cannot be fetched.
+  const command = isFresh ? 'ci' : 'install';
+  if (!run('npm', [command, '--include=dev', '--ignore-scripts'])) {
+    giveUp();
+  }
+}
+
+/** Where its binary cannot be fetched, it is compiled. That holds one core for minutes, so other work goes on. */
+export async function provideSqlite() {
+  if (existsSync(join(ROOT, SQLITE_BINARY))) {
+    return;
+  }
+  const build = () => runAside('npm rebuild better-sqlite3');
   const missingTools = ['python3', 'make', 'g++'].filter(
     tool => !findProgram(tool),
   );
-  if (!install() && !(installDebianPackages(missingTools) && install())) {
-    say('The npm packages could not be installed; the cause is above.');
-    process.exit(1);
+  if (
+    !(await build()) &&
+    !(installDebianPackages(missingTools) && (await build()))
+  ) {
+    giveUp();
   }
 }

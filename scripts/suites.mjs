@@ -1,14 +1,11 @@
-const tsc = project => ({
-  name: `types: ${project}`,
-  command: `tsc -p ${project}`,
-  quick: true,
-});
-
-/** Each passes or fails as a whole. They run side by side, the slowest first. */
-export const CHECKS = [
-  { name: 'phone bundles', command: 'npm run bundle:phones' },
-  { name: 'package', command: 'tsx scripts/check-package.ts' },
-  { name: 'lint', command: 'eslint . --max-warnings 0', quick: true },
+/** Each passes or fails as a whole. They run two at a time, the slowest first. */
+export const SOURCE_CHECKS = [
+  { name: 'lint', command: 'eslint . --max-warnings 0' },
+  { name: 'format', command: 'prettier --check . --log-level warn' },
+  {
+    name: 'import direction',
+    command: 'depcruise app/src app/web server/src packages',
+  },
   ...[
     'app/tsconfig.test.json',
     'app/tsconfig.web.json',
@@ -16,18 +13,23 @@ export const CHECKS = [
     'server',
     'packages',
     '.',
-  ].map(tsc),
-  {
-    name: 'format',
-    command: 'prettier --check . --log-level warn',
-    quick: true,
-  },
-  {
-    name: 'import direction',
-    command: 'depcruise app/src app/web server/src packages',
-    quick: true,
-  },
+  ].map(project => ({
+    name: `types: ${project}`,
+    command: `tsc -p ${project} --singleThreaded`,
+  })),
 ];
+
+/** It rebuilds dist, so it ends before any suite starts. */
+export const PACKAGE = {
+  name: 'package',
+  command: 'tsx scripts/check-package.ts',
+};
+
+/** It runs beside everything else, in the moments that the tests leave a core idle. */
+export const PHONE_BUNDLES = {
+  name: 'phone bundles, in the background',
+  command: 'nice -n 19 npm run bundle:phones',
+};
 
 const jestCounts = report => ({
   passed: report.numPassedTests,
@@ -54,12 +56,6 @@ export const SUITES = [
     counts: jestCounts,
   },
   {
-    name: 'release bundles',
-    command:
-      'vitest run --config e2e/release/vitest.config.ts --reporter dot --reporter json --outputFile "$REPORT"',
-    counts: jestCounts,
-  },
-  {
     name: 'browser',
     needs: 'chromium',
     command:
@@ -69,5 +65,12 @@ export const SUITES = [
       failed: stats.unexpected + stats.flaky,
       skipped: stats.skipped,
     }),
+  },
+  {
+    name: 'release bundles',
+    needs: PHONE_BUNDLES,
+    command:
+      'vitest run --config e2e/release/vitest.config.ts --reporter dot --reporter json --outputFile "$REPORT"',
+    counts: jestCounts,
   },
 ];

@@ -1,12 +1,10 @@
 // `npm test` runs everything; `npm run test:quick` leaves out the slow parts.
-import { exec } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { availableParallelism, tmpdir } from 'node:os';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { installDependencies } from './install.mjs';
-import { run, say } from './run.mjs';
-import { ROOT } from './sources.mjs';
-import { CHECKS, SUITES } from './suites.mjs';
+import { installDependencies, provideSqlite } from './install.mjs';
+import { run, runAside, say } from './run.mjs';
+import { PACKAGE, PHONE_BUNDLES, SOURCE_CHECKS, SUITES } from './suites.mjs';
 import { provideTools } from './tools.mjs';
 
 // Compilers make much short-lived garbage, which a larger nursery collects less often.
@@ -23,29 +21,15 @@ async function record(name, work) {
 }
 
 const runCheck = ({ name, command }) =>
-  new Promise(resolve => {
-    exec(
-      command,
-      { cwd: ROOT, env: CHECK_ENV, maxBuffer: Infinity },
-      (error, stdout, stderr) => {
-        say(
-          error
-            ? `FAILED ${name}: ${command}\n${stdout}${stderr}`
-            : `ok ${name}`,
-        );
-        resolve(error ? { failed: 1 } : { passed: 1 });
-      },
-    );
+  record(name, async () => {
+    const succeeded = await runAside(command, CHECK_ENV);
+    return succeeded ? { passed: 1 } : { failed: 1 };
   });
 
-async function runChecks(checks) {
-  const queue = checks.values();
-  const work = async () => {
-    for (const check of queue) {
-      await record(check.name, () => runCheck(check));
-    }
-  };
-  await Promise.all(Array.from({ length: availableParallelism() }, work));
+async function runInTurn(checks) {
+  for (const check of checks) {
+    await runCheck(check);
+  }
 }
 
 function runSuite(command, readCounts) {
@@ -78,11 +62,21 @@ function summarise(missingTools) {
 }
 
 installDependencies();
+const sqlite = provideSqlite();
 const missingTools = await provideTools();
-await runChecks(CHECKS.filter(check => check.quick || !isQuick));
+say('== checks');
+const bundles = isQuick || runCheck(PHONE_BUNDLES);
+const queue = SOURCE_CHECKS.values();
+await Promise.all([
+  runInTurn(queue),
+  sqlite.then(() => isQuick || runCheck(PACKAGE)).then(() => runInTurn(queue)),
+]);
 for (const suite of SUITES) {
   const command = isQuick ? suite.quickCommand : suite.command;
   if (command && !missingTools.includes(suite.needs)) {
+    if (suite.needs === PHONE_BUNDLES) {
+      await bundles;
+    }
     say(`\n== ${suite.name}`);
     await record(suite.name, () => runSuite(command, suite.counts));
   }
