@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import etag from '@fastify/etag';
 import { SERVER_TIME_HEADER } from '@railticket/contract';
 import { RefusalError } from '@railticket/rules';
 import Fastify, {
@@ -15,6 +14,7 @@ import type { Settings } from '../settings';
 import { isPrivate } from './address.util';
 import { askForUpdateBelow } from './app-version';
 import { limitUnfinishedBodies } from './body-budget';
+import { answerConditionalReads } from './conditional';
 import {
   invalidFields,
   invalidShape,
@@ -137,7 +137,7 @@ export async function createHttp(settings: Settings, clock: Clock, log: Log) {
   if (settings.minAppVersion) {
     askForUpdateBelow(http, settings.minAppVersion);
   }
-  await http.register(etag, { weak: true });
+  answerConditionalReads(http);
   await http.register(compress, {
     globalDecompression: false,
     // Most replies are a few KB. Brotli makes those no smaller, and it and streams cost more to set up than to run.

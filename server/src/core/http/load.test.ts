@@ -22,6 +22,24 @@ it('compresses a long reply, and sends nothing where the caller has it already',
   expect([again.status, await again.text()]).toEqual([304, '']);
 });
 
+it('gives no ETag to a write or a refusal, so neither is ever answered with 304', async () => {
+  const write = await fetch(`${server.url}/auth/code`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: '{"email": "ken@example.com"}',
+  });
+  const refusal = await fetch(`${server.url}/tickets`);
+  expect(
+    [write, refusal].map(({ status, headers }) => [
+      status,
+      headers.get('etag'),
+    ]),
+  ).toEqual([
+    [200, null],
+    [401, null],
+  ]);
+});
+
 it('refuses long bodies while unfinished ones hold its budget, and still reads short ones', async () => {
   const post = (padding: number) =>
     fetch(`${server.url}/auth/code`, {
