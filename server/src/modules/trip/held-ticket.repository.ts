@@ -5,7 +5,7 @@ import type { Db } from '../../core/database/tables';
 
 interface Wanted {
   ownerUserId: string;
-  /** For a linked rider, only what the payer bought counts, and its use is not theirs to know. */
+  /** For a linked rider, only what the payer bought counts. */
   payerUserId?: string;
   firstDay: string;
   lastDay: string;
@@ -33,6 +33,6 @@ export async function heldTickets(
     ...row,
     selection: JSON.parse(selection) as Selection,
     item: JSON.parse(item) as SoldItem,
-    stampedOn: usedAt === null || payerUserId ? null : localDate(usedAt, zone),
+    stampedOn: usedAt === null ? null : localDate(usedAt, zone),
   }));
 }
