@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { radius, space } from '../theme/theme';
 import { themedStyles } from '../theme/theme.hook';
@@ -32,7 +32,8 @@ export function ListCard({ children }: { children: ReactNode }) {
   return (
     <View style={styles.card}>
       {Children.toArray(children).map((child, index) => (
-        <Fragment key={index}>
+        // A row keeps its key, and a tap on it, when another appears above it.
+        <Fragment key={isValidElement(child) ? child.key : index}>
           {index > 0 && <View style={[styles.divider, styles.inset]} />}
           {child}
         </Fragment>
