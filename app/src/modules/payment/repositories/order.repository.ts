@@ -97,7 +97,12 @@ export async function placeOrder(purchase: Purchase) {
     expectedPriceYen: quotes[index]!.priceYen,
   }));
   await send(createTicket, {
-    body: { ...first!, ...forWhom, ...(more.length > 0 && { more }) },
+    body: {
+      ...first!,
+      ...forWhom,
+      expectedReturnedYen: quotes[0]!.replaces?.returnedYen,
+      ...(more.length > 0 && { more }),
+    },
   });
   return newsOfPayment(
     await send(payTicket, { ...byOrder(purchase), body: payment }),
