@@ -43,10 +43,10 @@ describe.each([
       // Release 1's purchase changes shape, and purchase-machine.test.ts takes it to its end.
       const sameShape = release === 1 ? others : written.storage;
       for (const [key, slice] of Object.entries(sameShape)) {
-        // `fullRefunds` only named tickets to fetch again, which every sync brings.
-        const { _persist, fullRefunds, ...fields } = JSON.parse(
-          slice,
-        ) as Record<string, string>;
+        const { _persist, ...fields } = JSON.parse(slice) as Record<
+          string,
+          string
+        >;
         for (const [field, value] of Object.entries(fields)) {
           // A migration may add to a value, and must lose nothing of it.
           expect(store.getState()).toMatchObject({
