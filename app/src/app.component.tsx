@@ -22,6 +22,7 @@ import { selectPreferences } from './core/preferences.slice';
 import { selectUser } from './core/session.slice';
 import { onChange } from './core/store-access.service';
 import { useAppSelector } from './core/store.hook';
+import { verifyOpeningPass } from './modules/ticket/repositories/face.repository';
 import { RootNavigator } from './navigation/root.navigator';
 import { TapShield } from './shared/components/tap-shield.component';
 import { ToastHost } from './shared/components/toast.component';
@@ -72,7 +73,7 @@ export function App() {
   return (
     <Provider store={store}>
       <QueryClientProvider client={queryClient}>
-        <PersistGate persistor={persistor}>
+        <PersistGate persistor={persistor} onBeforeLift={verifyOpeningPass}>
           {/* Metro loads a module when it is first used, so `i18n` must be named here. */}
           <I18nextProvider i18n={i18n}>
             <RestoredApp />

@@ -1,12 +1,12 @@
 import type { InitialState } from '@react-navigation/native';
 import { select } from '../core/store-access.service';
 import { selectPendingPurchase } from '../modules/payment/store/pending-purchase.slice';
-import { readAutoDisplayPassId } from '../modules/ticket/services/auto-display.service';
+import { readAutoDisplayPass } from '../modules/ticket/services/auto-display.service';
 
 /** Where a signed-in rider's app opens: on their pass, an unfinished purchase, or Home. */
 export function openingState(): InitialState {
   const purchase = select(selectPendingPurchase);
-  const ticketId = readAutoDisplayPassId();
+  const ticketId = readAutoDisplayPass()?.id;
   const routes = [
     { name: 'Tabs' },
     ...(purchase

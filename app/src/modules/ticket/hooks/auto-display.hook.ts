@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { queryClient } from '../../../config/query-client';
 import { select } from '../../../core/store-access.service';
 import type { Routes } from '../../../shared/routes/routes.type';
-import { readAutoDisplayPassId } from '../services/auto-display.service';
+import { readAutoDisplayPass } from '../services/auto-display.service';
 import { syncQuery } from '../services/ticket-sync.service';
 import { selectListed } from '../store/ticket-cache.slice';
 
@@ -29,7 +29,7 @@ export function useAutoDisplay() {
     const openScreens = () => navigation.getState()?.routes ?? [];
 
     function showPass() {
-      const ticketId = readAutoDisplayPassId();
+      const ticketId = readAutoDisplayPass()?.id;
       if (
         ticketId &&
         openScreens().every(({ name }) => IDLE_SCREENS.includes(name))
@@ -40,7 +40,7 @@ export function useAutoDisplay() {
 
     /** Today's pass may have been bought on another phone while this one slept. */
     async function showPassThatArrives() {
-      if (select(selectListed) && !readAutoDisplayPassId()) {
+      if (select(selectListed) && !readAutoDisplayPass()?.id) {
         const askedMs = Date.now();
         await queryClient.prefetchQuery(syncQuery);
         if (Date.now() - askedMs < SYNC_PATIENCE_MS) {

@@ -1,5 +1,7 @@
 import type { Ticket } from '@railticket/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { queryClient } from '../../../config/query-client';
+import { readAutoDisplayPass } from '../services/auto-display.service';
 import { checkCopy, checkStoredCopies } from '../services/stored-copy.service';
 import { mendKey } from '../services/verifying-key.service';
 import { ticketKeys } from './ticket-keys.constant';
@@ -15,12 +17,24 @@ export const useStoredCopyCheck = (enabled = true) =>
     enabled,
   });
 
+const faceQuery = (ticket: Ticket) => ({
+  ...onDeviceOnce,
+  queryKey: ticketKeys.face(ticket),
+  queryFn: () => checkCopy(ticket),
+});
+
+/** Starts before the first render, so that the pass need not be drawn twice. */
+export function verifyOpeningPass() {
+  const pass = readAutoDisplayPass();
+  if (pass) {
+    queryClient.prefetchQuery(faceQuery(pass));
+  }
+}
+
 /** The verified face of one of the rider's own tickets; null when its copy is refused. */
 export function useFace(ticket: Ticket) {
   const face = useQuery({
-    ...onDeviceOnce,
-    queryKey: ticketKeys.face(ticket),
-    queryFn: () => checkCopy(ticket),
+    ...faceQuery(ticket),
     enabled: ticket.signed !== undefined,
     // Each sync signs the ticket afresh, and the screen must not blink.
     placeholderData: keepPreviousData,

@@ -5,10 +5,10 @@ import { select } from '../../../core/store-access.service';
 import { selectOwnTickets } from '../store/own-tickets.selector';
 
 /** The pass that the app opens on, from the store alone. A phone that shows no tickets opens on Home. */
-export const readAutoDisplayPassId = () =>
+export const readAutoDisplayPass = () =>
   select(selectUser)?.autoShowPass
     ? autoDisplayPass(
         select(selectOwnTickets).filter(({ signed }) => signed),
         readToday(),
-      )?.id
+      )
     : undefined;
