@@ -45,3 +45,17 @@ jest.mock('react-native-share', () => ({
   __esModule: true,
   default: { open: jest.fn(async () => ({ success: true, message: '' })) },
 }));
+
+// SWC makes a field of the lists' `state: State`, which this base class forbids.
+jest.mock(
+  '../../node_modules/@react-native/virtualized-lists/Lists/StateSafePureComponent',
+  () => jest.requireActual('react').PureComponent,
+);
+
+// React takes a stack trace for each element, to word its warnings, until this count is high.
+Object.defineProperty(
+  jest.requireActual('react')
+    .__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+  'recentlyCreatedOwnerStacks',
+  { get: () => Infinity, set() {} },
+);

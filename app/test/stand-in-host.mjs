@@ -17,6 +17,8 @@ async function serve(socket) {
 }
 
 export default async function hostStandIns() {
+  // Workers inherit it. A phone a calendar day behind the railway shows up dates taken from the device.
+  process.env.TZ = 'America/Los_Angeles';
   await buildTestServer();
   const host = createServer({ allowHalfOpen: true }, serve).unref();
   await once(host.listen(0, '127.0.0.1'), 'listening');
