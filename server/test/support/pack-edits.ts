@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-// Edits for `editedPack`, and for the browser tests' `editPack`.
+// Edits for `writePack`, and for the browser tests' `editPack`.
 
 type Edit = (text: string) => string;
 
