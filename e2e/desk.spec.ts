@@ -8,6 +8,7 @@ import { WORK_PASS, byId } from '../server/test/support/buy-ticket';
 import { clerkAt } from '../server/test/support/clerk';
 import { newDevice } from '../server/test/support/client';
 import { ledgerAt } from '../server/test/support/provider';
+import { daysLater } from '../server/test/support/rider-story';
 import { signIn } from './steps/account.steps';
 import { test } from './steps/desk.fixture';
 import { press, shownById } from './steps/locators';
@@ -17,7 +18,6 @@ import {
   cards,
   comeToFront,
   confirmRefund,
-  daysLater,
   face,
   openMyTickets,
   showTicket,

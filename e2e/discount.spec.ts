@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { discountsWith, settingsWith } from '../server/test/support/pack-edits';
+import { MORNING, ticketsOf } from '../server/test/support/rider-story';
 import { button, press, shownById } from './steps/locators';
-import { payByCard, ticketsOf } from './steps/payment.steps';
+import { payByCard } from './steps/payment.steps';
 import {
   addTravellers,
   chooseDate,
@@ -10,7 +11,7 @@ import {
   runningPrice,
 } from './steps/purchase.steps';
 import { restartable, test } from './steps/shop.fixture';
-import { MORNING, face, shownText } from './steps/ticket.steps';
+import { face, shownText } from './steps/ticket.steps';
 import { doubleTap, expect, expectPresentable } from './support';
 
 const products = (page: Page) => shownById(page, 'discount');

@@ -1,7 +1,7 @@
 import { createInvite, listLinks, unlink } from '@railticket/contract';
-import { openSetting, openTab } from './steps/account.steps';
+import { MORNING, daysLater } from '../server/test/support/rider-story';
+import { openSetting } from './steps/account.steps';
 import { button, press, shownById } from './steps/locators';
-import { PASS, passCards } from './steps/pass.steps';
 import { payByCard } from './steps/payment.steps';
 import {
   chooseRider,
@@ -11,15 +11,13 @@ import {
   goToPayment,
 } from './steps/purchase.steps';
 import {
-  MORNING,
   cards,
   comeToFront,
-  daysLater,
   face,
   openMyTickets,
   shownText,
 } from './steps/ticket.steps';
-import { buyTicket, expect, expectPresentable, test } from './support';
+import { expect, expectPresentable, test } from './support';
 
 const TARO = { nameKanji: '佐藤 太郎', nameKana: 'サトウ タロウ' };
 
@@ -82,50 +80,6 @@ test('acceptance 7: A and B link by code, A buys for B, and only B can show the 
   );
   await press(a, t('ticket.receipt.title'));
   await expect(shownText(a, '¥1,410').first()).toBeVisible();
-});
-
-test('a pass bought for a linked child shows only on their phone, and outlasts the link @ja', async ({
-  page,
-  t,
-  server,
-  openApp,
-}) => {
-  const parent = await server.signUp();
-  const child = await server.signUp({ ...TARO, birthDate: '2016-08-20' });
-  await server.link(parent, child);
-  await buyTicket(parent, {
-    ...PASS,
-    purpose: 'junior',
-    ownerUserId: child.user.id,
-  });
-  await openApp(parent);
-  await expect(passCards(page)).toContainText(
-    t('pass.forRider', { name: TARO.nameKanji }),
-  );
-  await expect(page.getByRole('button', { name: t('pass.show') })).toHaveCount(
-    0,
-  );
-
-  const phone = await openApp(child, { newDevice: true });
-  await press(phone, t('pass.show'));
-  for (const text of [
-    TARO.nameKanji,
-    TARO.nameKana,
-    '13歳',
-    '通学定期（中学）',
-  ]) {
-    await expect(face(phone)).toContainText(text);
-  }
-
-  await openSetting(page, t, t('link.title'));
-  await press(page, t('link.unlinkPerson', { name: TARO.nameKanji }));
-  await press(page, t('link.unlink'));
-  await expect(shownText(page, t('link.none'))).toBeVisible();
-  await press(page, t('common.back'));
-  await openTab(page, t, 'Home');
-  await expect(passCards(page)).toHaveCount(0);
-  await phone.reload();
-  await expect(passCards(phone)).toHaveCount(1);
 });
 
 test('an invite can be shared, withdrawn and declined, and ends after 24 hours @en', async ({

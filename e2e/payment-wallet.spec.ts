@@ -1,11 +1,7 @@
 import { decide, ledgerAt } from '../server/test/support/provider';
+import { statusesOf } from '../server/test/support/rider-story';
 import { press, shownById } from './steps/locators';
-import {
-  TEST_CARDS,
-  chooseWallet,
-  payByCard,
-  statusesOf,
-} from './steps/payment.steps';
+import { TEST_CARDS, chooseWallet, payByCard } from './steps/payment.steps';
 import { addTravellers, goToPayment } from './steps/purchase.steps';
 import { test } from './steps/shop.fixture';
 import { band, shownText } from './steps/ticket.steps';

@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test';
 import { listCards } from '@railticket/contract';
 import { ledgerAt } from '../server/test/support/provider';
+import { statusesOf } from '../server/test/support/rider-story';
 import { fillProfile, signIn } from './steps/account.steps';
 import { button, press } from './steps/locators';
 import {
@@ -9,7 +10,6 @@ import {
   payOnCardPage,
   payByCard,
   payBySavedCard,
-  statusesOf,
   typeCard,
 } from './steps/payment.steps';
 import { goToPayment, runningPrice } from './steps/purchase.steps';

@@ -1,10 +1,10 @@
 import { getMe, getTicket, takeDisplay } from '@railticket/contract';
 import { WORK_PASS } from '../server/test/support/buy-ticket';
 import { newDevice } from '../server/test/support/client';
+import { MORNING } from '../server/test/support/rider-story';
 import { openSetting, openTab, signIn } from './steps/account.steps';
 import { button, press, shownById } from './steps/locators';
 import {
-  MORNING,
   band,
   cards,
   comeToFront,

@@ -1,4 +1,5 @@
 import type { Page, Route } from '@playwright/test';
+import { MORNING } from '../server/test/support/rider-story';
 import { button, press, shownById } from './steps/locators';
 import {
   chooseDate,
@@ -7,13 +8,11 @@ import {
   runningPrice,
 } from './steps/purchase.steps';
 import { test } from './steps/shop.fixture';
-import { MORNING, shownText } from './steps/ticket.steps';
+import { shownText } from './steps/ticket.steps';
 import { expect, expectPresentable, type Translate } from './support';
 
 const searchField = (page: Page, t: Translate) =>
   page.getByRole('textbox', { name: t('purchase.search.label') });
-const stationRows = (page: Page) =>
-  page.getByTestId(/^station-/).filter({ visible: true });
 
 test.beforeEach(async ({ server, shop }) => {
   await server.setClock(MORNING);
@@ -105,28 +104,6 @@ test('the search follows an IME, Enter waits for the best match, and an origin i
   await expect(page.getByRole('alert')).toContainText(
     t('errors.partnerOnlySection'),
   );
-});
-
-test('before any typing come the lines, and the recent stations of earlier runs @en', async ({
-  page,
-  shop,
-}) => {
-  await shownById(page, 'section-origin').click();
-  await expect(page.getByRole('button', { name: /^Yosan Line/ })).toHaveCount(
-    1,
-  );
-  await page.getByRole('button', { name: /^Naruto Line/ }).click();
-  await expect(stationRows(page)).toHaveCount(7);
-  await shownById(page, 'station-naruto').click();
-  await expect(shownById(page, 'section-origin')).toContainText('Naruto');
-  await page.waitForFunction(() =>
-    localStorage.getItem('persist:recentStations')?.includes('naruto'),
-  );
-
-  await page.reload();
-  await shop.toSection();
-  await shownById(page, 'section-dest').click();
-  await expect(stationRows(page)).toHaveText([/Naruto/]);
 });
 
 test('of several routes none is preselected, and a swap keeps the chosen one @en', async ({

@@ -1,11 +1,11 @@
 import { getMe, getTicket } from '@railticket/contract';
+import { MORNING } from '../server/test/support/rider-story';
 import { openSetting, openTab } from './steps/account.steps';
 import { press, shownById } from './steps/locators';
 import { passCards } from './steps/pass.steps';
 import { TEST_CARDS, payByCard } from './steps/payment.steps';
 import { startPurchase } from './steps/purchase.steps';
 import {
-  MORNING,
   band,
   confirmRefund,
   face,
@@ -161,6 +161,9 @@ test('sign-out waits for an unsent stamp, and warns of an unfinished payment @ja
   await page.unroute('**/use');
   await signOut.click();
   await expect(page.getByLabel(t('auth.email'))).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(new RegExp(`${id}|keychain:(session|ticket)`));
   const again = await server.signIn(rider.user.email);
   expect(
     (await again.call(getTicket, { params: { id } })).usedAt,

@@ -6,13 +6,13 @@ import {
   refundTicket,
   ticketFace,
 } from '@railticket/contract';
+import { daysLater } from '../server/test/support/rider-story';
 import { test } from './steps/holder.fixture';
 import { button, press, shownById } from './steps/locators';
 import {
   band,
   cards,
   comeToFront,
-  daysLater,
   face,
   openDetail,
   openMyTickets,

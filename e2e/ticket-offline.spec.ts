@@ -1,6 +1,4 @@
-import type { Page } from '@playwright/test';
 import { DAY_COLOURS, getTicket, ticketFace } from '@railticket/contract';
-import { signIn } from './steps/account.steps';
 import { test } from './steps/holder.fixture';
 import { press } from './steps/locators';
 import {
@@ -17,15 +15,6 @@ import { restartable } from './support/restartable';
 
 const DAY_MS = 86_400_000;
 const API = /\/(tickets|keys|me|network|renewals|my-stations)\b/;
-
-const editCache = (page: Page, from: string, to: string) =>
-  page.evaluate(
-    ([before, after]) => {
-      const key = 'persist:ticketCache';
-      localStorage[key] = localStorage[key].replaceAll(before, after);
-    },
-    [from, to] as const,
-  );
 
 test('acceptance 10: in airplane mode the ticket shows with the offline badge, and Buy is disabled', async ({
   page,
@@ -80,44 +69,6 @@ test('a stamp made offline shows in a second tab, outlasts a restart, and is sen
   // What a sign-out does first.
   await page.evaluate(() => localStorage.removeItem('keychain:session'));
   await expect(shownText(tab, t('auth.expired'))).toBeVisible();
-});
-
-test('an edited cached ticket reads as valid nowhere, hides no other, and is replaced once online @en', async ({
-  page,
-  t,
-  server,
-  openApp,
-}) => {
-  const rider = await server.signUp();
-  await buyTicket(rider, { from: '高知', to: '後免' });
-  await buyTicket(rider, { from: '高松', to: '坂出' });
-  const damaged = await buyTicket(rider, { from: '松山', to: '内子' });
-  await openApp(rider);
-  await expect(cards(page)).toHaveCount(3);
-  await goOffline(page);
-  await editCache(page, 'Gomen', 'Nahari');
-  // One level of quotes: beside the signed payload, and not in it.
-  await editCache(page, 'Sakaide\\"', 'Uwajima\\"');
-  await editCache(page, damaged.createdAt, 'no date');
-  await page.reload();
-
-  await expect(shownText(page, t('ticket.home.unverified'))).toBeVisible();
-  await expect(cards(page)).toHaveText([/Takamatsu → Sakaide/]);
-  await showTicket(page, t);
-  await expect(page.getByRole('tab', { name: 'Nahari' })).toBeHidden();
-  await press(page, t('common.close'));
-  await openMyTickets(page, t);
-  await cards(page)
-    .filter({ hasText: t('ticket.state.unverified') })
-    .getByText('Kōchi → Nahari')
-    .click();
-  await press(page, t('ticket.show'));
-  await expect(shownText(page, t('ticket.display.refused'))).toBeVisible();
-  await expect(face(page)).toBeHidden();
-
-  await page.context().setOffline(false);
-  await expect(face(page)).toContainText('後免');
-  await expect(page.getByRole('tab', { name: /^Fare/ })).toHaveCount(3);
 });
 
 test('offline, a pass knows eight days’ colours, and survives a wrong clock @ja', async ({
@@ -215,34 +166,3 @@ restartable(
     await expect(shownText(page, t('common.offline'))).toBeHidden();
   },
 );
-
-test('a new phone gets the ticket by signing in, and signing out sends its stamp and clears it @en', async ({
-  page,
-  t,
-  server,
-  openApp,
-}) => {
-  const rider = await server.signUp();
-  const { id } = await buyTicket(rider);
-  await openApp();
-  await signIn(page, t, server, rider.user.email);
-  await press(page, t('auth.display.move'));
-  await showTicket(page, t);
-  await server.addFault({ path: `/tickets/${id}/use`, mode: 'fail' });
-  await stampShownTicket(page, t);
-  await press(page, t('common.close'));
-
-  await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
-  await press(page, t('settings.signOut.action'));
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('settings.signOut.action') })
-    .click();
-  await expect(page.getByLabel(t('auth.email'))).toBeVisible();
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .not.toMatch(new RegExp(`${id}|keychain:(session|ticket)`));
-  expect(
-    (await rider.call(getTicket, { params: { id } })).usedAt,
-  ).not.toBeNull();
-});

@@ -1,9 +1,8 @@
 import { getReceipt } from '@railticket/contract';
+import { MORNING, formatYen } from '../server/test/support/rider-story';
 import { press } from './steps/locators';
 import {
-  MORNING,
   downloadReceipts,
-  formatYen,
   openDetail,
   openMyTickets,
 } from './steps/ticket.steps';

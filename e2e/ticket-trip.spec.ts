@@ -10,22 +10,20 @@ import {
   selectionFor,
 } from '../server/test/support/buy-ticket';
 import type { Rider } from '../server/test/support/client';
+import { daysLater, formatYen } from '../server/test/support/rider-story';
 import { test } from './steps/holder.fixture';
 import { button, press, shownById } from './steps/locators';
-import { payByCard } from './steps/payment.steps';
 import {
   cards,
-  daysLater,
   downloadReceipts,
   face,
-  formatYen,
   openDetail,
   openMyTickets,
   showTicket,
   shownText,
   stampShownTicket,
 } from './steps/ticket.steps';
-import { buyTicket, expect, expectPresentable } from './support';
+import { expect, expectPresentable } from './support';
 
 /** Fare and express for two, 高松 to 松山 today and back in five days: four tickets. */
 async function buyRoundTrip(rider: Rider) {
@@ -133,28 +131,4 @@ test('a trip is refunded in one go with each fee shown, and has one PDF @en', as
   expect(pages[0]).toMatch(
     /One-way ticket.*Takamatsu → Matsuyama.*1 Apr 2030 – 2 Apr 2030.*Travellers 2 people.*Purchase date 1 Apr 2030.*Issue date 1 Apr 2030.*Shikoku Sample Railway/s,
   );
-});
-
-test('a missing fare is offered whenever the express ticket is opened, until it is bought @en', async ({
-  page,
-  t,
-  server,
-  openApp,
-}) => {
-  const rider = await server.signUp();
-  await buyTicket(rider, { kind: 'express', from: '高松', to: '松山' });
-  await openApp(rider);
-  await showTicket(page, t);
-  const addFare = page.getByRole('button', {
-    name: t('ticket.display.addFare'),
-  });
-  await addFare.click();
-  await payByCard(page, t);
-
-  await expect(face(page)).toContainText(/片道乗車券.*高松.*松山/);
-  await page.getByRole('tab', { name: /^Express/ }).click();
-  await expect(face(page)).toContainText('自由席特急券');
-  await expect(addFare).toBeHidden();
-  await press(page, t('common.close'));
-  await expect(cards(page)).toHaveText([/Fare \+ Express/]);
 });

@@ -1,7 +1,8 @@
 import type { Page, Request } from '@playwright/test';
 import { setMyStations } from '@railticket/contract';
 import { WORK_PASS } from '../server/test/support/buy-ticket';
-import { buySavingCard, payBySavedCard } from './steps/payment.steps';
+import { buySavingCard } from '../server/test/support/rider-story';
+import { payBySavedCard } from './steps/payment.steps';
 import { startPurchase } from './steps/purchase.steps';
 import { expect, test } from './support';
 

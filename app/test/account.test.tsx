@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   createInvite,
   deleteMe,
@@ -24,31 +23,25 @@ import { answerInvite } from '../src/modules/link/repositories/link.repository';
 import { i18n } from '../src/shared/texts/i18n';
 import { launchApp, relaunchApp, withStandIn } from './harness';
 import { entries, getGenericPassword } from './native/keychain';
+import { askForCode, enterCode } from './steps/account.steps';
+import { storedText } from './steps/phone.steps';
+import {
+  allByRole,
+  button,
+  byRole,
+  eventually,
+  expectEnabled,
+  field,
+  fill,
+  press,
+  textOf,
+} from './steps/screen.steps';
 
 const server = withStandIn();
 const { t } = i18n;
 
 const readEntry = getGenericPassword.getMockImplementation()!;
 afterEach(() => getGenericPassword.mockImplementation(readEntry));
-
-const press = async (name: string) =>
-  fireEvent.press(
-    await screen.findByRole('button', { name, disabled: false, busy: false }),
-  );
-const fill = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-async function askForCode(email: string) {
-  await fill(t('auth.email'), email);
-  await press(t('auth.sendCode'));
-  await screen.findByLabelText(t('auth.code'));
-  return server.mailedCode(email);
-}
-
-async function enterCode(code: string) {
-  await fill(t('auth.code'), code);
-  await press(t('auth.signIn'));
-}
 
 /** With a session that names no device, as the first release's did. */
 async function launchAs(rider: Rider) {
@@ -58,16 +51,10 @@ async function launchAs(rider: Rider) {
   await waitFor(() => expect(select(selectPhone)).not.toBeNull());
 }
 
-async function storedText() {
-  await saveStore();
-  const keys = await AsyncStorage.getAllKeys();
-  return (await Promise.all(keys.map(key => AsyncStorage.getItem(key)))).join();
-}
-
 it('keeps the code step through a restart, says when a new code is needed, and survives a lost reply', async () => {
   const { email } = (await server.signUp()).user;
   launchApp();
-  const first = await askForCode(email);
+  const first = await askForCode(server, email);
   await saveStore();
   relaunchApp();
 
@@ -107,7 +94,7 @@ it('offers "Sign in again" when the session\'s keychain entry always throws, and
   act(() => dispatch(userConfirmed(rider.user)));
 
   await press(t('auth.signInAgain'));
-  await enterCode(await askForCode(rider.user.email));
+  await enterCode(await askForCode(server, rider.user.email));
   await waitFor(() =>
     expect(select(selectPhone)).toMatchObject({
       id: rider.phoneId,
@@ -136,7 +123,7 @@ it('gets back to the ticket after the keychain has lost the key to all its entri
   act(() => dispatch(userConfirmed(rider.user)));
 
   await press(t('auth.signInAgain'));
-  await enterCode(await askForCode(rider.user.email));
+  await enterCode(await askForCode(server, rider.user.email));
   await press(t('auth.display.move'));
   await press(t('ticket.show'));
   await screen.findByTestId('ticket-face');
@@ -206,4 +193,33 @@ it('saves a profile without undoing what another phone changed meanwhile', async
       birthDate: '1986-01-02',
     }),
   );
+});
+
+it('says so on the forms when the server fails or has stopped, and keeps what was typed', async () => {
+  const email = 'hanako@example.com';
+  const expectAlert = (text: string) =>
+    eventually(() => expect(textOf(byRole('alert'))).toMatch(text));
+  async function fillProfile(name: string, birthDate: string) {
+    await fill(t('auth.name'), name);
+    await fill(t('auth.birthDate'), birthDate);
+    await press(t('auth.start'));
+  }
+  launchApp();
+  await server.addFault({ path: '/auth/code', mode: 'fail' });
+  await fill(t('auth.email'), email);
+  await press(t('auth.sendCode'));
+  await expectAlert(t('errors.internal'));
+  expect(field(t('auth.email'))).toHaveDisplayValue(email);
+
+  await enterCode(await askForCode(server, email));
+  await screen.findByText(t('auth.profileTitle'));
+  await fillProfile('山田 花子', '1990/2/30');
+  await eventually(() =>
+    expect(allByRole('alert').map(textOf).at(-1)).toBe(t('fields.dateInvalid')),
+  );
+  await server.kill();
+  await fillProfile('Anna Berg', '19900401');
+  await expectAlert(t('errors.unreachable'));
+  expect(field(t('auth.name'))).toHaveDisplayValue('Anna Berg');
+  await expectEnabled(() => button(t('auth.start')));
 });

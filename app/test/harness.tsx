@@ -15,6 +15,14 @@ import { startStandIn, type StandIn } from './stand-in';
 // A first run compiles each screen as it opens.
 configure({ asyncUtilTimeout: 90_000 });
 
+export async function wipePhone() {
+  await endSession();
+  // Else a write that is still queued would reach the next phone.
+  await saveStore();
+  await AsyncStorage.clear();
+  entries.clear();
+}
+
 /** Gives each test of the file a stand-in server and a phone with a new install. */
 export function withStandIn() {
   const standIn = {} as StandIn;
@@ -26,11 +34,7 @@ export function withStandIn() {
   afterEach(async () => {
     cleanup();
     await standIn.kill();
-    await endSession();
-    // Else a write that is still queued would reach the next test's phone.
-    await saveStore();
-    await AsyncStorage.clear();
-    entries.clear();
+    await wipePhone();
   });
   return standIn;
 }

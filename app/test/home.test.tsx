@@ -9,6 +9,7 @@ import type { Rider } from '../../server/test/support/client';
 import { stamp } from '../src/modules/ticket/services/ticket-outbox.service';
 import { i18n } from '../src/shared/texts/i18n';
 import { launchApp, withStandIn } from './harness';
+import { press } from './steps/screen.steps';
 import { onServer, signInHere } from './ticket-phone';
 
 const server = withStandIn();
@@ -20,9 +21,6 @@ beforeEach(async () => {
   await server.setClock('2030-04-01T08:00:00+09:00');
   rider = await server.signUp();
 });
-
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 async function openHome(phone: Rider) {
   launchApp();

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buyTicket } from '../../server/test/support/buy-ticket';
 import type { Rider } from '../../server/test/support/client';
 import { startSession } from '../src/core/session.service';
 import { i18n } from '../src/shared/texts/i18n';
 import { launchApp, withStandIn } from './harness';
+import { press } from './steps/screen.steps';
 
 const server = withStandIn();
 const { t } = i18n;
@@ -22,9 +23,6 @@ beforeEach(async () => {
   rider = await server.signUp();
   await buyTicket(rider, PASS);
 });
-
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 async function openPassDetails({ token, user }: Rider) {
   launchApp();

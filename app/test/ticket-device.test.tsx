@@ -19,6 +19,8 @@ import { i18n } from '../src/shared/texts/i18n';
 import { launchApp, relaunchApp, withStandIn } from './harness';
 import { files } from './native/blob-util';
 import { entries, getGenericPassword } from './native/keychain';
+import { press } from './steps/screen.steps';
+import { showTicket } from './steps/ticket.steps';
 import { signInHere } from './ticket-phone';
 
 jest.mock('@notifee/react-native', () => {
@@ -38,14 +40,6 @@ const server = withStandIn();
 const { t } = i18n;
 let rider: Rider;
 let ticket: Ticket;
-
-const press = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
-async function showTicket() {
-  await press(t('ticket.show'));
-  await screen.findByTestId('ticket-band');
-}
 
 /** Replaces what a stand-in does until the test ends. */
 function override<Args extends unknown[], Result>(

@@ -1,7 +1,8 @@
 import type { Ticket } from '@railticket/contract';
 import type { Rider } from '../../server/test/support/client';
+import { MORNING } from '../../server/test/support/rider-story';
 import { buyTicket, expect, test as base } from '../support';
-import { MORNING, cards } from './ticket.steps';
+import { cards } from './ticket.steps';
 
 /** `test`, with a `holder` whose one ticket is on Home at `MORNING`. */
 export const test = base.extend<{ holder: { rider: Rider; ticket: Ticket } }>({

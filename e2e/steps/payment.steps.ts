@@ -1,7 +1,4 @@
 import type { Page } from '@playwright/test';
-import { listTickets, payTicket } from '@railticket/contract';
-import { orderTicket, type Order } from '../../server/test/support/buy-ticket';
-import type { Rider } from '../../server/test/support/client';
 import type { Translate } from '../support';
 import { button } from './locators';
 
@@ -58,18 +55,3 @@ export async function payOnCardPage(cardPage: Page, number = TEST_CARDS.ok) {
   await pay.waitFor({ state: 'detached' });
   await cardPage.close();
 }
-
-/** Buys through the API, and leaves the rider with a saved card. */
-export async function buySavingCard(rider: Rider, order: Order) {
-  const { id } = await orderTicket(rider, order);
-  await rider.call(payTicket, {
-    params: { id },
-    body: { method: 'card', cardToken: 'tok_ok', saveCard: true },
-  });
-}
-
-export const ticketsOf = async (rider: Rider) =>
-  (await rider.call(listTickets)).tickets;
-
-export const statusesOf = async (rider: Rider) =>
-  (await ticketsOf(rider)).map(ticket => ticket.status);

@@ -2,11 +2,12 @@ import type { Language, Profile } from '@railticket/contract';
 import type { Page } from '@playwright/test';
 import type { Client, Rider } from '../../server/test/support/client';
 import { ledgerAt } from '../../server/test/support/provider';
+import { statusesOf } from '../../server/test/support/rider-story';
 import { expect, test as plainTest, type Translate } from '../support';
 import { restartable as plainRestartable } from '../support/restartable';
 import { press } from './locators';
 import { startPass } from './pass.steps';
-import { payByCard, statusesOf } from './payment.steps';
+import { payByCard } from './payment.steps';
 import {
   chooseSection,
   findStation,

@@ -4,15 +4,8 @@ import { extractText } from 'unpdf';
 import type { Translate } from '../support';
 import { press, shownById } from './locators';
 
-/** 08:10 on Monday 1 April in the sample network's zone. */
-export const MORNING = '2030-03-31T23:10:00Z';
-export const daysLater = (days: number) =>
-  Date.parse(MORNING) + days * 86_400_000;
-
 /** How often the app syncs while it is in front. */
 export const SYNC_MS = 20_000;
-
-export const formatYen = (yen: number) => `¥${yen.toLocaleString('en')}`;
 
 export const face = (page: Page) => shownById(page, 'ticket-face');
 export const band = (page: Page) => shownById(page, 'ticket-band');
