@@ -28,7 +28,7 @@ export const PACKAGE = {
 /** It runs beside everything else, in the moments that the tests leave a core idle. */
 export const PHONE_BUNDLES = {
   name: 'phone bundles, in the background',
-  command: 'nice -n 19 npm run bundle:phones',
+  command: 'nice npm run bundle:phones',
 };
 
 const jestCounts = report => ({
