@@ -10,11 +10,7 @@ import {
 } from '@railticket/contract';
 import Fastify from 'fastify';
 import { afterAll, beforeEach, expect, it, onTestFinished } from 'vitest';
-import {
-  byId,
-  orderTicket,
-  serverToday,
-} from '../../../test/support/buy-ticket';
+import { byId, orderTicket } from '../../../test/support/buy-ticket';
 import { createCaller, type Rider } from '../../../test/support/client';
 import { describeOnDatabases } from '../../../test/support/databases';
 import { startFlakyProvider } from '../../../test/support/flaky-provider';
@@ -144,9 +140,8 @@ describeOnDatabases('a saved card', async kind => {
   });
 
   it('is kept nowhere if its charge came too late', async () => {
-    await server.setClock(`${await serverToday(rider)}T23:55+09:00`);
     const payment = await save();
-    await wait(6 * MINUTE_MS);
+    await wait(16 * MINUTE_MS);
     await decide(payment.approvalUrl, true);
     expect(await isKept(payment)).toBe(true);
     await wait(15 * MINUTE_MS);

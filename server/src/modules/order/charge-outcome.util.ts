@@ -44,9 +44,8 @@ export function changesAfterLook(
   const { charge } = look;
   const status = statusAfter(order, look, localDate(now, zone));
   const stillOpen = status === 'pendingPayment';
-  // After the deadline it is the server that cancels, and not the payer on the provider's page.
-  const leftPage = charge?.cancelled && !look.isLast;
-  const isGivenUp = status === 'cancelled' && (look.givingUp || leftPage);
+  const isGivenUp =
+    status === 'cancelled' && (look.givingUp || charge?.cancelled);
   const news = {
     status,
     chargeState: charge?.state ?? 'pending',

@@ -47,7 +47,7 @@ export function createCharging(
   { db, clock, provider, zone }: Till,
   passOrders: PassOrders,
 ) {
-  async function ask(order: Order, { isLast }: Omit<Look, 'charge'>) {
+  async function ask(order: Order, { isLast, givingUp }: Omit<Look, 'charge'>) {
     const key = order.chargeKey!;
     const request = chargeRequestOf(order);
     if (request && !isLast && order.providerRef === null) {
@@ -66,7 +66,7 @@ export function createCharging(
         });
     }
     const found = await provider.find(key);
-    if (found?.state === 'pending' && (isLast || order.givenUpAt !== null)) {
+    if (found?.state === 'pending' && (givingUp || order.givenUpAt !== null)) {
       return provider.cancel(key);
     }
     return !found && clock.now() - order.createdAt > UNSEEN_CHARGE_WATCH_MS

@@ -4,6 +4,7 @@ import {
   getReceipt,
   getTicket,
   listCards,
+  listTickets,
   payTicket,
   removeCard,
 } from '@railticket/contract';
@@ -105,6 +106,36 @@ describeOnDatabases('paying', kind => {
     expect(await status()).toBe('active');
   });
 
+  it('returns a charge that is approved after the cancellation, unasked', async () => {
+    const { approvalUrl } = await payByCard(rider, params, 'tok_approval');
+    await minutesLater(16);
+    expect(await rider.call(getPayment, { params })).toMatchObject({
+      state: 'pending',
+      ticketStatus: 'cancelled',
+    });
+    await minutesLater(600);
+    await decide(approvalUrl, true);
+    await minutesLater(615);
+    expect(await charges()).toEqual([[1410, 1410]]);
+    expect(await rider.call(getPayment, { params })).toMatchObject({
+      state: 'refunded',
+      ticketStatus: 'cancelled',
+    });
+    expect(await rider.call(getReceipt, { params })).toMatchObject({
+      refunded: true,
+      returnedYen: 1410,
+    });
+    const { tickets } = await rider.call(listTickets, {
+      query: { view: 'past' },
+    });
+    expect(tickets).toMatchObject([
+      {
+        status: 'cancelled',
+        refund: { reason: 'lateCharge', state: 'returned', returnedYen: 1410 },
+      },
+    ]);
+  });
+
   it('returns a charge that succeeds after the last day, and starts none', async () => {
     await server.setClock('2030-04-01T23:55+09:00');
     params = { id: (await orderTicket(rider)).id };
@@ -115,6 +146,14 @@ describeOnDatabases('paying', kind => {
     expect(await status()).toBe('cancelled');
     expect(await charges()).toEqual([[1410, 1410]]);
     await expect(payByCard(rider, unpaid)).rejects.toThrow('409');
+  });
+
+  it('keeps watching a charge after the clock was set back', async () => {
+    const { approvalUrl } = await payByWallet();
+    await minutesLater(100_000);
+    await decide(approvalUrl, true);
+    await minutesLater(20);
+    expect(await charges()).toEqual([[1410, 1410]]);
   });
 
   it('closes the approval page when the rider gives up, unless the charge has gone through', async () => {
