@@ -6,15 +6,14 @@ import {
   termMonths,
 } from '@railticket/contract';
 import { addDays } from '@railticket/rules';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import {
   PROCESS_ZONES,
   readExamples,
 } from '../../packages/rules/test/examples';
 import { WORK_PASS, buyTicket } from './support/buy-ticket';
-import { createDatabase, type TestDatabase } from './support/database';
 import { describeOnDatabases } from './support/databases';
-import { spawnServer, type SpawnedServer } from './support/process';
+import { serverForSuite } from './support/server';
 
 type Term = 'valid_from' | 'term_months';
 const END_DATES = readExamples<Term | 'valid_to'>('pass_end_dates');
@@ -24,19 +23,9 @@ const REFUNDS = readExamples<
 
 describeOnDatabases('passes', kind => {
   describe.each(PROCESS_ZONES)('with the server in %s', TZ => {
-    let database: TestDatabase;
-    let server: SpawnedServer;
-    beforeAll(async () => {
-      database = await createDatabase(kind);
-      server = await spawnServer(
-        ['--database', database.target, '--test-controls'],
-        { TZ },
-      );
-    });
-    afterAll(async () => {
-      await server?.kill();
-      await database.drop();
-    });
+    beforeAll(() => void vi.stubEnv('TZ', TZ));
+    afterAll(() => void vi.unstubAllEnvs());
+    const server = serverForSuite(kind);
 
     const firstMoment = (date: string) =>
       server.setClock(`${date}T00:00+09:00`);

@@ -171,7 +171,7 @@ it('serves no browser build and no test provider as a real service', async () =>
     expect(await guest.send('GET', path)).toMatchObject({ status: 404 });
   }
   const { headers } = await guest.send('GET', '/health');
-  expect(headers.get('strict-transport-security')).toContain('max-age');
+  expect(headers['strict-transport-security']).toContain('max-age');
 });
 
 describeOnDatabases('a database', kind => {

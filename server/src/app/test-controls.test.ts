@@ -87,7 +87,7 @@ describe('the test controls', () => {
   it('drop a reply after its work is done', async () => {
     const rider = await server.signIn();
     await server.addFault({ path: '/links', mode: 'dropReply' });
-    await expect(rider.call(createInvite)).rejects.toThrow('fetch failed');
+    await expect(rider.call(createInvite)).rejects.toThrow('socket hang up');
     expect((await rider.call(listLinks)).links).toHaveLength(1);
   });
 

@@ -67,7 +67,7 @@ describe('the test provider', () => {
     const id = randomUUID();
     await expect(
       chargeNew({ method: 'card', cardToken: 'tok_lost_reply' }, id),
-    ).rejects.toThrow('fetch failed');
+    ).rejects.toThrow('socket hang up');
     expect(await chargesAt(url(), { id })).toEqual([[1410, 0]]);
   });
 

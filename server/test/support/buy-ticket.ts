@@ -30,7 +30,7 @@ export interface Order extends Partial<Omit<PassSelection, 'kind'>> {
 export async function serverToday(rider: Rider) {
   const { headers, body } = await rider.attempt(getNetwork);
   const now = new TZDate(
-    Number(headers.get(SERVER_TIME_HEADER)),
+    Number(headers[SERVER_TIME_HEADER]),
     networkInfo.parse(body).timeZone,
   );
   return format(now, 'yyyy-MM-dd');

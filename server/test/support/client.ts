@@ -1,5 +1,7 @@
 import { deepStrictEqual } from 'node:assert';
 import { randomUUID } from 'node:crypto';
+import { request, type IncomingMessage } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
 import {
   acceptInvite,
   createInvite,
@@ -37,18 +39,25 @@ export function pathOf(call: Call, { params, query }: Args) {
 /** Makes calls with the given headers, and holds every reply against the contract. */
 export function createCaller(url: string, headers: HeaderMap = {}) {
   async function send(method: string, path: string, body?: unknown) {
-    const response = await fetch(url + path, {
-      method,
-      headers:
-        body === undefined
-          ? headers
-          : { ...headers, 'content-type': 'application/json' },
-      body: JSON.stringify(body),
+    // `fetch` would take several times the work that the server does.
+    const response = await new Promise<IncomingMessage>((resolve, reject) => {
+      const json = JSON.stringify(body) as string | undefined;
+      const described = json && {
+        'content-type': 'application/json',
+        'content-length': Buffer.byteLength(json),
+      };
+      request(
+        url + path,
+        { method, headers: { ...headers, ...described } },
+        resolve,
+      )
+        .on('error', reject)
+        .end(json);
     });
-    const text = await response.text();
-    const isJson = response.headers.get('content-type')?.includes('json');
+    const text = await readText(response);
+    const isJson = response.headers['content-type']?.includes('json');
     return {
-      status: response.status,
+      status: response.statusCode!,
       headers: response.headers,
       body: (isJson ? JSON.parse(text) : text) as unknown,
     };

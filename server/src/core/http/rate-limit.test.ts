@@ -41,7 +41,7 @@ describe('rate limits behind a proxy', () => {
       await refusedOf(server, CALLS_PER_ACCOUNT_MINUTE + 1, () => headers),
     ).toBe(1);
     const { headers: answered } = await busy.attempt(getMe);
-    expect(Number(answered.get('retry-after'))).toBeGreaterThan(0);
+    expect(Number(answered['retry-after'])).toBeGreaterThan(0);
     expect(await neighbour.call(getMe)).toMatchObject(neighbour.user);
   });
 

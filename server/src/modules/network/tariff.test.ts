@@ -110,9 +110,7 @@ describe('a revision', () => {
       return {
         ...(await rider.call(getNetwork)),
         first: stations[0]?.name,
-        versions: replies.map(({ headers }) =>
-          headers.get(NETWORK_VERSION_HEADER),
-        ),
+        versions: replies.map(({ headers }) => headers[NETWORK_VERSION_HEADER]),
       };
     }
     const before = await look();
