@@ -112,10 +112,27 @@ test('a reminder’s toast opens the renewal @en', async ({
   await buyTicket(rider, { ...PASS, termMonths: 1 });
   await server.setClock('2030-04-27T18:58:00+09:00');
   await page.clock.install();
+  // The clock may jump once the last reminder, two days off, has its timer.
+  await page.addInitScript(() => {
+    window.setTimeout = new Proxy(window.setTimeout, {
+      apply(setTimer, self, args) {
+        if (args[1] > 86_400_000) {
+          Object.assign(window, { remindersSet: true });
+        }
+        return Reflect.apply(setTimer, self, args);
+      },
+    });
+  });
   await openApp(rider);
   await expect(button(page, t('pass.renewal.change'))).toBeVisible();
-  await page.clock.fastForward('02:00');
-  await page.getByRole('button', { name: /ends in 3 days/ }).click();
+  await page.waitForFunction(() => 'remindersSet' in window);
+  const toast = page.getByRole('button', { name: /ends in 3 days/ });
+  // A reply that lands during the jump sets the app back to the server's time.
+  await expect(async () => {
+    await page.clock.fastForward('02:00');
+    await expect(toast).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 15_000 });
+  await toast.click();
   await expect(
     page.getByRole('heading', { name: t('pass.renewal.title') }),
   ).toBeVisible();
