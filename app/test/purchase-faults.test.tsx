@@ -38,6 +38,7 @@ import {
   typeSearch,
 } from './steps/purchase.steps';
 import {
+  allById,
   button,
   byId,
   eventually,
@@ -90,8 +91,8 @@ it('says so when a step’s call fails, tries again and keeps the choices', asyn
   // Offline, no earlier price stands for a new party, and the right one loads by itself.
   goOffline();
   await addTravellers('adults');
+  expect(allById('running-price').map(textOf)).toEqual([]);
   await expectShown(t('common.offlineWait'));
-  await expectTexts('running-price', []);
   await expectDisabled(nextButton);
   goOnline();
   await expectPrice('¥4,100');
