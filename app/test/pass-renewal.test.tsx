@@ -8,7 +8,6 @@ import {
   riderInApril,
   ticketsOf,
 } from '../../server/test/support/rider-story';
-import { queryClient } from '../src/config/query-client';
 import { withStandIn } from './harness';
 import { makeRestartable } from './steps/pack.steps';
 import {
@@ -16,6 +15,7 @@ import {
   goOnline,
   openApp,
   reopenApp,
+  settle,
   t,
 } from './steps/phone.steps';
 import {
@@ -76,7 +76,7 @@ it('shows the days left offline, and lets an expired pass restart tomorrow or be
   await expectTexts('pass-card', []);
   await reopenApp();
   await expectShown(t('ticket.home.empty'));
-  await eventually(() => expect(queryClient.isFetching()).toBe(0));
+  await settle();
   await expectTexts('pass-card', []);
 });
 

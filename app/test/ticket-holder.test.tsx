@@ -1,10 +1,9 @@
 import notifee from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
+import { refundTicket, updateMe } from '@railticket/contract';
 import { buyTicket } from '../../server/test/support/buy-ticket';
 import type { Rider } from '../../server/test/support/client';
 import { PASS, riderInApril } from '../../server/test/support/rider-story';
-import { queryClient } from '../src/config/query-client';
 import { withStandIn } from './harness';
 import { entries } from './native/keychain';
 import { askForCode, enterCode } from './steps/account.steps';
@@ -13,6 +12,7 @@ import {
   goOnline,
   openApp,
   reopenApp,
+  settle,
   storedText,
   t,
 } from './steps/phone.steps';
@@ -36,16 +36,16 @@ import {
 } from './steps/screen.steps';
 import {
   cardWith,
+  expectLiveTicket,
   openDetail,
   openMyTickets,
   showTicket,
 } from './steps/ticket.steps';
+import { skipToSync, stayAway } from './steps/time.steps';
 import { onServer } from './ticket-phone';
 
 const server = withStandIn();
 const TARO = { nameKanji: '佐藤 太郎', nameKana: 'サトウ タロウ' };
-/** How often the app syncs while it is in front. */
-const SYNC_MS = 20_000;
 
 let rider: Rider;
 beforeEach(async () => {
@@ -55,16 +55,12 @@ beforeEach(async () => {
 it('brings a gift to its rider’s open Home, and does not let the payer show it', async () => {
   const taro = await server.signUp(TARO);
   await server.link(rider, taro);
-  const intervals = jest.spyOn(timeoutManager, 'setInterval');
-  const syncs = () => intervals.mock.calls.filter(([, ms]) => ms === SYNC_MS);
   await openApp('en', taro);
   await expectShown(t('ticket.home.empty'));
-  await eventually(() => expect(syncs()).not.toEqual([]));
-  await eventually(() => expect(queryClient.isFetching()).toBe(0));
+  await skipToSync();
+  await settle();
   await buyTicket(rider, { ownerUserId: taro.user.id });
-  const [nextSync] = syncs().at(-1)!;
-  intervals.mockRestore();
-  nextSync();
+  await skipToSync();
   await eventually(() =>
     expect(notifee.displayNotification).toHaveBeenCalledWith(
       expect.objectContaining({ title: t('ticket.received') }),
@@ -125,7 +121,7 @@ it('takes an edited cached ticket as valid nowhere, hides no other, and replaces
   const damaged = await buyTicket(rider, { from: '松山', to: '内子' });
   await openApp('en', rider);
   await eventually(() => expect(allById('ticket-card').length).toBe(3));
-  await eventually(() => expect(queryClient.isFetching()).toBe(0));
+  await settle();
   goOffline();
   await reopenApp(async () => {
     const key = 'persist:ticketCache';
@@ -183,4 +179,62 @@ it('gives a new phone the ticket at sign-in, and at sign-out sends its stamp and
   await eventually(() => field(t('auth.email')));
   await eventually(async () => expect(await tracesLeft()).toEqual([]));
   expect((await onServer(rider, id)).usedAt).not.toBeNull();
+});
+
+describe('a pass on screen', () => {
+  const MONTHLY = { kind: 'commuter', termMonths: 1, purpose: 'work' } as const;
+
+  it('gives way overnight to the next one, with no signal', async () => {
+    await buyTicket(rider, MONTHLY);
+    await server.setClock('2030-04-30T21:00:00+09:00');
+    await buyTicket(rider, { ...MONTHLY, validFrom: '2030-05-01' });
+    await openApp('ja', rider);
+
+    await openMyTickets('upcoming');
+    await openDetail();
+    await press(t('pass.show'));
+    await expectText('ticket-upcoming', '5月1日(水)から有効');
+    await expectShown(/今の定期券は4月30日\(火\)まで/);
+    await openTab(/4月30日まで/);
+    await expectTexts('pass-end-date', ['2030年4月30日まで']);
+
+    // A reply that is still on its way would set the clock back.
+    await settle();
+    goOffline();
+    stayAway(10 * 60);
+    await expectTexts('pass-end-date', ['2030年5月31日まで']);
+    await expectLiveTicket();
+    await eventually(() => byId('ticket-colour'));
+  });
+
+  it('gives way to one that replaces it from elsewhere', async () => {
+    const { id } = await buyTicket(rider, MONTHLY);
+    await openApp('en', rider);
+    await openMyTickets();
+    await press(t('pass.show'));
+    await expectLiveTicket();
+
+    await buyTicket(rider, { ...MONTHLY, from: '高松', to: '坂出' });
+    await rider.call(refundTicket, { params: { id } });
+    await skipToSync();
+    await expectText('ticket-face', '坂出');
+    await expectLiveTicket();
+  });
+
+  it('comes by itself after five minutes away, but not sooner, nor over a purchase', async () => {
+    await buyTicket(rider, MONTHLY);
+    const user = await rider.call(updateMe, { body: { autoShowPass: true } });
+    await openApp('en', { ...rider, user });
+    await eventually(() => byId('pass-card'));
+
+    stayAway(4);
+    await press(t('home.buyTicket'));
+    await expectTexts('pass-card', []);
+    stayAway(6);
+    await press(/^(Back|Close)$/);
+    await eventually(() => byId('pass-card'));
+
+    stayAway(6);
+    await expectLiveTicket();
+  });
 });

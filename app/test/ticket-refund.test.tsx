@@ -37,6 +37,7 @@ import {
   textOf,
 } from './steps/screen.steps';
 import { openDetail, openMyTickets, showTicket } from './steps/ticket.steps';
+import { skipToResend } from './steps/time.steps';
 import { onServer } from './ticket-phone';
 
 const server = withStandIn();
@@ -76,6 +77,7 @@ it('voids the ticket across a restart while a refund has no answer, and ends it 
   await expectTexts('ticket-band', []);
 
   await server.addFault({ path, mode: 'fail', times: 0 });
+  await skipToResend();
   await expectText('ticket-void', '払い戻し済み');
   expect((await onServer(rider, ticket.id)).status).toBe('refunded');
 });

@@ -4,9 +4,6 @@ import { extractText } from 'unpdf';
 import type { Translate } from '../support';
 import { press, shownById } from './locators';
 
-/** How often the app syncs while it is in front. */
-export const SYNC_MS = 20_000;
-
 export const face = (page: Page) => shownById(page, 'ticket-face');
 export const band = (page: Page) => shownById(page, 'ticket-band');
 /** The other tabs stay in the page, behind the open one. */
@@ -69,7 +66,7 @@ export async function downloadReceipts(page: Page, t: Translate) {
 }
 
 /** As when the phone sleeps or wakes. */
-export const setInFront = (page: Page, inFront: boolean) =>
+const setInFront = (page: Page, inFront: boolean) =>
   page.evaluate(
     value => {
       Object.defineProperty(document, 'visibilityState', {

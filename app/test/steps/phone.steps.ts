@@ -5,12 +5,14 @@ import { focusManager } from '@tanstack/react-query';
 import { act, cleanupAsync } from '@testing-library/react-native';
 import { findBestLanguageTag } from 'react-native-localize';
 import type { Rider } from '../../../server/test/support/client';
+import { queryClient } from '../../src/config/query-client';
 import { startSession } from '../../src/core/session.service';
 import { saveStore } from '../../src/core/store-access.service';
 import { i18n } from '../../src/shared/texts/i18n';
 import { launchApp, relaunchApp, wipePhone } from '../harness';
 import { restoredStore } from '../restored-store';
 import { lost, tapWire } from '../wire';
+import { eventually } from './screen.steps';
 
 export const { t } = i18n;
 
@@ -41,6 +43,10 @@ export async function openApp(language: Language, rider?: Rider) {
   launchApp();
 }
 
+/** Waits until no read is under way. */
+export const settle = () =>
+  eventually(() => expect(queryClient.isFetching()).toBe(0));
+
 function reportNetwork() {
   const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
   act(() => listener({ isConnected: connected } as NetInfoState));
@@ -67,8 +73,9 @@ export function goOnline() {
   reportNetwork();
 }
 
-export function comeToFront() {
+export function comeToFront(whileAway?: () => void) {
   act(() => focusManager.setFocused(false));
+  whileAway?.();
   act(() => focusManager.setFocused(true));
 }
 

@@ -18,7 +18,9 @@ export async function showTicket() {
   await expectLiveTicket();
 }
 
-export async function openMyTickets(tab: 'active' | 'past' = 'active') {
+export async function openMyTickets(
+  tab: 'active' | 'upcoming' | 'past' = 'active',
+) {
   await openTab(t('common.tabs.MyTickets'));
   await openTab(t(`ticket.list.${tab}`));
 }
