@@ -17,7 +17,14 @@ const UNTRANSPILED = [
 const swc = parser => [
   '@swc/jest',
   {
-    jsc: { parser, transform: { react: { runtime: 'automatic' } } },
+    jsc: {
+      parser,
+      transform: {
+        react: { runtime: 'automatic' },
+        // A field that only states a type must not overwrite its base class's.
+        useDefineForClassFields: false,
+      },
+    },
     isModule: 'unknown',
   },
 ];

@@ -46,12 +46,6 @@ jest.mock('react-native-share', () => ({
   default: { open: jest.fn(async () => ({ success: true, message: '' })) },
 }));
 
-// SWC makes a field of the lists' `state: State`, which this base class forbids.
-jest.mock(
-  '../../node_modules/@react-native/virtualized-lists/Lists/StateSafePureComponent',
-  () => jest.requireActual('react').PureComponent,
-);
-
 // React takes a stack trace for each element, to word its warnings, until this count is high.
 Object.defineProperty(
   jest.requireActual('react')
