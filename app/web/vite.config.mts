@@ -22,6 +22,18 @@ const moduleTypes = { '.js': 'jsx' } as const;
 const REACT =
   /node_modules\/(react|react-dom|react-native-web|@react-native-vector-icons)\//;
 
+/** Imports that would be run at every start, and that nothing in a browser uses. */
+const UNUSED = [
+  // Gesture Handler works without it, and the band has a CSS twin.
+  'react-native-reanimated',
+  // With these, `Animated` would bring the virtualised lists.
+  './components/AnimatedFlatList',
+  './components/AnimatedSectionList',
+  // A `require` of either would make all of React Native load at the start.
+  'react-native-screens',
+  ...(process.env.RAILTICKET_SENTRY_DSN ? [] : ['@sentry/react-native']),
+];
+
 const serviceWorker = () =>
   VitePWA({
     injectRegister: false,
@@ -73,9 +85,11 @@ export default defineConfig(({ mode }) => {
       extensions,
       alias: {
         'react-native': 'react-native-web',
-        'react-native-reanimated': resolve(
-          import.meta.dirname,
-          'no-reanimated.ts',
+        ...Object.fromEntries(
+          UNUSED.map(name => [
+            name,
+            resolve(import.meta.dirname, 'left-out.ts'),
+          ]),
         ),
         // These two stand in for files that `require` the whole of React Native.
         'react-native-linear-gradient': 'react-native-web-linear-gradient/src',
