@@ -1,7 +1,11 @@
 /** Each passes or fails as a whole. They run two at a time, the slowest first. */
 export const SOURCE_CHECKS = [
-  { name: 'lint', command: 'eslint . --max-warnings 0' },
-  { name: 'format', command: 'prettier --check . --log-level warn' },
+  {
+    name: 'lint',
+    command:
+      'eslint . --max-warnings 0 --cache --cache-location node_modules/.cache/eslint',
+  },
+  { name: 'format', command: 'prettier --check . --cache --log-level warn' },
   {
     name: 'import direction',
     command: 'depcruise app/src app/web server/src packages',
