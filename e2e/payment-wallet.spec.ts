@@ -1,7 +1,12 @@
 import { decide, ledgerAt } from '../server/test/support/provider';
 import { statusesOf } from '../server/test/support/rider-story';
 import { press, shownById } from './steps/locators';
-import { TEST_CARDS, chooseWallet, payByCard } from './steps/payment.steps';
+import {
+  TEST_CARDS,
+  answerProvider,
+  chooseWallet,
+  payByCard,
+} from './steps/payment.steps';
 import { addTravellers, goToPayment } from './steps/purchase.steps';
 import { test } from './steps/shop.fixture';
 import { band, shownText } from './steps/ticket.steps';
@@ -25,8 +30,7 @@ test('the wallet pays though the cards did not load, after a first try was cance
   const approval = await chooseWallet(page, t);
   await expect(page.getByText(t('payment.approveTitle'))).toBeVisible();
   await expectPresentable(page);
-  await approval.getByRole('button', { name: 'Approve' }).click();
-  await approval.close();
+  await answerProvider(approval, 'Approve');
   await expect(band(page)).toBeVisible();
   expect(await statusesOf(rider)).toEqual(['active', 'cancelled']);
 });

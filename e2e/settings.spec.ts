@@ -139,7 +139,9 @@ test('sign-out waits for an unsent stamp, and warns of an unfinished payment @ja
   const approval = page.context().waitForEvent('page');
   await payByCard(page, t, TEST_CARDS.approval);
   // Behind another tab, the app would draw one frame a second.
-  await (await approval).close();
+  const providerPage = await approval;
+  await providerPage.getByRole('button', { name: 'Approve' }).waitFor();
+  await providerPage.close();
   await expect(shownText(page, t('payment.approveTitle'))).toBeVisible();
   await page.reload();
   await page

@@ -66,7 +66,9 @@ it('reads the railway’s network again only when the server names another versi
   const current = () =>
     waitFor(() => expect(select(selectNetworkIsCurrent)).toBe(true));
   launchApp();
+  await waitFor(() => expect(reads()).not.toHaveLength(0));
   await current();
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   await saveStore();
 
   calls.length = 0;

@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { buyTicket } from '../../server/test/support/buy-ticket';
 import type { Rider } from '../../server/test/support/client';
+import { chargesAt } from '../../server/test/support/provider';
 import { startSession } from '../src/core/session.service';
 import { i18n } from '../src/shared/texts/i18n';
 import { launchApp, withStandIn } from './harness';
-import { press } from './steps/screen.steps';
+import { goNext, pay, pickStation, typeCard } from './steps/purchase.steps';
+import { expectShown, press } from './steps/screen.steps';
 
 const server = withStandIn();
 const { t } = i18n;
@@ -24,11 +26,11 @@ beforeEach(async () => {
   await buyTicket(rider, PASS);
 });
 
-async function openPassDetails({ token, user }: Rider) {
+async function openPassDetails({ token, user }: Rider, card = /days left/) {
   launchApp();
   await screen.findByLabelText(t('auth.email'));
   await act(() => startSession(token, user));
-  await press(/days left/);
+  await press(card);
 }
 
 async function openChoices() {
@@ -51,6 +53,31 @@ it('offers to keep a pass that would return nothing', async () => {
   await press(t('pass.change.keepOld'));
   await screen.findByText(t('pass.overlap.title'));
   expect(screen.queryByTestId('change-sum')).toBeNull();
+});
+
+it('asks again when midnight has lowered what the old pass returns', async () => {
+  rider = await server.signUp();
+  const old = await buyTicket(rider, {
+    ...PASS,
+    termMonths: 3,
+    validFrom: '2030-04-02',
+  });
+  await openPassDetails(rider, /Takamatsu/);
+  await press(new RegExp(t('pass.change.action')));
+  await pickStation('dest', 'Marugame');
+  await goNext();
+  await expectShown('¥46,620');
+  await goNext();
+  await typeCard();
+  await server.setClock('2030-04-02T00:01:00+09:00');
+  await pay();
+  await expectShown(t('payment.priceChangedTitle'));
+  await typeCard();
+  await pay();
+  await expectShown(t('ticket.display.bought'));
+  expect(await chargesAt(`${server.url}/test-provider`, old)).toEqual([
+    [46_840, 30_150],
+  ]);
 });
 
 it('says on a second phone that the change cannot be made there', async () => {

@@ -45,13 +45,18 @@ export async function chooseWallet(page: Page, t: Translate) {
   return approval;
 }
 
+/** Presses a button on the provider's page and closes it. Closing during the form's navigation can hang. */
+export async function answerProvider(providerPage: Page, name: string) {
+  const answer = providerPage.getByRole('button', { name });
+  await answer.click();
+  await answer.waitFor({ state: 'detached' });
+  await providerPage.close();
+}
+
 /** On the test provider's own card page. */
 export async function payOnCardPage(cardPage: Page, number = TEST_CARDS.ok) {
   await cardPage.getByLabel('Card number').fill(number);
   await cardPage.getByLabel('Expiry date').fill('12/99');
   await cardPage.getByLabel('Security code').fill('123');
-  const pay = cardPage.getByRole('button', { name: 'Pay' });
-  await pay.click();
-  await pay.waitFor({ state: 'detached' });
-  await cardPage.close();
+  await answerProvider(cardPage, 'Pay');
 }
