@@ -7,7 +7,7 @@ import type { Db } from '../../core/database/tables';
 import type { SessionRow } from '../../core/database/tables/account.tables';
 import { unflushed } from '../../core/database/unflushed';
 import { sha256 } from '../../core/hash.util';
-import type { Caller } from '../../core/http/mount';
+import type { Caller, CallerSession } from '../../core/http/mount';
 import {
   insertSession,
   patchSession,
@@ -47,6 +47,21 @@ export async function sessionOnDevice(db: Db, userId: string, id: string) {
 
 export function createSessions(db: Db, clock: Clock) {
   const readCaller = batched(tokenHashes => readCallers(db, tokenHashes));
+  const noting = new Map<string, Promise<unknown>>();
+
+  /** An app opens with several calls at once, and they share one write. */
+  function noteUse({ id, userId }: CallerSession, now: number) {
+    const key = `${userId} ${id}`;
+    if (!noting.has(key)) {
+      const use = { userId, id, ...usedAt(now) };
+      const written = unflushed(db, on => recordUse(on, use))
+        // On a full disk riders must still read their tickets; the next call tries again.
+        .catch(() => {})
+        .finally(() => noting.delete(key));
+      noting.set(key, written);
+    }
+    return noting.get(key);
+  }
 
   return {
     /** A device that the account knows keeps its session's id, and gets a new token. */
@@ -83,9 +98,7 @@ export function createSessions(db: Db, clock: Clock) {
         return { user: toUser(row), session, ended: 'signedOut' };
       }
       if (now + SESSION_MS - row.expiresAt > USE_RECORDED_EVERY_MS) {
-        const use = { userId: row.id, id: row.sessionId, ...usedAt(now) };
-        // On a full disk riders must still read their tickets; the next call tries again.
-        await unflushed(db, on => recordUse(on, use)).catch(() => {});
+        await noteUse(session, now);
       }
       return { user: toUser(row), session };
     },
