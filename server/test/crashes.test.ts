@@ -19,8 +19,7 @@ import { ledgerAt } from './support/provider';
 
 const SLOW = { timeout: 180_000 };
 const CLIENTS = 16;
-const BLOWS = 2;
-const PURCHASES_BETWEEN_BLOWS = 20;
+const PURCHASES_BETWEEN_BLOWS = 40;
 const NOON = Date.parse('2030-04-01T12:00+09:00');
 
 async function startProvider() {
@@ -164,7 +163,7 @@ async function killsLoseNothing(
     nodeCount,
     provider === 'mounted' ? undefined : await startProvider(),
   );
-  for (let blow = 0; blow < BLOWS; blow++) {
+  for (let blow = 0; blow < 3; blow++) {
     await service.sellSome();
     await service.killAndRestart(blow % nodeCount);
   }
@@ -197,7 +196,7 @@ describeOnPostgres('a pair of nodes on PostgreSQL', () => {
         2,
         await startProvider(),
       );
-      for (let blow = 0; blow < BLOWS; blow++) {
+      for (let blow = 0; blow < 2; blow++) {
         await service.sellSome();
         await postgres.restart();
       }
